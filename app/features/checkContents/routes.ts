@@ -1,0 +1,3 @@
+export type CheckContentsRoutes = {
+  CheckContents: { thingId: string };
+};

@@ -1,0 +1,4 @@
+export type DocumentsRoutes = {
+  Labels: { thingIds: string[] };
+  InsuranceReport: { spaceId?: string; thingIds?: string[] } | undefined;
+};

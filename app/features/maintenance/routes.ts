@@ -1,0 +1,4 @@
+export type MaintenanceRoutes = {
+  Maintenance: undefined;
+  EntryEditor: { thingId: string; entryId?: string; repeatOfEntryId?: string };
+};

@@ -1,0 +1,3 @@
+export type OnboardingRoutes = {
+  Onboarding: undefined;
+};

@@ -1,0 +1,4 @@
+export type RapidAddRoutes = {
+  RapidAdd: { parentId: string | null };
+  AddFromList: { parentId: string | null };
+};

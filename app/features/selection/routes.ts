@@ -1,0 +1,3 @@
+export type SelectionRoutes = {
+  MoveThings: { thingIds: string[] };
+};

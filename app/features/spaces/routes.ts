@@ -1,0 +1,4 @@
+export type SpacesRoutes = {
+  Spaces: undefined;
+  UnplacedThings: undefined;
+};

@@ -1,0 +1,5 @@
+import type { Feature } from '@app/navigation/Feature';
+
+export const thingsFeature: Feature = {
+  screens: [],
+};

@@ -1,0 +1,5 @@
+export type ThingsRoutes = {
+  Home: undefined;
+  ThingDetail: { thingId: string };
+  PhotoViewer: { thingId: string; attachmentId: string };
+};

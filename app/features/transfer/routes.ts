@@ -1,0 +1,5 @@
+export type TransferRoutes = {
+  Export: undefined;
+  RestoreBackup: undefined;
+  ImportCsv: undefined;
+};
