@@ -12,7 +12,7 @@ const TEXT_OFFSET = 5;
 const EDGE_MARGIN = 8;
 const LABEL_GAP = 8;
 const AREA_PER_LABEL = 8000;
-const PIN_TOWN_RADIUS = 14;
+const PIN_TOWN_RADIUS_M = 7000;
 
 export interface Box {
   left: number;
@@ -115,7 +115,7 @@ export function layoutLabels(
       break;
     }
     const isAtPin =
-      Math.hypot(dot.x - anchor.x, dot.y - anchor.y) < PIN_TOWN_RADIUS;
+      Math.hypot(dot.x - anchor.x, dot.y - anchor.y) < PIN_TOWN_RADIUS_M / viewport.metersPerPixel;
     const candidates = isAtPin
       ? [createPinLabel(name, anchor.y, pinBox)]
       : listCandidates(name, dot);
