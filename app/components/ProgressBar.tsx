@@ -1,0 +1,68 @@
+import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+
+import { useTheme } from '@app/theme/useTheme';
+import type { ColorName } from '@data/design/tokens';
+
+interface ProgressBarProps {
+  label: string;
+  value: number;
+  max: number;
+  /** A second amount, drawn after `value` in `accentMuted`. */
+  secondaryValue?: number;
+  color?: ColorName;
+  height?: number;
+}
+
+export function ProgressBar({
+  label,
+  value,
+  max,
+  secondaryValue = 0,
+  color = 'accent',
+  height = 6,
+}: ProgressBarProps): ReactElement {
+  const { colors } = useTheme();
+  const total = Math.max(max, value + secondaryValue);
+
+  function toPercent(amount: number): number {
+    return total > 0 ? (amount / total) * 100 : 0;
+  }
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.round(toPercent(value + secondaryValue))}
+      style={[styles.track, { height, backgroundColor: colors.fill }]}
+    >
+      <View
+        style={[
+          secondaryValue === 0 && styles.rounded,
+          { width: `${toPercent(value)}%`, backgroundColor: colors[color] },
+        ]}
+      />
+      {secondaryValue > 0 && (
+        <View
+          style={{
+            width: `${toPercent(secondaryValue)}%`,
+            backgroundColor: colors.accentMuted,
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    gap: 2,
+    borderRadius: 999,
+    overflow: 'hidden',
+  },
+  rounded: { borderRadius: 999 },
+});

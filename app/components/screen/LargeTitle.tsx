@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+
+import { useTheme } from '@app/theme/useTheme';
+import { SPACING } from '@data/design/tokens';
+
+import { Text } from '../Text';
+
+export interface LargeTitleProps {
+  title: string;
+  subtitle?: ReactNode;
+  action?: ReactNode;
+}
+
+export function LargeTitle({
+  title,
+  subtitle,
+  action,
+}: LargeTitleProps): ReactElement {
+  const { isAndroid } = useTheme();
+  return (
+    <View style={[styles.container, !isAndroid && styles.iosInset]}>
+      <View style={styles.row}>
+        <Text role="heading" variant="largeTitle" style={styles.title}>
+          {title}
+        </Text>
+        {action}
+      </View>
+      {typeof subtitle === 'string' ? (
+        <Text variant="subtitle" color="textSecondary">
+          {subtitle}
+        </Text>
+      ) : (
+        subtitle
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+  iosInset: { paddingLeft: SPACING.xs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: 44,
+  },
+  title: { flex: 1, letterSpacing: -0.5 },
+});

@@ -1,0 +1,65 @@
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTheme } from '@app/theme/useTheme';
+import { SPACING } from '@data/design/tokens';
+
+import { Text } from '../Text';
+
+const MAX_HEIGHT_RATIO = 0.85;
+
+interface SheetScreenProps {
+  title: string;
+  message?: string;
+  children: ReactNode;
+}
+
+/** The content of a `formSheet` route whose detent is `fitToContents`. */
+export function SheetScreen({
+  title,
+  message,
+  children,
+}: SheetScreenProps): ReactElement {
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
+  return (
+    <View style={{ backgroundColor: colors.surface, maxHeight }}>
+      <ScrollView
+        nestedScrollEnabled
+        alwaysBounceVertical={false}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: bottom + SPACING.lg },
+        ]}
+      >
+        <View style={styles.heading}>
+          <Text role="heading" variant="title" align="center">
+            {title}
+          </Text>
+          {message ? (
+            <Text color="textSecondary" align="center">
+              {message}
+            </Text>
+          ) : null}
+        </View>
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xxxl,
+  },
+  heading: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+});

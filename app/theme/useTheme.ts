@@ -1,0 +1,13 @@
+import { createContext, useContext } from 'react';
+
+import type { Theme } from './createTheme';
+
+export const ThemeContext = createContext<Theme | null>(null);
+
+export function useTheme(): Theme {
+  const theme = useContext(ThemeContext);
+  if (!theme) {
+    throw new Error('useTheme requires a ThemeProvider');
+  }
+  return theme;
+}
