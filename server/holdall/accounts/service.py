@@ -1,0 +1,44 @@
+from datetime import datetime
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from holdall.accounts.models import Account
+from holdall.errors import ApiError, ErrorCode
+from holdall.live.events import publish_change
+
+
+async def get_account(session: AsyncSession, account_id: str) -> Account:
+    return _require(await session.get(Account, account_id))
+
+
+async def lock_account(session: AsyncSession, account_id: str) -> Account:
+    """Return the account, locked until the transaction ends."""
+    return _require(await try_lock_account(session, account_id))
+
+
+async def try_lock_account(session: AsyncSession, account_id: str) -> Account | None:
+    """Like `lock_account`, but return None if the account is deleted."""
+    statement = select(Account).where(Account.id == account_id).with_for_update(key_share=True)
+    return await session.scalar(statement.execution_options(populate_existing=True))
+
+
+def _require(account: Account | None) -> Account:
+    if account is None:
+        raise ApiError(ErrorCode.UNAUTHORIZED, "The account is deleted.")
+    return account
+
+
+async def get_or_create_account(session: AsyncSession, email: str) -> Account:
+    await session.execute(insert(Account).values(email=email).on_conflict_do_nothing())
+    return (await session.scalars(select(Account).where(Account.email == email))).one()
+
+
+async def set_entitlement(
+    session: AsyncSession, account: Account, *, expires_at: datetime | None, will_renew: bool
+) -> None:
+    """Give the locked `account` Plus until `expires_at`, and notify its devices."""
+    account.plus_expires_at = expires_at
+    account.plus_will_renew = will_renew
+    await publish_change(session, account.id)

@@ -1,0 +1,60 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+
+from holdall.auth.endpoints import router as auth_router
+from holdall.database import create_api_engine
+from holdall.errors import ErrorCode, add_error_handlers, document_errors
+from holdall.health.endpoints import router as health_router
+from holdall.mail import Mailer
+from holdall.media.storage import MediaStorage
+from holdall.middleware import ResponseMiddleware
+from holdall.settings import Settings
+
+DEFAULT_MAX_BODY_BYTES = 64 * 1024
+
+ROUTERS = (
+    health_router,
+    auth_router,
+)
+
+
+def create_app(settings: Settings, *, mailer: Mailer, storage: MediaStorage) -> FastAPI:
+    app = create_routed_app()
+    app.state.settings = settings
+    app.state.engine = create_api_engine(settings.database_url)
+    app.state.mailer = mailer
+    app.state.storage = storage
+    return app
+
+
+def create_routed_app() -> FastAPI:
+    """Return the app without its services, which is enough to describe the API."""
+    app = FastAPI(
+        title="Holdall",
+        version="1.0.0",
+        lifespan=run_lifespan,
+        max_body_size=DEFAULT_MAX_BODY_BYTES,
+        responses=document_errors(
+            ErrorCode.BAD_REQUEST, ErrorCode.INVALID_REQUEST, ErrorCode.UNAVAILABLE
+        ),
+        generate_unique_id_function=lambda route: route.name,
+        separate_input_output_schemas=False,
+        # The documentation pages load scripts from a CDN, and spans hold query strings.
+        openapi_url=None,
+        telemetry={"tracing": False, "logs": False, "auto_configure": False},
+    )
+    add_error_handlers(app)
+    app.add_middleware(GZipMiddleware, compresslevel=5)
+    app.add_middleware(ResponseMiddleware)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+@asynccontextmanager
+async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    await app.state.engine.dispose()

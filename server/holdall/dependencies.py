@@ -1,0 +1,35 @@
+"""Dependencies that any endpoint may declare. `create_app` puts their values in `app.state`."""
+
+from collections.abc import AsyncIterator
+from typing import Annotated
+
+from fastapi import Depends
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
+from starlette.requests import HTTPConnection
+
+from holdall.database import create_session
+from holdall.settings import Settings
+
+
+async def get_settings(connection: HTTPConnection) -> Settings:
+    settings: Settings = connection.app.state.settings
+    return settings
+
+
+async def get_engine(connection: HTTPConnection) -> AsyncEngine:
+    engine: AsyncEngine = connection.app.state.engine
+    return engine
+
+
+AppSettings = Annotated[Settings, Depends(get_settings)]
+Engine = Annotated[AsyncEngine, Depends(get_engine)]
+
+
+async def open_transaction(engine: Engine) -> AsyncIterator[AsyncSession]:
+    async with create_session(engine) as session:
+        yield session
+        await session.commit()
+
+
+# The function scope commits before the response is sent, so a failed commit is not acknowledged.
+Transaction = Annotated[AsyncSession, Depends(open_transaction, scope="function")]

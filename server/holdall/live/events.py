@@ -1,0 +1,32 @@
+"""Events that reach every API process through PostgreSQL when their transaction commits."""
+
+from typing import Literal
+
+from pydantic import BaseModel
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+CHANNEL = "holdall_accounts"
+
+
+class AccountEvent(BaseModel):
+    kind: Literal["change", "revocation"]
+    account_id: str
+    source_device_id: str | None = None
+
+
+async def publish_change(
+    session: AsyncSession, account_id: str, source_device_id: str | None = None
+) -> None:
+    """Tell the account's devices to pull, except `source_device_id`, which made the change."""
+    event = AccountEvent(kind="change", account_id=account_id, source_device_id=source_device_id)
+    await _publish(session, event)
+
+
+async def publish_revocation(session: AsyncSession, account_id: str) -> None:
+    """Make the account's sockets check their sessions again."""
+    await _publish(session, AccountEvent(kind="revocation", account_id=account_id))
+
+
+async def _publish(session: AsyncSession, event: AccountEvent) -> None:
+    await session.execute(select(func.pg_notify(CHANNEL, event.model_dump_json())))

@@ -1,0 +1,81 @@
+"""The object store that holds attachments and their thumbnails."""
+
+import asyncio
+import os
+from collections.abc import AsyncIterable, AsyncIterator
+from contextlib import suppress
+from pathlib import Path
+from typing import BinaryIO, Literal
+
+from obstore.store import LocalStore, from_url
+
+Variant = Literal["original", "thumbnail"]
+VARIANTS: tuple[Variant, ...] = ("original", "thumbnail")
+
+DOWNLOAD_CHUNK_BYTES = 256 * 1024
+
+
+class MediaStorage:
+    """Objects are named `<owner id>/<attachment id>.<variant>`."""
+
+    def __init__(self, media_url: str) -> None:
+        self._store = (
+            LocalStore.from_url(media_url, mkdir=True)
+            if media_url.startswith("file:")
+            else from_url(media_url)
+        )
+
+    async def write(
+        self, owner_id: str, attachment_id: str, variant: Variant, content: BinaryIO | bytes
+    ) -> None:
+        path = _build_path(owner_id, attachment_id, variant)
+        await self._store.put_async(path, content)
+        if isinstance(self._store, LocalStore) and self._store.prefix:
+            await asyncio.to_thread(_flush_to_disk, self._store.prefix / path)
+
+    async def read(
+        self, owner_id: str, attachment_id: str, variant: Variant
+    ) -> tuple[int, AsyncIterable[bytes]]:
+        """Return an object's size and chunks, or raise FileNotFoundError."""
+        result = await self._store.get_async(_build_path(owner_id, attachment_id, variant))
+        size = result.meta["size"]
+        return size, (bytes(chunk) async for chunk in result.stream(DOWNLOAD_CHUNK_BYTES))
+
+    async def delete(self, owner_id: str, attachment_id: str) -> None:
+        for variant in VARIANTS:
+            with suppress(FileNotFoundError):
+                await self._store.delete_async(_build_path(owner_id, attachment_id, variant))
+
+    async def list_attachment_ids(self, owner_id: str) -> set[str]:
+        """Return the ids that have an object of any variant."""
+        return {Path(path).stem async for path, _ in self._list(owner_id)}
+
+    async def list_original_sizes(self, owner_id: str) -> dict[str, int]:
+        """Return the size of each original by attachment id."""
+        return {
+            Path(path).stem: size
+            async for path, size in self._list(owner_id)
+            if path.endswith(".original")
+        }
+
+    async def list_owner_ids(self) -> set[str]:
+        return set((await self._store.list_with_delimiter_async())["common_prefixes"])
+
+    async def _list(self, owner_id: str) -> AsyncIterator[tuple[str, int]]:
+        async for page in self._store.list(owner_id):
+            for meta in page:
+                yield meta["path"], meta["size"]
+
+
+def _build_path(owner_id: str, attachment_id: str, variant: Variant) -> str:
+    return f"{owner_id}/{attachment_id}.{variant}"
+
+
+def _flush_to_disk(file_path: Path) -> None:
+    """Sync the file and the directory entries that lead to it, which obstore does not."""
+    for path in (file_path, file_path.parent, file_path.parent.parent):
+        descriptor = os.open(path, os.O_RDONLY)
+        try:
+            os.fsync(descriptor)
+        finally:
+            os.close(descriptor)

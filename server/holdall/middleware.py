@@ -1,0 +1,82 @@
+import logging
+import time
+
+import asyncpg
+from obstore.exceptions import BaseError as StorageError
+from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from starlette.datastructures import MutableHeaders
+from starlette.requests import ClientDisconnect
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+from holdall.errors import ApiError, ErrorCode
+from holdall.logs import describe_exception
+
+logger = logging.getLogger(__name__)
+
+CONTENT_SECURITY_POLICY = "; ".join(
+    [
+        "default-src 'self'",
+        "script-src 'self' 'wasm-unsafe-eval'",
+        "img-src 'self' blob: data:",
+        "frame-src blob:",
+        "object-src 'none'",
+        "base-uri 'none'",
+        "form-action 'self'",
+        "frame-ancestors 'none'",
+    ]
+)
+
+DEFAULT_HEADERS = {
+    "Cache-Control": "no-store",
+    "Content-Security-Policy": CONTENT_SECURITY_POLICY,
+    "Referrer-Policy": "same-origin",
+    "X-Content-Type-Options": "nosniff",
+}
+
+INFRASTRUCTURE_ERRORS = (OSError, DBAPIError, PoolTimeoutError, asyncpg.PostgresError, StorageError)
+
+
+class ResponseMiddleware:
+    """Adds the default headers, writes the access log and answers unhandled exceptions."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self.app(scope, receive, send)
+            return
+
+        start_time = time.perf_counter()
+        status: int | None = None
+
+        async def send_with_headers(message: Message) -> None:
+            nonlocal status
+            if message["type"] == "http.response.start":
+                status = message["status"]
+                headers = MutableHeaders(scope=message)
+                for name, value in DEFAULT_HEADERS.items():
+                    headers.setdefault(name, value)
+            await send(message)
+
+        try:
+            await self.app(scope, receive, send_with_headers)
+        except Exception as error:
+            api_error = convert_exception(error)
+            if status is None:
+                await api_error.to_response()(scope, receive, send_with_headers)
+
+        # The route's template, unlike the URL, contains nothing that the client supplied.
+        template = getattr(scope.get("route"), "path", "-")
+        elapsed_ms = (time.perf_counter() - start_time) * 1000
+        logger.info("%s %s %s %.0f ms", scope["method"], template, status, elapsed_ms)
+
+
+def convert_exception(error: Exception) -> ApiError:
+    if isinstance(error, ClientDisconnect):
+        return ApiError(ErrorCode.BAD_REQUEST, "The request body is incomplete.")
+    logger.error("Request failed: %s", describe_exception(error))
+    if isinstance(error, INFRASTRUCTURE_ERRORS):
+        return ApiError(ErrorCode.UNAVAILABLE, "The database or the media storage is unavailable.")
+    return ApiError(ErrorCode.INTERNAL_ERROR, "The request failed unexpectedly.")

@@ -1,0 +1,44 @@
+"""Configuration, read from environment variables of the same names in upper case."""
+
+from pathlib import Path
+from typing import Literal
+
+from pydantic import HttpUrl, PositiveInt, SecretStr, field_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+MIN_SECRET_LENGTH = 32
+MIN_SECRET_DISTINCT_CHARACTERS = 10
+
+
+class Settings(BaseSettings):
+    model_config = SettingsConfigDict(env_file=".env", extra="ignore", hide_input_in_errors=True)
+
+    database_url: str
+    secret_key: SecretStr
+    public_url: HttpUrl
+    media_url: str = Path("media").resolve().as_uri()
+    broker_url: str | None = None
+    web_directory: Path = Path(__file__).parents[2] / "web" / "dist"
+
+    mail_sender: str
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+
+    codes_per_address_per_hour: PositiveInt = 5
+    sign_in_requests_per_client_per_hour: PositiveInt = 60
+    requests_per_client_per_minute: PositiveInt = 120
+    requests_per_account_per_minute: PositiveInt = 3000
+
+    @field_validator("secret_key")
+    @classmethod
+    def check_secret_strength(cls, secret_key: SecretStr) -> SecretStr:
+        secret = secret_key.get_secret_value()
+        if len(secret) < MIN_SECRET_LENGTH or len(set(secret)) < MIN_SECRET_DISTINCT_CHARACTERS:
+            raise ValueError(
+                f"SECRET_KEY must be a random string of at least {MIN_SECRET_LENGTH} characters, "
+                "such as the output of `openssl rand -hex 32`"
+            )
+        return secret_key

@@ -1,0 +1,95 @@
+from collections.abc import Iterator
+from pathlib import Path
+
+import pytest
+from fastapi import FastAPI
+from fastapi.testclient import TestClient
+from sqlalchemy import Connection, create_engine
+from sqlalchemy.ext.asyncio import AsyncEngine
+
+from holdall.app import create_app
+from holdall.database import build_url, create_job_engine
+from holdall.media.storage import MediaStorage
+from holdall.models import metadata
+from holdall.settings import Settings
+from tests.support.accounts import RecordingMailer, User, sign_in
+from tests.support.databases import create_temporary_database
+
+PUBLIC_URL = "https://holdall.example.com"
+
+
+@pytest.fixture(scope="session")
+def database_url() -> Iterator[str]:
+    with create_temporary_database() as url:
+        yield url
+
+
+@pytest.fixture(scope="session")
+def shared_connection(database_url: str) -> Iterator[Connection]:
+    engine = create_engine(
+        build_url(database_url, "postgresql+psycopg"), isolation_level="AUTOCOMMIT"
+    )
+    metadata.create_all(engine)
+    with engine.connect() as connection:
+        yield connection
+    engine.dispose()
+
+
+@pytest.fixture
+def database(shared_connection: Connection) -> Connection:
+    """An autocommit connection to the test database, whose tables are empty."""
+    for table in reversed(metadata.sorted_tables):
+        shared_connection.execute(table.delete())
+    return shared_connection
+
+
+@pytest.fixture
+def job_engine(database: Connection, database_url: str) -> AsyncEngine:
+    """An engine for `asyncio.run(job(job_engine))`."""
+    return create_job_engine(database_url)
+
+
+@pytest.fixture
+def settings(database: Connection, database_url: str, tmp_path: Path) -> Settings:
+    return Settings(
+        _env_file=None,
+        database_url=database_url,
+        secret_key="0123456789abcdef-a-secret-for-tests",
+        public_url=PUBLIC_URL,
+        media_url=(tmp_path / "media").as_uri(),
+        web_directory=tmp_path / "web",
+        mail_sender="Holdall <sign-in@example.com>",
+        smtp_host="127.0.0.1",
+        smtp_security="none",
+    )
+
+
+@pytest.fixture
+def mailer() -> RecordingMailer:
+    return RecordingMailer()
+
+
+@pytest.fixture
+def storage(settings: Settings) -> MediaStorage:
+    return MediaStorage(settings.media_url)
+
+
+@pytest.fixture
+def app(settings: Settings, mailer: RecordingMailer, storage: MediaStorage) -> FastAPI:
+    return create_app(settings, mailer=mailer, storage=storage)
+
+
+@pytest.fixture
+def client(app: FastAPI) -> Iterator[TestClient]:
+    with TestClient(app, base_url=PUBLIC_URL) as test_client:
+        yield test_client
+
+
+@pytest.fixture
+def user(client: TestClient, mailer: RecordingMailer) -> User:
+    return sign_in(client, mailer, "owner@example.com")
+
+
+@pytest.fixture
+def other_user(client: TestClient, mailer: RecordingMailer) -> User:
+    return sign_in(client, mailer, "other@example.com")
