@@ -1,0 +1,54 @@
+import dayjs from 'dayjs';
+
+import { selectRecords } from '@data/database/selectRecords';
+import { type Attachment, getStoredNames } from '@data/records/attachment';
+import { LIMITS } from '@data/records/limits';
+import { stageThingPurges } from '@data/things/deletedThings';
+
+import type { Inventory } from './Inventory';
+
+/** An account's records follow the server: another device may restore them. */
+function purgeExpiredGuestRecords(inventory: Inventory): Promise<void> {
+  const { database } = inventory;
+  return inventory.write(async transaction => {
+    if (inventory.metadata.ownerId !== null) {
+      return;
+    }
+    const clause = 'WHERE deletedAt IS NOT NULL AND deletedAt < ?';
+    const cutoff = [
+      dayjs(transaction.now)
+        .subtract(LIMITS.retentionDays, 'day')
+        .toISOString(),
+    ];
+    for (const collection of ['entries', 'attachments', 'tagLinks'] as const) {
+      const records = await selectRecords(database, collection, clause, cutoff);
+      records.forEach(record => transaction.purge(collection, record));
+    }
+    const things = await selectRecords(database, 'things', clause, cutoff);
+    await stageThingPurges(database, transaction, things);
+  });
+}
+
+/** Removes the files of drafts whose editor was open when the app was killed. */
+async function removeUnreferencedFiles({
+  database,
+  files,
+}: Inventory): Promise<void> {
+  const names = await files.listNames();
+  const attachments = await database.query<Pick<Attachment, 'id' | 'type'>>(
+    'SELECT id, type FROM attachments WHERE deletedAt IS NULL',
+  );
+  const referencedNames = new Set(attachments.flatMap(getStoredNames));
+  await Promise.all(
+    names
+      .filter(name => !referencedNames.has(name))
+      .map(name => files.remove(name)),
+  );
+}
+
+/** Call once at launch, before an editor can import a file. */
+export async function cleanUpInventory(inventory: Inventory): Promise<void> {
+  await removeUnreferencedFiles(inventory);
+  await inventory.files.clearTemporary();
+  await purgeExpiredGuestRecords(inventory);
+}

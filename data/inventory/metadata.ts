@@ -1,0 +1,37 @@
+import type { Database, SqlStatement } from '@data/database/Database';
+import { FREE_THING_LIMIT } from '@data/records/limits';
+
+/** State that commits together with the records. Each key is one row of JSON. */
+export interface Metadata {
+  /** The account that the records belong to, or null for a guest's. */
+  ownerId: string | null;
+  /** The plan's Thing limit, kept for offline use. Null means no limit. */
+  thingLimit: number | null;
+  /** The server's clock minus the device's. */
+  serverOffsetMs: number;
+}
+
+export const DEFAULT_METADATA: Metadata = {
+  ownerId: null,
+  thingLimit: FREE_THING_LIMIT,
+  serverOffsetMs: 0,
+};
+
+export async function selectMetadata(database: Database): Promise<Metadata> {
+  const rows = await database.query<{ key: string; value: string }>(
+    'SELECT key, value FROM metadata',
+  );
+  return {
+    ...DEFAULT_METADATA,
+    ...Object.fromEntries(rows.map(row => [row.key, JSON.parse(row.value)])),
+  };
+}
+
+export function buildMetadataStatements(
+  changes: Partial<Metadata>,
+): SqlStatement[] {
+  return Object.entries(changes).map(([key, value]) => ({
+    sql: 'INSERT OR REPLACE INTO metadata (key, value) VALUES (?, ?)',
+    params: [key, JSON.stringify(value)],
+  }));
+}

@@ -1,0 +1,92 @@
+import dayjs from 'dayjs';
+
+import type { Database } from '@data/database/Database';
+import {
+  selectRecord,
+  selectRecords,
+  selectRecordsIn,
+} from '@data/database/selectRecords';
+import { UserError } from '@data/errors';
+import type { Inventory } from '@data/inventory/Inventory';
+import type { Transaction } from '@data/inventory/Transaction';
+import { LIMITS } from '@data/records/limits';
+import type { Thing } from '@data/records/thing';
+
+import { findParentProblem } from './hierarchy';
+
+export type ThingLookup =
+  | { status: 'found'; thing: Thing }
+  | { status: 'deleted'; thing: Thing }
+  | { status: 'purged' }
+  | { status: 'unknown' };
+
+export async function lookUpThing(
+  database: Database,
+  id: string,
+): Promise<ThingLookup> {
+  const thing = await selectRecord(database, 'things', id);
+  if (thing) {
+    return { status: thing.deletedAt === null ? 'found' : 'deleted', thing };
+  }
+  const tombstone = await selectRecord(database, 'tombstones', id);
+  return { status: tombstone ? 'purged' : 'unknown' };
+}
+
+/** Returns the Things in Recently deleted, the latest deletion first. */
+export function listDeletedThings(database: Database): Promise<Thing[]> {
+  return selectRecords(
+    database,
+    'things',
+    'WHERE deletedAt IS NOT NULL ORDER BY deletedAt DESC',
+  );
+}
+
+export function countDaysUntilPurge(deletedAt: string): number {
+  return Math.max(LIMITS.retentionDays - dayjs().diff(deletedAt, 'day'), 0);
+}
+
+/** Restores to the top level when the former parent is gone or cannot hold it. */
+export function restoreThing(inventory: Inventory, id: string): Promise<Thing> {
+  return inventory.write(async transaction => {
+    const thing = await selectRecord(inventory.database, 'things', id);
+    if (!thing) {
+      throw new UserError('This Thing was deleted permanently.');
+    }
+    return transaction.update('things', thing, {
+      deletedAt: null,
+      parentId: findParentProblem(inventory.catalog, thing)
+        ? null
+        : thing.parentId,
+    });
+  });
+}
+
+/** Purges Things together with their entries, attachments and tag links. */
+export async function stageThingPurges(
+  database: Database,
+  transaction: Transaction,
+  things: Thing[],
+): Promise<void> {
+  const ids = things.map(thing => thing.id);
+  things.forEach(thing => transaction.purge('things', thing));
+  for (const collection of ['entries', 'attachments', 'tagLinks'] as const) {
+    const records = await selectRecordsIn(database, collection, 'thingId', ids);
+    records.forEach(record => transaction.purge(collection, record));
+  }
+}
+
+/** Deletes permanently. A Thing that is not in Recently deleted is left alone. */
+export function purgeThings(
+  inventory: Inventory,
+  ids: string[],
+): Promise<void> {
+  const { database } = inventory;
+  return inventory.write(async transaction => {
+    const things = await selectRecordsIn(database, 'things', 'id', ids);
+    await stageThingPurges(
+      database,
+      transaction,
+      things.filter(thing => thing.deletedAt !== null),
+    );
+  });
+}
