@@ -18,4 +18,6 @@ module.exports = {
     // Must be last.
     'react-native-worklets/plugin',
   ],
+  // Jest runs CommonJS, which has no import().
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };
