@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useTheme } from '@app/theme/useTheme';
-import type { PaletteColor } from '@data/design/palette';
+import type { ThingColor } from '@data/records/thing';
 
 import type { IconName } from './Icon';
 import { Icon } from './Icon';
 
 export interface IconTileProps {
   icon: IconName;
-  color: PaletteColor | 'accent' | 'danger';
+  color: ThingColor | 'accent' | 'danger';
   /** The side of the square. Without it, `style` sizes the tile. */
   size?: number;
   glyphSize?: number;

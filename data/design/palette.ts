@@ -1,18 +1,8 @@
+import type { ThingColor } from '@data/records/thing';
+
 import type { ColorScheme } from './tokens';
 
-export const PALETTE_COLORS = [
-  'green',
-  'teal',
-  'blue',
-  'purple',
-  'orange',
-  'yellow',
-  'gray',
-] as const;
-
-export type PaletteColor = (typeof PALETTE_COLORS)[number];
-
-export type Palette = Record<PaletteColor, { glyph: string; tile: string }>;
+export type Palette = Record<ThingColor, { glyph: string; tile: string }>;
 
 /** The colours of a Thing's icon and of the tile behind it. */
 export const PALETTES: Record<ColorScheme, Palette> = {

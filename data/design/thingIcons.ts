@@ -1,5 +1,5 @@
-import type { PaletteColor } from './palette';
-import { PALETTE_COLORS } from './palette';
+import type { Thing, ThingColor, ThingKind } from '@data/records/thing';
+
 import { THING_ICON_CATALOG } from './thingIconCatalog';
 
 type Catalog = typeof THING_ICON_CATALOG;
@@ -17,14 +17,14 @@ export interface ThingIcon {
 
 export interface ThingAppearance {
   icon: ThingIconName;
-  color: PaletteColor;
+  color: ThingColor;
 }
 
 export const DEFAULT_APPEARANCES = {
   item: { icon: 'cube-outline', color: 'blue' },
   container: { icon: 'package-variant-closed', color: 'yellow' },
   space: { icon: 'home', color: 'green' },
-} satisfies Record<string, ThingAppearance>;
+} satisfies Record<ThingKind, ThingAppearance>;
 
 export const THING_ICONS: ThingIcon[] = Object.entries(
   THING_ICON_CATALOG,
@@ -49,15 +49,12 @@ export function searchThingIcons(query: string): ThingIcon[] {
 }
 
 /** Returns the Thing's icon and colour. A null or unknown one gives its kind's default. */
-export function getThingAppearance(thing: {
-  kind: keyof typeof DEFAULT_APPEARANCES;
-  icon: string | null;
-  color: string | null;
-}): ThingAppearance {
+export function getThingAppearance(
+  thing: Pick<Thing, 'kind' | 'icon' | 'color'>,
+): ThingAppearance {
   const defaults = DEFAULT_APPEARANCES[thing.kind];
   return {
     icon: ICONS_BY_NAME.get(thing.icon)?.name ?? defaults.icon,
-    color:
-      PALETTE_COLORS.find(color => color === thing.color) ?? defaults.color,
+    color: thing.color ?? defaults.color,
   };
 }

@@ -1,5 +1,13 @@
 import type { Feature } from '@app/navigation/Feature';
 
+import { OnboardingScreen } from './screens/OnboardingScreen';
+
 export const onboardingFeature: Feature = {
-  screens: [],
+  screens: [
+    {
+      name: 'Onboarding',
+      component: OnboardingScreen,
+      presentation: 'fullScreen',
+    },
+  ],
 };

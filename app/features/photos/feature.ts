@@ -1,5 +1,9 @@
 import type { Feature } from '@app/navigation/Feature';
 
+import { CameraScreen } from './screens/CameraScreen';
+
 export const photosFeature: Feature = {
-  screens: [],
+  screens: [
+    { name: 'Camera', component: CameraScreen, presentation: 'fullScreen' },
+  ],
 };

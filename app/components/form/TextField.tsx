@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useController } from 'react-hook-form';
+
+import { useTheme } from '@app/theme/useTheme';
+
+import { FieldError } from './FieldError';
+import type { FieldProps } from './FieldProps';
+import { OutlinedInput } from './OutlinedInput';
+import type { RowInputProps } from './RowInput';
+import { RowInput } from './RowInput';
+
+type TextFieldProps<Values extends FieldValues> = FieldProps<Values> &
+  Omit<
+    RowInputProps,
+    'value' | 'onChangeText' | 'onBlur' | 'inputRef' | 'hasError'
+  >;
+
+export function TextField<Values extends FieldValues>({
+  control,
+  name,
+  isInline,
+  isProminent,
+  leading,
+  ...props
+}: TextFieldProps<Values>): ReactElement {
+  const { isAndroid } = useTheme();
+  const { field, fieldState } = useController({ control, name });
+  const inputProps = {
+    ...props,
+    value: String(field.value ?? ''),
+    onChangeText: field.onChange,
+    onBlur: field.onBlur,
+    inputRef: field.ref,
+    hasError: fieldState.invalid,
+  };
+
+  return (
+    <View>
+      {isAndroid ? (
+        <View style={styles.row}>
+          {leading}
+          <View style={styles.input}>
+            <OutlinedInput {...inputProps} />
+          </View>
+        </View>
+      ) : (
+        <RowInput
+          {...inputProps}
+          isInline={isInline}
+          isProminent={isProminent}
+          leading={leading}
+        />
+      )}
+      <FieldError message={fieldState.error?.message} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-end' },
+  input: { flex: 1 },
+});

@@ -1,0 +1,23 @@
+import { View } from 'react-native';
+import type { ReactElement } from 'react';
+
+import { Text } from '@app/components/Text';
+
+export function DrawnCaption({
+  name,
+  detail,
+}: {
+  name: string;
+  detail: string;
+}): ReactElement {
+  return (
+    <View>
+      <Text variant="cardName" allowFontScaling={false}>
+        {name}
+      </Text>
+      <Text variant="caption" color="textSecondary" allowFontScaling={false}>
+        {detail}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,108 @@
+import {
+  ScrollView,
+  StatusBar,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@app/components/Button';
+import { Logomark } from '@app/components/Logomark';
+import { Text } from '@app/components/Text';
+import { useFinishOnboarding } from '@app/navigation/useFinishOnboarding';
+import { useTheme } from '@app/theme/useTheme';
+import { BRAND_COLORS, SPACING } from '@data/design/tokens';
+
+import { OnboardingPager } from '../components/OnboardingPager';
+
+const WORDMARK_HEIGHT = 56;
+/** The height of a panel's text, the dots and the buttons at the default text size. */
+const LOWER_CONTENT_HEIGHT = 322;
+const MIN_ILLUSTRATION_HEIGHT = 160;
+
+export function OnboardingScreen(): ReactElement {
+  const { colors, fontScale } = useTheme();
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const finishOnboarding = useFinishOnboarding();
+  const illustrationHeight = Math.max(
+    MIN_ILLUSTRATION_HEIGHT,
+    height -
+      insets.top -
+      insets.bottom -
+      WORDMARK_HEIGHT -
+      LOWER_CONTENT_HEIGHT * Math.max(fontScale, 1),
+  );
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <StatusBar barStyle="light-content" />
+      <ScrollView
+        bounces={false}
+        style={{ backgroundColor: colors.background }}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: insets.bottom + SPACING.sm },
+        ]}
+      >
+        <View
+          style={[
+            styles.backdrop,
+            { height: WORDMARK_HEIGHT + illustrationHeight },
+          ]}
+        />
+        <View style={styles.wordmark}>
+          <Logomark size={36} variant="onBrand" />
+          <Text variant="section" allowFontScaling={false} style={styles.name}>
+            Holdall
+          </Text>
+        </View>
+        <OnboardingPager
+          width={width}
+          illustrationHeight={illustrationHeight}
+        />
+        <View style={styles.buttons}>
+          <Button
+            label="Start without account"
+            onPress={() => finishOnboarding({ opensSignIn: false })}
+          />
+          <Button
+            label="Sign in"
+            variant="text"
+            onPress={() => finishOnboarding({ opensSignIn: true })}
+          />
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: BRAND_COLORS.green },
+  content: { flexGrow: 1 },
+  backdrop: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    borderBottomLeftRadius: 36,
+    borderBottomRightRadius: 36,
+    backgroundColor: BRAND_COLORS.green,
+  },
+  wordmark: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    height: WORDMARK_HEIGHT,
+    paddingTop: SPACING.sm,
+  },
+  name: { color: BRAND_COLORS.cream },
+  buttons: {
+    marginTop: 'auto',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.xxl,
+  },
+});

@@ -1,0 +1,40 @@
+import { StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+
+import type { IconName } from '@app/components/Icon';
+import { Icon } from '@app/components/Icon';
+import { Text } from '@app/components/Text';
+import { Touchable } from '@app/components/Touchable';
+import { useTheme } from '@app/theme/useTheme';
+
+import { tileStyles } from './tileStyles';
+
+interface AddTileProps {
+  icon: IconName;
+  label: string;
+  onPress(): void;
+}
+
+export function AddTile({ icon, label, onPress }: AddTileProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      style={[
+        tileStyles.tile,
+        styles.addTile,
+        { backgroundColor: colors.accentSoft },
+      ]}
+    >
+      <Icon name={icon} size={24} color="accent" />
+      <Text variant="tab" weight="600" color="accent">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  addTile: { gap: 2 },
+});
