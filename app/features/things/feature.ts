@@ -1,5 +1,13 @@
 import type { Feature } from '@app/navigation/Feature';
 
+import { ThingPickerScreen } from './screens/ThingPickerScreen';
+
 export const thingsFeature: Feature = {
-  screens: [],
+  screens: [
+    {
+      name: 'ThingPicker',
+      component: ThingPickerScreen,
+      presentation: 'modal',
+    },
+  ],
 };
