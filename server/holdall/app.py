@@ -5,12 +5,16 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
 from holdall.auth.endpoints import router as auth_router
+from holdall.billing.endpoints import router as billing_router
+from holdall.billing.verifier import PurchaseVerifiers
 from holdall.database import create_api_engine
 from holdall.errors import ErrorCode, add_error_handlers, document_errors
+from holdall.geocoding.endpoints import router as geocoding_router
 from holdall.health.endpoints import router as health_router
 from holdall.mail import Mailer
 from holdall.media.storage import MediaStorage
 from holdall.middleware import ResponseMiddleware
+from holdall.pages.endpoints import router as pages_router
 from holdall.settings import Settings
 
 DEFAULT_MAX_BODY_BYTES = 64 * 1024
@@ -18,15 +22,25 @@ DEFAULT_MAX_BODY_BYTES = 64 * 1024
 ROUTERS = (
     health_router,
     auth_router,
+    billing_router,
+    geocoding_router,
+    pages_router,
 )
 
 
-def create_app(settings: Settings, *, mailer: Mailer, storage: MediaStorage) -> FastAPI:
+def create_app(
+    settings: Settings,
+    *,
+    mailer: Mailer,
+    storage: MediaStorage,
+    purchase_verifiers: PurchaseVerifiers,
+) -> FastAPI:
     app = create_routed_app()
     app.state.settings = settings
     app.state.engine = create_api_engine(settings.database_url)
     app.state.mailer = mailer
     app.state.storage = storage
+    app.state.purchase_verifiers = purchase_verifiers
     return app
 
 

@@ -8,6 +8,7 @@ from sqlalchemy import Connection, create_engine
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from holdall.app import create_app
+from holdall.billing.verifier import PurchaseVerifiers
 from holdall.database import build_url, create_job_engine
 from holdall.media.storage import MediaStorage
 from holdall.models import metadata
@@ -75,8 +76,20 @@ def storage(settings: Settings) -> MediaStorage:
 
 
 @pytest.fixture
-def app(settings: Settings, mailer: RecordingMailer, storage: MediaStorage) -> FastAPI:
-    return create_app(settings, mailer=mailer, storage=storage)
+def purchase_verifiers() -> PurchaseVerifiers:
+    return {}
+
+
+@pytest.fixture
+def app(
+    settings: Settings,
+    mailer: RecordingMailer,
+    storage: MediaStorage,
+    purchase_verifiers: PurchaseVerifiers,
+) -> FastAPI:
+    return create_app(
+        settings, mailer=mailer, storage=storage, purchase_verifiers=purchase_verifiers
+    )
 
 
 @pytest.fixture
