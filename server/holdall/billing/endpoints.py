@@ -12,7 +12,7 @@ from holdall.errors import ErrorCode, document_errors
 from holdall.rate_limits import limit_client_rate
 
 STORE_ERRORS = (
-    ErrorCode.INVALID_PURCHASE,
+    ErrorCode.PURCHASE_INVALID,
     ErrorCode.STORE_NOT_CONFIGURED,
     ErrorCode.STORE_UNAVAILABLE,
 )
@@ -31,7 +31,10 @@ Verifiers = Annotated[PurchaseVerifiers, Depends(get_verifiers)]
 @router.post(
     "/purchases",
     responses=document_errors(
-        *AUTH_ERRORS, *STORE_ERRORS, ErrorCode.PURCHASE_PENDING, ErrorCode.PURCHASE_IN_USE
+        *AUTH_ERRORS,
+        *STORE_ERRORS,
+        ErrorCode.PURCHASE_PENDING,
+        ErrorCode.PURCHASE_OWNED_BY_OTHER_ACCOUNT,
     ),
 )
 async def verify_purchase(

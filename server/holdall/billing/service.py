@@ -23,7 +23,10 @@ async def redeem_proof(
     async with create_session(engine) as session:
         account = await get_account(session, account_id)
     if owner_id != account_id:
-        raise ApiError(ErrorCode.PURCHASE_IN_USE, "The subscription belongs to another account.")
+        raise ApiError(
+            ErrorCode.PURCHASE_OWNED_BY_OTHER_ACCOUNT,
+            "The subscription belongs to another account.",
+        )
     return account
 
 

@@ -61,7 +61,7 @@ PurchaseVerifiers = Mapping[Store, PurchaseVerifier]
 
 class InvalidPurchaseError(ApiError):
     def __init__(self, message: str) -> None:
-        super().__init__(ErrorCode.INVALID_PURCHASE, message)
+        super().__init__(ErrorCode.PURCHASE_INVALID, message)
 
 
 def get_verifier(verifiers: PurchaseVerifiers, store: Store) -> PurchaseVerifier:

@@ -135,7 +135,7 @@ def test_a_notification_from_another_signer_is_refused(
         "REFUND", app_store.sign_transaction(user.account_id)
     )
 
-    assert billing.send_app_store_notification(payload).json()["code"] == "invalid_purchase"
+    assert billing.send_app_store_notification(payload).json()["code"] == "purchase_invalid"
 
 
 def test_a_test_notification_is_accepted(billing: BillingClient, app_store: FakeAppStore) -> None:

@@ -63,7 +63,7 @@ def test_a_transaction_with_an_unacceptable_field_is_refused(
 ) -> None:
     proof = app_store.sign_transaction(user.account_id, **overrides)
 
-    assert billing.send_proof(user, "appStore", proof).json()["code"] == "invalid_purchase"
+    assert billing.send_proof(user, "appStore", proof).json()["code"] == "purchase_invalid"
 
 
 def replace_whole_chain(app_store: FakeAppStore) -> None:
@@ -114,7 +114,7 @@ def test_a_transaction_from_another_signer_is_refused(
 
     response = billing.send_proof(user, "appStore", app_store.sign_transaction(user.account_id))
 
-    assert response.json()["code"] == "invalid_purchase"
+    assert response.json()["code"] == "purchase_invalid"
 
 
 @pytest.mark.parametrize(("algorithm", "key"), [("none", ""), ("HS256", "0123456789abcdef" * 2)])
@@ -126,9 +126,9 @@ def test_an_algorithm_other_than_es256_is_refused(
     )
     proof = jwt.encode(parts["payload"], key, algorithm, {"x5c": parts["header"]["x5c"]})
 
-    assert billing.send_proof(user, "appStore", proof).json()["code"] == "invalid_purchase"
+    assert billing.send_proof(user, "appStore", proof).json()["code"] == "purchase_invalid"
 
 
 @pytest.mark.parametrize("proof", ["text", "a.b.c", "e30.e30.", "fake:1:holdall.plus.annual:1"])
 def test_a_malformed_proof_is_refused(billing: BillingClient, user: User, proof: str) -> None:
-    assert billing.send_proof(user, "appStore", proof).json()["code"] == "invalid_purchase"
+    assert billing.send_proof(user, "appStore", proof).json()["code"] == "purchase_invalid"

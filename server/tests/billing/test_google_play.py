@@ -62,7 +62,10 @@ def test_another_account_cannot_redeem_the_buyers_token(
 ) -> None:
     google_play.set_subscription("token", user.account_id)
 
-    assert billing.send_proof(other_user, "googlePlay", "token").json()["code"] == "purchase_in_use"
+    assert (
+        billing.send_proof(other_user, "googlePlay", "token").json()["code"]
+        == "purchase_owned_by_other_account"
+    )
 
 
 def test_another_product_is_refused(
@@ -70,7 +73,7 @@ def test_another_product_is_refused(
 ) -> None:
     google_play.set_subscription("token", user.account_id, product_id="holdall.other")
 
-    assert billing.send_proof(user, "googlePlay", "token").json()["code"] == "invalid_purchase"
+    assert billing.send_proof(user, "googlePlay", "token").json()["code"] == "purchase_invalid"
 
 
 @pytest.mark.parametrize("proof", ["unknown", "..", "token?x", "other/../token"])
@@ -79,7 +82,7 @@ def test_an_unknown_token_is_refused(
 ) -> None:
     google_play.set_subscription("token", user.account_id)
 
-    assert billing.send_proof(user, "googlePlay", proof).json()["code"] == "invalid_purchase"
+    assert billing.send_proof(user, "googlePlay", proof).json()["code"] == "purchase_invalid"
 
 
 def test_an_outage_is_reported_and_keeps_the_plan(

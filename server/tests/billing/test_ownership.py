@@ -26,7 +26,7 @@ def test_another_account_cannot_redeem_the_buyers_proof(
         other_user, "appStore", app_store.sign_transaction(user.account_id)
     )
 
-    assert response.json()["code"] == "purchase_in_use"
+    assert response.json()["code"] == "purchase_owned_by_other_account"
     assert billing.get_account(other_user).plan == "free"
 
 
