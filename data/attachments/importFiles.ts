@@ -16,8 +16,8 @@ import { formatBytes } from '@data/values/formatCount';
 const PHOTO_OPTIONS: ResizeOptions = { maxEdge: 2048, quality: 0.8 };
 export const THUMBNAIL_OPTIONS: ResizeOptions = { maxEdge: 512, quality: 0.8 };
 
-/** The Base64 encoding of "%PDF-", less its last, partial character. */
-const PDF_SIGNATURE = 'JVBERi';
+/** The five bytes "%PDF-". */
+const PDF_SIGNATURE = { byteCount: 5, base64: 'JVBERi0=' };
 
 function limitFileName(fileName: string): string {
   return [...fileName.trim()].slice(-LIMITS.fileNameLength).join('') || 'File';
@@ -93,8 +93,8 @@ export async function importPdf(
         `“${source.fileName}” is larger than ${formatBytes(LIMITS.fileBytes)}.`,
       );
     }
-    const header = await files.readBase64(source.uri, 6);
-    if (!header.startsWith(PDF_SIGNATURE)) {
+    const header = await files.readBase64(source.uri, PDF_SIGNATURE.byteCount);
+    if (header !== PDF_SIGNATURE.base64) {
       throw new UserError(`“${source.fileName}” isn't a PDF.`);
     }
     return {
