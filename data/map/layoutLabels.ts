@@ -115,7 +115,8 @@ export function layoutLabels(
       break;
     }
     const isAtPin =
-      Math.hypot(dot.x - anchor.x, dot.y - anchor.y) < PIN_TOWN_RADIUS_M / viewport.metersPerPixel;
+      Math.hypot(dot.x - anchor.x, dot.y - anchor.y) <
+      PIN_TOWN_RADIUS_M / viewport.metersPerPixel;
     const candidates = isAtPin
       ? [createPinLabel(name, anchor.y, pinBox)]
       : listCandidates(name, dot);
