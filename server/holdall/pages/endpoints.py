@@ -1,5 +1,6 @@
 """The legal pages, and the files that let links to this domain open the phone app."""
 
+from email.utils import parseaddr
 from pathlib import Path
 
 from fastapi import APIRouter
@@ -23,7 +24,7 @@ def render_page(page: str, settings: Settings) -> HTMLResponse:
     html = templates.get_template(f"{page}.html").render(
         page=page,
         operator_name=settings.operator_name or f"the operator of {settings.public_url.host}",
-        contact_email=settings.contact_email,
+        contact_email=settings.contact_email or parseaddr(settings.mail_sender)[1],
     )
     return HTMLResponse(html)
 

@@ -36,8 +36,8 @@
       {% block content %}{% endblock %}
       <h2>Contact</h2>
       <p>
-        Write to {{ operator_name }}
-        {%- if contact_email %} at <a href="mailto:{{ contact_email | urlencode | replace('%40', '@') }}">{{ contact_email }}</a>{% endif %}
+        Write to {{ operator_name }} at
+        <a href="mailto:{{ contact_email | urlencode | replace('%40', '@') }}">{{ contact_email }}</a>
         with any question or request.
       </p>
     </main>
