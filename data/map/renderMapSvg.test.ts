@@ -61,7 +61,7 @@ describe('renderMapSvg', () => {
   });
 
   it('zooms out to a town, with a scale bar, at a remote position', async () => {
-    const svg = await renderMapSvg({ ...SEATTLE, lat: -24.2, lng: 129.5 });
+    const svg = await renderMapSvg({ ...SEATTLE, lat: -22.5, lng: 128 });
 
     expect(svg).toMatch(/>Alice Springs<.*>200 km</);
   });
