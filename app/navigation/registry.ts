@@ -37,3 +37,5 @@ export const FEATURES: Feature[] = [
   thingsFeature,
   transferFeature,
 ];
+
+export const SCREENS = FEATURES.flatMap(feature => feature.screens);

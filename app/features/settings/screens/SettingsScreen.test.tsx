@@ -1,0 +1,38 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { loadPreferences } from '@app/redux/persistence';
+import { press, pressTab, renderApp } from '@test/support/renderApp';
+
+test('stores the chosen default view', async () => {
+  const { services } = await renderApp();
+  await pressTab('Settings');
+
+  await press('Default view, Cards');
+  await press(/^Compact/, 'radio');
+
+  const preferences = await loadPreferences(services.preferenceStorage, 'USD');
+  expect(preferences.listView).toBe('compact');
+});
+
+test('finds a currency by its name and selects it', async () => {
+  await renderApp();
+  await pressTab('Settings');
+  await press('Currency, USD');
+
+  fireEvent.changeText(screen.getByLabelText('Search currencies'), 'yen');
+  await press('Yen, JPY', 'radio');
+
+  expect(
+    await screen.findByRole('button', { name: 'Currency, JPY' }),
+  ).toBeOnTheScreen();
+});
+
+test('keeps the currency when the picker is cancelled', async () => {
+  const { store } = await renderApp({ preferences: { currency: 'EUR' } });
+  await pressTab('Settings');
+  await press('Currency, EUR');
+
+  await press('Cancel');
+
+  expect(store.getState().preferences.currency).toBe('EUR');
+});
