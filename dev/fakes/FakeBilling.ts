@@ -9,16 +9,8 @@ import type {
 
 import type { KeyValueStore } from './FakeStorage';
 
-export const BILLING_OUTCOMES = [
-  'succeeds',
-  'cancels',
-  'fails',
-  'slow',
-  'pending',
-  'unreachable',
-] as const;
-
-export type BillingOutcome = (typeof BILLING_OUTCOMES)[number];
+type BillingOutcome =
+  'succeeds' | 'cancels' | 'fails' | 'slow' | 'pending' | 'unreachable';
 
 interface Purchase {
   productId: string;
@@ -31,14 +23,14 @@ const SLOW_DELAY_MS = 4000;
 
 const PACKAGES: BillingPackage[] = [
   {
-    id: 'holdall.plus.monthly',
+    id: 'app.holdall.plus.monthly',
     period: 'monthly',
     displayPrice: '$2.99',
     price: '2.99',
     currency: 'USD',
   },
   {
-    id: 'holdall.plus.annual',
+    id: 'app.holdall.plus.annual',
     period: 'annual',
     displayPrice: '$24.99',
     price: '24.99',

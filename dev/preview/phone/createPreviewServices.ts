@@ -1,0 +1,34 @@
+import type { Services } from '@app/services/Services';
+import type { Fakes } from '@dev/fakes/createFakes';
+import { createFakeViews } from '@dev/fakes/views/createFakeViews';
+import type { BlobFileStore } from '@web/files/BlobFileStore';
+import { canvasImageResizer } from '@web/files/canvasImageResizer';
+
+import { getApiUrl } from '../apiUrl';
+import type { PreviewOptions } from '../options';
+import { documentPicker, photoLibrary, sharing } from './browserPickers';
+import { canvasImageAnalyzer } from './canvasImageAnalyzer';
+import { HtmlView, PdfView } from './frameViews';
+import { openPersistentDatabase } from './persistentDatabase';
+
+export function createPreviewServices(
+  options: PreviewOptions,
+  fakes: Fakes,
+  files: BlobFileStore,
+): Services {
+  return {
+    ...fakes,
+    platform: options.platform,
+    locale: options.locale,
+    regionCurrency: 'USD',
+    config: { apiUrl: getApiUrl(options), linkDomain: null },
+    openDatabase: openPersistentDatabase,
+    files,
+    imageResizer: canvasImageResizer,
+    imageAnalyzer: canvasImageAnalyzer,
+    photoLibrary,
+    documentPicker,
+    sharing,
+    views: { ...createFakeViews(fakes.camera), HtmlView, PdfView },
+  };
+}

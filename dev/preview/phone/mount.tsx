@@ -1,0 +1,85 @@
+import './phone.css';
+
+import { createNavigationContainerRef } from '@react-navigation/native';
+import iconFontUrl from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf?url';
+import type { Root } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
+
+import { lookUpThing } from '@data/things/deletedThings';
+import { type Launch, launchApp } from '@app/launch/launchApp';
+import type { Routes } from '@app/navigation/routes';
+import { updatePreferences } from '@app/redux/preferencesSlice';
+import type { Services } from '@app/services/Services';
+import { createFakes } from '@dev/fakes/createFakes';
+import { addHousehold, getSampleThingId } from '@dev/sample/addHousehold';
+
+import { parseOptions } from '../options';
+import { enforceAirplaneMode } from './airplaneMode';
+import { createPreviewServices } from './createPreviewServices';
+import { eraseDatabase } from './persistentDatabase';
+import { PersistentFileStore } from './PersistentFileStore';
+import { Phone } from './Phone';
+import { createCameraScene, getSamplePicture } from './samplePictures';
+
+const options = parseOptions(window.location.search);
+
+async function launchPreview(services: Services): Promise<Launch> {
+  const launch = await launchApp(services);
+  const { inventory, store } = launch;
+  if (options.sample || options.onboarded) {
+    store.dispatch(updatePreferences({ hasFinishedOnboarding: true }));
+  }
+  const lookup = await lookUpThing(
+    inventory.database,
+    getSampleThingId('Garage'),
+  );
+  if (options.sample && lookup.status === 'unknown') {
+    await addHousehold(inventory, getSamplePicture);
+  }
+  return launch;
+}
+
+function loadFonts(): Promise<unknown> {
+  document.fonts.add(
+    new FontFace('MaterialDesignIcons', `url(${iconFontUrl})`),
+  );
+  return Promise.all(
+    ['MaterialDesignIcons', 'Inter Variable', 'Roboto Variable'].map(family =>
+      document.fonts.load(`16px "${family}"`),
+    ),
+  );
+}
+
+export async function mount(root: Root): Promise<void> {
+  const fakes = createFakes(window.localStorage, createCameraScene());
+  const files = new PersistentFileStore();
+  const services = createPreviewServices(options, fakes, files);
+  const navigation = createNavigationContainerRef<Routes>();
+
+  document.documentElement.dataset.platform = options.platform;
+  // Hides the inactive tabs, as a phone does.
+  enableScreens();
+  enforceAirplaneMode(fakes.network, services.config.apiUrl);
+  fakes.links.initialUrl = options.link ?? null;
+  window.preview = {
+    ...fakes,
+    navigation,
+    disk: files,
+    async eraseDevice() {
+      root.unmount();
+      window.localStorage.clear();
+      await Promise.all([eraseDatabase(), files.erase()]);
+    },
+  };
+
+  await Promise.all([files.load(), loadFonts()]);
+  root.render(
+    <Phone
+      options={options}
+      dialogs={fakes.dialogs}
+      services={services}
+      launch={launchPreview}
+      navigationRef={navigation}
+    />,
+  );
+}

@@ -1,0 +1,9 @@
+import './workbench.css';
+
+import type { Root } from 'react-dom/client';
+
+import { Workbench } from './Workbench';
+
+export function mount(root: Root): void {
+  root.render(<Workbench />);
+}
