@@ -1,0 +1,2 @@
+/** Stands in for a font file, which Jest cannot load. */
+export default 1;
