@@ -1,4 +1,3 @@
-import { mdiMapMarker } from '@mdi/js';
 import escapeHtml from 'escape-html';
 
 import type { Box, Label } from './layoutLabels';
@@ -6,10 +5,11 @@ import { LABEL_FONT_SIZE } from './layoutLabels';
 import type { MapColors } from './mapColors';
 import type { Viewport } from './viewport';
 
-/** The marker glyph is drawn in a square of 24, with its tip at (12, 22). */
-const PIN_SCALE = 1.5;
-const PIN_HALF_WIDTH = 7 * PIN_SCALE;
-const PIN_HEIGHT = 20 * PIN_SCALE;
+/** The pin's tip is at the origin. */
+const PIN_PATH =
+  'M0 0C-5-6-10.5-13-10.5-19.5a10.5 10.5 0 0 1 21 0C10.5-13 5-6 0 0z';
+const PIN_HALF_WIDTH = 10.5;
+const PIN_HEIGHT = 30;
 const MIN_HALO_RADIUS = 11;
 
 const SCALE_BAR_LENGTH = 40;
@@ -34,10 +34,9 @@ export function drawPin(
   return [
     `<g transform="translate(${anchor.x} ${anchor.y})" fill="${colors.pin}">`,
     `<circle r="${haloRadius}" opacity="0.18"/>`,
-    `<g transform="scale(${PIN_SCALE}) translate(-12 -22)">`,
-    `<circle cx="12" cy="9" r="4" fill="${colors.pinCenter}"/>`,
-    `<path d="${mdiMapMarker}"/>`,
-    '</g></g>',
+    `<path d="${PIN_PATH}"/>`,
+    `<circle cy="${PIN_HALF_WIDTH - PIN_HEIGHT}" r="3.8" fill="${colors.pinCenter}"/>`,
+    '</g>',
   ].join('');
 }
 

@@ -155,8 +155,16 @@ table {
 
 th,
 td {
-  padding: 0.75rem 0 0.75rem 1rem;
+  padding: 0.75rem 0.5rem;
   text-align: left;
+}
+
+td {
+  white-space: nowrap;
+}
+
+tr > :first-child {
+  padding-left: 1rem;
 }
 
 th {

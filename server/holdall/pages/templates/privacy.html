@@ -23,9 +23,8 @@ A list of what you own is personal. This page says what {{ operator_name }} (“
   <dd>A record of each signed-in session, and a random id for the device that made each change, to notice conflicting edits.</dd>
   <dt>Your subscription</dt>
   <dd>The store’s purchase reference, the product and its dates, to give you Plus. We never see your payment details.</dd>
-  <dt>Your network address</dt>
-  <dd>Used to limit repeated requests and keep the service safe.</dd>
 </dl>
+<p>With or without an account, we count requests from each network address to stop abuse. The count is kept briefly, under a hash of the address.</p>
 <p>Data is encrypted on its way to us. It is not end-to-end encrypted, so the people who run our servers are technically able to read it.</p>
 
 <h2>Location</h2>
