@@ -1,0 +1,15 @@
+import { trigger } from 'react-native-haptic-feedback';
+
+import type { Haptics } from '@app/services/Device';
+
+const FEEDBACK_TYPES = {
+  selection: 'selection',
+  success: 'notificationSuccess',
+  error: 'notificationError',
+} as const;
+
+export const haptics: Haptics = {
+  play(feedback) {
+    trigger(FEEDBACK_TYPES[feedback], { ignoreAndroidSystemSettings: false });
+  },
+};
