@@ -28,6 +28,8 @@ export interface LabeledInputProps extends Pick<
   onBlur?(): void;
   inputRef?(input: NativeTextInput | null): void;
   hasError?: boolean;
+  /** The lines that an empty multiline field shows. */
+  minLineCount?: number;
   /** A control at the end of the field, at most 64 wide. */
   trailing?: ReactNode;
 }
@@ -38,6 +40,7 @@ export function OutlinedInput({
   accessibilityLabel = label,
   inputRef,
   hasError,
+  minLineCount = 1,
   trailing,
   ...props
 }: LabeledInputProps): ReactElement {
@@ -52,7 +55,12 @@ export function OutlinedInput({
         aria-label={accessibilityLabel}
         error={hasError}
         style={{ fontSize: typography.body.fontSize }}
-        contentStyle={Boolean(trailing) && styles.withTrailing}
+        contentStyle={[
+          Boolean(trailing) && styles.withTrailing,
+          minLineCount > 1 && {
+            minHeight: minLineCount * typography.body.lineHeight,
+          },
+        ]}
       />
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </View>

@@ -25,6 +25,7 @@ export function RowInput({
   accessibilityLabel = label,
   inputRef,
   hasError,
+  minLineCount = 1,
   leading,
   trailing,
   isInline = false,
@@ -64,7 +65,7 @@ export function RowInput({
           aria-label={accessibilityLabel}
           scrollEnabled={false}
           style={[
-            { fontSize, fontWeight, minHeight: lineHeight },
+            { fontSize, fontWeight, minHeight: minLineCount * lineHeight },
             !isStacked && styles.inlineInput,
           ]}
         />

@@ -1,5 +1,5 @@
 import type { ThingIconName } from '@data/design/thingIcons';
-import type { ThingColor , ThingKind } from '@data/records/thing';
+import type { ThingColor, ThingKind } from '@data/records/thing';
 
 export type EditorRoutes = {
   ThingEditor:

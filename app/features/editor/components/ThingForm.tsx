@@ -1,0 +1,71 @@
+import { useRef } from 'react';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
+
+import { ModalScreen } from '@app/components/screen/ModalScreen';
+import { PhotoStrip } from '@app/features/photos/components/PhotoStrip';
+
+import { useThingEditor } from '../hooks/useThingEditor';
+import type { ThingDraft } from '../ThingDraft';
+import { DetailsSection } from './DetailsSection';
+import { KindField } from './KindField';
+import { NameSection } from './NameSection';
+import { OverviewSection } from './OverviewSection';
+import { PlaceSection } from './PlaceSection';
+import { PurchaseSection } from './PurchaseSection';
+import { ThingLimitBanner } from './ThingLimitBanner';
+
+interface ThingFormProps {
+  title: string;
+  draft: ThingDraft;
+  onSaved(thingId: string): void;
+}
+
+export function ThingForm({
+  title,
+  draft,
+  onSaved,
+}: ThingFormProps): ReactElement {
+  const scrollView = useRef<ScrollView>(null);
+  const {
+    thingId,
+    form: { control },
+    attachments,
+    limitError,
+    save,
+  } = useThingEditor({
+    draft,
+    onSaved,
+    onRefused: () => scrollView.current?.scrollTo({ y: 0 }),
+  });
+  const coverField = useController({ control, name: 'coverPhotoId' }).field;
+
+  return (
+    <ModalScreen
+      isForm
+      title={title}
+      scrollRef={scrollView}
+      confirm={{
+        label: 'Save',
+        onPress: save.run,
+        isLoading: save.isRunning,
+        isDisabled: attachments.pendingCount > 0,
+      }}
+    >
+      {limitError && <ThingLimitBanner error={limitError} onRetry={save.run} />}
+      <PhotoStrip
+        attachments={attachments}
+        otherPhotoCount={draft.stored?.entryPhotoCount ?? 0}
+        coverPhotoId={coverField.value}
+        onChooseCover={coverField.onChange}
+      />
+      <NameSection control={control} autoFocus={!draft.stored} />
+      <KindField control={control} />
+      <OverviewSection control={control} thingId={thingId} />
+      <PlaceSection control={control} />
+      <PurchaseSection control={control} />
+      <DetailsSection control={control} />
+    </ModalScreen>
+  );
+}

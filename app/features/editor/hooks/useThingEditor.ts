@@ -1,0 +1,112 @@
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { UseFormReturn } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
+import { v4 as createUuid } from 'uuid';
+
+import type { AttachmentDrafts } from '@app/features/photos/hooks/useAttachmentDrafts';
+import { useAttachmentDrafts } from '@app/features/photos/hooks/useAttachmentDrafts';
+import type { Action } from '@app/hooks/useAction';
+import { useAction } from '@app/hooks/useAction';
+import { useDiscardConfirmation } from '@app/hooks/useDiscardConfirmation';
+import { useLatestCallback } from '@app/hooks/useLatestCallback';
+import type { ThingLimitError } from '@data/errors';
+import { ValidationError } from '@data/errors';
+import { useInventory } from '@data/hooks/useInventory';
+import type { ThingFields } from '@data/records/thing';
+import { copyPhoto } from '@data/things/duplicateThing';
+import { saveThing } from '@data/things/saveThing';
+import type { ThingFormValues } from '@data/things/thingForm';
+import {
+  createThingFormSchema,
+  toThingFormValues,
+} from '@data/things/thingForm';
+
+import type { ThingDraft } from '../ThingDraft';
+import { useThingLimitGuard } from './useThingLimitGuard';
+
+interface ThingEditorOptions {
+  draft: ThingDraft;
+  onSaved(thingId: string): void;
+  /** Called when a rule that spans Things refuses the save. */
+  onRefused(): void;
+}
+
+interface ThingEditor {
+  thingId: string;
+  form: UseFormReturn<ThingFormValues, unknown, ThingFields>;
+  attachments: AttachmentDrafts;
+  limitError: ThingLimitError | null;
+  save: Action<[]>;
+}
+
+export function useThingEditor({
+  draft,
+  onSaved,
+  onRefused,
+}: ThingEditorOptions): ThingEditor {
+  const inventory = useInventory();
+  const [{ fields: initialFields, stored, photosToCopy }] = useState(draft);
+  const [thingId] = useState(() => stored?.id ?? createUuid());
+  const [schema] = useState(() => createThingFormSchema(inventory.locale));
+  const [isSaved, setIsSaved] = useState(false);
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: toThingFormValues(initialFields, inventory.locale),
+  });
+  const attachments = useAttachmentDrafts(stored?.photos ?? []);
+  const { limitError, writeWithinLimit } = useThingLimitGuard();
+  const { allowRemoval } = useDiscardConfirmation(
+    form.formState.isDirty || attachments.hasChanges,
+  );
+
+  const importSources = useLatestCallback(attachments.importSources);
+  useEffect(() => {
+    if (photosToCopy) {
+      void importSources(photosToCopy, copyPhoto);
+    }
+  }, [photosToCopy, importSources]);
+
+  async function saveFields(fields: ThingFields): Promise<void> {
+    Keyboard.dismiss();
+    const edit = {
+      id: thingId,
+      fields,
+      initialFields: stored && initialFields,
+      attachments: attachments.getEdit(),
+    };
+    try {
+      if (await writeWithinLimit(() => saveThing(inventory, edit))) {
+        setIsSaved(true);
+        allowRemoval();
+        onSaved(thingId);
+      } else {
+        onRefused();
+      }
+    } catch (error) {
+      if (
+        !(error instanceof ValidationError) ||
+        (error.field !== 'parentId' && error.field !== 'kind')
+      ) {
+        throw error;
+      }
+      form.setError(error.field, { message: error.message });
+      onRefused();
+    }
+  }
+
+  const save = useAction(
+    () => form.handleSubmit(saveFields)(),
+    'Couldn’t save',
+  );
+
+  // Save stays busy while the modal closes, when a second tap would close the screen beneath.
+  return {
+    thingId,
+    form,
+    attachments,
+    limitError,
+    save: { run: save.run, isRunning: save.isRunning || isSaved },
+  };
+}

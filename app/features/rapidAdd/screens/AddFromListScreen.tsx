@@ -1,0 +1,107 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+
+import { Banner } from '@app/components/Banner';
+import { FormGroup } from '@app/components/form/FormGroup';
+import { TextField } from '@app/components/form/TextField';
+import { ModalScreen } from '@app/components/screen/ModalScreen';
+import { useToast } from '@app/components/toast/useToast';
+import { useThingLimitGuard } from '@app/features/editor/hooks/useThingLimitGuard';
+import { useAction } from '@app/hooks/useAction';
+import { useDiscardConfirmation } from '@app/hooks/useDiscardConfirmation';
+import type { ScreenProps } from '@app/navigation/routes';
+import { usePreferences } from '@app/redux/hooks';
+import { useInventory, useThingUsage } from '@data/hooks/useInventory';
+import { createThingFields } from '@data/records/thing';
+import { nameListSchema, parseNameList } from '@data/things/nameList';
+import { createThings } from '@data/things/saveThing';
+import { formatCount } from '@data/values/formatCount';
+
+const formSchema = z.object({ names: nameListSchema });
+
+export function AddFromListScreen({
+  route,
+  navigation,
+}: ScreenProps<'AddFromList'>): ReactElement {
+  const { parentId } = route.params;
+  const inventory = useInventory();
+  const { currency } = usePreferences();
+  const { thingCount, thingLimit } = useThingUsage();
+  const showToast = useToast();
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { names: '' },
+  });
+  const nameCount = parseNameList(
+    useWatch({ control: form.control, name: 'names' }),
+  ).length;
+  const { limitError, writeWithinLimit } = useThingLimitGuard();
+  const { allowRemoval } = useDiscardConfirmation(nameCount > 0);
+  const availableCount = (thingLimit ?? Infinity) - thingCount;
+  const path = inventory.catalog.formatPath(parentId);
+
+  async function addNames(names: string[], addedCount: number): Promise<void> {
+    const fieldsList = names
+      .slice(0, addedCount)
+      .map(name => createThingFields({ name, parentId, currency }));
+    if (!(await writeWithinLimit(() => createThings(inventory, fieldsList)))) {
+      return;
+    }
+    const remainingNames = names.slice(addedCount);
+    showToast({ message: `Added ${formatCount(fieldsList.length, 'Thing')}` });
+    form.setValue('names', remainingNames.join('\n'));
+    if (remainingNames.length === 0) {
+      allowRemoval();
+      navigation.goBack();
+    }
+  }
+
+  const add = useAction(
+    (addedCount: number) =>
+      form.handleSubmit(({ names }) => addNames(names, addedCount))(),
+    'Couldn’t save',
+  );
+  const addAvailableAction = {
+    label: `Add the first ${availableCount}`,
+    onPress: () => add.run(availableCount),
+  };
+
+  return (
+    <ModalScreen
+      isForm
+      title="Paste a list"
+      confirm={{
+        label: 'Add',
+        onPress: () => add.run(nameCount),
+        isLoading: add.isRunning,
+      }}
+    >
+      {limitError && nameCount > availableCount && (
+        <Banner
+          tone="warning"
+          icon="lock-outline"
+          title={`${formatCount(nameCount, 'name')} not added yet`}
+          message={limitError.message}
+          actions={[
+            { label: 'See plans', onPress: () => add.run(nameCount) },
+            ...(availableCount > 0 ? [addAvailableAction] : []),
+          ]}
+        />
+      )}
+      <FormGroup
+        footer={`${nameCount === 0 ? 'Each line becomes an item' : `Adds ${formatCount(nameCount, 'item')}`}${path && ` in ${path}`}.`}
+      >
+        <TextField
+          control={form.control}
+          name="names"
+          label="Names, one a line"
+          multiline
+          minLineCount={8}
+          autoFocus
+        />
+      </FormGroup>
+    </ModalScreen>
+  );
+}
