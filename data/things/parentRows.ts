@@ -10,7 +10,9 @@ export type ParentRow = Pick<TreeRow, 'thing' | 'lastSiblingFlags'>;
 export function listParentRows(catalog: Catalog, query: string): ParentRow[] {
   const searchText = query.trim();
   if (searchText === '') {
-    return listBranches(catalog, catalog.getTopLevel()).flatMap(root => flattenTree(catalog, root));
+    return listBranches(catalog, catalog.getTopLevel()).flatMap(root =>
+      flattenTree(catalog, root),
+    );
   }
   return listBranches(catalog, catalog.getAll('name'))
     .filter(thing => includesText(thing.name, searchText))

@@ -1,12 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING } from '@data/design/tokens';
 import { EmptyState } from '@app/components/EmptyState';
 import { ListCell } from '@app/components/list/ListCell';
 import { SearchField } from '@app/components/SearchField';
+import { SPACING } from '@data/design/tokens';
 
 interface SearchableListProps<Item> {
   placeholder: string;

@@ -5,7 +5,6 @@ import { findParentProblem, HIERARCHY_MESSAGES } from '@data/things/hierarchy';
 import type { ParentRow } from '@data/things/parentRows';
 import type { TreeNode } from '@data/things/tree';
 
-
 /** Returns the first reason why one of `movedThings` cannot go in the parent. */
 export function findMoveProblem(
   catalog: Catalog,

@@ -1,11 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-
 import { Icon } from '@app/components/Icon';
 import { ListRow } from '@app/components/list/ListRow';
 import { ThingPicture } from '@app/components/ThingPicture';
-import { TreeIndent } from '@app/features/spaces/components/TreeIndent';
+import { TreeIndent } from '@app/components/TreeIndent';
 import { useAnnouncement } from '@app/hooks/useAnnouncement';
 import { useTheme } from '@app/theme/useTheme';
 import { SPACING } from '@data/design/tokens';
@@ -58,7 +57,7 @@ export function ParentOption({
       leading={
         <>
           <TreeIndent lastSiblingFlags={lastSiblingFlags} />
-{!isLargeText && (
+          {!isLargeText && (
             <View style={isDimmed && styles.dimmed}>
               <ThingPicture thing={thing} size={40} />
             </View>
@@ -78,6 +77,6 @@ export function ParentOption({
 
 const styles = StyleSheet.create({
   row: { paddingLeft: SPACING.md },
-  
+
   dimmed: { opacity: 0.45 },
 });

@@ -6,8 +6,8 @@ import { useReturnResult } from '@app/navigation/results';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useInventory } from '@data/hooks/useInventory';
 import { undoChanges } from '@data/inventory/undoChanges';
-import { moveThings } from '@data/things/moveThings';
 import { describeThings } from '@data/things/describeThing';
+import { moveThings } from '@data/things/moveThings';
 
 import { ParentChooser } from '../components/ParentChooser';
 
