@@ -1,9 +1,11 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from typing import Any
 
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
+from holdall.accounts.endpoints import router as account_router
 from holdall.auth.endpoints import router as auth_router
 from holdall.billing.endpoints import router as billing_router
 from holdall.billing.verifier import PurchaseVerifiers
@@ -11,17 +13,29 @@ from holdall.database import create_api_engine
 from holdall.errors import ErrorCode, add_error_handlers, document_errors
 from holdall.geocoding.endpoints import router as geocoding_router
 from holdall.health.endpoints import router as health_router
+from holdall.live.endpoints import router as live_router
+from holdall.live.hub import Hub
+from holdall.live.schemas import SocketEvent, SocketHello
 from holdall.mail import Mailer
+from holdall.media.endpoints import router as media_router
+from holdall.media.schemas import UploadForm
 from holdall.media.storage import MediaStorage
 from holdall.middleware import ResponseMiddleware
+from holdall.openapi import build_openapi
 from holdall.pages.endpoints import router as pages_router
 from holdall.settings import Settings
+from holdall.sync.endpoints import router as sync_router
+from holdall.sync.schemas import PushRequest
 
 DEFAULT_MAX_BODY_BYTES = 64 * 1024
 
 ROUTERS = (
     health_router,
     auth_router,
+    account_router,
+    sync_router,
+    live_router,
+    media_router,
     billing_router,
     geocoding_router,
     pages_router,
@@ -41,7 +55,14 @@ def create_app(
     app.state.mailer = mailer
     app.state.storage = storage
     app.state.purchase_verifiers = purchase_verifiers
+    app.state.hub = Hub()
+    if settings.web_directory.is_dir():
+        app.frontend("/", directory=settings.web_directory, fallback="index.html")
     return app
+
+
+def describe_api() -> dict[str, Any]:
+    return build_openapi(create_routed_app(), PushRequest, UploadForm, SocketHello, SocketEvent)
 
 
 def create_routed_app() -> FastAPI:
@@ -70,5 +91,6 @@ def create_routed_app() -> FastAPI:
 
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
-    yield
+    async with app.state.hub.listen(app.state.settings.database_url):
+        yield
     await app.state.engine.dispose()

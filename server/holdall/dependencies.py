@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 from starlette.requests import HTTPConnection
 
 from holdall.database import create_session
+from holdall.media.storage import MediaStorage
 from holdall.settings import Settings
 
 
@@ -21,6 +22,12 @@ async def get_engine(connection: HTTPConnection) -> AsyncEngine:
     return engine
 
 
+async def get_storage(connection: HTTPConnection) -> MediaStorage:
+    storage: MediaStorage = connection.app.state.storage
+    return storage
+
+
+Storage = Annotated[MediaStorage, Depends(get_storage)]
 AppSettings = Annotated[Settings, Depends(get_settings)]
 Engine = Annotated[AsyncEngine, Depends(get_engine)]
 

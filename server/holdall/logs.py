@@ -4,7 +4,7 @@ import logging
 import traceback
 
 
-def configure_logging(level: int = logging.INFO) -> None:
+def configure_logging(level: str) -> None:
     logging.basicConfig(level=level, format="%(asctime)s %(levelname)s %(name)s %(message)s")
     # Both log whole URLs: the coordinates of /geocode and the purchase tokens of Google Play.
     logging.getLogger("uvicorn.access").disabled = True

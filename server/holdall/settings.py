@@ -3,7 +3,7 @@
 from pathlib import Path
 from typing import Literal
 
-from pydantic import HttpUrl, PositiveInt, SecretStr, field_validator
+from pydantic import EmailStr, FilePath, HttpUrl, PositiveInt, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
@@ -18,6 +18,7 @@ class Settings(BaseSettings):
     public_url: HttpUrl
     media_url: str = Path("media").resolve().as_uri()
     broker_url: str | None = None
+    log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
     web_directory: Path = Path(__file__).parents[2] / "web" / "dist"
 
     mail_sender: str
@@ -26,6 +27,14 @@ class Settings(BaseSettings):
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
+
+    operator_name: str | None = None
+    contact_email: EmailStr | None = None
+    apple_team_id: str | None = None
+    android_certificate_fingerprints: list[str] = []
+    app_store_root_certificate: FilePath | None = None
+    app_store_accepts_sandbox: bool = False
+    google_play_service_account: FilePath | None = None
 
     codes_per_address_per_hour: PositiveInt = 5
     sign_in_requests_per_client_per_hour: PositiveInt = 60

@@ -7,14 +7,15 @@ from fastapi.testclient import TestClient
 from sqlalchemy import Connection, create_engine
 from sqlalchemy.ext.asyncio import AsyncEngine
 
+from dev.server.databases import create_temporary_database
+from dev.server.inbox import Inbox
 from holdall.app import create_app
 from holdall.billing.verifier import PurchaseVerifiers
 from holdall.database import build_url, create_job_engine
 from holdall.media.storage import MediaStorage
 from holdall.models import metadata
 from holdall.settings import Settings
-from tests.support.accounts import RecordingMailer, User, sign_in
-from tests.support.databases import create_temporary_database
+from tests.support.accounts import User, sign_in
 
 PUBLIC_URL = "https://holdall.example.com"
 
@@ -66,8 +67,8 @@ def settings(database: Connection, database_url: str, tmp_path: Path) -> Setting
 
 
 @pytest.fixture
-def mailer() -> RecordingMailer:
-    return RecordingMailer()
+def inbox() -> Inbox:
+    return Inbox()
 
 
 @pytest.fixture
@@ -83,12 +84,12 @@ def purchase_verifiers() -> PurchaseVerifiers:
 @pytest.fixture
 def app(
     settings: Settings,
-    mailer: RecordingMailer,
+    inbox: Inbox,
     storage: MediaStorage,
     purchase_verifiers: PurchaseVerifiers,
 ) -> FastAPI:
     return create_app(
-        settings, mailer=mailer, storage=storage, purchase_verifiers=purchase_verifiers
+        settings, mailer=inbox, storage=storage, purchase_verifiers=purchase_verifiers
     )
 
 
@@ -99,10 +100,10 @@ def client(app: FastAPI) -> Iterator[TestClient]:
 
 
 @pytest.fixture
-def user(client: TestClient, mailer: RecordingMailer) -> User:
-    return sign_in(client, mailer, "owner@example.com")
+def user(client: TestClient, inbox: Inbox) -> User:
+    return sign_in(client, inbox, "owner@example.com")
 
 
 @pytest.fixture
-def other_user(client: TestClient, mailer: RecordingMailer) -> User:
-    return sign_in(client, mailer, "other@example.com")
+def other_user(client: TestClient, inbox: Inbox) -> User:
+    return sign_in(client, inbox, "other@example.com")

@@ -1,9 +1,9 @@
 from fastapi import FastAPI
 from fastapi.testclient import TestClient
 
+from dev.server.databases import replace_database_name
 from holdall.database import create_api_engine
 from holdall.settings import Settings
-from tests.support.databases import replace_database_name
 
 
 def test_health_succeeds_when_the_database_answers(client: TestClient) -> None:

@@ -1,10 +1,13 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 
 from sqlalchemy import BigInteger
 from sqlalchemy.orm import Mapped, mapped_column
 
 from holdall.clock import get_now
 from holdall.database import ID_TYPE, Base, create_id
+
+# How long devices have to send what a restored backup lacks, before anything is removed.
+RESTORE_GRACE = timedelta(days=30)
 
 
 class Account(Base):
@@ -30,6 +33,10 @@ class Account(Base):
     @property
     def has_plus(self) -> bool:
         return self.plus_expires_at is not None and self.plus_expires_at > get_now()
+
+    @property
+    def is_recently_restored(self) -> bool:
+        return self.restored_at is not None and self.restored_at + RESTORE_GRACE > get_now()
 
     def allocate_version(self) -> int:
         self.version += 1

@@ -1,12 +1,13 @@
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from holdall.accounts.models import Account
 from holdall.errors import ApiError, ErrorCode
-from holdall.live.events import publish_change
+from holdall.live.events import publish_change, publish_revocation
+from holdall.media.models import MediaDeletion
 
 
 async def get_account(session: AsyncSession, account_id: str) -> Account:
@@ -42,3 +43,10 @@ async def set_entitlement(
     account.plus_expires_at = expires_at
     account.plus_will_renew = will_renew
     await publish_change(session, account.id)
+
+
+async def delete_account(session: AsyncSession, account_id: str) -> None:
+    """Delete the account with its sessions and records, and queue its files for the worker."""
+    await session.execute(delete(Account).where(Account.id == account_id))
+    session.add(MediaDeletion(owner_id=account_id))
+    await publish_revocation(session, account_id)

@@ -17,6 +17,11 @@ def set_session_cookie(response: Response, settings: Settings, token: str) -> No
     _write_cookie(response, settings, token, COOKIE_LIFETIME)
 
 
+def renew_session_cookie(request: HTTPConnection, response: Response, settings: Settings) -> None:
+    if token := request.cookies.get(COOKIE_NAME):
+        set_session_cookie(response, settings, token)
+
+
 def clear_session_cookie(response: Response, settings: Settings) -> None:
     _write_cookie(response, settings, "", timedelta(0))
 

@@ -28,7 +28,7 @@ class MediaStorage:
     async def write(
         self, owner_id: str, attachment_id: str, variant: Variant, content: BinaryIO | bytes
     ) -> None:
-        path = _build_path(owner_id, attachment_id, variant)
+        path = build_object_path(owner_id, attachment_id, variant)
         await self._store.put_async(path, content)
         if isinstance(self._store, LocalStore) and self._store.prefix:
             await asyncio.to_thread(_flush_to_disk, self._store.prefix / path)
@@ -37,14 +37,14 @@ class MediaStorage:
         self, owner_id: str, attachment_id: str, variant: Variant
     ) -> tuple[int, AsyncIterable[bytes]]:
         """Return an object's size and chunks, or raise FileNotFoundError."""
-        result = await self._store.get_async(_build_path(owner_id, attachment_id, variant))
+        result = await self._store.get_async(build_object_path(owner_id, attachment_id, variant))
         size = result.meta["size"]
         return size, (bytes(chunk) async for chunk in result.stream(DOWNLOAD_CHUNK_BYTES))
 
     async def delete(self, owner_id: str, attachment_id: str) -> None:
         for variant in VARIANTS:
             with suppress(FileNotFoundError):
-                await self._store.delete_async(_build_path(owner_id, attachment_id, variant))
+                await self._store.delete_async(build_object_path(owner_id, attachment_id, variant))
 
     async def list_attachment_ids(self, owner_id: str) -> set[str]:
         """Return the ids that have an object of any variant."""
@@ -67,7 +67,7 @@ class MediaStorage:
                 yield meta["path"], meta["size"]
 
 
-def _build_path(owner_id: str, attachment_id: str, variant: Variant) -> str:
+def build_object_path(owner_id: str, attachment_id: str, variant: Variant) -> str:
     return f"{owner_id}/{attachment_id}.{variant}"
 
 

@@ -1,18 +1,8 @@
 from dataclasses import dataclass
-from email.message import EmailMessage
 
 from httpx2 import Client
 
-
-class RecordingMailer:
-    def __init__(self) -> None:
-        self.messages: dict[str, EmailMessage] = {}
-
-    async def send(self, message: EmailMessage, recipient: str) -> None:
-        self.messages[recipient] = message
-
-    def get_code(self, email: str) -> str:
-        return str(self.messages[email]["Subject"])[:6]
+from dev.server.inbox import Inbox
 
 
 @dataclass(frozen=True)
@@ -36,6 +26,6 @@ def redeem_code(client: Client, email: str, code: str) -> User:
     return User(body["account"]["userId"], email, body["token"])
 
 
-def sign_in(client: Client, mailer: RecordingMailer, email: str) -> User:
+def sign_in(client: Client, inbox: Inbox, email: str) -> User:
     client.post("/auth/code", json={"email": email}).raise_for_status()
-    return redeem_code(client, email, mailer.get_code(email))
+    return redeem_code(client, email, inbox.get_code(email))

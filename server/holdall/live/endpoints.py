@@ -1,0 +1,11 @@
+from fastapi import APIRouter, WebSocket
+
+from holdall.dependencies import AppSettings, Engine
+from holdall.live.service import LiveSocket
+
+router = APIRouter()
+
+
+@router.websocket("/sync/live")
+async def stream_events(websocket: WebSocket, engine: Engine, settings: AppSettings) -> None:
+    await LiveSocket(websocket, engine, settings).serve(websocket.app.state.hub)

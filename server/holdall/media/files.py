@@ -1,0 +1,107 @@
+"""Keeps the file rows, the attachments' `remoteKey` and the account's usage in agreement."""
+
+from collections.abc import Collection, Iterable
+
+from sqlalchemy import delete, func, insert, select
+
+from holdall.database import is_any_of
+from holdall.media.content import JPEG
+from holdall.media.models import MediaDeletion, MediaFile
+from holdall.media.storage import MediaStorage
+from holdall.sync.records import Record
+from holdall.sync.repository import RecordRepository
+
+
+def build_remote_key(owner_id: str, attachment_id: str) -> str:
+    return f"{owner_id}.{attachment_id}"
+
+
+async def register_files(repository: RecordRepository, files: list[tuple[Record, int]]) -> None:
+    """Record that the storage has the file of each attachment, with the given size in bytes."""
+    owner_id = repository.account.id
+    rows = [
+        {
+            "owner_id": owner_id,
+            "attachment_id": attachment.id,
+            "mime": attachment.document["mime"],
+            "size_bytes": size_bytes,
+        }
+        for attachment, size_bytes in files
+    ]
+    await repository.session.execute(insert(MediaFile), rows)
+    await repository.save(
+        attachment.with_fields({"remoteKey": build_remote_key(owner_id, attachment.id)})
+        for attachment, _ in files
+    )
+    await _update_usage(repository)
+
+
+async def release_files(repository: RecordRepository) -> None:
+    """Free the bytes of the attachments that this transaction deleted or purged."""
+    attachment_ids = [
+        record.id
+        for record in repository.saved.values()
+        if record.collection == "attachments" and not record.is_live
+    ]
+    if attachment_ids and (released_ids := await _delete_rows(repository, attachment_ids)):
+        owner_id = repository.account.id
+        await repository.session.execute(
+            insert(MediaDeletion),
+            [{"owner_id": owner_id, "attachment_id": id_} for id_ in released_ids],
+        )
+
+
+async def reclaim_files(
+    repository: RecordRepository, storage: MediaStorage, writes: Iterable[Record]
+) -> None:
+    """After a restore, give re-pushed attachments the objects that were uploaded for them."""
+    if not repository.account.is_recently_restored:
+        return
+    attachments = [
+        record
+        for record in (repository.saved[write.id] for write in writes)
+        if record.collection == "attachments" and record.is_live
+        if record.document["remoteKey"] is None
+    ]
+    if not attachments:
+        return
+    sizes = await storage.list_original_sizes(repository.account.id)
+    if files := [(record, sizes[record.id]) for record in attachments if record.id in sizes]:
+        await register_files(repository, files)
+
+
+async def forget_missing_files(repository: RecordRepository, storage: MediaStorage) -> None:
+    """Clear the `remoteKey` of each file that the storage lacks, so that a device uploads it."""
+    owner_id = repository.account.id
+    registered_ids = await repository.session.scalars(
+        select(MediaFile.attachment_id).where(MediaFile.owner_id == owner_id)
+    )
+    missing_ids = set(registered_ids) - (await storage.list_original_sizes(owner_id)).keys()
+    await _delete_rows(repository, missing_ids)
+    attachments = await repository.load(missing_ids)
+    await repository.save(item.with_fields({"remoteKey": None}) for item in attachments.values())
+
+
+async def _delete_rows(repository: RecordRepository, attachment_ids: Collection[str]) -> list[str]:
+    deleted_ids = await repository.session.scalars(
+        delete(MediaFile)
+        .where(
+            MediaFile.owner_id == repository.account.id,
+            is_any_of(MediaFile.attachment_id, attachment_ids),
+        )
+        .returning(MediaFile.attachment_id)
+    )
+    await _update_usage(repository)
+    return list(deleted_ids)
+
+
+async def _update_usage(repository: RecordRepository) -> None:
+    account = repository.account
+    total = func.sum(MediaFile.size_bytes)
+    is_photo = MediaFile.mime == JPEG
+    result = await repository.session.execute(
+        select(total.filter(is_photo), total.filter(~is_photo)).where(
+            MediaFile.owner_id == account.id
+        )
+    )
+    account.photo_bytes, account.file_bytes = (int(size or 0) for size in result.one())

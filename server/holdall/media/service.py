@@ -1,0 +1,80 @@
+import asyncio
+from collections.abc import AsyncIterable
+from typing import BinaryIO, NamedTuple
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from holdall.accounts.models import Account
+from holdall.accounts.plans import get_plan
+from holdall.accounts.schemas import AccountResponse
+from holdall.accounts.service import lock_account
+from holdall.errors import ApiError, ErrorCode
+from holdall.live.events import publish_change
+from holdall.media.content import JPEG, Content, inspect_content
+from holdall.media.files import build_remote_key, register_files
+from holdall.media.models import MediaFile
+from holdall.media.schemas import UploadResponse
+from holdall.media.storage import MediaStorage, Variant
+from holdall.sync.records import Record
+from holdall.sync.repository import RecordRepository
+
+
+class Download(NamedTuple):
+    mime: str
+    size_bytes: int
+    chunks: AsyncIterable[bytes]
+
+
+async def store_upload(
+    session: AsyncSession, storage: MediaStorage, owner_id: str, attachment_id: str, file: BinaryIO
+) -> UploadResponse:
+    content = await asyncio.to_thread(inspect_content, file)
+
+    # The objects are written under the lock, which the deletion sweeps also take.
+    account = await lock_account(session, owner_id)
+    repository = RecordRepository(session, account)
+    attachment = (await repository.load([attachment_id])).get(attachment_id)
+    if attachment is None or attachment.collection != "attachments" or not attachment.is_live:
+        raise ApiError(ErrorCode.NOT_FOUND, "attachmentId does not name a live attachment.")
+
+    if attachment.document["remoteKey"] is None:
+        check_upload(account, attachment, content)
+        if content.thumbnail is not None:
+            await storage.write(owner_id, attachment_id, "thumbnail", content.thumbnail)
+        await storage.write(owner_id, attachment_id, "original", file)
+        await register_files(repository, [(attachment, content.size_bytes)])
+        await publish_change(session, owner_id)
+    return UploadResponse(
+        remote_key=build_remote_key(owner_id, attachment_id),
+        account=AccountResponse.from_account(account),
+    )
+
+
+def check_upload(account: Account, attachment: Record, content: Content) -> None:
+    if content.mime != attachment.document["mime"]:
+        message = f"file is {content.mime}, which differs from the attachment's mime."
+        raise ApiError(ErrorCode.UNSUPPORTED_MEDIA, message)
+    if content.size_bytes != attachment.document["bytes"]:
+        message = f"file has {content.size_bytes} bytes, which differs from the attachment's bytes."
+        raise ApiError(ErrorCode.INVALID_REQUEST, message)
+    used_bytes = account.photo_bytes + account.file_bytes
+    if used_bytes + content.size_bytes > get_plan(account).quota_bytes:
+        raise ApiError(ErrorCode.OVER_QUOTA, "file would exceed the storage quota.")
+
+
+async def open_download(
+    session: AsyncSession, storage: MediaStorage, owner_id: str, remote_key: str, variant: Variant
+) -> Download:
+    key_owner_id, attachment_id = remote_key.split(".")
+    mime = await session.scalar(
+        select(MediaFile.mime).where(
+            MediaFile.owner_id == owner_id, MediaFile.attachment_id == attachment_id
+        )
+    )
+    if key_owner_id != owner_id or mime is None or (variant == "thumbnail" and mime != JPEG):
+        raise ApiError(ErrorCode.NOT_FOUND, f"key has no {variant}.")
+    try:
+        return Download(mime, *await storage.read(owner_id, attachment_id, variant))
+    except FileNotFoundError:
+        raise ApiError(ErrorCode.NOT_FOUND, f"The storage lacks the {variant} of key.") from None

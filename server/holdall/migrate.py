@@ -1,0 +1,14 @@
+from pathlib import Path
+
+from alembic import command
+from alembic.config import Config
+
+PYPROJECT_PATH = Path(__file__).parents[1] / "pyproject.toml"
+
+
+def create_alembic_config(database_url: str) -> Config:
+    return Config(toml_file=PYPROJECT_PATH, attributes={"database_url": database_url})
+
+
+def migrate_database(database_url: str) -> None:
+    command.upgrade(create_alembic_config(database_url), "head")

@@ -1,0 +1,44 @@
+import asyncio
+
+from fastapi import APIRouter, Request, Response
+
+from holdall.auth.dependencies import AUTH_ERRORS, CurrentPrincipal
+from holdall.dependencies import Storage, Transaction
+from holdall.errors import ErrorCode, document_errors
+from holdall.openapi import document_request_body
+from holdall.sync.batch import parse_batch
+from holdall.sync.pull import pull_page
+from holdall.sync.push import push_batch
+from holdall.sync.schemas import MAX_PUSH_BYTES, Cursor, PullResponse, PushRequest, PushResponse
+
+router = APIRouter(
+    prefix="/sync",
+    tags=["sync"],
+    responses=document_errors(*AUTH_ERRORS, ErrorCode.INVALID_CURSOR, ErrorCode.EPOCH_CHANGED),
+)
+
+
+@router.post(
+    "/push",
+    max_body_size=MAX_PUSH_BYTES,
+    response_model=PushResponse,
+    responses=document_errors(ErrorCode.TOO_LARGE),
+    openapi_extra=document_request_body("application/json", PushRequest),
+)
+async def push_changes(
+    principal: CurrentPrincipal, request: Request, session: Transaction, storage: Storage
+) -> Response:
+    """Merge a batch of changed records. Each record gets a result of its own."""
+    # A body parameter would be parsed before authentication, and on the event loop.
+    batch = await asyncio.to_thread(parse_batch, await request.body())
+    content = await push_batch(session, storage, principal.account_id, batch)
+    return Response(content, media_type="application/json")
+
+
+@router.get("/pull", response_model=PullResponse)
+async def pull_changes(
+    principal: CurrentPrincipal, session: Transaction, since: Cursor | None = None
+) -> Response:
+    """Return one page of the changes after the cursor `since`."""
+    content = await pull_page(session, principal.account_id, since)
+    return Response(content, media_type="application/json")

@@ -1,0 +1,56 @@
+"""Decides between one pushed record and the stored record with the same id."""
+
+from typing import Literal, NamedTuple
+
+from holdall.sync.records import Record
+
+
+class Resolution(NamedTuple):
+    outcome: Literal["write", "unchanged", "superseded"]
+    # The edit to keep as a conflict.
+    loser: Record | None = None
+
+
+def resolve_write(pushed: Record, stored: Record | None, epoch: str) -> Resolution:
+    if stored is None:
+        return Resolution("write")
+    if pushed.stamp == stored.stamp or (pushed.is_purged and stored.is_purged):
+        is_same_form = pushed.is_purged == stored.is_purged
+        return Resolution("unchanged" if is_same_form else "superseded")
+    if stored.is_purged:
+        return Resolution("write" if _can_replace_tombstone(pushed, stored) else "superseded")
+    if pushed.is_purged:
+        return Resolution("write" if _can_purge(pushed, stored, epoch) else "superseded")
+
+    if pushed.stamp > stored.stamp:
+        is_conflict = _is_unseen_edit(pushed, stored, epoch) and not pushed.has_same_content(stored)
+        return Resolution("write", stored if is_conflict else None)
+    is_conflict = (
+        not pushed.is_replay
+        and pushed.device_id != stored.device_id
+        # Otherwise this is the retry of a write that another device has since edited.
+        and pushed.write_id != stored.base_write_id
+        and not pushed.has_same_content(stored)
+    )
+    return Resolution("superseded", pushed if is_conflict else None)
+
+
+def _is_unseen_edit(pushed: Record, stored: Record, epoch: str) -> bool:
+    """Whether `stored` is another device's edit that the author of `pushed` did not have."""
+    if pushed.device_id == stored.device_id:
+        return False
+    if pushed.is_replay:
+        return stored.edit_epoch == epoch
+    return pushed.base_write_id != stored.write_id
+
+
+def _can_replace_tombstone(pushed: Record, tombstone: Record) -> bool:
+    is_deliberate = pushed.base_write_id == tombstone.write_id or pushed.is_replay
+    return is_deliberate and pushed.updated_at > tombstone.updated_at
+
+
+def _can_purge(tombstone: Record, stored: Record, epoch: str) -> bool:
+    """A purge leaves no conflict to restore from, so it never destroys an unseen live edit."""
+    if stored.is_live and _is_unseen_edit(tombstone, stored, epoch):
+        return False
+    return tombstone.updated_at >= stored.updated_at

@@ -1,0 +1,100 @@
+import asyncio
+from typing import Any
+
+from pydantic_core import to_json
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from holdall.accounts.models import Account
+from holdall.accounts.plans import get_plan
+from holdall.accounts.service import lock_account
+from holdall.live.events import publish_change
+from holdall.media.files import reclaim_files, release_files
+from holdall.media.storage import MediaStorage
+from holdall.sync.batch import Batch, BatchPlan, is_thing_addition, plan_batch
+from holdall.sync.conflicts import dismiss_conflicts, keep_conflicts
+from holdall.sync.cursors import build_sync_state, parse_cursor
+from holdall.sync.purge import purge_dependents
+from holdall.sync.records import Record, omit_keys
+from holdall.sync.repairs import repair_attachments, repair_tag_links, repair_tree
+from holdall.sync.repository import RecordRepository
+
+
+async def push_batch(
+    session: AsyncSession, storage: MediaStorage, account_id: str, batch: Batch
+) -> bytes:
+    """Apply `batch` under the account lock, and return a `PushResponse` as JSON."""
+    account = await lock_account(session, account_id)
+    client_version = parse_cursor(account, batch.since)
+    was_current = client_version == account.version
+    repository = RecordRepository(session, account)
+
+    stored = await repository.load(batch.get_referenced_ids())
+    free_slot_count = await _count_free_slots(repository, batch, stored)
+    plan = await asyncio.to_thread(
+        plan_batch, batch.records, stored, account.epoch, free_slot_count
+    )
+
+    writes = plan.writes.values()
+    await repository.save(writes)
+    await keep_conflicts(repository, plan.losers.values())
+    await dismiss_conflicts(repository, batch.dismissed_conflict_ids)
+    await purge_dependents(repository, writes)
+    await _resend_dependents_of_refused_purges(repository, batch, plan)
+    await repair_tree(repository, writes, stored)
+    await repair_tag_links(repository, writes)
+    await repair_attachments(repository, writes)
+    await release_files(repository)
+    await reclaim_files(repository, storage, writes)
+    if repository.saved:
+        await publish_change(session, account.id, batch.device_id)
+
+    # The client can skip its own writes if the results tell it of every change.
+    if was_current and repository.saved.keys() <= plan.writes.keys():
+        client_version = account.version
+    return build_push_response(account, client_version, batch, plan, stored | repository.saved)
+
+
+async def _count_free_slots(
+    repository: RecordRepository, batch: Batch, stored: dict[str, Record]
+) -> int | None:
+    thing_limit = get_plan(repository.account).thing_limit
+    if thing_limit is None or not any(is_thing_addition(item, stored) for item in batch.records):
+        return None
+    return thing_limit - await repository.count_live_things()
+
+
+async def _resend_dependents_of_refused_purges(
+    repository: RecordRepository, batch: Batch, plan: BatchPlan
+) -> None:
+    """The client has already dropped them, and a new version makes its next pull return them."""
+    thing_ids = [
+        record.id
+        for record in batch.records
+        if record.is_purged and plan.statuses[record.id] == "superseded"
+    ]
+    await repository.save((await repository.load_dependents(thing_ids)).values())
+
+
+def build_push_response(
+    account: Account, client_version: int, batch: Batch, plan: BatchPlan, stored: dict[str, Record]
+) -> bytes:
+    results = [_build_result(record, plan, stored) for record in batch.records]
+    results += [
+        {"id": record.id, "status": "invalid", "message": record.message}
+        for record in batch.invalid_records
+    ]
+    state = build_sync_state(account, client_version)
+    return to_json(state.model_dump(mode="json") | {"results": results})
+
+
+def _build_result(pushed: Record, plan: BatchPlan, stored: dict[str, Record]) -> dict[str, Any]:
+    status = plan.statuses[pushed.id]
+    result: dict[str, Any] = {"id": pushed.id, "status": status}
+    if status == "invalid":
+        result["message"] = "id: another collection has a record with this id"
+    if status in ("accepted", "superseded"):
+        current = stored[pushed.id]
+        result["version"] = current.document["version"]
+        if omit_keys(current.document, ("version",)) != pushed.document:
+            result["tombstone" if current.is_purged else "record"] = current.document
+    return result

@@ -1,0 +1,139 @@
+from collections.abc import Collection, Iterable
+from typing import Any
+
+from pydantic_core import to_json
+from sqlalchemy import ARRAY, ColumnExpressionArgument, Text, any_, func, literal, select, text
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from holdall.accounts.models import Account
+from holdall.database import is_any_of
+from holdall.sync.models import IS_LIVE_THING, RecordRow
+from holdall.sync.records import Record
+from holdall.sync.tree import Node
+
+UPSERT_RECORDS = text("""
+    INSERT INTO records (
+        owner_id, id, collection, version, thing_id, tag_uid, deleted_at, is_purged,
+        device_id, base_write_id, edit_epoch, document, document_bytes
+    )
+    SELECT
+        :owner_id, id, collection, (document->>'version')::bigint, thing_id, document->>'tagUid',
+        (document->>'deletedAt')::timestamptz, document ? 'purgedAt',
+        device_id, base_write_id, edit_epoch, document, octet_length(document::text)
+    FROM jsonb_to_recordset(CAST(CAST(:records AS text) AS jsonb)) AS batch (
+        id uuid, collection text, thing_id uuid, document jsonb,
+        device_id uuid, base_write_id uuid, edit_epoch uuid
+    )
+    ON CONFLICT (owner_id, id) DO UPDATE SET
+        version = excluded.version, thing_id = excluded.thing_id, tag_uid = excluded.tag_uid,
+        deleted_at = excluded.deleted_at, is_purged = excluded.is_purged,
+        device_id = excluded.device_id, base_write_id = excluded.base_write_id,
+        edit_epoch = excluded.edit_epoch,
+        document = excluded.document, document_bytes = excluded.document_bytes
+""")
+
+# OFFSET 0 keeps each lateral subquery an index lookup per row, whatever the statistics say.
+SELECT_RELATIVES = text("""
+    WITH RECURSIVE ancestors (id) AS (
+        SELECT unnest(CAST(:ids AS uuid[]))
+        UNION
+        SELECT parent.id FROM ancestors, LATERAL (
+            SELECT thing_id AS id FROM records
+            WHERE owner_id = :owner_id AND records.id = ancestors.id OFFSET 0
+        ) AS parent
+    ), descendants (id) AS (
+        SELECT unnest(CAST(:ids AS uuid[]))
+        UNION
+        SELECT child.id FROM descendants, LATERAL (
+            SELECT id, owner_id, collection, deleted_at FROM records
+            WHERE thing_id = descendants.id OFFSET 0
+        ) AS child
+        WHERE owner_id = :owner_id AND collection = 'things' AND deleted_at IS NULL
+    )
+    SELECT node.* FROM (TABLE ancestors UNION TABLE descendants) AS relatives, LATERAL (
+        SELECT
+            id::text, thing_id::text, document->>'kind', deleted_at IS NULL,
+            (document->>'updatedAt') || (document->>'writeId')
+        FROM records WHERE owner_id = :owner_id AND id = relatives.id OFFSET 0
+    ) AS node
+""")
+
+
+class RecordRepository:
+    """Reads and writes the records of one locked account. Each method is at most one statement."""
+
+    def __init__(self, session: AsyncSession, account: Account) -> None:
+        self.session = session
+        self.account = account
+        # The latest state of each record that this transaction wrote.
+        self.saved: dict[str, Record] = {}
+
+    async def save(self, records: Iterable[Record]) -> None:
+        """Write `records`, giving each the account's next version. This is the only write path."""
+        versioned = {
+            record.id: record.with_fields({"version": self.account.allocate_version()})
+            for record in records
+        }
+        if versioned:
+            self.saved |= versioned
+            batch = to_json(list(versioned.values())).decode()
+            await self._execute(UPSERT_RECORDS, {"owner_id": self.account.id, "records": batch})
+
+    async def load(self, ids: Collection[str]) -> dict[str, Record]:
+        if not ids:
+            return {}
+        is_owned = RecordRow.owner_id == self.account.id
+        return await self._load_where(is_owned, is_any_of(RecordRow.id, ids))
+
+    async def load_dependents(self, thing_ids: Collection[str]) -> dict[str, Record]:
+        """Return the unpurged entries, attachments, tag links and conflicts of `thing_ids`."""
+        if not thing_ids:
+            return {}
+        return await self._load_where(
+            self._filter_owner(),
+            is_any_of(RecordRow.thing_id, thing_ids),
+            RecordRow.collection != "things",
+            ~RecordRow.is_purged,
+        )
+
+    async def load_live_tag_links(
+        self, thing_ids: Collection[str], tag_uids: Collection[str]
+    ) -> dict[str, Record]:
+        has_tag = RecordRow.tag_uid == any_(literal(list(tag_uids), ARRAY(Text)))
+        return await self._load_where(
+            self._filter_owner(),
+            is_any_of(RecordRow.thing_id, thing_ids) | has_tag,
+            RecordRow.collection == "tagLinks",
+            RecordRow.deleted_at.is_(None),
+        )
+
+    async def load_relatives(self, thing_ids: Collection[str]) -> dict[str, Node]:
+        """Return `thing_ids`, their ancestors and their live descendants."""
+        rows = await self._execute(
+            SELECT_RELATIVES, {"owner_id": self.account.id, "ids": list(thing_ids)}
+        )
+        return {row[0]: Node(*row) for row in rows}
+
+    async def count_live_things(self) -> int:
+        statement = select(func.count()).where(RecordRow.owner_id == self.account.id, IS_LIVE_THING)
+        return int((await self._execute(statement)).scalar_one())
+
+    def _filter_owner(self) -> ColumnExpressionArgument[bool]:
+        """Return an owner check that no index serves, so that the other condition picks one."""
+        return RecordRow.owner_id.is_not_distinct_from(self.account.id)
+
+    async def _load_where(self, *conditions: ColumnExpressionArgument[bool]) -> dict[str, Record]:
+        statement = select(
+            RecordRow.id,
+            RecordRow.collection,
+            RecordRow.thing_id,
+            RecordRow.document,
+            RecordRow.device_id,
+            RecordRow.base_write_id,
+            RecordRow.edit_epoch,
+        ).where(*conditions)
+        return {row.id: Record(*row) for row in await self._execute(statement)}
+
+    async def _execute(self, statement: Any, parameters: dict[str, Any] | None = None) -> Any:
+        # On the connection, because the session would flush the account before each statement.
+        return await (await self.session.connection()).execute(statement, parameters)
