@@ -1,0 +1,127 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { addAttachments, listAttachments } from '@data/attachments/attachmentRepository';
+import { StorageFullError } from '@data/errors';
+import { typeInto, waitForThing } from '@test/support/editor';
+import { press, renderApp } from '@test/support/renderApp';
+import { addThing, createJpeg, createPhotoDraft, createSourceFile, createTestInventory } from '@test/support/testInventory';
+
+async function openEditor() {
+  const app = await renderApp({ route: ['ThingEditor'] });
+  await typeInto('Name', 'Drill');
+
+  async function pickFromLibrary(...contents: (Uint8Array | string)[]) {
+    app.services.photoLibrary.selection = await Promise.all(
+      contents.map((content, index) => createSourceFile(app.inventory.files, `${index + 1}.jpg`, content)),
+    );
+    await press('Library');
+    await waitFor(() => expect(screen.queryByLabelText('Adding photos')).toBeNull());
+  }
+
+  return { ...app, pickFromLibrary };
+}
+
+async function createPhotographedThing(photoCount: number) {
+  const inventory = await createTestInventory();
+  const thing = await addThing(inventory, 'Drill');
+  const photos = await Promise.all(Array.from({ length: photoCount }, () => createPhotoDraft(inventory)));
+  await addAttachments(inventory, thing.id, photos);
+  return { inventory, thingId: thing.id };
+}
+
+test('the tapped photo becomes the cover', async () => {
+  const { inventory, pickFromLibrary } = await openEditor();
+  await pickFromLibrary(await createJpeg(), await createJpeg());
+  await press('Use photo 2 as the cover', 'radio');
+
+  await press('Save');
+
+  const thing = await waitForThing(inventory, 'Drill');
+  const photos = await listAttachments(inventory.database, thing.id);
+  expect(thing.coverPhotoId).toBe(photos[1]?.id);
+});
+
+test('a photo from the camera is saved with its thumbnail', async () => {
+  const { inventory } = await openEditor();
+  await press('Camera');
+  await press('Take photo');
+  await press('Use photo');
+  await screen.findByRole('button', { name: 'Remove photo 1' });
+
+  await press('Save');
+
+  await waitForThing(inventory, 'Drill');
+  expect(await inventory.files.listNames()).toHaveLength(2);
+});
+
+test('an unreadable image is reported, and the others are added', async () => {
+  const { pickFromLibrary } = await openEditor();
+
+  await pickFromLibrary('not an image', await createJpeg());
+
+  expect(screen.getByText("“1.jpg” isn't an image that Holdall can read.")).toBeOnTheScreen();
+  expect(screen.getAllByRole('button', { name: /^Remove photo/ })).toHaveLength(1);
+});
+
+test('a full disk is reported, and the draft stays', async () => {
+  const { inventory, pickFromLibrary } = await openEditor();
+  jest.spyOn(inventory.files, 'moveIn').mockRejectedValue(new StorageFullError());
+
+  await pickFromLibrary(await createJpeg());
+
+  expect(screen.getByText(/out of storage/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Drill');
+});
+
+test('denied camera access says how to enable it', async () => {
+  const { services } = await openEditor();
+  services.camera.access = 'denied';
+
+  await press('Camera');
+
+  expect(await screen.findByText(/^Camera access is off/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+});
+
+test('a cancelled editor leaves no files behind', async () => {
+  const { inventory, pickFromLibrary } = await openEditor();
+  await pickFromLibrary(await createJpeg());
+  await press('Cancel');
+
+  await press('Discard changes');
+
+  await waitFor(async () => expect(await inventory.files.listNames()).toEqual([]));
+});
+
+test('a cancelled removal keeps the stored photo', async () => {
+  const { inventory, thingId } = await createPhotographedThing(1);
+  await renderApp({ inventory, route: ['ThingEditor', { thingId }] });
+  await press('Remove photo 1');
+  await press('Cancel');
+
+  await press('Discard changes');
+
+  expect(await listAttachments(inventory.database, thingId)).toHaveLength(1);
+  expect(await inventory.files.listNames()).toHaveLength(2);
+});
+
+test('a 31st photo is refused', async () => {
+  const { inventory, thingId } = await createPhotographedThing(30);
+  await renderApp({ inventory, route: ['ThingEditor', { thingId }] });
+
+  await press('Library');
+
+  expect(await screen.findByText(/^A Thing holds up to 30 photos/)).toBeOnTheScreen();
+});
+
+test('a duplicate gets its own copy of a photo', async () => {
+  const { inventory, thingId } = await createPhotographedThing(1);
+  await renderApp({ inventory, route: ['ThingEditor', { duplicateOfId: thingId }] });
+  await screen.findByRole('button', { name: 'Remove photo 1' });
+
+  await press('Save');
+
+  const copy = await waitForThing(inventory, 'Drill copy');
+  expect(await listAttachments(inventory.database, copy.id)).toHaveLength(1);
+  expect(await inventory.files.listNames()).toHaveLength(4);
+});
