@@ -71,3 +71,15 @@ export function pickPreviewItems(
     ...items.filter(({ cover }) => cover === null),
   ].slice(0, count);
 }
+
+/** Lists every space with its full path, each after the space that holds it. */
+export function listSpacePaths(
+  catalog: Catalog,
+): { id: string; path: string }[] {
+  return listTopLevelSpaces(catalog)
+    .flatMap(root =>
+      flattenTree(catalog, root, row => row.thing.kind === 'space'),
+    )
+    .filter(({ thing }) => thing.kind === 'space')
+    .map(({ thing }) => ({ id: thing.id, path: catalog.formatPath(thing.id) }));
+}

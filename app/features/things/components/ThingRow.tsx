@@ -14,7 +14,7 @@ import { useTheme } from '@app/theme/useTheme';
 import { useThingCaption } from '../hooks/useThingCaption';
 import { CheckMark } from './CheckMark';
 import { SnippetText } from './SnippetText';
-import { ThingPicture } from './ThingPicture';
+import { ThingPicture } from '@app/components/ThingPicture';
 
 export interface ThingRowProps {
   thing: ThingSummary;

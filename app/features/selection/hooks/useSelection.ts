@@ -1,0 +1,66 @@
+import { useCallback, useMemo, useState } from 'react';
+import { BackHandler } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
+
+import type { ThingSummary } from '@data/catalog/ThingSummary';
+import { useCatalog } from '@data/hooks/useInventory';
+import { useServices } from '@app/services/useServices';
+import { useTheme } from '@app/theme/useTheme';
+
+export interface Selection {
+  isActive: boolean;
+  /** Excludes Things that were deleted since they were selected. */
+  things: ThingSummary[];
+  hasThing(id: string): boolean;
+  /** Replaces the selection and turns selection mode on. */
+  select(ids: string[]): void;
+  toggle(id: string): void;
+  end(): void;
+}
+
+export function useSelection(): Selection {
+  const catalog = useCatalog();
+  const { haptics } = useServices();
+  const { isAndroid } = useTheme();
+  const [selectedIds, setSelectedIds] = useState<Set<string> | null>(null);
+  const isActive = selectedIds !== null;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isAndroid || !isActive) {
+        return undefined;
+      }
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          setSelectedIds(null);
+          return true;
+        },
+      );
+      return () => subscription.remove();
+    }, [isAndroid, isActive]),
+  );
+
+  return useMemo(
+    () => ({
+      isActive,
+      things: [...(selectedIds ?? [])].flatMap(
+        id => catalog.getThing(id) ?? [],
+      ),
+      hasThing: id => selectedIds?.has(id) ?? false,
+      select: ids => setSelectedIds(new Set(ids)),
+      toggle(id) {
+        haptics.play('selection');
+        setSelectedIds(current => {
+          const next = new Set(current);
+          if (!next.delete(id)) {
+            next.add(id);
+          }
+          return next;
+        });
+      },
+      end: () => setSelectedIds(null),
+    }),
+    [catalog, haptics, isActive, selectedIds],
+  );
+}

@@ -1,0 +1,36 @@
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { ThingSummary } from '@data/catalog/ThingSummary';
+import { SPACING } from '@data/design/tokens';
+import { pickPreviewItems } from '@data/things/spaceTree';
+import { ThingPicture } from '@app/components/ThingPicture';
+import { useTheme } from '@app/theme/useTheme';
+
+const NARROW_WIDTH = 360;
+
+/** A few thumbnails of what a space holds. Large text takes their room. */
+export function PreviewPictures({
+  things,
+}: {
+  things: readonly ThingSummary[];
+}): ReactElement | null {
+  const { isLargeText } = useTheme();
+  const count = useWindowDimensions().width < NARROW_WIDTH ? 2 : 3;
+  const items = useMemo(() => pickPreviewItems(things, count), [things, count]);
+  if (isLargeText) {
+    return null;
+  }
+  return (
+    <View style={styles.pictures}>
+      {items.map(item => (
+        <ThingPicture key={item.id} thing={item} size={32} style={styles.picture} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pictures: { flexDirection: 'row', gap: SPACING.xs },
+  picture: { borderRadius: 8 },
+});

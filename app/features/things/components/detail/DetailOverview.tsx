@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@data/design/tokens';
+import { useCatalog } from '@data/hooks/useInventory';
+import { KIND_LABELS, type Thing } from '@data/records/thing';
+import { describeContents, joinPhrases } from '@data/things/describeThing';
+import { Text } from '@app/components/Text';
+import { useServices } from '@app/services/useServices';
+
+import { Breadcrumb } from './Breadcrumb';
+import { DetailsGroup } from './DetailsGroup';
+import { FactsCard } from './FactsCard';
+
+/** A longer description gets a row of its own. */
+const MAX_SUBTITLE_DESCRIPTION_LENGTH = 80;
+
+/** The sections above the Contains list. */
+export function DetailOverview({ thing }: { thing: Thing }): ReactElement {
+  const catalog = useCatalog();
+  const { locale } = useServices();
+  const isDescriptionInSubtitle =
+    thing.kind === 'item' &&
+    (thing.description ?? '').length <= MAX_SUBTITLE_DESCRIPTION_LENGTH;
+
+  return (
+    <View style={styles.sections}>
+      <View style={styles.heading}>
+        <Text selectable role="heading" variant="title" style={styles.name}>
+          {thing.name}
+        </Text>
+        <Text variant="cardName" weight="400" color="textSecondary">
+          {joinPhrases([
+            KIND_LABELS[thing.kind],
+            isDescriptionInSubtitle && thing.description,
+            thing.kind !== 'item' && describeContents(catalog, thing.id, locale),
+          ])}
+        </Text>
+      </View>
+      <Breadcrumb thingId={thing.id} />
+      <FactsCard thing={thing} />
+      <DetailsGroup thing={thing} hasDescriptionRow={!isDescriptionInSubtitle} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sections: { gap: SPACING.md, paddingHorizontal: SPACING.lg, marginTop: -6 },
+  heading: { gap: 2, paddingHorizontal: SPACING.xs },
+  name: { letterSpacing: -0.4 },
+});

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+
+import type { Thing } from '@data/records/thing';
+import { Button } from '@app/components/Button';
+
+interface DetailSectionsProps {
+  thing: Thing;
+  onDelete(): void;
+}
+
+/** The sections below the Contains list. */
+export function DetailSections({
+  thing,
+  onDelete,
+}: DetailSectionsProps): ReactElement {
+  return (
+    <>
+      <Button label="Delete Thing" accessibilityLabel={`Delete ${thing.name}`} variant="danger" onPress={onDelete} />
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@data/design/tokens';
+import type { AttachmentUri } from '@data/hooks/useAttachmentUri';
+import { Icon } from '@app/components/Icon';
+import { LoadingState } from '@app/components/LoadingState';
+import { Text } from '@app/components/Text';
+import { Touchable } from '@app/components/Touchable';
+import { useTheme } from '@app/theme/useTheme';
+
+/** Stands in for a photo that is in the cloud only. */
+export function PhotoPlaceholder({
+  status,
+  retry,
+}: Omit<AttachmentUri, 'uri'>): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.placeholder, { backgroundColor: colors.fill }]}>
+      {status === 'downloading' ? (
+        <LoadingState message="Downloading photo…" />
+      ) : (
+        <Touchable onPress={() => retry()} style={styles.retry}>
+          <Icon name="cloud-download-outline" size={44} />
+          <Text color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
+            This photo isn’t on this device yet.
+          </Text>
+          <Text variant="cardName" color="accent">
+            Try again
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: { flex: 1, justifyContent: 'center', paddingTop: SPACING.xxl },
+  retry: { alignItems: 'center', gap: SPACING.xs, padding: SPACING.xxl },
+});
