@@ -9,7 +9,6 @@ import { photosFeature } from '@app/features/photos/feature';
 import { plansFeature } from '@app/features/plans/feature';
 import { rapidAddFeature } from '@app/features/rapidAdd/feature';
 import { remindersFeature } from '@app/features/reminders/feature';
-import { selectionFeature } from '@app/features/selection/feature';
 import { settingsFeature } from '@app/features/settings/feature';
 import { spacesFeature } from '@app/features/spaces/feature';
 import { tagsFeature } from '@app/features/tags/feature';
@@ -30,7 +29,6 @@ export const FEATURES: Feature[] = [
   plansFeature,
   rapidAddFeature,
   remindersFeature,
-  selectionFeature,
   settingsFeature,
   spacesFeature,
   tagsFeature,

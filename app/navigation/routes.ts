@@ -13,7 +13,6 @@ import type { OnboardingRoutes } from '@app/features/onboarding/routes';
 import type { PhotosResults, PhotosRoutes } from '@app/features/photos/routes';
 import type { PlansResults, PlansRoutes } from '@app/features/plans/routes';
 import type { RapidAddRoutes } from '@app/features/rapidAdd/routes';
-import type { SelectionRoutes } from '@app/features/selection/routes';
 import type {
   SettingsResults,
   SettingsRoutes,
@@ -34,7 +33,6 @@ export type Routes = { Tabs: undefined } & AccountRoutes &
   PhotosRoutes &
   PlansRoutes &
   RapidAddRoutes &
-  SelectionRoutes &
   SettingsRoutes &
   SpacesRoutes &
   TagsRoutes &

@@ -20,6 +20,10 @@ export const thingsFeature: Feature = {
       presentation: 'fullScreen',
       options: { animation: 'fade' },
     },
-    { name: 'ThingPicker', component: ThingPickerScreen, presentation: 'modal' },
+    {
+      name: 'ThingPicker',
+      component: ThingPickerScreen,
+      presentation: 'modal',
+    },
   ],
 };

@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
 
-import { type ColorName, SPACING } from '@data/design/tokens';
 import { Icon, type IconName } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
+import { type ColorName, SPACING } from '@data/design/tokens';
 
 interface SelectionActionProps {
   label: string;

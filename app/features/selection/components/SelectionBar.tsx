@@ -1,8 +1,6 @@
-import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
-import type { ThingSummary } from '@data/catalog/ThingSummary';
-import { SPACING } from '@data/design/tokens';
 import { Separator } from '@app/components/list/Separator';
 import { HeaderButton } from '@app/components/screen/HeaderButton';
 import { Text } from '@app/components/Text';
@@ -10,6 +8,8 @@ import { useAnnouncement } from '@app/hooks/useAnnouncement';
 import { useOpenForResult } from '@app/navigation/results';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { useTheme } from '@app/theme/useTheme';
+import type { ThingSummary } from '@data/catalog/ThingSummary';
+import { SPACING } from '@data/design/tokens';
 
 import { useDeleteThings } from '../hooks/useDeleteThings';
 import type { Selection } from '../hooks/useSelection';

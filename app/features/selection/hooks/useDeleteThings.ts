@@ -1,12 +1,12 @@
+import { useToast } from '@app/components/toast/useToast';
+import { useAction } from '@app/hooks/useAction';
+import { useServices } from '@app/services/useServices';
 import type { ThingSummary } from '@data/catalog/ThingSummary';
 import { useInventory } from '@data/hooks/useInventory';
 import { undoChanges } from '@data/inventory/undoChanges';
 import { deleteThings } from '@data/things/deleteThings';
 import { describeDeletion } from '@data/things/describeDeletion';
 import { describeThings } from '@data/things/describeThing';
-import { useToast } from '@app/components/toast/useToast';
-import { useAction } from '@app/hooks/useAction';
-import { useServices } from '@app/services/useServices';
 
 /** Returns a function that asks for confirmation, deletes, and offers Undo. */
 export function useDeleteThings(

@@ -2,10 +2,10 @@ import { useCallback, useMemo, useState } from 'react';
 import { BackHandler } from 'react-native';
 import { useFocusEffect } from '@react-navigation/native';
 
-import type { ThingSummary } from '@data/catalog/ThingSummary';
-import { useCatalog } from '@data/hooks/useInventory';
 import { useServices } from '@app/services/useServices';
 import { useTheme } from '@app/theme/useTheme';
+import type { ThingSummary } from '@data/catalog/ThingSummary';
+import { useCatalog } from '@data/hooks/useInventory';
 
 export interface Selection {
   isActive: boolean;

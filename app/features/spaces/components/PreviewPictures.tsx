@@ -1,11 +1,11 @@
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { ThingPicture } from '@app/components/ThingPicture';
+import { useTheme } from '@app/theme/useTheme';
 import type { ThingSummary } from '@data/catalog/ThingSummary';
 import { SPACING } from '@data/design/tokens';
 import { pickPreviewItems } from '@data/things/spaceTree';
-import { ThingPicture } from '@app/components/ThingPicture';
-import { useTheme } from '@app/theme/useTheme';
 
 const NARROW_WIDTH = 360;
 
@@ -24,7 +24,12 @@ export function PreviewPictures({
   return (
     <View style={styles.pictures}>
       {items.map(item => (
-        <ThingPicture key={item.id} thing={item} size={32} style={styles.picture} />
+        <ThingPicture
+          key={item.id}
+          thing={item}
+          size={32}
+          style={styles.picture}
+        />
       ))}
     </View>
   );

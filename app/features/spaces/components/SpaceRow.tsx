@@ -1,13 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 
-import type { ThingSummary } from '@data/catalog/ThingSummary';
-import { SPACING } from '@data/design/tokens';
 import { Icon } from '@app/components/Icon';
 import { Separator } from '@app/components/list/Separator';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
 import { useTheme } from '@app/theme/useTheme';
+import type { ThingSummary } from '@data/catalog/ThingSummary';
+import { SPACING } from '@data/design/tokens';
 
 import { PreviewPictures } from './PreviewPictures';
 
@@ -69,7 +69,10 @@ export function SpaceRow({
           onPress={() => toggle.onPress()}
           style={[styles.accessory, styles.toggle]}
         >
-          <Icon name={toggle.isExpanded ? 'chevron-down' : 'chevron-right'} color="accent" />
+          <Icon
+            name={toggle.isExpanded ? 'chevron-down' : 'chevron-right'}
+            color="accent"
+          />
         </Touchable>
       )}
     </View>
@@ -88,6 +91,10 @@ const styles = StyleSheet.create({
     marginLeft: SPACING.md,
   },
   text: { flex: 1, paddingVertical: SPACING.sm, paddingRight: SPACING.xs },
-  accessory: { width: TOGGLE_WIDTH, alignItems: 'center', justifyContent: 'center' },
+  accessory: {
+    width: TOGGLE_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   toggle: { position: 'absolute', top: 0, right: 0, bottom: 0 },
 });

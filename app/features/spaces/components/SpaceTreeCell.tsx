@@ -1,16 +1,16 @@
-import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
+import { ListCell } from '@app/components/list/ListCell';
+import { ThingPicture } from '@app/components/ThingPicture';
+import { TreeIndent } from '@app/components/TreeIndent';
+import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { SPACING } from '@data/design/tokens';
 import { useCatalog } from '@data/hooks/useInventory';
 import { describeContentCount } from '@data/things/describeThing';
-import { ListCell } from '@app/components/list/ListCell';
-import { ThingPicture } from '@app/components/ThingPicture';
-import { useAppNavigation } from '@app/navigation/useAppNavigation';
 
 import type { SpaceTreeRow } from '../hooks/useSpaceTree';
 import { SpaceRow } from './SpaceRow';
-import { TreeIndent } from './TreeIndent';
 
 interface SpaceTreeCellProps {
   row: SpaceTreeRow;

@@ -1,10 +1,10 @@
 import { type ReactElement, useMemo } from 'react';
 
-import { useCatalog } from '@data/hooks/useInventory';
-import { formatCount } from '@data/values/formatCount';
 import { IconTile } from '@app/components/IconTile';
 import { ListGroup } from '@app/components/list/ListGroup';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
+import { useCatalog } from '@data/hooks/useInventory';
+import { formatCount } from '@data/values/formatCount';
 
 import { SpaceRow } from './SpaceRow';
 

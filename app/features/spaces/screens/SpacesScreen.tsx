@@ -4,10 +4,6 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DURATIONS_MS, SPACING } from '@data/design/tokens';
-import { useThingList } from '@data/hooks/useThingQueries';
-import { joinPhrases } from '@data/things/describeThing';
-import { formatCount } from '@data/values/formatCount';
 import { EmptyState } from '@app/components/EmptyState';
 import { Icon } from '@app/components/Icon';
 import { IconButton } from '@app/components/IconButton';
@@ -16,12 +12,18 @@ import { Screen } from '@app/components/screen/Screen';
 import { EmptyIllustration } from '@app/features/things/components/EmptyIllustration';
 import { useReduceMotion } from '@app/hooks/useReduceMotion';
 import type { ScreenProps } from '@app/navigation/routes';
+import { DURATIONS_MS, SPACING } from '@data/design/tokens';
+import { useThingList } from '@data/hooks/useThingQueries';
+import { joinPhrases } from '@data/things/describeThing';
+import { formatCount } from '@data/values/formatCount';
 
 import { SpaceTreeCell } from '../components/SpaceTreeCell';
 import { UnplacedGroup } from '../components/UnplacedGroup';
 import { type SpaceTreeRow, useSpaceTree } from '../hooks/useSpaceTree';
 
-export function SpacesScreen({ navigation }: ScreenProps<'Spaces'>): ReactElement {
+export function SpacesScreen({
+  navigation,
+}: ScreenProps<'Spaces'>): ReactElement {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReduceMotion();
   const { rows, toggleRow } = useSpaceTree();
@@ -50,9 +52,14 @@ export function SpacesScreen({ navigation }: ScreenProps<'Spaces'>): ReactElemen
         ref={listRef}
         data={rows}
         keyExtractor={row => row.thing.id}
-        getItemType={row => (row.lastSiblingFlags.length > 0 ? 'nested' : 'root')}
+        getItemType={row =>
+          row.lastSiblingFlags.length > 0 ? 'nested' : 'root'
+        }
         renderItem={({ item }) => (
-          <SpaceTreeCell row={item} onToggle={() => animateToggle(item.thing.id)} />
+          <SpaceTreeCell
+            row={item}
+            onToggle={() => animateToggle(item.thing.id)}
+          />
         )}
         ListHeaderComponent={
           <LargeTitle
@@ -95,7 +102,11 @@ export function SpacesScreen({ navigation }: ScreenProps<'Spaces'>): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xxl },
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.xxl,
+  },
   header: { paddingBottom: SPACING.md },
   emptyState: { flexGrow: 1 },
 });

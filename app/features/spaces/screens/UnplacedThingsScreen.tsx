@@ -2,9 +2,6 @@ import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
 
-import { SPACING } from '@data/design/tokens';
-import { useCatalog } from '@data/hooks/useInventory';
-import { listUnplacedThings } from '@data/things/spaceTree';
 import { EmptyState } from '@app/components/EmptyState';
 import { ListCell } from '@app/components/list/ListCell';
 import { ListGroup } from '@app/components/list/ListGroup';
@@ -13,6 +10,9 @@ import { SelectionBar } from '@app/features/selection/components/SelectionBar';
 import { useSelectableThing } from '@app/features/selection/hooks/useSelectableThing';
 import { useSelection } from '@app/features/selection/hooks/useSelection';
 import { ThingRow } from '@app/features/things/components/ThingRow';
+import { SPACING } from '@data/design/tokens';
+import { useCatalog } from '@data/hooks/useInventory';
+import { listUnplacedThings } from '@data/things/spaceTree';
 
 export function UnplacedThingsScreen(): ReactElement {
   const catalog = useCatalog();

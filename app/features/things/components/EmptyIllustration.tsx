@@ -1,10 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 
-import { SPACING } from '@data/design/tokens';
 import type { IconName } from '@app/components/Icon';
 import { IconTile } from '@app/components/IconTile';
 import { useTheme } from '@app/theme/useTheme';
+import { SPACING } from '@data/design/tokens';
 
 interface EmptyIllustrationProps {
   leftIcon: IconName;
@@ -27,7 +27,12 @@ export function EmptyIllustration({
           {children}
         </View>
       </View>
-      <IconTile icon={rightIcon} color="orange" size={70} style={styles.right} />
+      <IconTile
+        icon={rightIcon}
+        color="orange"
+        size={70}
+        style={styles.right}
+      />
     </View>
   );
 }

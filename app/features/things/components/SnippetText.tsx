@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import type { MatchSnippet } from '@data/search/matchSnippet';
 import { Text } from '@app/components/Text';
+import type { MatchSnippet } from '@data/search/matchSnippet';
 
 interface SnippetTextProps {
   snippet: MatchSnippet;

@@ -1,20 +1,20 @@
-import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 
-import type { ThingSummary } from '@data/catalog/ThingSummary';
-import { SPACING } from '@data/design/tokens';
-import type { MatchSnippet } from '@data/search/matchSnippet';
 import { Badge } from '@app/components/Badge';
 import { Icon } from '@app/components/Icon';
 import { Separator } from '@app/components/list/Separator';
 import { Text } from '@app/components/Text';
+import { ThingPicture } from '@app/components/ThingPicture';
 import { Touchable } from '@app/components/Touchable';
 import { useTheme } from '@app/theme/useTheme';
+import type { ThingSummary } from '@data/catalog/ThingSummary';
+import { SPACING } from '@data/design/tokens';
+import type { MatchSnippet } from '@data/search/matchSnippet';
 
 import { useThingCaption } from '../hooks/useThingCaption';
 import { CheckMark } from './CheckMark';
 import { SnippetText } from './SnippetText';
-import { ThingPicture } from '@app/components/ThingPicture';
 
 export interface ThingRowProps {
   thing: ThingSummary;

@@ -1,8 +1,8 @@
 import compact from 'lodash/compact';
 
-import type { ThingSummary } from '@data/catalog/ThingSummary';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import type { MenuAction } from '@app/services/NativeViews';
+import type { ThingSummary } from '@data/catalog/ThingSummary';
 
 interface DetailMenuOptions {
   hasChildren: boolean;

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { ViewStyle } from 'react-native';
+import type { ImageStyle } from 'react-native';
 import {
   type ComposedGesture,
   usePanGesture,
@@ -34,7 +34,7 @@ interface ZoomOptions {
 /** Pinch, pan and double tap for a view of the given size. */
 export function useZoomGesture({ width, height, onZoomChange }: ZoomOptions): {
   gesture: ComposedGesture;
-  zoomStyle: AnimatedStyle<ViewStyle>;
+  zoomStyle: AnimatedStyle<ImageStyle>;
 } {
   const zoom = useSharedValue<Zoom>({ scale: 1, x: 0, y: 0 });
   const [isZoomed, setIsZoomed] = useState(false);

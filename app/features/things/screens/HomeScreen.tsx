@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useThingList } from '@data/hooks/useThingQueries';
-import { formatCount } from '@data/values/formatCount';
 import { Fab } from '@app/components/Fab';
 import { Screen } from '@app/components/screen/Screen';
 import { SelectionBar } from '@app/features/selection/components/SelectionBar';
@@ -10,6 +8,8 @@ import { useSelection } from '@app/features/selection/hooks/useSelection';
 import { useAnnouncement } from '@app/hooks/useAnnouncement';
 import type { ScreenProps } from '@app/navigation/routes';
 import { usePreferences } from '@app/redux/hooks';
+import { useThingList } from '@data/hooks/useThingQueries';
+import { formatCount } from '@data/values/formatCount';
 
 import { HomeEmptyState } from '../components/home/HomeEmptyState';
 import { HomeHeader } from '../components/home/HomeHeader';
@@ -33,7 +33,9 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
     <Screen
       isScrollable={false}
       contentStyle={{ paddingTop: insets.top }}
-      overlay={!selection.isActive && <Fab label="Add Thing" onPress={addThing} />}
+      overlay={
+        !selection.isActive && <Fab label="Add Thing" onPress={addThing} />
+      }
       footer={
         selection.isActive && (
           <SelectionBar selection={selection} listedThings={things} />
@@ -50,7 +52,9 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
             onStartSelection={() => selection.select([])}
           />
         }
-        emptyState={<HomeEmptyState filterState={filterState} onAdd={addThing} />}
+        emptyState={
+          <HomeEmptyState filterState={filterState} onAdd={addThing} />
+        }
       />
     </Screen>
   );

@@ -3,12 +3,12 @@ import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { IconButton } from '@app/components/IconButton';
+import type { ScreenProps } from '@app/navigation/routes';
 import { MEDIA_COLORS, SPACING } from '@data/design/tokens';
 import { useCatalog } from '@data/hooks/useInventory';
 import { useAttachments } from '@data/hooks/useThingQueries';
 import { selectPhotos } from '@data/things/thingPhotos';
-import { IconButton } from '@app/components/IconButton';
-import type { ScreenProps } from '@app/navigation/routes';
 
 import { PageIndicator } from '../components/photos/PageIndicator';
 import { PhotoPager } from '../components/photos/PhotoPager';
@@ -68,7 +68,9 @@ export function PhotoViewerScreen({
         style={[styles.close, { top: insets.top + SPACING.xs }]}
       />
       {photos.length > 1 && (
-        <View style={[styles.indicator, { bottom: insets.bottom + SPACING.xxl }]}>
+        <View
+          style={[styles.indicator, { bottom: insets.bottom + SPACING.xxl }]}
+        >
           <PageIndicator
             pageIndex={scrolledIndex ?? initialIndex}
             pageCount={photos.length}

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useCatalog } from '@data/hooks/useInventory';
-import { useThing } from '@data/hooks/useThingQueries';
 import { ErrorState } from '@app/components/ErrorState';
 import { LoadingState } from '@app/components/LoadingState';
 import { Screen } from '@app/components/screen/Screen';
 import type { ScreenProps } from '@app/navigation/routes';
+import { useCatalog } from '@data/hooks/useInventory';
+import { useThing } from '@data/hooks/useThingQueries';
 
 import { DETAIL_BAR_HEIGHT, DetailBar } from '../components/detail/DetailBar';
 import { MissingThingState } from '../components/detail/MissingThingState';

@@ -3,13 +3,13 @@ import { StyleSheet } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING } from '@data/design/tokens';
-import { useThingList } from '@data/hooks/useThingQueries';
 import { EmptyState } from '@app/components/EmptyState';
 import { ListCell } from '@app/components/list/ListCell';
 import { ModalScreen } from '@app/components/screen/ModalScreen';
 import { SearchField } from '@app/components/SearchField';
 import { useReturnResult } from '@app/navigation/results';
+import { SPACING } from '@data/design/tokens';
+import { useThingList } from '@data/hooks/useThingQueries';
 
 import { NoMatchesState } from '../components/NoMatchesState';
 import { ThingRow } from '../components/ThingRow';

@@ -1,8 +1,7 @@
-import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNavigationState, useRoute } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 
-import { SPACING } from '@data/design/tokens';
 import { Icon } from '@app/components/Icon';
 import { IconButton } from '@app/components/IconButton';
 import { Text } from '@app/components/Text';
@@ -10,6 +9,7 @@ import { Touchable } from '@app/components/Touchable';
 import { TABS } from '@app/navigation/tabs';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { useTheme } from '@app/theme/useTheme';
+import { SPACING } from '@data/design/tokens';
 
 /** A circle on a picture, and the platform's usual back button on a bar. */
 export function BackButton({
@@ -21,7 +21,8 @@ export function BackButton({
   const navigation = useAppNavigation();
   const { key } = useRoute();
   const previousRouteName = useNavigationState(
-    ({ routes }) => routes[routes.findIndex(route => route.key === key) - 1]?.name,
+    ({ routes }) =>
+      routes[routes.findIndex(route => route.key === key) - 1]?.name,
   );
   const previousTab = TABS.find(tab => tab.rootRoute === previousRouteName);
 
@@ -36,7 +37,11 @@ export function BackButton({
     );
   }
   return (
-    <Touchable aria-label="Back" onPress={() => navigation.goBack()} style={styles.button}>
+    <Touchable
+      aria-label="Back"
+      onPress={() => navigation.goBack()}
+      style={styles.button}
+    >
       <Icon name="chevron-left" size={32} color="accent" />
       <Text variant="navigation" weight="400" color="accent">
         {previousTab?.title ?? 'Back'}

@@ -1,14 +1,14 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@data/design/tokens';
-import { useCatalog } from '@data/hooks/useInventory';
 import { Chip } from '@app/components/Chip';
 import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
 import { TextLink } from '@app/components/TextLink';
 import { ThingPicture } from '@app/components/ThingPicture';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
+import { SPACING } from '@data/design/tokens';
+import { useCatalog } from '@data/hooks/useInventory';
 
 /** The chain of parents, outermost first, and the Move action. */
 export function Breadcrumb({ thingId }: { thingId: string }): ReactElement {
@@ -28,8 +28,16 @@ export function Breadcrumb({ thingId }: { thingId: string }): ReactElement {
             <Chip
               label={ancestor.name}
               accessibilityLabel={`Inside ${ancestor.name}`}
-              leading={<ThingPicture thing={ancestor} size={24} style={styles.picture} />}
-              onPress={() => navigation.push('ThingDetail', { thingId: ancestor.id })}
+              leading={
+                <ThingPicture
+                  thing={ancestor}
+                  size={24}
+                  style={styles.picture}
+                />
+              }
+              onPress={() =>
+                navigation.push('ThingDetail', { thingId: ancestor.id })
+              }
             />
           </Fragment>
         ))}
@@ -37,7 +45,9 @@ export function Breadcrumb({ thingId }: { thingId: string }): ReactElement {
       <TextLink
         label="Move"
         icon="arrow-right-top"
-        onPress={() => navigation.navigate('MoveThings', { thingIds: [thingId] })}
+        onPress={() =>
+          navigation.navigate('MoveThings', { thingIds: [thingId] })
+        }
       />
     </View>
   );

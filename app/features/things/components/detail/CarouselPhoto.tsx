@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
 
+import { Picture } from '@app/components/Picture';
 import { useAttachmentUri } from '@data/hooks/useAttachmentUri';
 import type { AttachmentSource } from '@data/records/attachment';
-import { Picture } from '@app/components/Picture';
 
 import { PhotoPlaceholder } from '../photos/PhotoPlaceholder';
 
@@ -23,7 +23,12 @@ export function CarouselPhoto({
     return <PhotoPlaceholder {...download} />;
   }
   return (
-    <Pressable role="button" aria-label={label} onPress={onPress} style={styles.fill}>
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      style={styles.fill}
+    >
       <Picture uri={uri} style={styles.fill} />
     </Pressable>
   );

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
+import type { SelectableProps } from '@app/features/selection/hooks/useSelectableThing';
+import { useServices } from '@app/services/useServices';
 import type { ThingSummary } from '@data/catalog/ThingSummary';
 import { useCatalog } from '@data/hooks/useInventory';
 import { useToday } from '@data/hooks/useToday';
 import { describeChild } from '@data/things/describeThing';
-import type { SelectableProps } from '@app/features/selection/hooks/useSelectableThing';
-import { useServices } from '@app/services/useServices';
 
 import { ThingRow } from '../ThingRow';
 

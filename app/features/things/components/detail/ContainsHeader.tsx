@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
-import { SPACING } from '@data/design/tokens';
 import { IconTile } from '@app/components/IconTile';
 import { ListGroup } from '@app/components/list/ListGroup';
 import { SectionHeader } from '@app/components/SectionHeader';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
+import { SPACING } from '@data/design/tokens';
 
 interface ContainsHeaderProps {
   parentId: string;
@@ -33,7 +33,9 @@ export function ContainsHeader({
           <ListGroup.LinkRow
             title="Nothing here yet"
             subtitle="Photograph and name what’s inside."
-            leading={<IconTile icon="camera-plus-outline" color="accent" size={40} />}
+            leading={
+              <IconTile icon="camera-plus-outline" color="accent" size={40} />
+            }
             onPress={addThings}
           />
         </ListGroup>

@@ -1,8 +1,6 @@
-import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
-import type { ThingSummary } from '@data/catalog/ThingSummary';
-import { SPACING } from '@data/design/tokens';
 import { IconCircle } from '@app/components/IconButton';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
@@ -10,6 +8,8 @@ import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import type { MenuAction } from '@app/services/NativeViews';
 import { useServices } from '@app/services/useServices';
 import { useTheme } from '@app/theme/useTheme';
+import type { ThingSummary } from '@data/catalog/ThingSummary';
+import { SPACING } from '@data/design/tokens';
 
 interface DetailActionsProps {
   thing: ThingSummary;
@@ -30,7 +30,9 @@ export function DetailActions({
     <View style={[styles.actions, isOnPicture ? styles.apart : styles.inBar]}>
       <Touchable
         aria-label="Edit"
-        onPress={() => navigation.navigate('ThingEditor', { thingId: thing.id })}
+        onPress={() =>
+          navigation.navigate('ThingEditor', { thingId: thing.id })
+        }
         style={[
           styles.edit,
           isOnPicture && styles.pill,
@@ -61,6 +63,10 @@ const styles = StyleSheet.create({
   actions: { flexDirection: 'row', alignItems: 'center' },
   apart: { gap: SPACING.sm },
   inBar: { marginRight: -SPACING.sm },
-  edit: { justifyContent: 'center', paddingHorizontal: SPACING.sm, borderRadius: 999 },
+  edit: {
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm,
+    borderRadius: 999,
+  },
   pill: { paddingHorizontal: SPACING.lg },
 });

@@ -2,9 +2,9 @@ import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DURATIONS_MS, SPACING } from '@data/design/tokens';
 import { Text } from '@app/components/Text';
 import { useTheme } from '@app/theme/useTheme';
+import { DURATIONS_MS, SPACING } from '@data/design/tokens';
 
 import { BackButton } from './BackButton';
 
@@ -47,7 +47,11 @@ export function DetailBar({
         style={[
           StyleSheet.absoluteFill,
           styles.background,
-          { opacity, backgroundColor: colors.surface, borderColor: colors.separator },
+          {
+            opacity,
+            backgroundColor: colors.surface,
+            borderColor: colors.separator,
+          },
         ]}
       />
       <View style={[styles.side, !isAndroid && styles.balancedSide]}>
@@ -78,7 +82,11 @@ const styles = StyleSheet.create({
   },
   passThrough: { pointerEvents: 'box-none' },
   background: { borderBottomWidth: 1, pointerEvents: 'none' },
-  side: { flexDirection: 'row', alignItems: 'center', pointerEvents: 'box-none' },
+  side: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
   balancedSide: { flexGrow: 1, minWidth: 92 },
   actions: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },

@@ -2,14 +2,14 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { IconTile } from '@app/components/IconTile';
+import { useAppNavigation } from '@app/navigation/useAppNavigation';
+import { useTheme } from '@app/theme/useTheme';
 import type { ThingSummary } from '@data/catalog/ThingSummary';
 import { getThingAppearance } from '@data/design/thingIcons';
 import { SPACING } from '@data/design/tokens';
 import { useAttachments } from '@data/hooks/useThingQueries';
 import { selectPhotos } from '@data/things/thingPhotos';
-import { IconTile } from '@app/components/IconTile';
-import { useAppNavigation } from '@app/navigation/useAppNavigation';
-import { useTheme } from '@app/theme/useTheme';
 
 import { PageIndicator } from '../photos/PageIndicator';
 import { PhotoPager } from '../photos/PhotoPager';
@@ -30,7 +30,10 @@ interface DetailHeroProps {
 }
 
 /** The photo carousel, or the icon of a Thing without photos. */
-export function DetailHero({ thing, isVisible }: DetailHeroProps): ReactElement {
+export function DetailHero({
+  thing,
+  isVisible,
+}: DetailHeroProps): ReactElement {
   const { colors, radii } = useTheme();
   const insets = useSafeAreaInsets();
   const navigation = useAppNavigation();

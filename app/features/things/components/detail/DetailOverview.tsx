@@ -1,12 +1,12 @@
-import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
+import { Text } from '@app/components/Text';
+import { useServices } from '@app/services/useServices';
 import { SPACING } from '@data/design/tokens';
 import { useCatalog } from '@data/hooks/useInventory';
 import { KIND_LABELS, type Thing } from '@data/records/thing';
 import { describeContents, joinPhrases } from '@data/things/describeThing';
-import { Text } from '@app/components/Text';
-import { useServices } from '@app/services/useServices';
 
 import { Breadcrumb } from './Breadcrumb';
 import { DetailsGroup } from './DetailsGroup';
@@ -33,13 +33,17 @@ export function DetailOverview({ thing }: { thing: Thing }): ReactElement {
           {joinPhrases([
             KIND_LABELS[thing.kind],
             isDescriptionInSubtitle && thing.description,
-            thing.kind !== 'item' && describeContents(catalog, thing.id, locale),
+            thing.kind !== 'item' &&
+              describeContents(catalog, thing.id, locale),
           ])}
         </Text>
       </View>
       <Breadcrumb thingId={thing.id} />
       <FactsCard thing={thing} />
-      <DetailsGroup thing={thing} hasDescriptionRow={!isDescriptionInSubtitle} />
+      <DetailsGroup
+        thing={thing}
+        hasDescriptionRow={!isDescriptionInSubtitle}
+      />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import type { Thing } from '@data/records/thing';
 import { Button } from '@app/components/Button';
+import type { Thing } from '@data/records/thing';
 
 interface DetailSectionsProps {
   thing: Thing;
@@ -15,7 +15,12 @@ export function DetailSections({
 }: DetailSectionsProps): ReactElement {
   return (
     <>
-      <Button label="Delete Thing" accessibilityLabel={`Delete ${thing.name}`} variant="danger" onPress={onDelete} />
+      <Button
+        label="Delete Thing"
+        accessibilityLabel={`Delete ${thing.name}`}
+        variant="danger"
+        onPress={onDelete}
+      />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import type { Detail, Thing } from '@data/records/thing';
 import { ListGroup } from '@app/components/list/ListGroup';
+import type { Detail, Thing } from '@data/records/thing';
 
 /** A longer value goes below its label instead of beside it. */
 const MAX_INLINE_LENGTH = 24;

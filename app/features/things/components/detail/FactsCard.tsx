@@ -1,15 +1,15 @@
-import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import chunk from 'lodash/chunk';
+import type { ReactElement } from 'react';
 
-import { SPACING } from '@data/design/tokens';
-import { useToday } from '@data/hooks/useToday';
-import type { Thing } from '@data/records/thing';
-import { listFacts } from '@data/things/thingFacts';
 import { ListGroup } from '@app/components/list/ListGroup';
 import { Text } from '@app/components/Text';
 import { useServices } from '@app/services/useServices';
 import { useTheme } from '@app/theme/useTheme';
+import { SPACING } from '@data/design/tokens';
+import { useToday } from '@data/hooks/useToday';
+import type { Thing } from '@data/records/thing';
+import { listFacts } from '@data/things/thingFacts';
 
 const MIN_COLUMN_WIDTH = 120;
 const MAX_COLUMN_COUNT = 3;
@@ -50,6 +50,12 @@ export function FactsCard({ thing }: { thing: Thing }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingVertical: 14 },
-  fact: { flexGrow: 1, flexShrink: 1, gap: 2, paddingLeft: SPACING.lg, paddingRight: SPACING.sm },
+  fact: {
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: 2,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.sm,
+  },
   divided: { borderLeftWidth: 1 },
 });

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { ThingLimitError } from '@data/errors';
-import { useInventory } from '@data/hooks/useInventory';
-import { restoreThing, type ThingLookup } from '@data/things/deletedThings';
 import { EmptyState } from '@app/components/EmptyState';
+import { useThingLimitGuard } from '@app/features/editor/hooks/useThingLimitGuard';
 import { useAction } from '@app/hooks/useAction';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
+import { useInventory } from '@data/hooks/useInventory';
+import { restoreThing, type ThingLookup } from '@data/things/deletedThings';
 
 export function MissingThingState({
   lookup,
@@ -15,16 +15,12 @@ export function MissingThingState({
   const inventory = useInventory();
   const navigation = useAppNavigation();
   const goBack = { label: 'Go back', onPress: () => navigation.goBack() };
-  const restore = useAction(async (thingId: string) => {
-    try {
-      await restoreThing(inventory, thingId);
-    } catch (error) {
-      if (!(error instanceof ThingLimitError)) {
-        throw error;
-      }
-      navigation.navigate('Plans', { reason: 'thingLimit' });
-    }
-  }, 'Couldn’t restore');
+  const { writeWithinLimit } = useThingLimitGuard();
+  const restore = useAction(
+    (thingId: string) =>
+      writeWithinLimit(() => restoreThing(inventory, thingId)),
+    'Couldn’t restore',
+  );
 
   switch (lookup.status) {
     case 'deleted':

@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
 import { StatusBar } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
 
+import { useServices } from '@app/services/useServices';
 import { useAttachmentUri } from '@data/hooks/useAttachmentUri';
 import type { AttachmentSource } from '@data/records/attachment';
-import { useServices } from '@app/services/useServices';
 
 const BRIGHT_LUMINANCE = 0.5;
 

@@ -3,10 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { ThingSummary } from '@data/catalog/ThingSummary';
-import { SPACING } from '@data/design/tokens';
-import type { Thing } from '@data/records/thing';
-import { formatCount } from '@data/values/formatCount';
 import { Button } from '@app/components/Button';
 import { ListCell } from '@app/components/list/ListCell';
 import { Screen } from '@app/components/screen/Screen';
@@ -15,6 +11,10 @@ import { useDeleteThings } from '@app/features/selection/hooks/useDeleteThings';
 import { useSelectableThing } from '@app/features/selection/hooks/useSelectableThing';
 import { useSelection } from '@app/features/selection/hooks/useSelection';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
+import type { ThingSummary } from '@data/catalog/ThingSummary';
+import { SPACING } from '@data/design/tokens';
+import type { Thing } from '@data/records/thing';
+import { formatCount } from '@data/values/formatCount';
 
 import { useChildren } from '../../hooks/useChildren';
 import { useDetailMenu } from '../../hooks/useDetailMenu';
@@ -35,7 +35,10 @@ interface ThingDetailProps {
 }
 
 /** One virtualized list: its rows are the children, between the other sections. */
-export function ThingDetail({ thing, summary }: ThingDetailProps): ReactElement {
+export function ThingDetail({
+  thing,
+  summary,
+}: ThingDetailProps): ReactElement {
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const children = useChildren(thing.id);
@@ -95,7 +98,12 @@ export function ThingDetail({ thing, summary }: ThingDetailProps): ReactElement 
           </>
         }
         ListFooterComponent={
-          <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.lg }]}>
+          <View
+            style={[
+              styles.footer,
+              { paddingBottom: insets.bottom + SPACING.lg },
+            ]}
+          >
             {rows.length < children.length && (
               <Button
                 label={`Show all ${formatCount(children.length, 'Thing')}`}
@@ -103,7 +111,10 @@ export function ThingDetail({ thing, summary }: ThingDetailProps): ReactElement 
                 onPress={() => setIsExpanded(true)}
               />
             )}
-            <DetailSections thing={thing} onDelete={() => confirmDeletion([summary])} />
+            <DetailSections
+              thing={thing}
+              onDelete={() => confirmDeletion([summary])}
+            />
           </View>
         }
         onScroll={({ nativeEvent }) =>
@@ -117,5 +128,9 @@ export function ThingDetail({ thing, summary }: ThingDetailProps): ReactElement 
 
 const styles = StyleSheet.create({
   cell: { paddingHorizontal: SPACING.lg },
-  footer: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  footer: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+  },
 });

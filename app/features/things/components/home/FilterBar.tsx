@@ -1,12 +1,12 @@
 import { type ReactElement, useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { Chip } from '@app/components/Chip';
 import type { ThingFilter } from '@data/catalog/listThings';
 import { SPACING } from '@data/design/tokens';
 import { useCatalog } from '@data/hooks/useInventory';
 import { KIND_LABELS, THING_KINDS } from '@data/records/thing';
 import { listSpacePaths } from '@data/things/spaceTree';
-import { Chip } from '@app/components/Chip';
 
 import type { HomeFilter } from '../../hooks/useHomeFilter';
 import { FilterMenu } from './FilterMenu';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { useThingUsage } from '@data/hooks/useInventory';
 import { EmptyState } from '@app/components/EmptyState';
 import { Logomark } from '@app/components/Logomark';
+import { useThingUsage } from '@data/hooks/useInventory';
 
 import type { HomeFilterState } from '../../hooks/useHomeFilter';
 import { EmptyIllustration } from '../EmptyIllustration';
@@ -45,7 +45,11 @@ export function HomeEmptyState({
     <EmptyState
       icon="filter-variant"
       title="Nothing matches these filters"
-      action={{ label: 'Clear filters', variant: 'tonal', onPress: clearFilters }}
+      action={{
+        label: 'Clear filters',
+        variant: 'tonal',
+        onPress: clearFilters,
+      }}
     />
   );
 }

@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
+import { LargeTitle } from '@app/components/screen/LargeTitle';
 import { SPACING } from '@data/design/tokens';
 import { useThingUsage } from '@data/hooks/useInventory';
-import { LargeTitle } from '@app/components/screen/LargeTitle';
 
 import type { HomeFilterState } from '../../hooks/useHomeFilter';
 import { FilterBar } from './FilterBar';

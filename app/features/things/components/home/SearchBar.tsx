@@ -1,12 +1,12 @@
-import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
-import { SPACING } from '@data/design/tokens';
 import { IconButton } from '@app/components/IconButton';
 import { SearchField } from '@app/components/SearchField';
 import { SegmentedControl } from '@app/components/SegmentedControl';
 import { usePreferences, useUpdatePreferences } from '@app/redux/hooks';
 import { useTheme } from '@app/theme/useTheme';
+import { SPACING } from '@data/design/tokens';
 
 const CARDS = { value: 'cards', label: 'Cards', icon: 'view-grid' } as const;
 const COMPACT = {

@@ -1,12 +1,12 @@
-import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
-import { SORT_LABELS, type SortOrder } from '@data/catalog/sortOrders';
-import { SPACING } from '@data/design/tokens';
 import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
 import { usePreferences, useUpdatePreferences } from '@app/redux/hooks';
 import { useServices } from '@app/services/useServices';
+import { SORT_LABELS, type SortOrder } from '@data/catalog/sortOrders';
+import { SPACING } from '@data/design/tokens';
 
 const SHORT_LABELS: Record<SortOrder, string> = {
   name: 'Name',
@@ -40,5 +40,10 @@ export function SortMenu(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  anchor: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, minHeight: 44 },
+  anchor: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    minHeight: 44,
+  },
 });

@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
-import { useThingUsage } from '@data/hooks/useInventory';
 import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
+import { useThingUsage } from '@data/hooks/useInventory';
 
 /** The sync status, and the plan usage on a plan with a limit. */
 export function StatusLine(): ReactElement {
@@ -33,5 +33,10 @@ export function StatusLine(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+  },
 });

@@ -1,9 +1,6 @@
-import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
-import type { ThingSummary } from '@data/catalog/ThingSummary';
-import { SPACING } from '@data/design/tokens';
-import type { MatchSnippet } from '@data/search/matchSnippet';
 import { Badge } from '@app/components/Badge';
 import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
@@ -11,6 +8,9 @@ import { ThingPicture } from '@app/components/ThingPicture';
 import { Touchable } from '@app/components/Touchable';
 import type { SelectableProps } from '@app/features/selection/hooks/useSelectableThing';
 import { useTheme } from '@app/theme/useTheme';
+import type { ThingSummary } from '@data/catalog/ThingSummary';
+import { SPACING } from '@data/design/tokens';
+import type { MatchSnippet } from '@data/search/matchSnippet';
 
 import { useThingCaption } from '../../hooks/useThingCaption';
 import { CheckMark } from '../CheckMark';
@@ -78,7 +78,11 @@ export function ThingCard({
       </View>
       <View style={styles.caption}>
         <View style={styles.nameLine}>
-          <Text variant="cardName" numberOfLines={lineCount} style={styles.name}>
+          <Text
+            variant="cardName"
+            numberOfLines={lineCount}
+            style={styles.name}
+          >
             {thing.name}
           </Text>
           {thing.hasTag && <Icon name="tag-outline" size={16} />}

@@ -8,14 +8,14 @@ import {
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 
-import type { ThingSummary } from '@data/catalog/ThingSummary';
-import { SPACING } from '@data/design/tokens';
 import { FAB_CLEARANCE } from '@app/components/Fab';
 import { ListCell } from '@app/components/list/ListCell';
 import { useSelectableThing } from '@app/features/selection/hooks/useSelectableThing';
 import type { Selection } from '@app/features/selection/hooks/useSelection';
 import { usePreferences } from '@app/redux/hooks';
 import { useTheme } from '@app/theme/useTheme';
+import type { ThingSummary } from '@data/catalog/ThingSummary';
+import { SPACING } from '@data/design/tokens';
 
 import { useNearbySnippets } from '../../hooks/useNearbySnippets';
 import { ThingRow } from '../ThingRow';

@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import range from 'lodash/range';
+import type { ReactElement } from 'react';
 
-import { SPACING } from '@data/design/tokens';
 import { Text } from '@app/components/Text';
 import { useTheme } from '@app/theme/useTheme';
+import { SPACING } from '@data/design/tokens';
 
 const MAX_DOT_COUNT = 8;
 
@@ -19,7 +19,10 @@ export function PageIndicator({
 }: PageIndicatorProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <View aria-hidden style={[styles.pill, { backgroundColor: colors.surface }]}>
+    <View
+      aria-hidden
+      style={[styles.pill, { backgroundColor: colors.surface }]}
+    >
       {pageCount > MAX_DOT_COUNT ? (
         <Text variant="badge">
           {pageIndex + 1} / {pageCount}
@@ -31,7 +34,10 @@ export function PageIndicator({
             style={[
               styles.dot,
               index === pageIndex && styles.currentDot,
-              { backgroundColor: index === pageIndex ? colors.text : colors.outline },
+              {
+                backgroundColor:
+                  index === pageIndex ? colors.text : colors.outline,
+              },
             ]}
           />
         ))

@@ -1,13 +1,13 @@
-import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
-import { SPACING } from '@data/design/tokens';
-import type { AttachmentUri } from '@data/hooks/useAttachmentUri';
 import { Icon } from '@app/components/Icon';
 import { LoadingState } from '@app/components/LoadingState';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
 import { useTheme } from '@app/theme/useTheme';
+import { SPACING } from '@data/design/tokens';
+import type { AttachmentUri } from '@data/hooks/useAttachmentUri';
 
 /** Stands in for a photo that is in the cloud only. */
 export function PhotoPlaceholder({
@@ -22,7 +22,11 @@ export function PhotoPlaceholder({
       ) : (
         <Touchable onPress={() => retry()} style={styles.retry}>
           <Icon name="cloud-download-outline" size={44} />
-          <Text color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
+          <Text
+            color="textSecondary"
+            align="center"
+            maxFontSizeMultiplier={1.4}
+          >
             This photo isn’t on this device yet.
           </Text>
           <Text variant="cardName" color="accent">

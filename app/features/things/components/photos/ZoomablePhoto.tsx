@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement } from 'react';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
@@ -22,7 +22,11 @@ export function ZoomablePhoto({
 }: ZoomablePhotoProps): ReactElement {
   const { width, height } = useWindowDimensions();
   const { uri, ...download } = useAttachmentUri(photo, 'original');
-  const { gesture, zoomStyle } = useZoomGesture({ width, height, onZoomChange });
+  const { gesture, zoomStyle } = useZoomGesture({
+    width,
+    height,
+    onZoomChange,
+  });
 
   if (uri === null) {
     return <PhotoPlaceholder {...download} />;

@@ -1,5 +1,0 @@
-import type { Feature } from '@app/navigation/Feature';
-
-export const selectionFeature: Feature = {
-  screens: [],
-};

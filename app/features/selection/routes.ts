@@ -1,3 +1,0 @@
-export type SelectionRoutes = {
-  MoveThings: { thingIds: string[] };
-};
