@@ -14,6 +14,7 @@ const NATIVE_LIBRARIES = [
   'react-native-iap',
   'react-native-image-picker',
   'react-native-keychain',
+  'react-native-localize',
   'react-native-nfc-manager',
   'react-native-nitro-*',
   'react-native-notify-kit',
