@@ -117,9 +117,11 @@ def test_a_transaction_from_another_signer_is_refused(
     assert response.json()["code"] == "purchase_invalid"
 
 
-@pytest.mark.parametrize(("algorithm", "key"), [("none", ""), ("HS256", "0123456789abcdef" * 2)])
+@pytest.mark.parametrize(
+    ("algorithm", "key"), [("none", None), ("HS256", jwt.Key.load("0123456789abcdef" * 2, "HS256"))]
+)
 def test_an_algorithm_other_than_es256_is_refused(
-    billing: BillingClient, app_store: FakeAppStore, user: User, algorithm: str, key: str
+    billing: BillingClient, app_store: FakeAppStore, user: User, algorithm: str, key: Any
 ) -> None:
     parts = jwt.decode_complete(
         app_store.sign_transaction(user.account_id), options={"verify_signature": False}
