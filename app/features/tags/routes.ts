@@ -2,10 +2,7 @@ export type TagsRoutes = {
   Scan: undefined;
   LinkTag: { thingId: string };
   ThingPicker: undefined;
-  UnresolvedLink: {
-    reason: 'malformed' | 'unknown' | 'deleted';
-    thingId?: string;
-  };
+  InvalidLink: undefined;
 };
 
 export type TagsResults = {

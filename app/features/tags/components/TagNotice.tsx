@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+
+import { IconTile, type IconTileProps } from '@app/components/IconTile';
+import { Text } from '@app/components/Text';
+import { useAnnouncement } from '@app/hooks/useAnnouncement';
+import { SPACING } from '@data/design/tokens';
+
+interface TagNoticeProps extends Pick<IconTileProps, 'icon' | 'color'> {
+  title: string;
+  advice: string;
+}
+
+const TILE_SIZE = 72;
+
+/** An outcome that takes the place of TagRings. */
+export function TagNotice({
+  icon,
+  color,
+  title,
+  advice,
+}: TagNoticeProps): ReactElement {
+  useAnnouncement(`${title}. ${advice}`);
+  return (
+    <View role="alert" style={styles.notice}>
+      <IconTile
+        icon={icon}
+        color={color}
+        size={TILE_SIZE}
+        glyphSize={36}
+        style={styles.tile}
+      />
+      <Text variant="navigation" align="center">
+        {title}
+      </Text>
+      <Text variant="subtitle" color="textSecondary" align="center">
+        {advice}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  tile: { borderRadius: TILE_SIZE / 2, marginBottom: SPACING.sm },
+});
