@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
 
 import { FormGroup } from '@app/components/form/FormGroup';
 import { TextField } from '@app/components/form/TextField';
+import { LocationField } from '@app/features/location/components/LocationField';
 
 import type { SectionProps } from '../ThingDraft';
 
 export function PlaceSection({ control }: SectionProps): ReactElement {
+  const { field } = useController({ control, name: 'geoPoint' });
   return (
     <FormGroup>
       <TextField
@@ -14,6 +17,7 @@ export function PlaceSection({ control }: SectionProps): ReactElement {
         label="Place name"
         placeholder="Such as “top shelf”"
       />
+      <LocationField value={field.value} onChange={field.onChange} />
     </FormGroup>
   );
 }

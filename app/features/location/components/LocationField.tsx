@@ -1,0 +1,92 @@
+import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+
+import { Banner } from '@app/components/Banner';
+import { FormAction } from '@app/components/form/FormAction';
+import { IconTile } from '@app/components/IconTile';
+import { ListRow } from '@app/components/list/ListRow';
+import { TextLink } from '@app/components/TextLink';
+import { useAction } from '@app/hooks/useAction';
+import { useAnnouncement } from '@app/hooks/useAnnouncement';
+import { useServices } from '@app/services/useServices';
+import { useTheme } from '@app/theme/useTheme';
+import { SPACING } from '@data/design/tokens';
+import { formatPosition } from '@data/location/formatPosition';
+import type { GeoPoint } from '@data/records/thing';
+
+import { usePositionCapture } from '../hooks/usePositionCapture';
+
+interface LocationFieldProps {
+  value: GeoPoint | null;
+  onChange(geoPoint: GeoPoint | null): void;
+}
+
+/** The GPS rows of a FormGroup. */
+export function LocationField({
+  value,
+  onChange,
+}: LocationFieldProps): ReactElement {
+  const { links } = useServices();
+  const { isAndroid, colors, radii } = useTheme();
+  const { status, capturePosition, clearPosition } =
+    usePositionCapture(onChange);
+  const openSettings = useAction(() => links.openAppSettings());
+  const bannerStyle = !isAndroid && styles.iosBanner;
+  useAnnouncement(status === 'locating' ? 'Getting your position' : null);
+
+  return (
+    <>
+      {value && (
+        <ListRow
+          title={value.address ?? 'Saved position'}
+          subtitle={formatPosition(value)}
+          hasSeparator={!isAndroid}
+          leading={<IconTile icon="map-marker" color="accent" size={32} />}
+          trailing={
+            <TextLink
+              label="Clear"
+              accessibilityLabel="Clear position"
+              onPress={clearPosition}
+            />
+          }
+          style={
+            isAndroid && {
+              backgroundColor: colors.background,
+              borderRadius: radii.card,
+            }
+          }
+        />
+      )}
+      <FormAction
+        title="Save current GPS position"
+        icon="crosshairs-gps"
+        isLoading={status === 'locating'}
+        onPress={capturePosition}
+      />
+      {status === 'denied' && (
+        <View style={bannerStyle}>
+          <Banner
+            isAlert
+            tone="warning"
+            message="Location access is off. Type a place name or enable it in Settings."
+            actions={[{ label: 'Open Settings', onPress: openSettings.run }]}
+          />
+        </View>
+      )}
+      {status === 'failed' && (
+        <View style={bannerStyle}>
+          <Banner
+            isAlert
+            tone="warning"
+            title="Couldn't get a position."
+            message="Try again near a window or outdoors, or type a place name."
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  iosBanner: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm },
+});

@@ -1,0 +1,27 @@
+import axios from 'axios';
+
+import type { GeoPoint } from '@data/records/thing';
+
+const TIMEOUT_MS = 10_000;
+
+/**
+ * Returns the nearest town, or null on any failure. The request carries no
+ * token, and coordinates rounded to about a kilometre.
+ */
+export async function findAddress(
+  apiUrl: string,
+  { lat, lng }: Pick<GeoPoint, 'lat' | 'lng'>,
+): Promise<string | null> {
+  try {
+    const response = await axios.get<{ address: string | null }>(
+      `${apiUrl}/geocode`,
+      {
+        params: { lat: lat.toFixed(2), lng: lng.toFixed(2) },
+        timeout: TIMEOUT_MS,
+      },
+    );
+    return response.data.address ?? null;
+  } catch {
+    return null;
+  }
+}
