@@ -4,6 +4,8 @@ export type SettingsRoutes = {
   CurrencyPicker: { currency: string };
   RecentlyDeleted: undefined;
   About: undefined;
+  Licenses: undefined;
+  License: { packageName: string };
 };
 
 export type SettingsResults = {

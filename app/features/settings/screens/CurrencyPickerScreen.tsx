@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 
-import { includesText } from '@data/search/normalizeText';
-import { CURRENCIES, type Currency } from '@data/values/currencies';
 import { SearchableList } from '@app/components/list/SearchableList';
 import { ModalScreen } from '@app/components/screen/ModalScreen';
 import { useReturnResult } from '@app/navigation/results';
 import type { ScreenProps } from '@app/navigation/routes';
 import { usePreferences } from '@app/redux/hooks';
 import { useServices } from '@app/services/useServices';
+import { includesText } from '@data/search/normalizeText';
+import { CURRENCIES, type Currency } from '@data/values/currencies';
 
 import { ChoiceRow } from '../components/ChoiceRow';
 

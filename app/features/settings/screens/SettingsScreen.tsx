@@ -1,13 +1,37 @@
 import type { ReactElement } from 'react';
 
+import { IconTile } from '@app/components/IconTile';
+import { ListGroup } from '@app/components/list/ListGroup';
 import { Screen } from '@app/components/screen/Screen';
+import type { ScreenProps } from '@app/navigation/routes';
+import { useDeletedThings } from '@data/hooks/useThingQueries';
 
+import { AppSignature } from '../components/AppSignature';
 import { PreferencesGroup } from '../components/PreferencesGroup';
 
-export function SettingsScreen(): ReactElement {
+export function SettingsScreen({
+  navigation,
+}: ScreenProps<'Settings'>): ReactElement {
+  const deletedCount = useDeletedThings().data?.length;
   return (
     <Screen title="Settings">
       <PreferencesGroup />
+      <ListGroup>
+        <ListGroup.LinkRow
+          title="Recently deleted"
+          value={deletedCount ? String(deletedCount) : undefined}
+          leading={<IconTile icon="trash-can-outline" color="gray" size={32} />}
+          onPress={() => navigation.navigate('RecentlyDeleted')}
+        />
+        <ListGroup.LinkRow
+          title="About"
+          leading={
+            <IconTile icon="information-outline" color="teal" size={32} />
+          }
+          onPress={() => navigation.navigate('About')}
+        />
+      </ListGroup>
+      <AppSignature logoSize={44} />
     </Screen>
   );
 }

@@ -1,0 +1,73 @@
+import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+
+import { Button } from '@app/components/Button';
+import { IconButton } from '@app/components/IconButton';
+import { ListRow } from '@app/components/list/ListRow';
+import { ThingPicture } from '@app/components/ThingPicture';
+import { useTheme } from '@app/theme/useTheme';
+import { SPACING } from '@data/design/tokens';
+import type { Thing } from '@data/records/thing';
+import { countDaysUntilPurge } from '@data/things/deletedThings';
+import { formatCount } from '@data/values/formatCount';
+
+interface DeletedThingRowProps {
+  thing: Thing;
+  onRestore(): void;
+  onPurge(): void;
+}
+
+const URGENT_DAY_COUNT = 3;
+
+export function DeletedThingRow({
+  thing,
+  onRestore,
+  onPurge,
+}: DeletedThingRowProps): ReactElement {
+  const { isLargeText } = useTheme();
+  const dayCount = countDaysUntilPurge(thing.deletedAt ?? thing.updatedAt);
+  const actions = (
+    <View style={[styles.actions, isLargeText && styles.stackedActions]}>
+      <Button
+        label="Restore"
+        accessibilityLabel={`Restore ${thing.name}`}
+        variant="tonal"
+        size="pill"
+        onPress={onRestore}
+      />
+      <IconButton
+        icon="trash-can-outline"
+        label={`Delete ${thing.name} permanently`}
+        color="textSecondary"
+        onPress={onPurge}
+      />
+    </View>
+  );
+  return (
+    <ListRow
+      title={thing.name}
+      titleWeight="500"
+      numberOfLines={2}
+      subtitle={`${formatCount(dayCount, 'day')} left`}
+      subtitleColor={dayCount <= URGENT_DAY_COUNT ? 'danger' : 'textSecondary'}
+      leading={
+        !isLargeText && (
+          <ThingPicture thing={{ ...thing, cover: null }} size={40} />
+        )
+      }
+      trailing={!isLargeText && actions}
+    >
+      {isLargeText && actions}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+  stackedActions: { justifyContent: 'space-between' },
+});

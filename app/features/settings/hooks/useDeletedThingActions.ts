@@ -1,0 +1,65 @@
+import { useToast } from '@app/components/toast/useToast';
+import { useAction } from '@app/hooks/useAction';
+import { useOpenForResult } from '@app/navigation/results';
+import { useServices } from '@app/services/useServices';
+import { ThingLimitError } from '@data/errors';
+import { useInventory } from '@data/hooks/useInventory';
+import type { Thing } from '@data/records/thing';
+import { purgeThings, restoreThing } from '@data/things/deletedThings';
+import { formatCount } from '@data/values/formatCount';
+
+interface DeletedThingActions {
+  restore(thing: Thing): Promise<void>;
+  /** Asks for confirmation first. */
+  purge(things: Thing[]): Promise<void>;
+}
+
+export function useDeletedThingActions(): DeletedThingActions {
+  const inventory = useInventory();
+  const { dialogs } = useServices();
+  const openForResult = useOpenForResult();
+  const showToast = useToast();
+
+  async function restore(thing: Thing): Promise<void> {
+    try {
+      const { parentId } = await restoreThing(inventory, thing.id);
+      const path = inventory.catalog.formatPath(parentId);
+      showToast({
+        message: `Restored “${thing.name}” to ${path || 'the top level'}`,
+      });
+    } catch (error) {
+      if (!(error instanceof ThingLimitError)) {
+        throw error;
+      }
+      if (await openForResult('Plans', { reason: 'thingLimit' })) {
+        await restore(thing);
+      }
+    }
+  }
+
+  async function purge(things: Thing[]): Promise<void> {
+    const subject =
+      things.length === 1
+        ? `“${things[0]?.name}”`
+        : formatCount(things.length, 'Thing');
+    const choice = await dialogs.showActionSheet({
+      title: `Delete ${subject} permanently?`,
+      message:
+        'Photos, files and maintenance entries go too. This can’t be undone.',
+      actions: [
+        { id: 'purge', label: 'Delete permanently', isDestructive: true },
+      ],
+    });
+    if (choice === 'purge') {
+      await purgeThings(
+        inventory,
+        things.map(thing => thing.id),
+      );
+    }
+  }
+
+  return {
+    restore: useAction(restore, 'Couldn’t restore').run,
+    purge: useAction(purge, 'Couldn’t delete').run,
+  };
+}

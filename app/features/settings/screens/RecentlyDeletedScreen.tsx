@@ -1,0 +1,86 @@
+import { StyleSheet } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+
+import { Button } from '@app/components/Button';
+import { EmptyState } from '@app/components/EmptyState';
+import { ErrorState } from '@app/components/ErrorState';
+import { GroupCaption } from '@app/components/list/GroupCaption';
+import { ListCell } from '@app/components/list/ListCell';
+import { LoadingState } from '@app/components/LoadingState';
+import { Screen } from '@app/components/screen/Screen';
+import { SPACING } from '@data/design/tokens';
+import { useDeletedThings } from '@data/hooks/useThingQueries';
+import { LIMITS } from '@data/records/limits';
+
+import { DeletedThingRow } from '../components/DeletedThingRow';
+import { useDeletedThingActions } from '../hooks/useDeletedThingActions';
+
+const EXPLANATION = `Deleted Things stay here for ${LIMITS.retentionDays} days, with their photos, files and maintenance.`;
+
+export function RecentlyDeletedScreen(): ReactElement {
+  const { data: things, error, refetch } = useDeletedThings();
+  const { restore, purge } = useDeletedThingActions();
+
+  if (!things) {
+    return (
+      <Screen>
+        {error ? (
+          <ErrorState error={error} onRetry={refetch} />
+        ) : (
+          <LoadingState />
+        )}
+      </Screen>
+    );
+  }
+  if (things.length === 0) {
+    return (
+      <Screen>
+        <EmptyState
+          icon="trash-can-outline"
+          iconColor="gray"
+          title="Nothing deleted"
+          message={EXPLANATION}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen isScrollable={false}>
+      <FlashList
+        data={things}
+        keyExtractor={thing => thing.id}
+        contentContainerStyle={styles.list}
+        renderItem={({ item, index }) => (
+          <ListCell isFirst={index === 0} isLast={index === things.length - 1}>
+            <DeletedThingRow
+              thing={item}
+              onRestore={() => restore(item)}
+              onPurge={() => purge([item])}
+            />
+          </ListCell>
+        )}
+        ListFooterComponent={
+          <>
+            <GroupCaption position="footer">{EXPLANATION}</GroupCaption>
+            <Button
+              variant="danger"
+              label="Delete all permanently"
+              onPress={() => purge(things)}
+              style={styles.purgeButton}
+            />
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xxxl,
+  },
+  purgeButton: { marginTop: SPACING.md },
+});
