@@ -35,5 +35,14 @@ export default defineConfig({
       url: PREVIEW_URL,
       timeout: 180_000,
     },
+    {
+      name: 'server',
+      command: `poetry -C server run python -m dev.server --port ${API_PORT} --temporary`,
+      env: { PYTHONPATH: __dirname },
+      url: `${API_URL}/health`,
+      timeout: 180_000,
+      // The server drops its temporary database on this signal.
+      gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
+    },
   ],
 });
