@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
 import { StatusBar } from 'react-native';
 import { SafeAreaProviderCompat } from '@react-navigation/elements';
+import type { ReactElement } from 'react';
 
 import { ToastProvider } from './components/toast/ToastProvider';
 import { ErrorBoundary } from './launch/ErrorBoundary';

@@ -17,7 +17,7 @@ async function performStep(
   variantName: string,
 ): Promise<void> {
   const [, action, argument = ''] = /^(\w+):(.*)$/s.exec(step) ?? [];
-  const [target = '', value = ''] = argument.split(/=(.*)/s);
+  const [target = '', value = ''] = argument.split(/[=](.*)/s);
   const scene = page
     .locator(':is([aria-label], [dir=auto]):not([inert] *)')
     .filter({ visible: true });

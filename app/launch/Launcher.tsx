@@ -2,11 +2,11 @@ import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Provider as StoreProvider } from 'react-redux';
 
-import { UserError } from '@data/errors';
-import { InventoryProvider } from '@data/hooks/InventoryProvider';
 import type { Services } from '@app/services/Services';
 import { useServices } from '@app/services/useServices';
 import { useTheme } from '@app/theme/useTheme';
+import { UserError } from '@data/errors';
+import { InventoryProvider } from '@data/hooks/InventoryProvider';
 
 import { FailureScreen } from './FailureScreen';
 import type { Launch } from './launchApp';

@@ -1,8 +1,8 @@
-import { cleanUpInventory } from '@data/inventory/cleanUpInventory';
-import { type Inventory, openInventory } from '@data/inventory/Inventory';
 import { loadPreferences, persistPreferences } from '@app/redux/persistence';
 import { type AppStore, createStore } from '@app/redux/store';
 import type { Services } from '@app/services/Services';
+import { cleanUpInventory } from '@data/inventory/cleanUpInventory';
+import { type Inventory, openInventory } from '@data/inventory/Inventory';
 
 export interface Launch {
   inventory: Inventory;

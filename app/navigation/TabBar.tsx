@@ -5,10 +5,10 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 
+import { useTheme } from '@app/theme/useTheme';
 import { useDueEntries } from '@data/hooks/useMaintenanceQueries';
 import { useToday } from '@data/hooks/useToday';
 import { isOverdue } from '@data/maintenance/dueEntries';
-import { useTheme } from '@app/theme/useTheme';
 
 import { TabButton } from './TabButton';
 import { TABS } from './tabs';

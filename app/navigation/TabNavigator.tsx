@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
 
 import { SCREENS } from './registry';
 import { TabBar } from './TabBar';

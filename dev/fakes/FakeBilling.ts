@@ -23,14 +23,14 @@ const SLOW_DELAY_MS = 4000;
 
 const PACKAGES: BillingPackage[] = [
   {
-    id: 'app.holdall.plus.monthly',
+    id: 'holdall.plus.monthly',
     period: 'monthly',
     displayPrice: '$2.99',
     price: '2.99',
     currency: 'USD',
   },
   {
-    id: 'app.holdall.plus.annual',
+    id: 'holdall.plus.annual',
     period: 'annual',
     displayPrice: '$24.99',
     price: '24.99',

@@ -1,5 +1,5 @@
-import type { SourceFile } from '@data/files/FileStore';
 import type { Camera, CameraAccess } from '@app/services/Camera';
+import type { SourceFile } from '@data/files/FileStore';
 
 import { Emitter } from './Emitter';
 

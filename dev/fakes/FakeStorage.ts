@@ -11,8 +11,8 @@ export function createMemoryStore(): KeyValueStore {
   const values = new Map<string, string>();
   return {
     getItem: key => values.get(key) ?? null,
-    setItem: (key, value) => void values.set(key, value),
-    removeItem: key => void values.delete(key),
+    setItem: (key, value) => values.set(key, value),
+    removeItem: key => values.delete(key),
   };
 }
 

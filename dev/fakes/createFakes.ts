@@ -1,5 +1,8 @@
-import type { Keychain, PreferenceStorage } from '@app/services/Device';
-import type { Haptics } from '@app/services/Device';
+import type {
+  Haptics,
+  Keychain,
+  PreferenceStorage,
+} from '@app/services/Device';
 
 import { FakeBilling } from './FakeBilling';
 import { type CameraScene, FakeCamera } from './FakeCamera';
@@ -38,7 +41,7 @@ export function createFakes(store: KeyValueStore, scene: CameraScene): Fakes {
     camera: new FakeCamera(scene),
     dialogs: new FakeDialogs(),
     geolocation: new FakeGeolocation(),
-    haptics: { played, play: feedback => void played.push(feedback) },
+    haptics: { played, play: feedback => played.push(feedback) },
     keychain: createFakeKeychain(store),
     links,
     network: new FakeNetwork(),

@@ -2,6 +2,8 @@ import path from 'node:path';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 
+import { createWorkletsPlugin } from './workletsPlugin.mts';
+
 const projectDirectory = path.resolve(import.meta.dirname, '../..');
 
 /** Libraries ship their browser implementations as `.web.*` files. */
@@ -24,7 +26,7 @@ export default defineConfig(({ mode }) => {
   return {
     root: import.meta.dirname,
     cacheDir: path.join(projectDirectory, '.local/vite/preview'),
-    plugins: [react()],
+    plugins: [react(), createWorkletsPlugin()],
     define,
     resolve: {
       extensions,

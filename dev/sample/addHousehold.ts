@@ -13,8 +13,8 @@ import {
 import { saveThing } from '@data/things/saveThing';
 import { addToDate, getToday } from '@data/values/calendarDate';
 
-import type { Household, SampleThing } from './sampleTypes';
 import householdJson from './household.json';
+import type { Household, SampleThing } from './sampleTypes';
 
 export const HOUSEHOLD = householdJson as Household;
 

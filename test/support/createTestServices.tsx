@@ -1,7 +1,7 @@
 import { Platform, View } from 'react-native';
 
-import type { Inventory } from '@data/inventory/Inventory';
 import type { Services } from '@app/services/Services';
+import type { Inventory } from '@data/inventory/Inventory';
 import { createFakes } from '@dev/fakes/createFakes';
 import { FakePicker, FakeSharing } from '@dev/fakes/FakePickers';
 import { createMemoryStore } from '@dev/fakes/FakeStorage';
@@ -27,7 +27,8 @@ export function createTestServices(inventory: Inventory) {
     PdfView: props => <View testID="pdf-view" {...props} />,
   };
   const config: Services['config'] = {
-    apiUrl: 'http://holdall.invalid',
+    // axios rejects this protocol without a request. A test with a server sets its address.
+    apiUrl: 'offline://server',
     linkDomain: null,
   };
   return {

@@ -8,7 +8,6 @@ import {
 } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import type { Inventory } from '@data/inventory/Inventory';
 import { App } from '@app/App';
 import type { RouteName, Routes } from '@app/navigation/routes';
 import { persistPreferences } from '@app/redux/persistence';
@@ -17,6 +16,7 @@ import {
   preferencesSchema,
 } from '@app/redux/preferencesSlice';
 import { createStore } from '@app/redux/store';
+import type { Inventory } from '@data/inventory/Inventory';
 import { DialogHost } from '@dev/fakes/views/DialogHost';
 
 import { createTestServices, type TestServices } from './createTestServices';

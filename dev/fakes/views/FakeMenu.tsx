@@ -5,8 +5,8 @@ import {
   ScrollView,
   StyleSheet,
   useWindowDimensions,
-  View,
 } from 'react-native';
+import type { View } from 'react-native';
 
 import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';

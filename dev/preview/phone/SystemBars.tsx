@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { mdiBattery80, mdiSignalCellular3, mdiWifiStrength4 } from '@mdi/js';
+import type { ReactElement } from 'react';
 
 import { SAFE_AREA_INSETS } from './insets';
 

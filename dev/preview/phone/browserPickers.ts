@@ -1,6 +1,6 @@
-import type { SourceFile } from '@data/files/FileStore';
 import type { Sharing } from '@app/services/Device';
 import type { DocumentPicker, PhotoLibrary } from '@app/services/Pickers';
+import type { SourceFile } from '@data/files/FileStore';
 import { saveFile } from '@web/files/saveFile';
 
 function chooseFiles(

@@ -1,15 +1,15 @@
 import './phone.css';
 
-import { createNavigationContainerRef } from '@react-navigation/native';
 import iconFontUrl from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf?url';
+import { createNavigationContainerRef } from '@react-navigation/native';
 import type { Root } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
 
-import { lookUpThing } from '@data/things/deletedThings';
 import { type Launch, launchApp } from '@app/launch/launchApp';
 import type { Routes } from '@app/navigation/routes';
 import { updatePreferences } from '@app/redux/preferencesSlice';
 import type { Services } from '@app/services/Services';
+import { lookUpThing } from '@data/things/deletedThings';
 import { createFakes } from '@dev/fakes/createFakes';
 import { addHousehold, getSampleThingId } from '@dev/sample/addHousehold';
 
