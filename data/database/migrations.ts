@@ -43,6 +43,7 @@ const MIGRATIONS: string[][] = [
       searchText TEXT NOT NULL)`,
     `CREATE INDEX thingsPending ON things (isPending) WHERE isPending = 1`,
     `CREATE INDEX thingsDeleted ON things (deletedAt) WHERE deletedAt IS NOT NULL`,
+    `CREATE INDEX thingsWithProblem ON things (syncProblem) WHERE syncProblem IS NOT NULL`,
 
     `CREATE TABLE entries (${STAMP_COLUMNS},
       thingId TEXT NOT NULL,
@@ -71,6 +72,8 @@ const MIGRATIONS: string[][] = [
       uploadState TEXT NOT NULL)`,
     `CREATE INDEX attachmentsByThing ON attachments (thingId, sortIndex)`,
     `CREATE INDEX attachmentsPending ON attachments (isPending) WHERE isPending = 1`,
+    `CREATE INDEX attachmentsToUpload ON attachments (uploadState, bytes)
+      WHERE hasFile = 1 AND remoteKey IS NULL`,
 
     `CREATE TABLE tagLinks (${STAMP_COLUMNS},
       tagUid TEXT NOT NULL,
@@ -84,6 +87,15 @@ const MIGRATIONS: string[][] = [
       collection TEXT NOT NULL,
       purgedAt TEXT NOT NULL)`,
     `CREATE INDEX tombstonesPending ON tombstones (isPending) WHERE isPending = 1`,
+
+    `CREATE TABLE conflicts (
+      id TEXT NOT NULL PRIMARY KEY,
+      collection TEXT NOT NULL,
+      recordId TEXT NOT NULL,
+      thingId TEXT NOT NULL,
+      createdAt TEXT NOT NULL,
+      record TEXT NOT NULL,
+      isDismissed INTEGER NOT NULL)`,
   ],
 ];
 

@@ -2,6 +2,7 @@ import {
   FIELD_NAMES,
   type RecordByCollection,
 } from '@data/records/collections';
+import type { ConflictRecord } from '@data/records/conflict';
 import type { Tombstone } from '@data/records/RecordStamps';
 import { normalizeText } from '@data/search/normalizeText';
 import { buildSearchText } from '@data/search/searchText';
@@ -10,6 +11,7 @@ import type { SqlRow, SqlValue } from './Database';
 
 export interface RecordByTable extends RecordByCollection {
   tombstones: Tombstone;
+  conflicts: ConflictRecord;
 }
 
 export type TableName = keyof RecordByTable;
@@ -72,6 +74,20 @@ export const TABLES: { [Name in TableName]: Table<RecordByTable[Name]> } = {
     columns: [...STAMP_COLUMNS, 'collection', 'purgedAt'],
     jsonColumns: [],
     booleanColumns: ['isPending'],
+    derivedColumns: {},
+  },
+  conflicts: {
+    columns: [
+      'id',
+      'collection',
+      'recordId',
+      'thingId',
+      'createdAt',
+      'record',
+      'isDismissed',
+    ],
+    jsonColumns: ['record'],
+    booleanColumns: ['isDismissed'],
     derivedColumns: {},
   },
 };

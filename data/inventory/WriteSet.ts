@@ -79,7 +79,7 @@ export class WriteSet {
     tableName: TableName,
     record: RecordByTable[TableName],
   ): Map<string, RecordByTable[TableName] | null> {
-    if (!('purgedAt' in record)) {
+    if (!('collection' in record)) {
       this.thingIds.add(getThingId(record));
     }
     const records = this.recordsByTable.get(tableName) ?? new Map();

@@ -1,3 +1,4 @@
+import type { Account } from '@data/api/types';
 import type { Database, SqlStatement } from '@data/database/Database';
 import { FREE_THING_LIMIT } from '@data/records/limits';
 
@@ -9,12 +10,23 @@ export interface Metadata {
   thingLimit: number | null;
   /** The server's clock minus the device's. */
   serverOffsetMs: number;
+  /** The owner's account as last received, kept for offline use. */
+  account: Account | null;
+  /** Names this device in a push. Each sign-in creates a new one. */
+  deviceId: string | null;
+  /** Where the next pull continues. Null starts from the beginning. */
+  cursor: string | null;
+  lastSyncAt: string | null;
 }
 
 export const DEFAULT_METADATA: Metadata = {
   ownerId: null,
   thingLimit: FREE_THING_LIMIT,
   serverOffsetMs: 0,
+  account: null,
+  deviceId: null,
+  cursor: null,
+  lastSyncAt: null,
 };
 
 export async function selectMetadata(database: Database): Promise<Metadata> {

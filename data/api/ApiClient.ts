@@ -1,0 +1,132 @@
+import axios, { type AxiosAdapter, type AxiosRequestConfig } from 'axios';
+
+import type { UploadPart } from '@data/files/FileStore';
+
+import { convertRequestError, OfflineError } from './ApiError';
+import type { Account, ApiSchemas } from './types';
+
+export const REQUEST_TIMEOUT_MS = 30_000;
+
+export interface ApiOptions {
+  /** The server's absolute address, without a trailing slash. */
+  apiUrl: string;
+  /** Null before sign-in, and in the web app, whose token is in a cookie. */
+  token: string | null;
+  /** No request is sent while this returns false. */
+  isConnected(): boolean;
+  /** Replaces the platform's HTTP transport. */
+  adapter?: AxiosAdapter;
+}
+
+/** The server's routes. Each method rejects with OfflineError or ApiError. */
+export class ApiClient {
+  readonly headers: Record<string, string>;
+  private readonly controllers = new Set<AbortController>();
+
+  constructor(readonly options: ApiOptions) {
+    this.headers = options.token
+      ? { Authorization: `Bearer ${options.token}` }
+      : {};
+  }
+
+  requestCode(data: ApiSchemas['CodeRequest']): Promise<void> {
+    return this.send({ method: 'POST', url: '/auth/code', data });
+  }
+
+  signIn(
+    data: ApiSchemas['SignInRequest'],
+  ): Promise<ApiSchemas['SignInResponse']> {
+    return this.send({ method: 'POST', url: '/auth/session', data });
+  }
+
+  signOut(): Promise<void> {
+    return this.send({ method: 'DELETE', url: '/auth/session' });
+  }
+
+  getAccount(): Promise<Account> {
+    return this.send({ url: '/account' });
+  }
+
+  deleteAccount(): Promise<void> {
+    return this.send({ method: 'DELETE', url: '/account' });
+  }
+
+  verifyPurchase(data: ApiSchemas['PurchaseRequest']): Promise<Account> {
+    return this.send({ method: 'POST', url: '/billing/purchases', data });
+  }
+
+  push(data: ApiSchemas['PushRequest']): Promise<ApiSchemas['PushResponse']> {
+    return this.send({ method: 'POST', url: '/sync/push', data });
+  }
+
+  pull(since: string | null): Promise<ApiSchemas['PullResponse']> {
+    return this.send({ url: '/sync/pull', params: { since } });
+  }
+
+  /** Times out on inactivity only, because a large file can take minutes. */
+  async upload(
+    attachmentId: string,
+    file: UploadPart,
+  ): Promise<ApiSchemas['UploadResponse']> {
+    const data = new FormData();
+    data.append('attachmentId', attachmentId);
+    data.append('file', file as Blob);
+
+    const controller = new AbortController();
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    function restartTimeout(): void {
+      clearTimeout(timer);
+      timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    }
+    try {
+      restartTimeout();
+      return await this.send(
+        {
+          method: 'POST',
+          url: '/media',
+          data,
+          headers: { ...this.headers, 'Content-Type': 'multipart/form-data' },
+          timeout: 0,
+          onUploadProgress: restartTimeout,
+        },
+        controller,
+      );
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  getMediaUrl(remoteKey: string, variant: 'original' | 'thumbnail'): string {
+    return `${this.options.apiUrl}/media/${remoteKey}?variant=${variant}`;
+  }
+
+  abortRequests(): void {
+    this.controllers.forEach(controller => controller.abort());
+  }
+
+  private async send<Body>(
+    config: AxiosRequestConfig,
+    controller = new AbortController(),
+  ): Promise<Body> {
+    const { apiUrl, adapter, isConnected } = this.options;
+    if (!isConnected()) {
+      throw new OfflineError();
+    }
+    this.controllers.add(controller);
+    try {
+      const response = await axios.request<Body>({
+        baseURL: apiUrl,
+        adapter,
+        headers: this.headers,
+        timeout: REQUEST_TIMEOUT_MS,
+        signal: controller.signal,
+        ...config,
+      });
+      return response.data;
+    } catch (error) {
+      throw convertRequestError(error);
+    } finally {
+      this.controllers.delete(controller);
+    }
+  }
+}

@@ -1,0 +1,25 @@
+import type { Inventory } from '@data/inventory/Inventory';
+import type { Transaction } from '@data/inventory/Transaction';
+
+import { RECORD_TABLES } from './pendingRecords';
+
+/**
+ * Forgets what the server has. Every record becomes pending with its stamps
+ * unchanged, every local file waits for upload, and the next pull starts from zero.
+ */
+export function stageFullUpload(
+  { catalog }: Inventory,
+  transaction: Transaction,
+): void {
+  for (const tableName of RECORD_TABLES) {
+    transaction.execute(tableName, [
+      { sql: `UPDATE ${tableName} SET isPending = 1, version = NULL` },
+    ]);
+  }
+  transaction.execute(
+    'attachments',
+    [{ sql: `UPDATE attachments SET remoteKey = NULL, uploadState = 'local'` }],
+    catalog.getAll('created').map(thing => thing.id),
+  );
+  transaction.setMetadata({ cursor: null });
+}
