@@ -13,6 +13,7 @@ interface IconCircleProps {
   icon: IconName;
   color?: ColorName;
   background?: ColorName;
+  glyphSize?: number;
 }
 
 interface IconButtonProps extends IconCircleProps {
@@ -26,8 +27,7 @@ interface IconButtonProps extends IconCircleProps {
 export function IconCircle({
   icon,
   color = 'text',
-  background,
-}: IconCircleProps): ReactElement {
+  background, glyphSize = 24 }: IconCircleProps): ReactElement {
   const { colors, minTouchSize } = useTheme();
   return (
     <View
@@ -37,7 +37,7 @@ export function IconCircle({
         background && { backgroundColor: colors[background] },
       ]}
     >
-      <Icon name={icon} size={24} color={color} />
+      <Icon name={icon} size={glyphSize} color={color} />
     </View>
   );
 }

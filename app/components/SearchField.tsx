@@ -53,7 +53,7 @@ export function SearchField({
       />
       {value !== '' && (
         <IconButton
-          icon="close"
+          icon="close-circle" glyphSize={20}
           label="Clear text"
           color="textSecondary"
           onPress={() => onChangeText('')}

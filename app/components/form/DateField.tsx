@@ -73,7 +73,7 @@ export function DateField<Values extends FieldValues>({
           date &&
           !isRequired && (
             <IconButton
-              icon="close"
+              icon="close-circle-outline" glyphSize={20}
               color="textSecondary"
               label={`Clear ${label.toLowerCase()}`}
               onPress={clearDate}

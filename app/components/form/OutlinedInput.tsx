@@ -6,7 +6,10 @@ import type {
 } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
+import { TYPE_STYLES } from '@data/design/tokens';
 import { useTheme } from '@app/theme/useTheme';
+
+const VERTICAL_PADDING = 34;
 
 export interface LabeledInputProps extends Pick<
   TextInputProps,
@@ -44,7 +47,8 @@ export function OutlinedInput({
   trailing,
   ...props
 }: LabeledInputProps): ReactElement {
-  const { typography } = useTheme();
+  const { typography, fontScale } = useTheme();
+  const height = VERTICAL_PADDING + minLineCount * TYPE_STYLES.body.lineHeight * fontScale;
   return (
     <View>
       <TextInput
@@ -54,12 +58,10 @@ export function OutlinedInput({
         label={label}
         aria-label={accessibilityLabel}
         error={hasError}
-        style={{ fontSize: typography.body.fontSize }}
+        style={[{ fontSize: typography.body.fontSize }, !props.multiline && { height }]}
         contentStyle={[
           Boolean(trailing) && styles.withTrailing,
-          minLineCount > 1 && {
-            minHeight: minLineCount * typography.body.lineHeight,
-          },
+          { minHeight: height },
         ]}
       />
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}

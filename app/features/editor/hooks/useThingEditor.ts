@@ -50,7 +50,7 @@ export function useThingEditor({
   const [{ fields: initialFields, stored, photosToCopy }] = useState(draft);
   const [thingId] = useState(() => stored?.id ?? createUuid());
   const [schema] = useState(() => createThingFormSchema(inventory.locale));
-  const [isSaved, setIsSaved] = useState(false);
+  
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: toThingFormValues(initialFields, inventory.locale),
@@ -78,7 +78,7 @@ export function useThingEditor({
     };
     try {
       if (await writeWithinLimit(() => saveThing(inventory, edit))) {
-        setIsSaved(true);
+        
         allowRemoval();
         onSaved(thingId);
       } else {
@@ -101,12 +101,5 @@ export function useThingEditor({
     'Couldn’t save',
   );
 
-  // Save stays busy while the modal closes, when a second tap would close the screen beneath.
-  return {
-    thingId,
-    form,
-    attachments,
-    limitError,
-    save: { run: save.run, isRunning: save.isRunning || isSaved },
-  };
+  return { thingId, form, attachments, limitError, save };
 }
