@@ -27,7 +27,9 @@ interface IconButtonProps extends IconCircleProps {
 export function IconCircle({
   icon,
   color = 'text',
-  background, glyphSize = 24 }: IconCircleProps): ReactElement {
+  background,
+  glyphSize = 24,
+}: IconCircleProps): ReactElement {
   const { colors, minTouchSize } = useTheme();
   return (
     <View

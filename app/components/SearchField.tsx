@@ -53,7 +53,8 @@ export function SearchField({
       />
       {value !== '' && (
         <IconButton
-          icon="close-circle" glyphSize={20}
+          icon="close-circle"
+          glyphSize={20}
           label="Clear text"
           color="textSecondary"
           onPress={() => onChangeText('')}

@@ -12,8 +12,18 @@ test.each([
 
 test.each([
   ['no name', ' \n', 'Enter at least one name'],
-  ['too many names', 'Saw\n'.repeat(MAX_NAME_COUNT + 1), 'Add at most 500 names at a time'],
-  ['a name that is too long', `Saw\n${'x'.repeat(121)}`, `“${'x'.repeat(20)}…”: Use at most 120 characters`],
+  [
+    'too many names',
+    'Saw\n'.repeat(MAX_NAME_COUNT + 1),
+    'Add at most 500 names at a time',
+  ],
+  [
+    'a name that is too long',
+    `Saw\n${'x'.repeat(121)}`,
+    `“${'x'.repeat(20)}…”: Use at most 120 characters`,
+  ],
 ])('refuses a list with %s', (_, text, expectedMessage) => {
-  expect(nameListSchema.safeParse(text).error?.issues[0]?.message).toBe(expectedMessage);
+  expect(nameListSchema.safeParse(text).error?.issues[0]?.message).toBe(
+    expectedMessage,
+  );
 });

@@ -1,7 +1,15 @@
 import { expect, type Page, test } from '@playwright/test';
 
 import { addThing, saveEditor } from './support/editor';
-import { fillField, getControl, getSamplePicturePath, getText, launchPhone, pickFiles, tap } from './support/phone';
+import {
+  fillField,
+  getControl,
+  getSamplePicturePath,
+  getText,
+  launchPhone,
+  pickFiles,
+  tap,
+} from './support/phone';
 
 async function enterDrillWithPhoto(page: Page) {
   await tap(page, 'Add Thing');
@@ -18,10 +26,14 @@ async function createParent(page: Page, kind: string, name: string) {
   await tap(page, `New ${kind}`);
   await fillField(page, 'Name', name);
   await tap(page, 'Save');
-  await expect(getControl(page, new RegExp(`^${name},`), 'radio')).toBeChecked();
+  await expect(
+    getControl(page, new RegExp(`^${name},`), 'radio'),
+  ).toBeChecked();
 }
 
-test('acceptance 2: a Thing with a photo shows as a card and as a compact row', async ({ page }) => {
+test('acceptance 2: a Thing with a photo shows as a card and as a compact row', async ({
+  page,
+}) => {
   await launchPhone(page);
   await enterDrillWithPhoto(page);
   await saveEditor(page);
@@ -34,10 +46,14 @@ test('acceptance 2: a Thing with a photo shows as a card and as a compact row', 
   await expect(getDrillPhoto(page)).toHaveJSProperty('clientWidth', 48);
 });
 
-test('acceptance 3: the 51st Thing opens the paywall and is not created', async ({ page }) => {
+test('acceptance 3: the 51st Thing opens the paywall and is not created', async ({
+  page,
+}) => {
   const names = Array.from({ length: 50 }, (_, index) => `Book ${index + 1}`);
   await launchPhone(page);
-  await page.evaluate(() => window.preview.navigation.navigate('AddFromList', { parentId: null }));
+  await page.evaluate(() =>
+    window.preview.navigation.navigate('AddFromList', { parentId: null }),
+  );
   await fillField(page, 'Names, one a line', names.join('\n'));
   await tap(page, 'Add');
   await expect(page.getByLabel('50 of 50 Things used')).toBeVisible();
@@ -48,12 +64,16 @@ test('acceptance 3: the 51st Thing opens the paywall and is not created', async 
 
   await expect(getText(page, 'Plans')).toBeVisible();
   await tap(page, 'Close');
-  await expect(getControl(page, 'Name', 'textbox')).toHaveValue('Cordless drill');
+  await expect(getControl(page, 'Name', 'textbox')).toHaveValue(
+    'Cordless drill',
+  );
   await launchPhone(page);
   await expect(page.getByLabel('50 of 50 Things used')).toBeVisible();
 });
 
-test('acceptance 4: a space cannot be put in its own container', async ({ page }) => {
+test('acceptance 4: a space cannot be put in its own container', async ({
+  page,
+}) => {
   await launchPhone(page);
   await addThing(page, 'Garage', 'Space');
   await tap(page, 'Back');
@@ -70,7 +90,9 @@ test('acceptance 4: a space cannot be put in its own container', async ({ page }
   await expect(getControl(page, 'Inside, Top level')).toBeVisible();
 });
 
-test('a new user puts a photographed drill in a box in a garage, and finds it after a restart', async ({ page }) => {
+test('a new user puts a photographed drill in a box in a garage, and finds it after a restart', async ({
+  page,
+}) => {
   await launchPhone(page, { onboarded: false });
   await tap(page, 'Start without account');
   await enterDrillWithPhoto(page);
@@ -83,7 +105,9 @@ test('a new user puts a photographed drill in a box in a garage, and finds it af
   await launchPhone(page, { onboarded: false });
   await getControl(page, 'Search Things', 'searchbox').fill('drill');
 
-  await expect(getControl(page, /^Cordless drill/)).toContainText('Garage › Box A');
+  await expect(getControl(page, /^Cordless drill/)).toContainText(
+    'Garage › Box A',
+  );
   await expect(getDrillPhoto(page)).toHaveJSProperty('naturalWidth', 512);
 });
 

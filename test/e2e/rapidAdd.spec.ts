@@ -3,9 +3,22 @@ import { expect, test } from '@playwright/test';
 import { addThing } from './support/editor';
 import { getControl, getText, launchPhone, tap } from './support/phone';
 
-const NAMES = ['Awl', 'Chisel', 'Clamp', 'Drill', 'File', 'Level', 'Mallet', 'Plane', 'Saw', 'Vise'];
+const NAMES = [
+  'Awl',
+  'Chisel',
+  'Clamp',
+  'Drill',
+  'File',
+  'Level',
+  'Mallet',
+  'Plane',
+  'Saw',
+  'Vise',
+];
 
-test('workflow 1: ten photographed items take at most two taps each', async ({ page }) => {
+test('workflow 1: ten photographed items take at most two taps each', async ({
+  page,
+}) => {
   await page.setViewportSize({ width: 390, height: 1400 });
   await launchPhone(page);
   await addThing(page, 'Garage', 'Space');
@@ -24,10 +37,14 @@ test('workflow 1: ten photographed items take at most two taps each', async ({ p
     await expect(getControl(page, `Edit ${name}`)).toBeVisible();
   }
 
-  expect((await counter.jsonValue()).tapCount).toBeLessThanOrEqual(2 * NAMES.length);
+  expect((await counter.jsonValue()).tapCount).toBeLessThanOrEqual(
+    2 * NAMES.length,
+  );
   await expect(getText(page, '10 added')).toBeVisible();
   await tap(page, 'Close');
   for (const name of NAMES) {
-    await expect(getControl(page, new RegExp(`^${name}`)).locator('img')).toHaveCount(1);
+    await expect(
+      getControl(page, new RegExp(`^${name}`)).locator('img'),
+    ).toHaveCount(1);
   }
 });

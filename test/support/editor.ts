@@ -19,7 +19,8 @@ export async function readThing(inventory: Inventory, id: string) {
 }
 
 export async function waitForThing(inventory: Inventory, name: string) {
-  const findSummary = () => inventory.catalog.getAll('name').find(thing => thing.name === name);
+  const findSummary = () =>
+    inventory.catalog.getAll('name').find(thing => thing.name === name);
   await waitFor(() => expect(findSummary()).toBeDefined());
   return (await readThing(inventory, findSummary()!.id))!;
 }
@@ -28,7 +29,9 @@ export async function createInventoryOfSize(thingCount: number) {
   const inventory = await createTestInventory();
   await createThings(
     inventory,
-    Array.from({ length: thingCount }, (_, index) => createThingFields({ currency: 'USD', name: `Thing ${index + 1}` })),
+    Array.from({ length: thingCount }, (_, index) =>
+      createThingFields({ currency: 'USD', name: `Thing ${index + 1}` }),
+    ),
   );
   return inventory;
 }

@@ -73,7 +73,8 @@ export function DateField<Values extends FieldValues>({
           date &&
           !isRequired && (
             <IconButton
-              icon="close-circle-outline" glyphSize={20}
+              icon="close-circle-outline"
+              glyphSize={20}
               color="textSecondary"
               label={`Clear ${label.toLowerCase()}`}
               onPress={clearDate}

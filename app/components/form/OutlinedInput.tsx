@@ -6,8 +6,8 @@ import type {
 } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
-import { TYPE_STYLES } from '@data/design/tokens';
 import { useTheme } from '@app/theme/useTheme';
+import { TYPE_STYLES } from '@data/design/tokens';
 
 const VERTICAL_PADDING = 34;
 
@@ -48,7 +48,8 @@ export function OutlinedInput({
   ...props
 }: LabeledInputProps): ReactElement {
   const { typography, fontScale } = useTheme();
-  const height = VERTICAL_PADDING + minLineCount * TYPE_STYLES.body.lineHeight * fontScale;
+  const height =
+    VERTICAL_PADDING + minLineCount * TYPE_STYLES.body.lineHeight * fontScale;
   return (
     <View>
       <TextInput
@@ -58,7 +59,10 @@ export function OutlinedInput({
         label={label}
         aria-label={accessibilityLabel}
         error={hasError}
-        style={[{ fontSize: typography.body.fontSize }, !props.multiline && { height }]}
+        style={[
+          { fontSize: typography.body.fontSize },
+          !props.multiline && { height },
+        ]}
         contentStyle={[
           Boolean(trailing) && styles.withTrailing,
           { minHeight: height },

@@ -10,7 +10,12 @@ export async function saveEditor(page: Page) {
 }
 
 /** Adds a Thing from Home, and ends on its Detail. */
-export async function addThing(page: Page, name: string, kind = 'Item', parentName?: string) {
+export async function addThing(
+  page: Page,
+  name: string,
+  kind = 'Item',
+  parentName?: string,
+) {
   await tap(page, 'Add Thing');
   await fillField(page, 'Name', name);
   await tap(page, kind, 'radio');

@@ -50,7 +50,7 @@ export function useThingEditor({
   const [{ fields: initialFields, stored, photosToCopy }] = useState(draft);
   const [thingId] = useState(() => stored?.id ?? createUuid());
   const [schema] = useState(() => createThingFormSchema(inventory.locale));
-  
+
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: toThingFormValues(initialFields, inventory.locale),
@@ -78,7 +78,6 @@ export function useThingEditor({
     };
     try {
       if (await writeWithinLimit(() => saveThing(inventory, edit))) {
-        
         allowRemoval();
         onSaved(thingId);
       } else {

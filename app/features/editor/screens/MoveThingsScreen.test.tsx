@@ -6,10 +6,15 @@ import { press, renderApp } from '@test/support/renderApp';
 
 type Garage = Awaited<ReturnType<typeof createGarage>>;
 
-async function openMove(...names: ('garage' | 'bike' | 'drill')[]): Promise<Garage> {
+async function openMove(
+  ...names: ('garage' | 'bike' | 'drill')[]
+): Promise<Garage> {
   const garage = await createGarage();
   const thingIds = names.map(name => garage[name].id);
-  await renderApp({ inventory: garage.inventory, route: ['MoveThings', { thingIds }] });
+  await renderApp({
+    inventory: garage.inventory,
+    route: ['MoveThings', { thingIds }],
+  });
   return garage;
 }
 
@@ -64,5 +69,7 @@ test('a new space becomes the selection', async () => {
 
   await press('Save');
 
-  expect(await screen.findByRole('radio', { name: /^Shed,/, checked: true })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('radio', { name: /^Shed,/, checked: true }),
+  ).toBeOnTheScreen();
 });

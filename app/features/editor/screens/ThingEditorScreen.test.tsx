@@ -2,10 +2,19 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { StorageFullError } from '@data/errors';
 import { saveThing } from '@data/things/saveThing';
-import { createInventoryOfSize, readThing, typeInto, waitForThing } from '@test/support/editor';
+import {
+  createInventoryOfSize,
+  readThing,
+  typeInto,
+  waitForThing,
+} from '@test/support/editor';
 import { createGarage } from '@test/support/garage';
 import { press, renderApp } from '@test/support/renderApp';
-import { addThing, createTestInventory, removeThingLimit } from '@test/support/testInventory';
+import {
+  addThing,
+  createTestInventory,
+  removeThingLimit,
+} from '@test/support/testInventory';
 
 describe('a new Thing', () => {
   test('is saved with what was entered', async () => {
@@ -26,8 +35,15 @@ describe('a new Thing', () => {
     await press('Save');
 
     expect(await waitForThing(inventory, 'Crate')).toMatchObject({
-      kind: 'container', color: 'purple', description: 'Pine', notes: 'Keep dry', placeName: 'Top shelf',
-      value: '7.45', quantity: 6, serial: 'C-1', details: [{ label: 'Size', value: 'Large' }],
+      kind: 'container',
+      color: 'purple',
+      description: 'Pine',
+      notes: 'Keep dry',
+      placeName: 'Top shelf',
+      value: '7.45',
+      quantity: 6,
+      serial: 'C-1',
+      details: [{ label: 'Size', value: 'Large' }],
     });
   });
 
@@ -44,7 +60,9 @@ describe('a new Thing', () => {
   });
 
   test('is created once by a double tap on Save', async () => {
-    const { inventory, navigation } = await renderApp({ route: ['ThingEditor'] });
+    const { inventory, navigation } = await renderApp({
+      route: ['ThingEditor'],
+    });
     await typeInto('Name', 'Drill');
     const saveButton = screen.getByRole('button', { name: 'Save' });
 
@@ -53,7 +71,9 @@ describe('a new Thing', () => {
       fireEvent.press(saveButton);
     });
 
-    await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('ThingDetail'));
+    await waitFor(() =>
+      expect(navigation.getCurrentRoute()?.name).toBe('ThingDetail'),
+    );
     expect(inventory.catalog.thingCount).toBe(1);
   });
 
@@ -63,20 +83,27 @@ describe('a new Thing', () => {
     ['Value', 'abc', /amount/],
     ['Quantity', '1.5', /^Enter a whole number/],
     ['Quantity', '', /^Enter a whole number/],
-  ])('with invalid %s %j shows an error and is not saved', async (label, text, message) => {
-    const { inventory } = await renderApp({ route: ['ThingEditor'] });
-    await typeInto('Name', 'Drill');
-    await typeInto(label, text);
+  ])(
+    'with invalid %s %j shows an error and is not saved',
+    async (label, text, message) => {
+      const { inventory } = await renderApp({ route: ['ThingEditor'] });
+      await typeInto('Name', 'Drill');
+      await typeInto(label, text);
 
-    await press('Save');
+      await press('Save');
 
-    expect(await screen.findByRole('alert', { name: message })).toBeOnTheScreen();
-    expect(inventory.catalog.thingCount).toBe(0);
-  });
+      expect(
+        await screen.findByRole('alert', { name: message }),
+      ).toBeOnTheScreen();
+      expect(inventory.catalog.thingCount).toBe(0);
+    },
+  );
 
   test('keeps its draft when the disk is full', async () => {
     const { inventory } = await renderApp({ route: ['ThingEditor'] });
-    jest.spyOn(inventory.database, 'executeBatch').mockRejectedValue(new StorageFullError());
+    jest
+      .spyOn(inventory.database, 'executeBatch')
+      .mockRejectedValue(new StorageFullError());
     await typeInto('Name', 'Drill');
 
     await press('Save');
@@ -90,13 +117,23 @@ describe('a new Thing', () => {
 describe('a stored Thing', () => {
   test('keeps a change that synced while the editor was open', async () => {
     const { inventory, drill } = await createGarage();
-    await renderApp({ inventory, route: ['ThingEditor', { thingId: drill.id }] });
+    await renderApp({
+      inventory,
+      route: ['ThingEditor', { thingId: drill.id }],
+    });
     await typeInto('Name', 'Hammer drill');
-    await act(() => saveThing(inventory, { id: drill.id, fields: { ...drill, notes: 'From the web' } }));
+    await act(() =>
+      saveThing(inventory, {
+        id: drill.id,
+        fields: { ...drill, notes: 'From the web' },
+      }),
+    );
 
     await press('Save');
 
-    expect((await waitForThing(inventory, 'Hammer drill')).notes).toBe('From the web');
+    expect((await waitForThing(inventory, 'Hammer drill')).notes).toBe(
+      'From the web',
+    );
   });
 
   test('cannot become an item while it has contents', async () => {
@@ -106,18 +143,29 @@ describe('a stored Thing', () => {
 
     await press('Save');
 
-    expect(await screen.findByRole('alert', { name: /Move its contents out/ })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('alert', { name: /Move its contents out/ }),
+    ).toBeOnTheScreen();
     expect((await readThing(inventory, box.id))?.kind).toBe('container');
   });
 
   test('is duplicated without its serial', async () => {
     const inventory = await createTestInventory();
-    const chair = await addThing(inventory, 'Chair', { notes: 'Oak', serial: 'C-1' });
-    await renderApp({ inventory, route: ['ThingEditor', { duplicateOfId: chair.id }] });
+    const chair = await addThing(inventory, 'Chair', {
+      notes: 'Oak',
+      serial: 'C-1',
+    });
+    await renderApp({
+      inventory,
+      route: ['ThingEditor', { duplicateOfId: chair.id }],
+    });
 
     await press('Save');
 
-    expect(await waitForThing(inventory, 'Chair copy')).toMatchObject({ notes: 'Oak', serial: null });
+    expect(await waitForThing(inventory, 'Chair copy')).toMatchObject({
+      notes: 'Oak',
+      serial: null,
+    });
     expect(await readThing(inventory, chair.id)).toEqual(chair);
   });
 });
@@ -147,10 +195,15 @@ describe('Cancel', () => {
 
 describe('the 51st Thing', () => {
   async function openPaywall() {
-    const app = await renderApp({ inventory: await createInventoryOfSize(50), route: ['ThingEditor'] });
+    const app = await renderApp({
+      inventory: await createInventoryOfSize(50),
+      route: ['ThingEditor'],
+    });
     await typeInto('Name', 'Drill');
     await press('Save');
-    await waitFor(() => expect(app.navigation.getCurrentRoute()?.name).toBe('Plans'));
+    await waitFor(() =>
+      expect(app.navigation.getCurrentRoute()?.name).toBe('Plans'),
+    );
     return app;
   }
 

@@ -1,10 +1,19 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { addAttachments, listAttachments } from '@data/attachments/attachmentRepository';
+import {
+  addAttachments,
+  listAttachments,
+} from '@data/attachments/attachmentRepository';
 import { StorageFullError } from '@data/errors';
 import { typeInto, waitForThing } from '@test/support/editor';
 import { press, renderApp } from '@test/support/renderApp';
-import { addThing, createJpeg, createPhotoDraft, createSourceFile, createTestInventory } from '@test/support/testInventory';
+import {
+  addThing,
+  createJpeg,
+  createPhotoDraft,
+  createSourceFile,
+  createTestInventory,
+} from '@test/support/testInventory';
 
 async function openEditor() {
   const app = await renderApp({ route: ['ThingEditor'] });
@@ -12,10 +21,14 @@ async function openEditor() {
 
   async function pickFromLibrary(...contents: (Uint8Array | string)[]) {
     app.services.photoLibrary.selection = await Promise.all(
-      contents.map((content, index) => createSourceFile(app.inventory.files, `${index + 1}.jpg`, content)),
+      contents.map((content, index) =>
+        createSourceFile(app.inventory.files, `${index + 1}.jpg`, content),
+      ),
     );
     await press('Library');
-    await waitFor(() => expect(screen.queryByLabelText('Adding photos')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByLabelText('Adding photos')).toBeNull(),
+    );
   }
 
   return { ...app, pickFromLibrary };
@@ -24,7 +37,9 @@ async function openEditor() {
 async function createPhotographedThing(photoCount: number) {
   const inventory = await createTestInventory();
   const thing = await addThing(inventory, 'Drill');
-  const photos = await Promise.all(Array.from({ length: photoCount }, () => createPhotoDraft(inventory)));
+  const photos = await Promise.all(
+    Array.from({ length: photoCount }, () => createPhotoDraft(inventory)),
+  );
   await addAttachments(inventory, thing.id, photos);
   return { inventory, thingId: thing.id };
 }
@@ -59,13 +74,19 @@ test('an unreadable image is reported, and the others are added', async () => {
 
   await pickFromLibrary('not an image', await createJpeg());
 
-  expect(screen.getByText("“1.jpg” isn't an image that Holdall can read.")).toBeOnTheScreen();
-  expect(screen.getAllByRole('button', { name: /^Remove photo/ })).toHaveLength(1);
+  expect(
+    screen.getByText("“1.jpg” isn't an image that Holdall can read."),
+  ).toBeOnTheScreen();
+  expect(screen.getAllByRole('button', { name: /^Remove photo/ })).toHaveLength(
+    1,
+  );
 });
 
 test('a full disk is reported, and the draft stays', async () => {
   const { inventory, pickFromLibrary } = await openEditor();
-  jest.spyOn(inventory.files, 'moveIn').mockRejectedValue(new StorageFullError());
+  jest
+    .spyOn(inventory.files, 'moveIn')
+    .mockRejectedValue(new StorageFullError());
 
   await pickFromLibrary(await createJpeg());
 
@@ -80,7 +101,9 @@ test('denied camera access says how to enable it', async () => {
   await press('Camera');
 
   expect(await screen.findByText(/^Camera access is off/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Open Settings' }),
+  ).toBeOnTheScreen();
 });
 
 test('a cancelled editor leaves no files behind', async () => {
@@ -90,7 +113,9 @@ test('a cancelled editor leaves no files behind', async () => {
 
   await press('Discard changes');
 
-  await waitFor(async () => expect(await inventory.files.listNames()).toEqual([]));
+  await waitFor(async () =>
+    expect(await inventory.files.listNames()).toEqual([]),
+  );
 });
 
 test('a cancelled removal keeps the stored photo', async () => {
@@ -111,12 +136,17 @@ test('a 31st photo is refused', async () => {
 
   await press('Library');
 
-  expect(await screen.findByText(/^A Thing holds up to 30 photos/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/^A Thing holds up to 30 photos/),
+  ).toBeOnTheScreen();
 });
 
 test('a duplicate gets its own copy of a photo', async () => {
   const { inventory, thingId } = await createPhotographedThing(1);
-  await renderApp({ inventory, route: ['ThingEditor', { duplicateOfId: thingId }] });
+  await renderApp({
+    inventory,
+    route: ['ThingEditor', { duplicateOfId: thingId }],
+  });
   await screen.findByRole('button', { name: 'Remove photo 1' });
 
   await press('Save');

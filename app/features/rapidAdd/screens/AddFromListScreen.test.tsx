@@ -1,6 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { createInventoryOfSize, typeInto, waitForThing } from '@test/support/editor';
+import {
+  createInventoryOfSize,
+  typeInto,
+  waitForThing,
+} from '@test/support/editor';
 import { createGarage } from '@test/support/garage';
 import { press, renderApp } from '@test/support/renderApp';
 
@@ -14,12 +18,17 @@ test('each line becomes an item in the parent', async () => {
   await press('Add');
 
   expect(await screen.findByText('Added 2 Things')).toBeOnTheScreen();
-  expect(getPath(await waitForThing(inventory, 'File'))).toBe('House › Garage › Box A › File');
+  expect(getPath(await waitForThing(inventory, 'File'))).toBe(
+    'House › Garage › Box A › File',
+  );
 });
 
 test('at the Thing limit, the names that do not fit stay in the field', async () => {
   const inventory = await createInventoryOfSize(48);
-  const { navigation } = await renderApp({ inventory, route: ['AddFromList', { parentId: null }] });
+  const { navigation } = await renderApp({
+    inventory,
+    route: ['AddFromList', { parentId: null }],
+  });
   await typeInto(FIELD_LABEL, 'Saw\nFile\nAwl\nVise');
   await press('Add');
   await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('Plans'));
@@ -27,6 +36,8 @@ test('at the Thing limit, the names that do not fit stay in the field', async ()
 
   await press('Add the first 2');
 
-  await waitFor(() => expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('Awl\nVise'));
+  await waitFor(() =>
+    expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('Awl\nVise'),
+  );
   expect(inventory.catalog.thingCount).toBe(50);
 });

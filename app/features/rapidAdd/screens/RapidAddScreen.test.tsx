@@ -1,9 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { listAttachments } from '@data/attachments/attachmentRepository';
-import { createInventoryOfSize, typeInto, waitForThing } from '@test/support/editor';
-import { createGarage } from '@test/support/garage';
 import { createTestServices } from '@test/support/createTestServices';
+import {
+  createInventoryOfSize,
+  typeInto,
+  waitForThing,
+} from '@test/support/editor';
+import { createGarage } from '@test/support/garage';
 import { press, renderApp } from '@test/support/renderApp';
 import { createTestInventory } from '@test/support/testInventory';
 
@@ -32,23 +36,34 @@ test('names can be added when camera access is denied', async () => {
   const inventory = await createTestInventory();
   const services = createTestServices(inventory);
   services.camera.access = 'denied';
-  await renderApp({ inventory, services, route: ['RapidAdd', { parentId: null }] });
+  await renderApp({
+    inventory,
+    services,
+    route: ['RapidAdd', { parentId: null }],
+  });
   await typeInto('Name', 'Saw');
 
   await press('Next');
 
-  expect(await screen.findByRole('button', { name: 'Edit Saw' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Edit Saw' }),
+  ).toBeOnTheScreen();
 });
 
 test('the Thing limit keeps the name and the photo', async () => {
   const inventory = await createInventoryOfSize(50);
-  const { navigation } = await renderApp({ inventory, route: ['RapidAdd', { parentId: null }] });
+  const { navigation } = await renderApp({
+    inventory,
+    route: ['RapidAdd', { parentId: null }],
+  });
   await addPhotographedThing('Saw');
   await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('Plans'));
 
   await act(async () => navigation.goBack());
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Saw');
-  expect(screen.getByRole('button', { name: 'Remove the last photo' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Remove the last photo' }),
+  ).toBeOnTheScreen();
   expect(inventory.catalog.thingCount).toBe(50);
 });
