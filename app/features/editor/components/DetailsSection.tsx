@@ -7,7 +7,7 @@ import { TextField } from '@app/components/form/TextField';
 import { IconButton } from '@app/components/IconButton';
 import { LIMITS } from '@data/records/limits';
 
-import type { SectionProps } from '../ThingDraft';
+import type { SectionProps } from '../SectionProps';
 
 export function DetailsSection({ control }: SectionProps): ReactElement {
   const { fields, append, remove } = useFieldArray({

@@ -5,7 +5,7 @@ import { FieldError } from '@app/components/form/FieldError';
 import { SegmentedControl } from '@app/components/SegmentedControl';
 import { KIND_LABELS, THING_KINDS } from '@data/records/thing';
 
-import type { SectionProps } from '../ThingDraft';
+import type { SectionProps } from '../SectionProps';
 
 const SEGMENTS = THING_KINDS.map(kind => ({
   value: kind,

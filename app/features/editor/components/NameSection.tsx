@@ -13,7 +13,7 @@ import { useTheme } from '@app/theme/useTheme';
 import { getThingAppearance } from '@data/design/thingIcons';
 import { SPACING } from '@data/design/tokens';
 
-import type { SectionProps } from '../ThingDraft';
+import type { SectionProps } from '../SectionProps';
 import { ColorPicker } from './ColorPicker';
 
 export function NameSection({

@@ -9,7 +9,7 @@ import { TextField } from '@app/components/form/TextField';
 import { useOpenForResult } from '@app/navigation/results';
 import { useCatalog } from '@data/hooks/useInventory';
 
-import type { SectionProps } from '../ThingDraft';
+import type { SectionProps } from '../SectionProps';
 
 export function OverviewSection({
   control,

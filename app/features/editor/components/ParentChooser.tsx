@@ -15,10 +15,10 @@ import { useAction } from '@app/hooks/useAction';
 import { useServices } from '@app/services/useServices';
 import { SPACING } from '@data/design/tokens';
 import { useCatalog, useInventory } from '@data/hooks/useInventory';
+import { findMoveProblem } from '@data/things/describeParent';
 import { listParentRows } from '@data/things/parentRows';
 import type { TreeNode } from '@data/things/tree';
 
-import { findMoveProblem } from '../describeParent';
 import { NewParentActions } from './NewParentActions';
 import { ParentOption } from './ParentOption';
 

@@ -9,11 +9,10 @@ import { useAnnouncement } from '@app/hooks/useAnnouncement';
 import { useTheme } from '@app/theme/useTheme';
 import { SPACING } from '@data/design/tokens';
 import { useCatalog } from '@data/hooks/useInventory';
+import { describeParent, findMoveProblem } from '@data/things/describeParent';
 import { HIERARCHY_MESSAGES } from '@data/things/hierarchy';
 import type { ParentRow } from '@data/things/parentRows';
 import type { TreeNode } from '@data/things/tree';
-
-import { describeParent, findMoveProblem } from '../describeParent';
 
 interface ParentOptionProps {
   row: ParentRow;

@@ -5,7 +5,7 @@ import { FormGroup } from '@app/components/form/FormGroup';
 import { TextField } from '@app/components/form/TextField';
 import { LocationField } from '@app/features/location/components/LocationField';
 
-import type { SectionProps } from '../ThingDraft';
+import type { SectionProps } from '../SectionProps';
 
 export function PlaceSection({ control }: SectionProps): ReactElement {
   const { field } = useController({ control, name: 'geoPoint' });

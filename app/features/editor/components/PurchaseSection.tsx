@@ -6,7 +6,7 @@ import { FormGroup } from '@app/components/form/FormGroup';
 import { MoneyField } from '@app/components/form/MoneyField';
 import { TextField } from '@app/components/form/TextField';
 
-import type { SectionProps } from '../ThingDraft';
+import type { SectionProps } from '../SectionProps';
 
 export function PurchaseSection({ control }: SectionProps): ReactElement {
   const quantity = useWatch({ control, name: 'quantity' });

@@ -5,9 +5,9 @@ import type { ScrollView } from 'react-native';
 
 import { ModalScreen } from '@app/components/screen/ModalScreen';
 import { PhotoStrip } from '@app/features/photos/components/PhotoStrip';
+import type { ThingDraft } from '@data/things/thingDraft';
 
 import { useThingEditor } from '../hooks/useThingEditor';
-import type { ThingDraft } from '../ThingDraft';
 import { DetailsSection } from './DetailsSection';
 import { KindField } from './KindField';
 import { NameSection } from './NameSection';

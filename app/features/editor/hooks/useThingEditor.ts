@@ -5,25 +5,25 @@ import type { UseFormReturn } from 'react-hook-form';
 import { useForm } from 'react-hook-form';
 import { v4 as createUuid } from 'uuid';
 
-import type { AttachmentDrafts } from '@app/features/photos/hooks/useAttachmentDrafts';
-import { useAttachmentDrafts } from '@app/features/photos/hooks/useAttachmentDrafts';
 import type { Action } from '@app/hooks/useAction';
 import { useAction } from '@app/hooks/useAction';
 import { useDiscardConfirmation } from '@app/hooks/useDiscardConfirmation';
 import { useLatestCallback } from '@app/hooks/useLatestCallback';
 import type { ThingLimitError } from '@data/errors';
 import { ValidationError } from '@data/errors';
+import type { AttachmentDrafts } from '@data/hooks/useAttachmentDrafts';
+import { useAttachmentDrafts } from '@data/hooks/useAttachmentDrafts';
 import { useInventory } from '@data/hooks/useInventory';
 import type { ThingFields } from '@data/records/thing';
 import { copyPhoto } from '@data/things/duplicateThing';
 import { saveThing } from '@data/things/saveThing';
+import type { ThingDraft } from '@data/things/thingDraft';
 import type { ThingFormValues } from '@data/things/thingForm';
 import {
   createThingFormSchema,
   toThingFormValues,
 } from '@data/things/thingForm';
 
-import type { ThingDraft } from '../ThingDraft';
 import { useThingLimitGuard } from './useThingLimitGuard';
 
 interface ThingEditorOptions {

@@ -12,9 +12,9 @@ import { PHOTO_LIMIT_MESSAGE } from '@data/attachments/attachmentRepository';
 import { importPhoto } from '@data/attachments/importFiles';
 import { SPACING } from '@data/design/tokens';
 import { UserError } from '@data/errors';
+import type { AttachmentDrafts } from '@data/hooks/useAttachmentDrafts';
 import { LIMITS } from '@data/records/limits';
 
-import type { AttachmentDrafts } from '../hooks/useAttachmentDrafts';
 import { AddTile } from './AddTile';
 import { PhotoTile } from './PhotoTile';
 import { tileStyles } from './tileStyles';

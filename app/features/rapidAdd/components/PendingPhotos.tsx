@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Badge } from '@app/components/Badge';
 import { Touchable } from '@app/components/Touchable';
 import { CaptureThumbnail } from '@app/features/photos/components/CaptureThumbnail';
-import type { AttachmentDrafts } from '@app/features/photos/hooks/useAttachmentDrafts';
+import type { AttachmentDrafts } from '@data/hooks/useAttachmentDrafts';
 import { useAttachmentUri } from '@data/hooks/useAttachmentUri';
 
 /** The photos of the Thing being named. A tap removes the latest. */

@@ -7,8 +7,6 @@ import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 
 import { useThingLimitGuard } from '@app/features/editor/hooks/useThingLimitGuard';
-import type { AttachmentDrafts } from '@app/features/photos/hooks/useAttachmentDrafts';
-import { useAttachmentDrafts } from '@app/features/photos/hooks/useAttachmentDrafts';
 import type { Action } from '@app/hooks/useAction';
 import { useAction } from '@app/hooks/useAction';
 import { useDiscardConfirmation } from '@app/hooks/useDiscardConfirmation';
@@ -19,6 +17,8 @@ import { importPhoto } from '@data/attachments/importFiles';
 import type { ThingLimitError } from '@data/errors';
 import { UserError } from '@data/errors';
 import type { SourceFile } from '@data/files/FileStore';
+import type { AttachmentDrafts } from '@data/hooks/useAttachmentDrafts';
+import { useAttachmentDrafts } from '@data/hooks/useAttachmentDrafts';
 import { useInventory } from '@data/hooks/useInventory';
 import { LIMITS } from '@data/records/limits';
 import { createThingFields, thingShape } from '@data/records/thing';

@@ -4,9 +4,10 @@ import type { AttachmentEdit } from '@data/attachments/attachmentRepository';
 import { diffAttachments } from '@data/attachments/attachmentRepository';
 import { discardUnsavedDrafts } from '@data/attachments/discardUnsavedDrafts';
 import { getErrorMessage } from '@data/errors';
-import { useInventory } from '@data/hooks/useInventory';
 import type { Inventory } from '@data/inventory/Inventory';
 import type { AttachmentDraft } from '@data/records/attachment';
+
+import { useInventory } from './useInventory';
 
 type Importer<Source> = (
   inventory: Inventory,

@@ -1,9 +1,10 @@
 import type { Catalog } from '@data/catalog/Catalog';
-import { describePlacement } from '@data/things/describeThing';
-import type { HierarchyProblem } from '@data/things/hierarchy';
-import { findParentProblem, HIERARCHY_MESSAGES } from '@data/things/hierarchy';
-import type { ParentRow } from '@data/things/parentRows';
-import type { TreeNode } from '@data/things/tree';
+
+import { describePlacement } from './describeThing';
+import type { HierarchyProblem } from './hierarchy';
+import { findParentProblem, HIERARCHY_MESSAGES } from './hierarchy';
+import type { ParentRow } from './parentRows';
+import type { TreeNode } from './tree';
 
 /** Returns the first reason why one of `movedThings` cannot go in the parent. */
 export function findMoveProblem(
