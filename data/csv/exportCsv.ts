@@ -1,0 +1,154 @@
+import memoize from 'lodash/memoize';
+import sortBy from 'lodash/sortBy';
+import Papa from 'papaparse';
+
+import { selectRecords, selectRecordsIn } from '@data/database/selectRecords';
+import type { Inventory } from '@data/inventory/Inventory';
+import { type Detail, KIND_LABELS, type Thing } from '@data/records/thing';
+import { toCalendarDate } from '@data/values/calendarDate';
+
+import { escapeCell } from './cellText';
+import { DETAIL_PREFIX } from './csvFormats';
+import { FIELD_LABELS } from './importFields';
+import { toLabelKey } from './mergeDetails';
+
+/** Rarer labels share one column, so that the file's size stays linear. */
+const MAX_DETAIL_COLUMN_COUNT = 100;
+
+/** Tells Excel that the file is UTF-8. */
+const BYTE_ORDER_MARK = '\ufeff';
+
+const LEADING_FIELDS = [
+  'name',
+  'kind',
+  'location',
+  'quantity',
+  'value',
+  'currency',
+  'purchaseDate',
+  'warrantyEndDate',
+  'serial',
+  'description',
+  'notes',
+  'placeName',
+] as const;
+
+interface DetailColumn {
+  label: string;
+  /** The detail of each Thing that has one, by row index. */
+  detailsByRow: Map<number, Detail>;
+}
+
+/** A label that a Thing has twice gets two columns. A detail without a value gets none. */
+function listDetailColumns(things: Thing[]): DetailColumn[] {
+  const columns: DetailColumn[] = [];
+  const columnsByKey = new Map<string, DetailColumn[]>();
+  const getKey = memoize(toLabelKey);
+  things.forEach(({ details }, rowIndex) => {
+    for (const detail of details.filter(({ value }) => value !== '')) {
+      const label = getKey(detail.label);
+      const namesakes = columnsByKey.get(label) ?? [];
+      let column = namesakes.find(
+        ({ detailsByRow }) => !detailsByRow.has(rowIndex),
+      );
+      if (!column) {
+        column = { label, detailsByRow: new Map() };
+        columns.push(column);
+        columnsByKey.set(label, [...namesakes, column]);
+      }
+      column.detailsByRow.set(rowIndex, detail);
+    }
+  });
+  const mostUsed = new Set(
+    sortBy(columns, column => -column.detailsByRow.size).slice(
+      0,
+      MAX_DETAIL_COLUMN_COUNT,
+    ),
+  );
+  return columns.filter(column => mostUsed.has(column));
+}
+
+function toTextCell(text: string | null | undefined): string {
+  return text ? escapeCell(text) : '';
+}
+
+function buildCsv(
+  things: Thing[],
+  formatPath: (parentId: string | null) => string,
+): string {
+  const detailColumns = listDetailColumns(things);
+  const headers = [
+    ...LEADING_FIELDS.map(field => FIELD_LABELS[field]),
+    ...detailColumns.map(({ label }) => DETAIL_PREFIX + label),
+    FIELD_LABELS.moreDetails,
+    FIELD_LABELS.icon,
+    FIELD_LABELS.color,
+    'Holdall ID',
+    FIELD_LABELS.parent,
+  ];
+  const rows = things.map((thing, rowIndex) => {
+    const details = detailColumns.map(column =>
+      column.detailsByRow.get(rowIndex),
+    );
+    const otherDetails = thing.details.filter(
+      detail => !details.includes(detail),
+    );
+    return [
+      toTextCell(thing.name),
+      KIND_LABELS[thing.kind],
+      toTextCell(formatPath(thing.parentId)),
+      thing.quantity,
+      thing.value,
+      thing.currency,
+      thing.purchaseDate,
+      thing.warrantyEndDate,
+      toTextCell(thing.serial),
+      toTextCell(thing.description),
+      toTextCell(thing.notes),
+      toTextCell(thing.placeName),
+      ...details.map(detail => (detail ? toTextCell(detail.value) : null)),
+      otherDetails.length > 0 ? JSON.stringify(otherDetails) : null,
+      thing.icon && toTextCell(thing.icon),
+      thing.color,
+      thing.id,
+      thing.parentId,
+    ];
+  });
+  // Quotes keep a cell whole in a spreadsheet that splits at semicolons or tabs too.
+  return `${BYTE_ORDER_MARK}${Papa.unparse([headers, ...rows], { quotes: true })}\r\n`;
+}
+
+/** Returns the CSV text of the Things in `thingIds`, or of all, sorted by name. */
+export async function buildThingsCsv(
+  { catalog, database }: Inventory,
+  thingIds?: string[],
+): Promise<string> {
+  const records = thingIds
+    ? await selectRecordsIn(database, 'things', 'id', thingIds)
+    : await selectRecords(database, 'things', 'WHERE deletedAt IS NULL');
+  const recordsById = new Map(records.map(thing => [thing.id, thing]));
+  const things = catalog
+    .getAll('name')
+    .flatMap(({ id }) => recordsById.get(id) ?? []);
+  return buildCsv(
+    things,
+    memoize(parentId => catalog.formatPath(parentId)),
+  );
+}
+
+export interface ExportedFile {
+  uri: string;
+  fileName: string;
+  mime: string;
+}
+
+/** Writes the CSV to a temporary file. */
+export async function exportCsv(
+  inventory: Inventory,
+  thingIds?: string[],
+): Promise<ExportedFile> {
+  const fileName = `Holdall Things ${toCalendarDate(inventory.getTime())}.csv`;
+  const text = await buildThingsCsv(inventory, thingIds);
+  const uri = await inventory.files.writeTemporaryText(fileName, text);
+  return { uri, fileName, mime: 'text/csv' };
+}
