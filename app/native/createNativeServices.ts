@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 
 import type { AppConfig, Services } from '@app/services/Services';
 
+import { archiver } from './archiver';
 import { billing } from './billing';
 import { camera } from './camera';
 import { openDatabase } from './database';
@@ -35,6 +36,7 @@ export function createNativeServices(config: AppConfig): Services {
     config,
     openDatabase,
     files,
+    archiver,
     imageResizer,
     imageAnalyzer,
     camera,

@@ -1,4 +1,5 @@
 import type { Database } from '@data/database/Database';
+import type { Archiver } from '@data/files/Archiver';
 import type { FileStore } from '@data/files/FileStore';
 import type { ImageResizer } from '@data/files/ImageResizer';
 
@@ -37,6 +38,7 @@ export interface Services {
   config: AppConfig;
   openDatabase(): Promise<Database>;
   files: FileStore;
+  archiver: Archiver;
   imageResizer: ImageResizer;
   imageAnalyzer: ImageAnalyzer;
   camera: Camera;

@@ -6,6 +6,8 @@ import { createFakes } from '@dev/fakes/createFakes';
 import { FakePicker, FakeSharing } from '@dev/fakes/FakePickers';
 import { createMemoryStore } from '@dev/fakes/FakeStorage';
 import { createFakeViews } from '@dev/fakes/views/createFakeViews';
+import { createNodeArchiver } from '@dev/files/nodeArchiver';
+import type { NodeFileStore } from '@dev/files/nodeFileStore';
 
 import { createJpeg, createSourceFile } from './testInventory';
 
@@ -39,6 +41,7 @@ export function createTestServices(inventory: Inventory) {
     config,
     openDatabase: async () => database,
     files,
+    archiver: createNodeArchiver(files as NodeFileStore),
     imageResizer,
     imageAnalyzer: { measureTopLuminance: async () => 1 },
     photoLibrary: new FakePicker(),

@@ -2,4 +2,6 @@ export type TransferRoutes = {
   Export: undefined;
   RestoreBackup: undefined;
   ImportCsv: undefined;
+  /** Exports all Things unless `thingIds` is given. */
+  ExportCsv: { thingIds: string[] } | undefined;
 };

@@ -3,6 +3,7 @@ import type { Fakes } from '@dev/fakes/createFakes';
 import { createFakeViews } from '@dev/fakes/views/createFakeViews';
 import type { BlobFileStore } from '@web/files/BlobFileStore';
 import { canvasImageResizer } from '@web/files/canvasImageResizer';
+import { createBlobArchiver } from '@web/files/createBlobArchiver';
 
 import { getApiUrl } from '../apiUrl';
 import type { PreviewOptions } from '../options';
@@ -24,6 +25,7 @@ export function createPreviewServices(
     config: { apiUrl: getApiUrl(options), linkDomain: null },
     openDatabase: openPersistentDatabase,
     files,
+    archiver: createBlobArchiver(files),
     imageResizer: canvasImageResizer,
     imageAnalyzer: canvasImageAnalyzer,
     photoLibrary,

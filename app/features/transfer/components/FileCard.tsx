@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { IconTile, type IconTileProps } from '@app/components/IconTile';
+import { ListGroup } from '@app/components/list/ListGroup';
+
+interface FileCardProps extends Pick<IconTileProps, 'icon' | 'color'> {
+  fileName: string;
+  description: string;
+}
+
+export function FileCard({
+  fileName,
+  description,
+  icon,
+  color,
+}: FileCardProps): ReactElement {
+  return (
+    <ListGroup>
+      <ListGroup.Row
+        title={fileName}
+        titleWeight="600"
+        subtitle={description}
+        numberOfLines={2}
+        leading={<IconTile icon={icon} color={color} size={48} />}
+      />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '@app/components/Banner';
+import { useAppNavigation } from '@app/navigation/useAppNavigation';
+
+export function LimitBanner({ message }: { message: string }): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <Banner
+      tone="warning"
+      title="Not everything fits"
+      message={message}
+      actions={[
+        {
+          label: 'See plans',
+          onPress: () => navigation.navigate('Plans', { reason: 'thingLimit' }),
+        },
+      ]}
+    />
+  );
+}

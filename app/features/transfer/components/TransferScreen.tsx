@@ -1,0 +1,93 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { usePreventRemove } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+
+import { Banner } from '@app/components/Banner';
+import { Button, type ButtonProps } from '@app/components/Button';
+import { ProgressBar } from '@app/components/ProgressBar';
+import { ModalScreen } from '@app/components/screen/ModalScreen';
+import { Text } from '@app/components/Text';
+import { useAnnouncement } from '@app/hooks/useAnnouncement';
+import { useTheme } from '@app/theme/useTheme';
+import { SPACING } from '@data/design/tokens';
+import type { Task, TaskProgress } from '@data/hooks/useTask';
+
+interface TransferScreenProps {
+  title: string;
+  /** While it runs, its progress replaces the content and the screen cannot be left. */
+  task?: Pick<Task, 'progress' | 'errorMessage'> &
+    Partial<Pick<Task, 'cancel'>>;
+  primaryAction?: ButtonProps;
+  secondaryAction?: ButtonProps;
+  children: ReactNode;
+}
+
+function ProgressPanel({ label, fraction }: TaskProgress): ReactElement {
+  const { colors } = useTheme();
+  useAnnouncement(label);
+  return (
+    <View style={styles.progress}>
+      <ActivityIndicator aria-hidden size="large" color={colors.accent} />
+      <Text variant="section" align="center">
+        {label}…
+      </Text>
+      <ProgressBar label={label} value={fraction} max={1} height={8} />
+      <Text variant="caption" color="textSecondary" align="center">
+        Keep Holdall open until this finishes.
+      </Text>
+    </View>
+  );
+}
+
+/** The modal around each step of an export, a restore or an import. */
+export function TransferScreen({
+  title,
+  task,
+  primaryAction,
+  secondaryAction,
+  children,
+}: TransferScreenProps): ReactElement {
+  const { progress = null, errorMessage, cancel } = task ?? {};
+
+  usePreventRemove(progress !== null && !cancel, () => {});
+
+  const footer = progress ? (
+    cancel && <Button label="Stop" variant="tonal" onPress={cancel} />
+  ) : (
+    <View style={styles.actions}>
+      {primaryAction && <Button {...primaryAction} />}
+      {secondaryAction && (
+        <Button variant="text" size="medium" {...secondaryAction} />
+      )}
+    </View>
+  );
+  return (
+    // The key starts each state at the top of its scroll view.
+    <ModalScreen
+      key={progress ? 'progress' : 'content'}
+      title={title}
+      cancelLabel="Close"
+      footer={footer}
+    >
+      {errorMessage && !progress ? (
+        <Banner
+          isAlert
+          tone="danger"
+          icon="alert-circle-outline"
+          message={errorMessage}
+        />
+      ) : null}
+      {progress ? <ProgressPanel {...progress} /> : children}
+    </ModalScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.lg,
+    padding: SPACING.xl,
+  },
+  actions: { gap: SPACING.xs },
+});

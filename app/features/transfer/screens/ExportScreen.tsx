@@ -1,0 +1,115 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '@app/components/Banner';
+import { ListGroup } from '@app/components/list/ListGroup';
+import { useAction } from '@app/hooks/useAction';
+import { useUpdatePreferences } from '@app/redux/hooks';
+import { useServices } from '@app/services/useServices';
+import { listContentRows } from '@data/backup/describeBackup';
+import type { BackupExport } from '@data/backup/exportBackup';
+import {
+  useBackupContents,
+  useBackupExport,
+} from '@data/backup/useBackupExport';
+import { useMetadata } from '@data/hooks/useInventory';
+import { formatBytes } from '@data/values/formatCount';
+
+import { FileCard } from '../components/FileCard';
+import { Hero } from '../components/Hero';
+import { MissingFilesGroup } from '../components/MissingFilesGroup';
+import { TransferScreen } from '../components/TransferScreen';
+import { useLastExportLabel } from '../hooks/useLastExportLabel';
+
+function ExportOverview(): ReactElement {
+  const isGuest = useMetadata('ownerId') === null;
+  const contents = useBackupContents().data;
+  const lastExportLabel = useLastExportLabel();
+  return (
+    <>
+      <Hero
+        icon="tray-arrow-up"
+        color="purple"
+        title="Keep a backup"
+        message="One ZIP file with everything. You can restore it on any device."
+      />
+      {isGuest && (
+        <Banner
+          tone="warning"
+          icon="cellphone"
+          title="This device holds the only copy"
+          message="Save the backup somewhere else, such as a computer or a cloud drive."
+        />
+      )}
+      <ListGroup header="In the backup" footer="Includes Recently deleted.">
+        {contents &&
+          listContentRows(contents).map(row => (
+            <ListGroup.Row key={row.title} {...row} />
+          ))}
+      </ListGroup>
+      <ListGroup>
+        <ListGroup.Row title="Last export" value={lastExportLabel} />
+      </ListGroup>
+    </>
+  );
+}
+
+function ExportResult({ file, missingFiles }: BackupExport): ReactElement {
+  return (
+    <>
+      {missingFiles.length === 0 ? (
+        <Hero
+          icon="check"
+          color="accent"
+          title="Your backup is ready"
+          message="Keep it somewhere other than this device."
+        />
+      ) : (
+        <Hero
+          icon="cloud-alert-outline"
+          color="yellow"
+          title="Some files are missing"
+          message="They aren’t on this device and couldn’t be downloaded. Everything else is in the backup."
+        />
+      )}
+      <FileCard
+        icon="folder-zip-outline"
+        color="purple"
+        fileName={file.fileName}
+        description={formatBytes(file.bytes)}
+      />
+      <MissingFilesGroup files={missingFiles} />
+    </>
+  );
+}
+
+export function ExportScreen(): ReactElement {
+  const { archiver, sharing } = useServices();
+  const updatePreferences = useUpdatePreferences();
+  const flow = useBackupExport(archiver, null);
+  const share = useAction(async ({ file }: BackupExport) => {
+    if (await sharing.shareFile({ ...file, mime: 'application/zip' })) {
+      updatePreferences({ lastExportAt: new Date().toISOString() });
+    }
+  }, 'Couldn’t share the backup');
+  const { result } = flow;
+  const start = (): Promise<void> => flow.start(share.run);
+
+  return (
+    <TransferScreen
+      title="Export"
+      task={flow}
+      primaryAction={
+        result
+          ? { label: 'Save or share', onPress: () => share.run(result) }
+          : { label: 'Export backup', onPress: start }
+      }
+      secondaryAction={
+        result?.missingFiles.length
+          ? { label: 'Try again', onPress: start }
+          : undefined
+      }
+    >
+      {result ? <ExportResult {...result} /> : <ExportOverview />}
+    </TransferScreen>
+  );
+}

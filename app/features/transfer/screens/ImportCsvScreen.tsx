@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+
+import { IconTile } from '@app/components/IconTile';
+import { ListGroup } from '@app/components/list/ListGroup';
+import { usePreferences } from '@app/redux/hooks';
+import { IMPORT_SOURCES } from '@data/csv/importSources';
+import type { CsvTable } from '@data/csv/parseTable';
+import { useCsvFile, useCsvImport } from '@data/csv/useCsvImport';
+
+import { Hero } from '../components/Hero';
+import { ImportResultStep } from '../components/ImportResultStep';
+import { MappingStep } from '../components/MappingStep';
+import { PreviewStep } from '../components/PreviewStep';
+import { TransferScreen } from '../components/TransferScreen';
+import { usePickDocument } from '../hooks/usePickDocument';
+
+function ImportSteps({
+  table,
+  onChangeFile,
+}: {
+  table: CsvTable;
+  onChangeFile(): void;
+}): ReactElement {
+  const flow = useCsvImport(table, usePreferences().currency);
+  if (flow.result) {
+    return <ImportResultStep flow={flow} result={flow.result} />;
+  }
+  return flow.preview ? (
+    <PreviewStep flow={flow} preview={flow.preview} />
+  ) : (
+    <MappingStep flow={flow} onChangeFile={onChangeFile} />
+  );
+}
+
+export function ImportCsvScreen(): ReactElement {
+  const file = useCsvFile();
+  const pick = usePickDocument('csv', file.open);
+
+  if (file.table) {
+    return <ImportSteps table={file.table} onChangeFile={file.close} />;
+  }
+  return (
+    <TransferScreen
+      title="Import a spreadsheet"
+      task={file}
+      primaryAction={{
+        label: 'Choose a CSV file',
+        onPress: pick.run,
+        isLoading: pick.isRunning,
+      }}
+    >
+      <Hero
+        icon="table-arrow-left"
+        color="green"
+        title="Bring your list"
+        message="You check the columns and see a preview before anything is added."
+      />
+      <ListGroup header="Works with">
+        {IMPORT_SOURCES.map(({ title, hint, icon, color }) => (
+          <ListGroup.Row
+            key={title}
+            title={title}
+            subtitle={hint}
+            leading={<IconTile icon={icon} color={color} size={40} />}
+          />
+        ))}
+      </ListGroup>
+    </TransferScreen>
+  );
+}

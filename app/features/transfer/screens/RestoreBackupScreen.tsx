@@ -1,0 +1,106 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '@app/components/Banner';
+import type { ScreenProps } from '@app/navigation/routes';
+import { useServices } from '@app/services/useServices';
+import { describeBackup } from '@data/backup/describeBackup';
+import { hasChanges } from '@data/backup/planRestore';
+import { useRestore } from '@data/backup/useRestore';
+
+import { FileCard } from '../components/FileCard';
+import { Hero } from '../components/Hero';
+import { LimitBanner } from '../components/LimitBanner';
+import { RestoreSummary } from '../components/RestoreSummary';
+import { TransferScreen } from '../components/TransferScreen';
+import { usePickDocument } from '../hooks/usePickDocument';
+
+const TITLE = 'Restore a backup';
+const MERGE_NOTE = 'Restoring deletes nothing and keeps your newer edits.';
+
+export function RestoreBackupScreen({
+  navigation,
+}: ScreenProps<'RestoreBackup'>): ReactElement {
+  const { archiver, locale } = useServices();
+  const flow = useRestore(archiver);
+  const pick = usePickDocument('zip', flow.open);
+  const { preview, limitMessage } = flow;
+  const doneAction = { label: 'Done', onPress: navigation.goBack };
+
+  if (!preview) {
+    return (
+      <TransferScreen
+        title={TITLE}
+        task={flow}
+        primaryAction={{
+          label: 'Choose a backup',
+          onPress: pick.run,
+          isLoading: pick.isRunning,
+        }}
+      >
+        <Hero
+          icon="backup-restore"
+          color="teal"
+          title="Bring your Things back"
+          message={`Choose a ZIP file that Holdall exported. You see what it holds before anything changes. ${MERGE_NOTE}`}
+        />
+      </TransferScreen>
+    );
+  }
+
+  if (preview.isRestored) {
+    return (
+      <TransferScreen title={TITLE} task={flow} primaryAction={doneAction}>
+        <Hero
+          icon="check"
+          color="accent"
+          title="Backup restored"
+          message={preview.backup.source.fileName}
+        />
+        <RestoreSummary plan={preview.plan} />
+      </TransferScreen>
+    );
+  }
+
+  const canRestore = hasChanges(preview.plan);
+  return (
+    <TransferScreen
+      title={TITLE}
+      task={flow}
+      primaryAction={
+        canRestore
+          ? {
+              label: 'Restore',
+              onPress: flow.restore,
+              isDisabled: limitMessage !== null,
+            }
+          : doneAction
+      }
+      secondaryAction={{
+        label: 'Choose another file',
+        onPress: pick.run,
+        isLoading: pick.isRunning,
+      }}
+    >
+      <FileCard
+        icon="folder-zip-outline"
+        color="teal"
+        fileName={preview.backup.source.fileName}
+        description={describeBackup(preview.backup, locale)}
+      />
+      {limitMessage && <LimitBanner message={limitMessage} />}
+      {!canRestore && (
+        <Banner
+          tone="accent"
+          icon="check-circle-outline"
+          title="Nothing to restore"
+          message="You already have everything in this backup."
+        />
+      )}
+      <RestoreSummary
+        plan={preview.plan}
+        header="In this backup"
+        footer={MERGE_NOTE}
+      />
+    </TransferScreen>
+  );
+}
