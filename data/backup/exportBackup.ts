@@ -7,8 +7,8 @@ import type { Inventory } from '@data/inventory/Inventory';
 import { getStoredName } from '@data/records/attachment';
 import type { RecordByCollection } from '@data/records/collections';
 import type { Collection } from '@data/records/RecordStamps';
+import type { SyncClient } from '@data/sync/SyncClient';
 import { toCalendarDate } from '@data/values/calendarDate';
-import type { ProgressListener } from '@data/values/forEachInBatches';
 
 import {
   type BackupRecord,
@@ -31,10 +31,8 @@ export interface BackupExport {
 }
 
 export interface ExportOptions {
-  /** Stores the cloud-only files that it can get. Null while signed out. */
-  downloadFiles:
-    | ((onProgress: ProgressListener, signal?: AbortSignal) => Promise<unknown>)
-    | null;
+  /** Downloads the cloud-only files first. */
+  syncClient?: Pick<SyncClient, 'downloadCloudOnlyFiles'> | null;
   onProgress?(label: string, fraction: number): void;
   signal?: AbortSignal;
 }
@@ -50,7 +48,9 @@ function selectManifest(inventory: Inventory): Promise<Manifest> {
       collection,
       `${condition} ORDER BY createdAt, id`,
     );
-    return records.map(record => toBackupRecord(collection, record as RecordByCollection[Name]));
+    return records.map(record =>
+      toBackupRecord(collection, record as RecordByCollection[Name]),
+    );
   }
 
   // No write runs between the reads.
@@ -79,13 +79,17 @@ export function describeMissingFiles(
 export async function exportBackup(
   inventory: Inventory,
   archiver: Archiver,
-  { downloadFiles, onProgress, signal }: ExportOptions,
+  { syncClient, onProgress, signal }: ExportOptions = {},
 ): Promise<BackupExport> {
   const { files } = inventory;
-  await downloadFiles?.(
-    fraction => onProgress?.('Downloading files from the cloud', fraction),
+  await syncClient?.downloadCloudOnlyFiles({
     signal,
-  );
+    onProgress: ({ completedCount, totalCount }) =>
+      onProgress?.(
+        'Downloading files from the cloud',
+        completedCount / (totalCount || 1),
+      ),
+  });
 
   const reportPacking = (fraction: number): void =>
     onProgress?.('Packing your backup', fraction);

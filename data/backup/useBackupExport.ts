@@ -1,17 +1,14 @@
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { Archiver } from '@data/files/Archiver';
 import { useInventory } from '@data/hooks/useInventory';
 import { useInventoryQuery } from '@data/hooks/useInventoryQuery';
 import { type Task, useTask } from '@data/hooks/useTask';
+import { SyncClientContext } from '@data/sync/useSync';
 
 import type { BackupContents } from './describeBackup';
-import {
-  type BackupExport,
-  exportBackup,
-  type ExportOptions,
-} from './exportBackup';
+import { type BackupExport, exportBackup } from './exportBackup';
 
 const CONTENTS_SQL = `SELECT
   (SELECT COUNT(*) FROM things) AS thingCount,
@@ -35,11 +32,9 @@ export interface BackupExportFlow extends Omit<Task, 'run'> {
   start(onComplete: (result: BackupExport) => void): Promise<void>;
 }
 
-export function useBackupExport(
-  archiver: Archiver,
-  downloadFiles: ExportOptions['downloadFiles'],
-): BackupExportFlow {
+export function useBackupExport(archiver: Archiver): BackupExportFlow {
   const inventory = useInventory();
+  const syncClient = useContext(SyncClientContext);
   const { run, ...task } = useTask();
   const [result, setResult] = useState<BackupExport | null>(null);
 
@@ -50,7 +45,7 @@ export function useBackupExport(
         await inventory.files.removeTemporary(result.file.uri);
       }
       const created = await exportBackup(inventory, archiver, {
-        downloadFiles,
+        syncClient,
         onProgress: reportProgress,
         signal,
       });

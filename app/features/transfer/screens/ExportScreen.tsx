@@ -85,7 +85,7 @@ function ExportResult({ file, missingFiles }: BackupExport): ReactElement {
 export function ExportScreen(): ReactElement {
   const { archiver, sharing } = useServices();
   const updatePreferences = useUpdatePreferences();
-  const flow = useBackupExport(archiver, null);
+  const flow = useBackupExport(archiver);
   const share = useAction(async ({ file }: BackupExport) => {
     if (await sharing.shareFile({ ...file, mime: 'application/zip' })) {
       updatePreferences({ lastExportAt: new Date().toISOString() });
