@@ -71,7 +71,7 @@ export function Workbench(): ReactElement {
       >
         <header>
           <h1>Holdall preview</h1>
-          <p>The phone app on real SQLite, with a simulated device.</p>
+          <p>The real app, on a simulated phone.</p>
         </header>
         <Section title="Phone">
           <Choice

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 
 import { Button } from '@app/components/Button';
 import { Text } from '@app/components/Text';
@@ -18,12 +18,18 @@ export function TagScanner({
   onScan(thingId: string | null): void;
 }): ReactElement {
   const { database } = useInventory();
-  const { config, platform } = useServices();
+  const { config, haptics, platform } = useServices();
+  const lastThingId = useRef<string | null>(undefined);
   const session = useTagSession({
     prompt: PROMPT,
     handleTag: tag => findThingIdOfTag(database, tag, config.linkDomain),
     onResult(thingId) {
-      onScan(thingId);
+      // Android reads a tag again while it stays near the phone.
+      if (thingId !== lastThingId.current) {
+        lastThingId.current = thingId;
+        haptics.play('success');
+        onScan(thingId);
+      }
       // On iOS a session is a system sheet, which would hide the result.
       if (platform === 'android') {
         session.restart();

@@ -30,7 +30,7 @@ export interface TagSession {
 export function useTagSession<Result>(
   options: TagSessionOptions<Result>,
 ): TagSession {
-  const { nfc, haptics } = useServices();
+  const { nfc } = useServices();
   const { prompt } = options;
   const handleTag = useLatestCallback(options.handleTag);
   const onResult = useLatestCallback(options.onResult);
@@ -63,7 +63,6 @@ export function useTagSession<Result>(
         isOpen = false;
       });
       if (isCurrent) {
-        haptics.play('success');
         setState('ended');
         onResult(result);
       }
@@ -76,7 +75,7 @@ export function useTagSession<Result>(
         void nfc.cancel();
       }
     };
-  }, [attemptCount, nfc, haptics, prompt, handleTag, onResult]);
+  }, [attemptCount, nfc, prompt, handleTag, onResult]);
 
   useEffect(() => {
     if (problem?.code === 'disabled') {

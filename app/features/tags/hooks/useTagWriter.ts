@@ -24,7 +24,10 @@ interface TagWriter {
 /** Writes a Thing's link to the next tag. Another Thing's tag needs `confirmRelink` first. */
 export function useTagWriter(thingId: string, onLinked: () => void): TagWriter {
   const inventory = useInventory();
-  const { linkDomain } = useServices().config;
+  const {
+    config: { linkDomain },
+    haptics,
+  } = useServices();
   const [conflictingThing, setConflictingThing] = useState<ThingSummary | null>(
     null,
   );
@@ -48,6 +51,7 @@ export function useTagWriter(thingId: string, onLinked: () => void): TagWriter {
       thingId,
       replacedLinkId: link?.id,
     });
+    haptics.play('success');
     return null;
   }
 

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@app/components/Button';
+import { LocationSection } from '@app/features/location/components/LocationSection';
+import { TagSection } from '@app/features/tags/components/TagSection';
 import type { Thing } from '@data/records/thing';
 
 interface DetailSectionsProps {
@@ -15,6 +17,8 @@ export function DetailSections({
 }: DetailSectionsProps): ReactElement {
   return (
     <>
+      <LocationSection thing={thing} />
+      <TagSection thing={thing} />
       <Button
         label="Delete Thing"
         accessibilityLabel={`Delete ${thing.name}`}

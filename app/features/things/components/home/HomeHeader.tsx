@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
 import { LargeTitle } from '@app/components/screen/LargeTitle';
+import { ScanButton } from '@app/features/tags/components/ScanButton';
 import { SPACING } from '@data/design/tokens';
 import { useThingUsage } from '@data/hooks/useInventory';
 
@@ -27,7 +28,10 @@ export function HomeHeader({
         title="Things"
         subtitle={<StatusLine />}
         action={
-          <>{hasThings && <HomeMenu onStartSelection={onStartSelection} />}</>
+          <>
+            {hasThings && <HomeMenu onStartSelection={onStartSelection} />}
+            <ScanButton />
+          </>
         }
       />
       {hasThings && (
