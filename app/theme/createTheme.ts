@@ -40,12 +40,13 @@ export interface Theme {
 
 const LARGE_TEXT_SCALE = 1.4;
 
-/** Titles and tab labels stop growing early, so that a word fits a narrow phone. */
+/** Titles, badges and tab labels stop growing early, so that a word fits a narrow phone. */
 export const MAX_FONT_SCALES: Partial<Record<TypeVariant, number>> = {
   largeTitle: 1.2,
   title: 1.4,
   section: 1.6,
   navigation: 1.3,
+  badge: 1.5,
   tab: 1.2,
 };
 

@@ -14,7 +14,7 @@ import type { LabeledInputProps } from './OutlinedInput';
 export interface RowInputProps extends LabeledInputProps {
   /** On iOS, puts the label before the text instead of above it. For short values. */
   isInline?: boolean;
-  /** On iOS, sets the text in the navigation style. For a form's main field. */
+  /** On iOS, sets the text in bold. For a form's main field. */
   isProminent?: boolean;
   leading?: ReactNode;
 }
@@ -35,8 +35,6 @@ export function RowInput({
   const { isLargeText, typography } = useTheme();
   const input = useRef<TextInput | null>(null);
   const isStacked = !isInline || isLargeText;
-  const { fontSize, fontWeight, lineHeight } =
-    typography[isProminent ? 'navigation' : 'body'];
   const labelColor = isStacked ? 'textSecondary' : 'text';
 
   return (
@@ -65,7 +63,8 @@ export function RowInput({
           aria-label={accessibilityLabel}
           scrollEnabled={false}
           style={[
-            { fontSize, fontWeight, minHeight: minLineCount * lineHeight },
+            { minHeight: minLineCount * typography.body.lineHeight },
+            isProminent && styles.prominentInput,
             !isStacked && styles.inlineInput,
           ]}
         />
@@ -88,6 +87,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   inlineField: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  prominentInput: { fontWeight: '600' },
   inlineInput: { flex: 1, textAlign: 'right' },
   trailing: { marginRight: -SPACING.md },
 });

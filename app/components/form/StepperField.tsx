@@ -13,6 +13,7 @@ import { Touchable } from '../Touchable';
 import { FieldError } from './FieldError';
 import type { FieldProps } from './FieldProps';
 import { OutlinedInput } from './OutlinedInput';
+import { RowInput } from './RowInput';
 
 const MIN_COUNT = 1;
 const DIGIT_WIDTH = 11;
@@ -22,13 +23,13 @@ function parseCount(text: string): number {
   return /^\d+$/.test(text.trim()) ? Number(text) : NaN;
 }
 
-/** A field that holds a count from 1. Android has no stepper, so there it is only typed. */
+/** A field that holds a count from 1. It is only typed on Android, and where large text leaves no room for the buttons. */
 export function StepperField<Values extends FieldValues>({
   control,
   name,
   label,
 }: FieldProps<Values>): ReactElement {
-  const { colors, fontScale, isAndroid } = useTheme();
+  const { colors, fontScale, isAndroid, isLargeText } = useTheme();
   const { field, fieldState } = useController({ control, name });
   const [typedText, setTypedText] = useState('');
   const text = Object.is(parseCount(typedText), field.value)
@@ -36,6 +37,7 @@ export function StepperField<Values extends FieldValues>({
     : String(field.value);
   const count: number = field.value || 0;
   const canDecrease = count > MIN_COUNT;
+  const TypedInput = isAndroid ? OutlinedInput : RowInput;
   const inputProps = {
     value: text,
     inputMode: 'numeric' as const,
@@ -48,8 +50,8 @@ export function StepperField<Values extends FieldValues>({
 
   return (
     <View>
-      {isAndroid ? (
-        <OutlinedInput
+      {isAndroid || isLargeText ? (
+        <TypedInput
           {...inputProps}
           label={label}
           inputRef={field.ref}

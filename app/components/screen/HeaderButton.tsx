@@ -23,7 +23,7 @@ export function HeaderButton({
   isDisabled = false,
   isLoading = false,
 }: HeaderButtonProps): ReactElement {
-  const { colors, isAndroid } = useTheme();
+  const { colors, isAndroid, isLargeText } = useTheme();
   const isFilled = isAndroid && isPrimary;
   const enabledColor = isFilled ? 'onAccent' : 'accent';
   const color = isDisabled ? 'textSecondary' : enabledColor;
@@ -46,8 +46,7 @@ export function HeaderButton({
         <ActivityIndicator aria-hidden color={colors[color]} />
       ) : (
         <Text
-          variant={isAndroid ? 'chip' : 'navigation'}
-          maxFontSizeMultiplier={1.3}
+          variant={isAndroid && !isLargeText ? 'chip' : 'navigation'}
           weight={isPrimary ? '600' : '400'}
           color={color}
           numberOfLines={1}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useOpenForResult } from '@app/navigation/results';
 import { ThingLimitError } from '@data/errors';
@@ -37,6 +38,7 @@ export function useThingLimitGuard(): ThingLimitGuard {
     if (await tryWrite(write)) {
       return true;
     }
+    Keyboard.dismiss();
     await openForResult('Plans', { reason: 'thingLimit' });
     return tryWrite(write);
   }

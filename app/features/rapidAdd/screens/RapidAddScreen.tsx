@@ -5,6 +5,7 @@ import { Banner } from '@app/components/Banner';
 import { Button } from '@app/components/Button';
 import { FormGroup } from '@app/components/form/FormGroup';
 import { TextField } from '@app/components/form/TextField';
+import { IconButton } from '@app/components/IconButton';
 import { ModalScreen } from '@app/components/screen/ModalScreen';
 import { ThingLimitBanner } from '@app/features/editor/components/ThingLimitBanner';
 import { Viewfinder } from '@app/features/photos/components/Viewfinder';
@@ -23,7 +24,7 @@ export function RapidAddScreen({
   navigation,
 }: ScreenProps<'RapidAdd'>): ReactElement {
   const { parentId } = route.params;
-  const { radii, isAndroid } = useTheme();
+  const { radii, isAndroid, isLargeText } = useTheme();
   const catalog = useCatalog();
   const isKeyboardOpen = useKeyboardInset() > 0;
   const { control, attachments, addedIds, limitError, addPhoto, addThing } =
@@ -55,11 +56,22 @@ export function RapidAddScreen({
             onSubmitEditing={() => addThing.run()}
           />
         </FormGroup>
-        <Button
-          label="Next"
-          onPress={addThing.run}
-          style={[styles.next, isAndroid && styles.androidNext]}
-        />
+        {isLargeText ? (
+          <IconButton
+            icon="arrow-right"
+            label="Next"
+            color="onAccent"
+            background="accent"
+            onPress={addThing.run}
+            style={styles.nextIcon}
+          />
+        ) : (
+          <Button
+            label="Next"
+            onPress={addThing.run}
+            style={[styles.next, isAndroid && styles.androidNext]}
+          />
+        )}
       </View>
       <AddedList thingIds={addedIds} />
     </>
@@ -112,5 +124,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
   fill: { flex: 1 },
   next: { alignSelf: 'flex-start', minHeight: 60 },
+  nextIcon: { alignSelf: 'center' },
   androidNext: { minHeight: 56, marginTop: 6 },
 });
