@@ -1,5 +1,9 @@
 import type { Feature } from '@app/navigation/Feature';
 
+import { CheckContentsScreen } from './screens/CheckContentsScreen';
+
 export const checkContentsFeature: Feature = {
-  screens: [],
+  screens: [
+    { name: 'CheckContents', component: CheckContentsScreen, presentation: 'modal' },
+  ],
 };

@@ -21,7 +21,7 @@ export function DetailSections({
       <TagSection thing={thing} />
       <Button
         label="Delete Thing"
-        accessibilityLabel={`Delete ${thing.name}`}
+
         variant="danger"
         onPress={onDelete}
       />

@@ -56,6 +56,7 @@ export function ThingList({
   const cardColumnCount = Math.ceil(
     width / (isLargeText ? MAX_CARD_WIDTH * 2 : MAX_CARD_WIDTH),
   );
+  const columnCount = listView === 'cards' ? cardColumnCount : 1;
 
   function renderThing(thing: ThingSummary, index: number): ReactElement {
     const props = {
@@ -74,9 +75,11 @@ export function ThingList({
 
   return (
     <FlashList
+      // FlashList keeps a grid's row heights when `numColumns` changes.
+      key={columnCount}
       ref={listRef}
       data={things}
-      numColumns={listView === 'cards' ? cardColumnCount : 1}
+      numColumns={columnCount}
       keyExtractor={thing => thing.id}
       getItemType={() => listView}
       renderItem={({ item, index }) => (

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+
+import type { ThingSummary } from '@data/catalog/ThingSummary';
+import { useInventory } from '@data/hooks/useInventory';
+import { undoChanges } from '@data/inventory/undoChanges';
+import { moveThings } from '@data/things/moveThings';
+import { Button } from '@app/components/Button';
+import { ListGroup } from '@app/components/list/ListGroup';
+import { useToast } from '@app/components/toast/useToast';
+import { ThingRow } from '@app/features/things/components/ThingRow';
+import { useAction } from '@app/hooks/useAction';
+import { useTheme } from '@app/theme/useTheme';
+
+interface StrayGroupProps {
+  parent: ThingSummary;
+  strays: ThingSummary[];
+}
+
+/** Scanned Things that are recorded elsewhere. One tap moves each in. */
+export function StrayGroup({ parent, strays }: StrayGroupProps): ReactElement {
+  const inventory = useInventory();
+  const { isLargeText } = useTheme();
+  const showToast = useToast();
+  const moveIn = useAction(async (thing: ThingSummary) => {
+    const changes = await moveThings(inventory, [thing.id], parent.id);
+    showToast({
+      message: `Moved “${thing.name}” to ${parent.name}`,
+      action: { label: 'Undo', onPress: () => undoChanges(inventory, changes) },
+    });
+  }, 'Couldn’t move');
+
+  return (
+    <ListGroup header="Found here, but recorded elsewhere">
+      {strays.map(thing => (
+        <ThingRow
+          key={thing.id}
+          thing={thing}
+          trailing={
+            <Button
+              label={isLargeText ? 'Move' : 'Move here'}
+              accessibilityLabel={`Move ${thing.name} here`}
+              variant="tonal"
+              size="pill"
+              onPress={() => moveIn.run(thing)}
+            />
+          }
+        />
+      ))}
+    </ListGroup>
+  );
+}
