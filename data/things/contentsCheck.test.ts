@@ -8,10 +8,17 @@ test.each([
   ['box', 'bike', 'stray'],
   ['box', 'box', 'unfit'],
   ['box', 'garage', 'unfit'],
-] as const)('checking %s, a scanned %s is %s', async (parent, scanned, expected) => {
-  const fixture = await createGarage();
+] as const)(
+  'checking %s, a scanned %s is %s',
+  async (parent, scanned, expected) => {
+    const fixture = await createGarage();
 
-  const { status } = classifyScan(fixture.inventory.catalog, fixture[parent].id, fixture[scanned].id);
+    const { status } = classifyScan(
+      fixture.inventory.catalog,
+      fixture[parent].id,
+      fixture[scanned].id,
+    );
 
-  expect(status).toBe(expected);
-});
+    expect(status).toBe(expected);
+  },
+);

@@ -9,8 +9,14 @@ test.each([
   [['box', 'drill'], ['Delete']],
   [['house'], ['Delete']],
   [['box'], ['Delete and move to Garage', TOP_LEVEL]],
-  [['garage', 'box'], ['Delete and move to House', TOP_LEVEL]],
-  [['house', 'box'], ['Delete and move up one level', TOP_LEVEL]],
+  [
+    ['garage', 'box'],
+    ['Delete and move to House', TOP_LEVEL],
+  ],
+  [
+    ['house', 'box'],
+    ['Delete and move up one level', TOP_LEVEL],
+  ],
 ] as const)('deleting %j offers %j', async (names, expected) => {
   const fixture = await createGarage();
   const { catalog } = fixture.inventory;

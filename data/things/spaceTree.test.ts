@@ -5,8 +5,14 @@ import { flattenTree, listSpacePaths } from './spaceTree';
 
 test('flattens spaces and containers depth first, in natural order', async () => {
   const { inventory, house, garage } = await createGarage();
-  await addThing(inventory, 'Box 10', { kind: 'container', parentId: garage.id });
-  await addThing(inventory, 'Box 2', { kind: 'container', parentId: garage.id });
+  await addThing(inventory, 'Box 10', {
+    kind: 'container',
+    parentId: garage.id,
+  });
+  await addThing(inventory, 'Box 2', {
+    kind: 'container',
+    parentId: garage.id,
+  });
   await addThing(inventory, 'Loft', { kind: 'space', parentId: house.id });
   const { catalog } = inventory;
 

@@ -16,7 +16,11 @@ export async function addManyThings(
     for (let number = 1; number <= count; number++) {
       transaction.create('things', {
         id: createUuid(),
-        ...createThingFields({ name: `Thing ${number}`, currency: 'USD', parentId }),
+        ...createThingFields({
+          name: `Thing ${number}`,
+          currency: 'USD',
+          parentId,
+        }),
       });
     }
   });

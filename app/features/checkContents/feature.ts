@@ -4,6 +4,10 @@ import { CheckContentsScreen } from './screens/CheckContentsScreen';
 
 export const checkContentsFeature: Feature = {
   screens: [
-    { name: 'CheckContents', component: CheckContentsScreen, presentation: 'modal' },
+    {
+      name: 'CheckContents',
+      component: CheckContentsScreen,
+      presentation: 'modal',
+    },
   ],
 };

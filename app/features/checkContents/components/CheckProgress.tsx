@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import type { ThingSummary } from '@data/catalog/ThingSummary';
 import { ListGroup } from '@app/components/list/ListGroup';
 import { ProgressBar } from '@app/components/ProgressBar';
 import { ThingPicture } from '@app/components/ThingPicture';
 import { useAnnouncement } from '@app/hooks/useAnnouncement';
+import type { ThingSummary } from '@data/catalog/ThingSummary';
 
 import type { ContentsCheck } from '../hooks/useContentsCheck';
 
@@ -29,7 +29,11 @@ export function CheckProgress({
         numberOfLines={2}
         leading={<ThingPicture thing={parent} size={56} />}
       >
-        <ProgressBar label="Things found" value={foundCount} max={children.length} />
+        <ProgressBar
+          label="Things found"
+          value={foundCount}
+          max={children.length}
+        />
       </ListGroup.Row>
     </ListGroup>
   );

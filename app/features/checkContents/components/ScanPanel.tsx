@@ -1,14 +1,14 @@
 import { type ComponentProps, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Catalog } from '@data/catalog/Catalog';
-import { SPACING } from '@data/design/tokens';
-import { useInventory } from '@data/hooks/useInventory';
-import { classifyScan, type ScanOutcome } from '@data/things/contentsCheck';
 import { Banner } from '@app/components/Banner';
 import { Button } from '@app/components/Button';
 import { Scanner } from '@app/features/tags/components/Scanner';
 import { useTheme } from '@app/theme/useTheme';
+import type { Catalog } from '@data/catalog/Catalog';
+import { SPACING } from '@data/design/tokens';
+import { useInventory } from '@data/hooks/useInventory';
+import { classifyScan, type ScanOutcome } from '@data/things/contentsCheck';
 
 type Notice = Pick<ComponentProps<typeof Banner>, 'tone' | 'message'>;
 
@@ -19,18 +19,27 @@ const UNLINKED_NOTICE: Notice = {
 
 function describeOutcome(catalog: Catalog, outcome: ScanOutcome): Notice {
   if (outcome.status === 'unknown') {
-    return { tone: 'warning', message: 'That Thing was deleted, or isn’t on this device.' };
+    return {
+      tone: 'warning',
+      message: 'That Thing was deleted, or isn’t on this device.',
+    };
   }
   const { name, parentId } = outcome.thing;
   switch (outcome.status) {
     case 'child':
       return { tone: 'accent', message: `Found “${name}”.` };
     case 'nested':
-      return { tone: 'accent', message: `“${name}” belongs in ${catalog.formatPath(parentId)}.` };
+      return {
+        tone: 'accent',
+        message: `“${name}” belongs in ${catalog.formatPath(parentId)}.`,
+      };
     case 'stray':
       return { tone: 'warning', message: `“${name}” wasn’t on this list.` };
     case 'unfit':
-      return { tone: 'warning', message: `That’s “${name}”. Scan the Things inside.` };
+      return {
+        tone: 'warning',
+        message: `That’s “${name}”. Scan the Things inside.`,
+      };
   }
 }
 
@@ -71,9 +80,22 @@ export function ScanPanel({ parentId, onFound }: ScanPanelProps): ReactElement {
   }
   return (
     <>
-      <View style={[styles.panel, { backgroundColor: colors.surface, borderRadius: radii.group }]}>
-        <Scanner onThing={handleThing} onUnlinkedTag={() => setNotice(UNLINKED_NOTICE)} />
-        <Button label="Stop scanning" variant="text" size="medium" onPress={closeScanner} />
+      <View
+        style={[
+          styles.panel,
+          { backgroundColor: colors.surface, borderRadius: radii.group },
+        ]}
+      >
+        <Scanner
+          onThing={handleThing}
+          onUnlinkedTag={() => setNotice(UNLINKED_NOTICE)}
+        />
+        <Button
+          label="Stop scanning"
+          variant="text"
+          size="medium"
+          onPress={closeScanner}
+        />
       </View>
       {notice && <Banner isAlert {...notice} />}
     </>

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 
-import type { ThingSummary } from '@data/catalog/ThingSummary';
-import { useInventory } from '@data/hooks/useInventory';
-import { undoChanges } from '@data/inventory/undoChanges';
-import { moveThings } from '@data/things/moveThings';
 import { Button } from '@app/components/Button';
 import { ListGroup } from '@app/components/list/ListGroup';
 import { useToast } from '@app/components/toast/useToast';
 import { ThingRow } from '@app/features/things/components/ThingRow';
 import { useAction } from '@app/hooks/useAction';
 import { useTheme } from '@app/theme/useTheme';
+import type { ThingSummary } from '@data/catalog/ThingSummary';
+import { useInventory } from '@data/hooks/useInventory';
+import { undoChanges } from '@data/inventory/undoChanges';
+import { moveThings } from '@data/things/moveThings';
 
 interface StrayGroupProps {
   parent: ThingSummary;

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import union from 'lodash/union';
 import xor from 'lodash/xor';
 
+import { useChildren } from '@app/features/things/hooks/useChildren';
 import type { ThingSummary } from '@data/catalog/ThingSummary';
 import { useCatalog } from '@data/hooks/useInventory';
 import { classifyScan } from '@data/things/contentsCheck';
-import { useChildren } from '@app/features/things/hooks/useChildren';
 
 export interface ContentsCheck {
   children: ThingSummary[];

@@ -1,10 +1,10 @@
-import type { ThingSummary } from '@data/catalog/ThingSummary';
-import { formatCount } from '@data/values/formatCount';
 import { useToast } from '@app/components/toast/useToast';
 import { useAction } from '@app/hooks/useAction';
 import { useDiscardConfirmation } from '@app/hooks/useDiscardConfirmation';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { useServices } from '@app/services/useServices';
+import type { ThingSummary } from '@data/catalog/ThingSummary';
+import { formatCount } from '@data/values/formatCount';
 
 import type { ContentsCheck } from './useContentsCheck';
 
@@ -13,7 +13,10 @@ const MAX_LISTED_NAMES = 8;
 function formatNames(things: ThingSummary[]): string {
   const names = things.slice(0, MAX_LISTED_NAMES).map(({ name }) => name);
   const unlistedCount = things.length - names.length;
-  return [...names, ...(unlistedCount > 0 ? [`and ${unlistedCount} more`] : [])].join('\n');
+  return [
+    ...names,
+    ...(unlistedCount > 0 ? [`and ${unlistedCount} more`] : []),
+  ].join('\n');
 }
 
 /** Returns the Done action, which first names what is missing. */

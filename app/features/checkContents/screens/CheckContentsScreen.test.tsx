@@ -15,7 +15,9 @@ async function checkContents(name: 'garage' | 'box') {
     await press('Scan tags or labels');
     await press('QR label', 'radio');
     await screen.findByText('Point the camera at a label.');
-    await act(async () => services.camera.showCode(createThingUrl(thing.id, null)));
+    await act(async () =>
+      services.camera.showCode(createThingUrl(thing.id, null)),
+    );
   }
 
   return { ...fixture, navigation, scanLabel };
@@ -46,7 +48,9 @@ test('a scanned stray moves in with one tap', async () => {
 
   await press('Move Bike here');
 
-  await waitFor(() => expect(getPath(bike)).toBe('House › Garage › Box A › Bike'));
+  await waitFor(() =>
+    expect(getPath(bike)).toBe('House › Garage › Box A › Bike'),
+  );
 });
 
 test('a Thing from a nested container is not a stray', async () => {
@@ -54,7 +58,9 @@ test('a Thing from a nested container is not a stray', async () => {
 
   await scanLabel(drill);
 
-  expect(screen.getByText('“Drill” belongs in House › Garage › Box A.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('“Drill” belongs in House › Garage › Box A.'),
+  ).toBeOnTheScreen();
 });
 
 test('Done asks before finishing with Things missing', async () => {

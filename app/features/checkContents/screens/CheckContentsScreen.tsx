@@ -3,20 +3,22 @@ import { StyleSheet, View } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING } from '@data/design/tokens';
-import { useCatalog } from '@data/hooks/useInventory';
 import { EmptyState } from '@app/components/EmptyState';
 import { ListCell } from '@app/components/list/ListCell';
 import { ModalScreen } from '@app/components/screen/ModalScreen';
 import { SegmentedControl } from '@app/components/SegmentedControl';
 import { ChildRow } from '@app/features/things/components/detail/ChildRow';
 import type { ScreenProps } from '@app/navigation/routes';
+import { SPACING } from '@data/design/tokens';
+import { useCatalog } from '@data/hooks/useInventory';
 
 import { CheckProgress } from '../components/CheckProgress';
 import { ScanPanel } from '../components/ScanPanel';
 import { StrayGroup } from '../components/StrayGroup';
 import { useContentsCheck } from '../hooks/useContentsCheck';
 import { useFinishCheck } from '../hooks/useFinishCheck';
+
+type Scope = 'all' | 'missing';
 
 const TITLE = 'Check contents';
 
@@ -28,13 +30,17 @@ export function CheckContentsScreen({
   const parent = useCatalog().getThing(thingId);
   const check = useContentsCheck(thingId);
   const finishCheck = useFinishCheck(check);
-  const [scope, setScope] = useState<'all' | 'missing'>('all');
+  const [scope, setScope] = useState<Scope>('all');
   const rows = scope === 'all' ? check.children : check.missing;
 
   if (!parent) {
     return (
       <ModalScreen title={TITLE} cancelLabel="Close">
-        <EmptyState icon="trash-can-outline" iconColor="gray" title="This Thing was deleted" />
+        <EmptyState
+          icon="trash-can-outline"
+          iconColor="gray"
+          title="This Thing was deleted"
+        />
       </ModalScreen>
     );
   }
@@ -61,18 +67,23 @@ export function CheckContentsScreen({
             <CheckProgress parent={parent} check={check} />
             <ScanPanel parentId={thingId} onFound={check.markFound} />
             <StrayGroup parent={parent} strays={check.strays} />
-            <SegmentedControl
+            <SegmentedControl<Scope>
               label="Show"
               segments={[
                 { value: 'all', label: `All (${check.children.length})` },
-                { value: 'missing', label: `Missing (${check.missing.length})` },
+                {
+                  value: 'missing',
+                  label: `Missing (${check.missing.length})`,
+                },
               ]}
               value={scope}
               onChange={setScope}
             />
           </View>
         }
-        ListEmptyComponent={<EmptyState icon="check-all" title="Nothing is missing" />}
+        ListEmptyComponent={
+          <EmptyState icon="check-all" title="Nothing is missing" />
+        }
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{
           paddingHorizontal: SPACING.lg,
@@ -84,5 +95,9 @@ export function CheckContentsScreen({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  header: {
+    gap: SPACING.md,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
+  },
 });

@@ -85,12 +85,6 @@ export function SelectionBar({
           onPress={() => navigation.navigate('InsuranceReport', { thingIds })}
         />
         <SelectionAction
-          label="CSV"
-          icon="table-arrow-right"
-          isDisabled={isEmpty}
-          onPress={() => navigation.navigate('ExportCsv', { thingIds })}
-        />
-        <SelectionAction
           label="Delete"
           icon="trash-can-outline"
           color="danger"

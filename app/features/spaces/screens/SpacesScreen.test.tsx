@@ -10,7 +10,10 @@ test('without spaces it offers to add one', async () => {
 
   await press('Add a space');
 
-  expect(navigation.getCurrentRoute()).toMatchObject({ name: 'ThingEditor', params: { kind: 'space' } });
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'ThingEditor',
+    params: { kind: 'space' },
+  });
 });
 
 test('a nested space expands to show its containers', async () => {
@@ -20,7 +23,9 @@ test('a nested space expands to show its containers', async () => {
 
   await press('Expand Garage');
 
-  expect(screen.getByRole('button', { name: 'Box A, 1 Thing' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Box A, 1 Thing' }),
+  ).toBeOnTheScreen();
 });
 
 test('a top-level space collapses', async () => {
@@ -40,5 +45,7 @@ test('lists the Things that are not in a space', async () => {
 
   await press('Not in a space, 1 Thing');
 
-  expect(await screen.findByRole('button', { name: 'Scooter, Item' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Scooter, Item' }),
+  ).toBeOnTheScreen();
 });

@@ -3,13 +3,20 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { deleteThings } from '@data/things/deleteThings';
 import { addToDate, getToday } from '@data/values/calendarDate';
 import { createGarage } from '@test/support/garage';
-import { press, renderApp } from '@test/support/renderApp';
-import { addEntry, addThing, createTestInventory, removeThingLimit } from '@test/support/testInventory';
 import { addManyThings } from '@test/support/manyThings';
+import { press, renderApp } from '@test/support/renderApp';
+import {
+  addEntry,
+  addThing,
+  createTestInventory,
+  removeThingLimit,
+} from '@test/support/testInventory';
 
 /** Returns the listed names of the garage's Things, in their order. */
 function getListedNames() {
-  return screen.queryAllByText(/^(House|Garage|Box A|Bike|Drill)$/).map(text => text.props.children);
+  return screen
+    .queryAllByText(/^(House|Garage|Box A|Bike|Drill)$/)
+    .map(text => text.props.children);
 }
 
 function search(query: string) {
@@ -108,14 +115,21 @@ test('remembers the compact view', async () => {
   expect(store.getState().preferences.listView).toBe('compact');
 });
 
-test.each(['cards', 'compact'] as const)('the %s view marks an overdue Thing', async listView => {
-  const { inventory, bike } = await createGarage();
-  await addEntry(inventory, bike.id, { nextDue: addToDate(getToday(), -1, 'day') });
+test.each(['cards', 'compact'] as const)(
+  'the %s view marks an overdue Thing',
+  async listView => {
+    const { inventory, bike } = await createGarage();
+    await addEntry(inventory, bike.id, {
+      nextDue: addToDate(getToday(), -1, 'day'),
+    });
 
-  await renderApp({ inventory, preferences: { listView } });
+    await renderApp({ inventory, preferences: { listView } });
 
-  expect(screen.getByRole('button', { name: /^Bike, .*Overdue$/ })).toBeOnTheScreen();
-});
+    expect(
+      screen.getByRole('button', { name: /^Bike, .*Overdue$/ }),
+    ).toBeOnTheScreen();
+  },
+);
 
 test('a large inventory renders few rows', async () => {
   const inventory = await createTestInventory();

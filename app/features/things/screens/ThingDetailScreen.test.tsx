@@ -32,7 +32,14 @@ test('shows every recorded field', async () => {
 
   await renderDetail(inventory, id);
 
-  for (const text of ['Item · Rangefinder', 'Remove the battery', 'RF-1', '$320', 'Mar 1, 2024', '40 mm']) {
+  for (const text of [
+    'Item · Rangefinder',
+    'Remove the battery',
+    'RF-1',
+    '$320',
+    'Mar 1, 2024',
+    '40 mm',
+  ]) {
     expect(await screen.findByText(text)).toBeOnTheScreen();
   }
 });
@@ -50,9 +57,13 @@ test('Contains shows a child that is added while it is open', async () => {
   const { inventory, box } = await createGarage();
   await renderDetail(inventory, box.id);
 
-  await act(() => addThing(inventory, 'Saw', { parentId: box.id, value: '32' }));
+  await act(() =>
+    addThing(inventory, 'Saw', { parentId: box.id, value: '32' }),
+  );
 
-  expect(await screen.findByRole('button', { name: 'Saw, $32' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Saw, $32' }),
+  ).toBeOnTheScreen();
 });
 
 test('the full list of 1,000 children renders few rows', async () => {
@@ -96,7 +107,9 @@ test('Undo restores a deleted container with its contents', async () => {
 
   await press('Undo');
 
-  await waitFor(() => expect(getPath(drill)).toBe('House › Garage › Box A › Drill'));
+  await waitFor(() =>
+    expect(getPath(drill)).toBe('House › Garage › Box A › Drill'),
+  );
 });
 
 test('a deleted Thing can be restored', async () => {
@@ -118,23 +131,36 @@ test('explains an unknown id', async () => {
 
 test('a photo opens in the viewer', async () => {
   const { inventory, drill } = await createGarage();
-  await addAttachments(inventory, drill.id, [await createPhotoDraft(inventory), await createPhotoDraft(inventory)]);
+  await addAttachments(inventory, drill.id, [
+    await createPhotoDraft(inventory),
+    await createPhotoDraft(inventory),
+  ]);
   await renderDetail(inventory, drill.id);
 
   await press('Open photo 1 of 2');
 
-  expect(await screen.findByRole('img', { name: 'Photo 1 of 2' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('img', { name: 'Photo 1 of 2' }),
+  ).toBeOnTheScreen();
 });
 
 test('the status bar is light on a dark photo', async () => {
   const { inventory, drill } = await createGarage();
-  await addAttachments(inventory, drill.id, [await createPhotoDraft(inventory)]);
+  await addAttachments(inventory, drill.id, [
+    await createPhotoDraft(inventory),
+  ]);
   const services = createTestServices(inventory);
   services.imageAnalyzer.measureTopLuminance = async () => 0.1;
 
-  await renderApp({ inventory, services, route: ['ThingDetail', { thingId: drill.id }] });
+  await renderApp({
+    inventory,
+    services,
+    route: ['ThingDetail', { thingId: drill.id }],
+  });
 
   await waitFor(() =>
-    expect(screen.UNSAFE_getAllByType(StatusBar).map(bar => bar.props.barStyle)).toContain('light-content'),
+    expect(
+      screen.UNSAFE_getAllByType(StatusBar).map(bar => bar.props.barStyle),
+    ).toContain('light-content'),
   );
 });

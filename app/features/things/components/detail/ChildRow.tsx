@@ -8,9 +8,7 @@ import { describeChild } from '@data/things/describeThing';
 import { ThingRow, type ThingRowProps } from '../ThingRow';
 
 /** A row in its parent's list, where the value replaces the path. */
-export function ChildRow(
-  props: Omit<ThingRowProps, 'subtitle'>,
-): ReactElement {
+export function ChildRow(props: Omit<ThingRowProps, 'subtitle'>): ReactElement {
   const subtitle = describeChild(
     useCatalog(),
     props.thing,
