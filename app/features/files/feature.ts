@@ -1,5 +1,9 @@
 import type { Feature } from '@app/navigation/Feature';
 
+import { PdfViewerScreen } from './screens/PdfViewerScreen';
+
 export const filesFeature: Feature = {
-  screens: [],
+  screens: [
+    { name: 'PdfViewer', component: PdfViewerScreen, presentation: 'modal' },
+  ],
 };

@@ -1,3 +1,6 @@
+import type { AttachmentDraft } from '@data/records/attachment';
+
 export type FilesRoutes = {
-  PdfViewer: { attachmentId: string };
+  /** Takes the file itself, because an editor's file may not be saved yet. */
+  PdfViewer: { file: AttachmentDraft };
 };

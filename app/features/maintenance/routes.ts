@@ -1,4 +1,6 @@
+import type { EntryTarget } from '@data/maintenance/entryDraft';
+
 export type MaintenanceRoutes = {
   Maintenance: undefined;
-  EntryEditor: { thingId: string; entryId?: string; repeatOfEntryId?: string };
+  EntryEditor: EntryTarget;
 };

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
 import { Text } from '@app/components/Text';
+import { OverdueBanners } from '@app/features/maintenance/components/OverdueBanners';
 import { useServices } from '@app/services/useServices';
 import { SPACING } from '@data/design/tokens';
 import { useCatalog } from '@data/hooks/useInventory';
@@ -39,6 +40,7 @@ export function DetailOverview({ thing }: { thing: Thing }): ReactElement {
         </Text>
       </View>
       <Breadcrumb thingId={thing.id} />
+      <OverdueBanners thingId={thing.id} />
       <FactsCard thing={thing} />
       <DetailsGroup
         thing={thing}

@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { v4 as createUuid } from 'uuid';
+
+import { useToast } from '@app/components/toast/useToast';
+import { type Action, useAction } from '@app/hooks/useAction';
+import { useDiscardConfirmation } from '@app/hooks/useDiscardConfirmation';
+import { useAppNavigation } from '@app/navigation/useAppNavigation';
+import { useServices } from '@app/services/useServices';
+import {
+  type AttachmentDrafts,
+  useAttachmentDrafts,
+} from '@data/hooks/useAttachmentDrafts';
+import { useInventory } from '@data/hooks/useInventory';
+import type { EntryDraft } from '@data/maintenance/entryDraft';
+import { deleteEntry, saveEntry } from '@data/maintenance/entryRepository';
+import { type EntryForm, useEntryForm } from '@data/maintenance/useEntryForm';
+import type { EntryFields } from '@data/records/entry';
+import { formatDate } from '@data/values/calendarDate';
+
+interface EntryEditor {
+  form: EntryForm;
+  attachments: AttachmentDrafts;
+  save: Action<[]>;
+  remove: Action<[]>;
+}
+
+export function useEntryEditor(draft: EntryDraft): EntryEditor {
+  const inventory = useInventory();
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const { dialogs, locale } = useServices();
+  const [id] = useState(() => draft.entryId ?? createUuid());
+  const [initialFields] = useState(draft.fields);
+  const [isClosing, setIsClosing] = useState(false);
+  const form = useEntryForm(initialFields, locale);
+  const attachments = useAttachmentDrafts(draft.attachments);
+  const { allowRemoval } = useDiscardConfirmation(
+    form.formState.isDirty || attachments.hasChanges,
+  );
+
+  function closeEditor(): void {
+    setIsClosing(true);
+    allowRemoval();
+    navigation.goBack();
+  }
+
+  async function saveFields(fields: EntryFields): Promise<void> {
+    Keyboard.dismiss();
+    await saveEntry(inventory, {
+      id,
+      fields,
+      initialFields: draft.entryId ? initialFields : undefined,
+      attachments: attachments.getEdit(),
+    });
+    closeEditor();
+    if (!draft.entryId && fields.nextDue) {
+      showToast({
+        message: `Logged. Next due ${formatDate(fields.nextDue, locale)}.`,
+      });
+    }
+  }
+
+  const save = useAction(
+    () => form.handleSubmit(saveFields)(),
+    'Couldn’t save',
+  );
+
+  const remove = useAction(async () => {
+    const choice = await dialogs.showActionSheet({
+      title: `Delete “${initialFields.title}”?`,
+      message:
+        draft.attachments.length > 0
+          ? 'Its photos and files are deleted too. This can’t be undone.'
+          : 'This can’t be undone.',
+      actions: [{ id: 'delete', label: 'Delete', isDestructive: true }],
+    });
+    if (choice === 'delete') {
+      await deleteEntry(inventory, id);
+      closeEditor();
+    }
+  }, 'Couldn’t delete the entry');
+
+  // Save stays busy while the modal closes, when a second tap would close the screen beneath.
+  return {
+    form,
+    attachments,
+    remove,
+    save: { run: save.run, isRunning: save.isRunning || isClosing },
+  };
+}
