@@ -1,4 +1,4 @@
 export type DocumentsRoutes = {
-  Labels: { thingIds: string[] };
+  Labels: { thingIds: string[] } | undefined;
   InsuranceReport: { spaceId?: string; thingIds?: string[] } | undefined;
 };
