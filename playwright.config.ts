@@ -2,6 +2,7 @@ import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './dev/findChromium';
 import {
+  API_PORT,
   API_URL,
   PREVIEW_PORT,
   PREVIEW_URL,
