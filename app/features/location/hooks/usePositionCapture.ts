@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { useServices } from '@app/services/useServices';
-import { findAddress } from '@data/location/findAddress';
+import { findAddress } from '@data/api/geocode';
 import type { GeoPoint } from '@data/records/thing';
 
 export type CaptureStatus = 'idle' | 'locating' | 'denied' | 'failed';

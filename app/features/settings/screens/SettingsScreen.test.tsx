@@ -36,3 +36,14 @@ test('keeps the currency when the picker is cancelled', async () => {
 
   expect(store.getState().preferences.currency).toBe('EUR');
 });
+
+test('About leads to the text of a licence', async () => {
+  await renderApp();
+  await pressTab('Settings');
+
+  await press('About');
+  await press('Open-source licences');
+  await press('react, MIT');
+
+  expect(screen.getByText(/Permission is hereby granted/)).toBeOnTheScreen();
+});

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { IconTile } from '@app/components/IconTile';
 import { ListGroup } from '@app/components/list/ListGroup';
 import { Screen } from '@app/components/screen/Screen';
+import { TransferSettings } from '@app/features/transfer/components/TransferSettings';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useDeletedThings } from '@data/hooks/useThingQueries';
 
@@ -16,6 +17,7 @@ export function SettingsScreen({
   return (
     <Screen title="Settings">
       <PreferencesGroup />
+      <TransferSettings />
       <ListGroup>
         <ListGroup.LinkRow
           title="Recently deleted"
