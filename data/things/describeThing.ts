@@ -1,13 +1,11 @@
 import type { Catalog } from '@data/catalog/Catalog';
 import type { ThingSummary } from '@data/catalog/ThingSummary';
+import { isWarrantyEnding } from '@data/maintenance/schedule';
 import { KIND_LABELS } from '@data/records/thing';
-import { countDaysBetween, formatShortDate } from '@data/values/calendarDate';
+import { formatShortDate } from '@data/values/calendarDate';
 import { formatCount } from '@data/values/formatCount';
 import { formatTotals } from '@data/values/formatMoney';
 import { sumValues } from '@data/values/money';
-
-/** A row mentions a warranty that ends within this many days. */
-const WARRANTY_NOTICE_DAYS = 60;
 
 export function joinPhrases(phrases: (string | null | false)[]): string {
   return phrases.filter(Boolean).join(' · ');
@@ -52,13 +50,11 @@ export function describeChild(
     return describeContents(catalog, thing.id, locale);
   }
   const { warrantyEndDate } = thing;
-  const isWarrantyEnding =
-    warrantyEndDate !== null &&
-    warrantyEndDate >= today &&
-    countDaysBetween(today, warrantyEndDate) <= WARRANTY_NOTICE_DAYS;
+
   return joinPhrases([
     formatTotals(sumValues([thing]), locale),
-    isWarrantyEnding &&
+    warrantyEndDate !== null &&
+      isWarrantyEnding(warrantyEndDate, today) &&
       `Warranty ends ${formatShortDate(warrantyEndDate, today, locale)}`,
   ]);
 }

@@ -17,7 +17,10 @@ const UNLINKED_NOTICE: Notice = {
   message: "This tag isn't linked.",
 };
 
-function describeOutcome(catalog: Catalog, outcome: ScanOutcome): Notice {
+function describeOutcome(
+  catalog: Catalog,
+  outcome: ScanOutcome,
+): Notice | null {
   if (outcome.status === 'unknown') {
     return {
       tone: 'warning',
@@ -34,7 +37,8 @@ function describeOutcome(catalog: Catalog, outcome: ScanOutcome): Notice {
         message: `“${name}” belongs in ${catalog.formatPath(parentId)}.`,
       };
     case 'stray':
-      return { tone: 'warning', message: `“${name}” wasn’t on this list.` };
+      // StrayGroup shows it, with its Move button.
+      return null;
     case 'unfit':
       return {
         tone: 'warning',

@@ -5,6 +5,7 @@ import { ListGroup } from '@app/components/list/ListGroup';
 import { useToast } from '@app/components/toast/useToast';
 import { ThingRow } from '@app/features/things/components/ThingRow';
 import { useAction } from '@app/hooks/useAction';
+import { useAnnouncement } from '@app/hooks/useAnnouncement';
 import { useTheme } from '@app/theme/useTheme';
 import type { ThingSummary } from '@data/catalog/ThingSummary';
 import { useInventory } from '@data/hooks/useInventory';
@@ -21,6 +22,8 @@ export function StrayGroup({ parent, strays }: StrayGroupProps): ReactElement {
   const inventory = useInventory();
   const { isLargeText } = useTheme();
   const showToast = useToast();
+  const latestStray = strays.at(-1);
+  useAnnouncement(latestStray && `${latestStray.name} is recorded elsewhere`);
   const moveIn = useAction(async (thing: ThingSummary) => {
     const changes = await moveThings(inventory, [thing.id], parent.id);
     showToast({

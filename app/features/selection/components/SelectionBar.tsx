@@ -99,11 +99,13 @@ export function SelectionBar({
 const styles = StyleSheet.create({
   summary: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.md,
   },
-  count: { flex: 1 },
+  count: { flexGrow: 1, paddingVertical: SPACING.sm },
   actions: { flexDirection: 'row' },
 });

@@ -1,13 +1,12 @@
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ThingPicture } from '@app/components/ThingPicture';
+import { useIsNarrow } from '@app/features/things/hooks/useIsNarrow';
 import { useTheme } from '@app/theme/useTheme';
 import type { ThingSummary } from '@data/catalog/ThingSummary';
 import { SPACING } from '@data/design/tokens';
 import { pickPreviewItems } from '@data/things/spaceTree';
-
-const NARROW_WIDTH = 360;
 
 /** A few thumbnails of what a space holds. Large text takes their room. */
 export function PreviewPictures({
@@ -16,7 +15,7 @@ export function PreviewPictures({
   things: readonly ThingSummary[];
 }): ReactElement | null {
   const { isLargeText } = useTheme();
-  const count = useWindowDimensions().width < NARROW_WIDTH ? 2 : 3;
+  const count = useIsNarrow() ? 2 : 3;
   const items = useMemo(() => pickPreviewItems(things, count), [things, count]);
   if (isLargeText) {
     return null;

@@ -46,9 +46,8 @@ export function SpaceRow({
           <Separator inset={0} />
           <View style={styles.text}>
             <Text
-              variant={contents ? 'navigation' : 'body'}
               weight={contents ? '600' : '500'}
-              numberOfLines={isLargeText ? 3 : 1}
+              numberOfLines={isLargeText ? 3 : 2}
             >
               {title}
             </Text>

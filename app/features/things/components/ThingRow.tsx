@@ -12,6 +12,7 @@ import type { ThingSummary } from '@data/catalog/ThingSummary';
 import { SPACING } from '@data/design/tokens';
 import type { MatchSnippet } from '@data/search/matchSnippet';
 
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { useThingCaption } from '../hooks/useThingCaption';
 import { CheckMark } from './CheckMark';
 import { SnippetText } from './SnippetText';
@@ -44,6 +45,7 @@ export function ThingRow({
     thing,
     customSubtitle,
   );
+  const isNarrow = useIsNarrow();
   const isCheckbox = isChecked !== undefined;
   const lineCount = isLargeText ? 2 : 1;
   const badge = hasOverdueEntry ? (
@@ -76,11 +78,11 @@ export function ThingRow({
           {snippet && (
             <SnippetText snippet={snippet} numberOfLines={lineCount} />
           )}
-          {isLargeText && <View style={styles.nameLine}>{badge}</View>}
+          {isNarrow && badge && <View style={styles.badgeLine}>{badge}</View>}
         </View>
         {trailing ?? (
           <>
-            {!isLargeText && badge}
+            {!isNarrow && badge}
             {isCheckbox && <CheckMark isChecked={isChecked} />}
             {!isCheckbox && onPress && <Icon name="chevron-right" />}
           </>
@@ -126,4 +128,5 @@ const styles = StyleSheet.create({
   text: { flex: 1, paddingVertical: SPACING.sm },
   nameLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { flexShrink: 1 },
+  badgeLine: { flexDirection: 'row', marginTop: SPACING.xs },
 });

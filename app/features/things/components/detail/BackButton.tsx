@@ -11,13 +11,16 @@ import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { useTheme } from '@app/theme/useTheme';
 import { SPACING } from '@data/design/tokens';
 
+import { useIsNarrow } from '../../hooks/useIsNarrow';
+
 /** A circle on a picture, and the platform's usual back button on a bar. */
 export function BackButton({
   isOnPicture,
 }: {
   isOnPicture: boolean;
 }): ReactElement {
-  const { isAndroid, isLargeText } = useTheme();
+  const { isAndroid } = useTheme();
+  const isNarrow = useIsNarrow();
   const navigation = useAppNavigation();
   const { key } = useRoute();
   const previousRouteName = useNavigationState(
@@ -26,11 +29,12 @@ export function BackButton({
   );
   const previousTab = TABS.find(tab => tab.rootRoute === previousRouteName);
 
-  if (isOnPicture || isAndroid || isLargeText) {
+  if (isOnPicture || isAndroid || isNarrow) {
     return (
       <IconButton
         icon={isAndroid ? 'arrow-left' : 'chevron-left'}
         label="Back"
+        color={isOnPicture || isAndroid ? 'text' : 'accent'}
         background="surface"
         onPress={() => navigation.goBack()}
       />

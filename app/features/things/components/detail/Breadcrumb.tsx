@@ -42,13 +42,15 @@ export function Breadcrumb({ thingId }: { thingId: string }): ReactElement {
           </Fragment>
         ))}
       </View>
-      <TextLink
-        label="Move"
-        icon="arrow-right-top"
-        onPress={() =>
-          navigation.navigate('MoveThings', { thingIds: [thingId] })
-        }
-      />
+      <View style={styles.move}>
+        <TextLink
+          label="Move"
+          icon="arrow-right-top"
+          onPress={() =>
+            navigation.navigate('MoveThings', { thingIds: [thingId] })
+          }
+        />
+      </View>
     </View>
   );
 }
@@ -59,9 +61,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
     marginVertical: -6,
-    paddingRight: SPACING.xs,
   },
   chain: {
     flexShrink: 1,
@@ -71,5 +72,6 @@ const styles = StyleSheet.create({
     columnGap: 2,
   },
   topLevel: { paddingVertical: SPACING.md, paddingLeft: SPACING.xs },
+  move: { paddingVertical: SPACING.md, paddingHorizontal: SPACING.xs },
   picture: { borderRadius: 12 },
 });

@@ -40,9 +40,9 @@ export function DetailActions({
         ]}
       >
         <Text
-          variant={isOnPicture ? 'cardName' : 'navigation'}
+          variant="navigation"
           weight={isOnPicture ? '600' : '400'}
-          maxFontSizeMultiplier={1.3}
+
           color={color}
         >
           Edit

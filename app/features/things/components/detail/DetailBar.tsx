@@ -6,6 +6,7 @@ import { Text } from '@app/components/Text';
 import { useTheme } from '@app/theme/useTheme';
 import { DURATIONS_MS, SPACING } from '@data/design/tokens';
 
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { BackButton } from './BackButton';
 
 export const DETAIL_BAR_HEIGHT = 52;
@@ -24,6 +25,7 @@ export function DetailBar({
   children,
 }: DetailBarProps): ReactElement {
   const { colors, isAndroid } = useTheme();
+  const isTitleCentered = !useIsNarrow() && !isAndroid;
   const insets = useSafeAreaInsets();
   const [opacity] = useState(() => new Animated.Value(0));
 
@@ -54,7 +56,7 @@ export function DetailBar({
           },
         ]}
       />
-      <View style={[styles.side, !isAndroid && styles.balancedSide]}>
+      <View style={[styles.side, isTitleCentered && styles.balancedSide]}>
         <BackButton isOnPicture={!isOpaque} />
       </View>
       {isOpaque && (

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconTile } from '@app/components/IconTile';
@@ -19,8 +19,13 @@ import { PhotoStatusBar } from './PhotoStatusBar';
 /** How far the content's rounded edge covers the picture. */
 export const HERO_OVERLAP = 24;
 
-export function getHeroHeight(thing: ThingSummary): number {
-  return thing.cover ? 356 : 260;
+const PHOTO_HEIGHT = 356;
+const ICON_HEIGHT = 260;
+const MAX_WINDOW_SHARE = 0.45;
+
+export function useHeroHeight(thing: ThingSummary): number {
+  const maxHeight = Math.round(useWindowDimensions().height * MAX_WINDOW_SHARE);
+  return Math.min(thing.cover ? PHOTO_HEIGHT : ICON_HEIGHT, maxHeight);
 }
 
 interface DetailHeroProps {
@@ -39,7 +44,7 @@ export function DetailHero({
   const navigation = useAppNavigation();
   const { data: attachments } = useAttachments(thing.id);
   const [scrolledIndex, setScrolledIndex] = useState(0);
-  const height = getHeroHeight(thing);
+  const height = useHeroHeight(thing);
 
   const coverPhotos = thing.cover ? [thing.cover] : [];
   const photos = attachments

@@ -22,7 +22,7 @@ import { ChildRow } from './ChildRow';
 import { ContainsHeader } from './ContainsHeader';
 import { DetailActions } from './DetailActions';
 import { DETAIL_BAR_HEIGHT, DetailBar } from './DetailBar';
-import { DetailHero, getHeroHeight, HERO_OVERLAP } from './DetailHero';
+import { DetailHero, HERO_OVERLAP, useHeroHeight } from './DetailHero';
 import { DetailOverview } from './DetailOverview';
 import { DetailSections } from './DetailSections';
 
@@ -58,7 +58,7 @@ export function ThingDetail({
       ? children
       : children.slice(0, INITIAL_CHILD_COUNT);
   const heroEndOffset =
-    getHeroHeight(summary) - HERO_OVERLAP - insets.top - DETAIL_BAR_HEIGHT;
+    useHeroHeight(summary) - HERO_OVERLAP - insets.top - DETAIL_BAR_HEIGHT;
 
   return (
     <Screen

@@ -33,48 +33,49 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
     [catalog],
   );
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      alwaysBounceHorizontal={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.bar}
-      contentContainerStyle={styles.content}
-    >
-      <FilterMenu
-        label="Kind"
-        anyLabel="All kinds"
-        options={KIND_OPTIONS}
-        value={filter.kind}
-        onChange={kind => onChange({ kind })}
-      />
-      <FilterMenu
-        label="Space"
-        anyLabel="All spaces"
-        options={spaceOptions}
-        value={filter.ancestorId}
-        onChange={ancestorId => onChange({ ancestorId })}
-      />
-      <Chip
-        label="Tag linked"
-        isSelected={filter.isTagLinked}
-        onPress={() => onChange({ isTagLinked: !filter.isTagLinked })}
-      />
-      <View style={styles.sort}>
-        <SortMenu />
-      </View>
-    </ScrollView>
+    <View style={styles.bar}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        alwaysBounceHorizontal={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <FilterMenu
+          label="Kind"
+          anyLabel="All kinds"
+          options={KIND_OPTIONS}
+          value={filter.kind}
+          onChange={kind => onChange({ kind })}
+        />
+        <FilterMenu
+          label="Space"
+          anyLabel="All spaces"
+          options={spaceOptions}
+          value={filter.ancestorId}
+          onChange={ancestorId => onChange({ ancestorId })}
+        />
+        <Chip
+          label="Tag linked"
+          isSelected={filter.isTagLinked}
+          onPress={() => onChange({ isTagLinked: !filter.isTagLinked })}
+        />
+      </ScrollView>
+      <SortMenu />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { marginHorizontal: -SPACING.lg },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: -SPACING.lg,
+  },
   content: {
-    flexGrow: 1,
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: SPACING.lg,
+    paddingLeft: SPACING.lg,
     paddingVertical: 6,
   },
-  sort: { marginLeft: 'auto' },
 });

@@ -8,6 +8,8 @@ import { useServices } from '@app/services/useServices';
 import { SORT_LABELS, type SortOrder } from '@data/catalog/sortOrders';
 import { SPACING } from '@data/design/tokens';
 
+import { useIsNarrow } from '../../hooks/useIsNarrow';
+
 const SHORT_LABELS: Record<SortOrder, string> = {
   name: 'Name',
   updated: 'Updated',
@@ -17,6 +19,7 @@ const SORT_ORDERS = Object.keys(SORT_LABELS) as SortOrder[];
 
 export function SortMenu(): ReactElement {
   const { Menu } = useServices().views;
+  const isNarrow = useIsNarrow();
   const { sort } = usePreferences();
   const updatePreferences = useUpdatePreferences();
   return (
@@ -30,10 +33,12 @@ export function SortMenu(): ReactElement {
       }))}
     >
       <View style={styles.anchor}>
-        <Icon name="swap-vertical" size={18} color="accent" />
-        <Text variant="chip" color="accent">
-          {SHORT_LABELS[sort]}
-        </Text>
+        <Icon name="swap-vertical" size={isNarrow ? 24 : 18} color="accent" />
+        {!isNarrow && (
+          <Text variant="chip" color="accent">
+            {SHORT_LABELS[sort]}
+          </Text>
+        )}
       </View>
     </Menu>
   );
@@ -44,6 +49,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
+    justifyContent: 'flex-end',
+    minWidth: 44,
     minHeight: 44,
+    paddingRight: SPACING.lg,
   },
 });
