@@ -6,6 +6,7 @@ import omit from 'lodash/omit';
 
 import { suggestMapping } from '@data/csv/columnMapping';
 import { listOpenDecisions, resolveColumns } from '@data/csv/columns';
+import { formatCellAddress } from '@data/csv/describeImport';
 import { createAncestorLookup, planImport } from '@data/csv/planImport';
 import { readCsvFile } from '@data/csv/readCsvFile';
 import { UserError } from '@data/errors';
@@ -57,6 +58,9 @@ async function previewFile(
     columns,
     currency: mapping.currency,
   });
+  for (const notice of plan.notices) {
+    console.error(`${formatCellAddress(notice)}: ${notice.message}`);
+  }
   const getAncestorNames = createAncestorLookup(inventory.catalog, plan.drafts);
   return {
     things: plan.drafts.map(draft => ({

@@ -24,8 +24,9 @@ export function getLocationKind(
   return parentId === null ? 'space' : 'container';
 }
 
+/** "GARAGE." and "Garage" are one location. */
 function toKey(parentId: string | null, name: string): string {
-  return `${parentId}/${name.normalize('NFC').toLowerCase()}`;
+  return `${parentId}/${name.normalize('NFKC').toLowerCase().replace(/\.$/, '')}`;
 }
 
 /** The drafts of an import, indexed by parent and name together with the stored Things. */
@@ -33,6 +34,7 @@ export class DraftTree {
   readonly drafts = new Map<string, Draft>();
   private readonly storedByKey = new Map<string, TreeNode>();
   private readonly draftsByKey = new Map<string, Draft>();
+  private readonly idsByPath = new Map<PathSegment[], string | null>();
 
   constructor(
     catalog: Catalog,
@@ -66,10 +68,14 @@ export class DraftTree {
 
   /** Returns the id of the path's last Thing, and drafts those that do not exist. */
   resolvePath(path: PathSegment[]): string | null {
-    return path.reduce<string | null>(
-      (parentId, segment) => this.resolveSegment(parentId, segment),
-      null,
-    );
+    const id =
+      this.idsByPath.get(path) ??
+      path.reduce<string | null>(
+        (parentId, segment) => this.resolveSegment(parentId, segment),
+        null,
+      );
+    this.idsByPath.set(path, id);
+    return id;
   }
 
   private resolveSegment(

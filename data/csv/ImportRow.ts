@@ -24,7 +24,10 @@ export interface ImportRow {
   parentReference: string;
   /** Null when no column gives a location. */
   path: PathSegment[] | null;
+  /** The location cell as written. */
   pathText: string;
+  /** Identifies the cells that `path` is made of. */
+  pathKey: string;
   kind: RowKind | null;
   /** The fields that the file has columns for. */
   fields: Partial<ThingFields> & Pick<ThingFields, 'name'>;

@@ -9,20 +9,16 @@ import {
   THING_COLORS,
   thingShape,
 } from '@data/records/thing';
+import { HIERARCHY_MESSAGES } from '@data/things/hierarchy';
 import type { DecimalSeparator } from '@data/values/amountInput';
 import { formatCount } from '@data/values/formatCount';
 import { findAmountProblem, normalizeAmount } from '@data/values/money';
 
-import {
-  isGarbled,
-  normalizeCsvText,
-  quoteCell,
-  truncateText,
-} from './cellText';
+import { isGarbled, isSameText, quoteCell, truncateText } from './cellText';
 import type { Column } from './columns';
 import type { CsvFormat } from './csvFormats';
 import type { ImportField } from './importFields';
-import type { ImportRow } from './ImportRow';
+import type { ImportRow, PathSegment } from './ImportRow';
 import {
   chooseCurrency,
   findCurrencies,
@@ -38,6 +34,8 @@ export interface CellContext {
   defaultCurrency: string;
   /** The row's currency cell. */
   currencyText: string;
+  /** Lets the rows of one location share its parsed path. */
+  pathsByKey: Map<string, PathSegment[]>;
   addNotice(message: string): void;
 }
 
@@ -75,7 +73,7 @@ function createTextReader(
 ): CellReader {
   return (text, { row }) => {
     const storedText = row.stored?.[field];
-    const isUnchanged = storedText && normalizeCsvText(storedText) === text;
+    const isUnchanged = storedText && isSameText(storedText, text);
     const fields: Partial<Record<typeof field, string | null>> = row.fields;
     fields[field] = isUnchanged
       ? storedText
@@ -98,23 +96,32 @@ function readName(text: string, context: CellContext): void {
   }
 }
 
-function readPath(text: string, context: CellContext): void {
-  const { row, column, format } = context;
-  const path = (row.path ??= []);
-  if (row.stored === undefined && isBlank(text, context)) {
-    return;
-  }
+function parsePath(
+  text: string,
+  { row, column, format }: CellContext,
+): PathSegment[] {
   const kind = column.field === 'container' ? 'container' : 'location';
   const names = kind === 'container' ? [text] : format.splitPath(text);
-  row.pathText += text;
+  const path = [...(row.path ?? [])];
   for (const name of names.map(part => part.trim()).filter(Boolean)) {
     path.push({ name: checkText(name, LIMITS.nameLength), kind });
   }
   if (path.length >= LIMITS.nestingDepth) {
-    throw new UserError(
-      `Things can be nested at most ${LIMITS.nestingDepth} deep.`,
-    );
+    throw new UserError(`${HIERARCHY_MESSAGES.tooDeep}.`);
   }
+  return path;
+}
+
+function readPath(text: string, context: CellContext): void {
+  const { row, column, format, pathsByKey } = context;
+  if (format.name !== 'Holdall' && isBlank(text, context)) {
+    row.path ??= [];
+    return;
+  }
+  row.pathKey += `${column.index}:${text}\0`;
+  row.pathText = text;
+  row.path = pathsByKey.get(row.pathKey) ?? parsePath(text, context);
+  pathsByKey.set(row.pathKey, row.path);
 }
 
 function readQuantity(text: string, context: CellContext): void {

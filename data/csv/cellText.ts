@@ -21,6 +21,11 @@ export function normalizeCsvText(text: string): string {
     .normalize('NFC');
 }
 
+/** Whether `cell` is what an export of `storedText` reads back as. */
+export function isSameText(storedText: string, cell: string): boolean {
+  return storedText === cell || normalizeCsvText(storedText) === cell;
+}
+
 /** Control characters other than tab and line feed, and the replacement character. */
 // eslint-disable-next-line no-control-regex -- finding them is the purpose
 const GARBLED_CHARACTER = /[\0-\x08\x0b-\x1f\x7f-\x9f\ufffd]/;

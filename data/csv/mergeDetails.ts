@@ -1,6 +1,8 @@
+import isEqual from 'lodash/isEqual';
+
 import type { Detail } from '@data/records/thing';
 
-import { normalizeCsvText } from './cellText';
+import { isSameText, normalizeCsvText } from './cellText';
 
 /** Returns a label as it reads in a header. */
 export function toLabelKey(label: string): string {
@@ -16,6 +18,9 @@ export function mergeDetails(
   imported: Detail[],
   columnLabels: Set<string>,
 ): Detail[] {
+  if (isEqual(stored, imported)) {
+    return stored;
+  }
   const unmatched = [...imported];
   const merged = stored.flatMap(detail => {
     const key = toLabelKey(detail.label);
@@ -28,7 +33,7 @@ export function mergeDetails(
     if (!match) {
       return detail.value !== '' && columnLabels.has(key) ? [] : detail;
     }
-    return match.value === normalizeCsvText(detail.value)
+    return isSameText(detail.value, match.value)
       ? detail
       : { label: detail.label, value: match.value };
   });

@@ -83,6 +83,9 @@ export interface AmountParts {
 
 /** Splits "$1,084.50" or "12,50 EUR". Text that is no currency stays in `numberText`. */
 export function splitAmount(text: string): AmountParts {
+  if (/^[\d.,]+$/.test(text)) {
+    return { numberText: text, currencies: undefined };
+  }
   const [, prefix = '', numberText = '', suffix = ''] =
     AMOUNT_PARTS.exec(text.normalize('NFKC')) ?? [];
   const symbol = (prefix + suffix).trim();

@@ -31,6 +31,9 @@ export interface CsvTable {
 
 const DELIMITERS = [',', ';', '\t'];
 
+/** Ends a table that was copied from a chat. */
+const CODE_FENCE = '```';
+
 /** The header is one of this many first rows. */
 const SAMPLE_ROW_COUNT = 30;
 
@@ -67,7 +70,10 @@ function parseRows(
       const cells = data.map(cell => cell && unescapeCell(cell.trim()));
       if (errors.length > 0) {
         result.malformedRowNumber = rowNumber;
-      } else if (cells.some(Boolean)) {
+      } else if (
+        cells.some(Boolean) &&
+        !(cells.length === 1 && cells[0] === CODE_FENCE)
+      ) {
         result.rows.push({ rowNumber, cells });
       }
       if (errors.length > 0 || result.rows.length >= maxRowCount) {

@@ -12,7 +12,7 @@ import {
 import { CELL_READERS, type CellContext } from './cellReaders';
 import type { Column } from './columns';
 import type { ImportField } from './importFields';
-import type { ImportRow, RowMessage } from './ImportRow';
+import type { ImportRow, PathSegment, RowMessage } from './ImportRow';
 import { mergeDetails } from './mergeDetails';
 import type { CsvRow, CsvTable } from './parseTable';
 
@@ -73,6 +73,7 @@ export async function readRows({
     columns.find(column => column.field === field);
   const idColumn = findColumn('id');
   const currencyIndex = findColumn('currency')?.index ?? -1;
+  const lastRow = table.rows.at(-1);
   const readingOrder = Object.keys(CELL_READERS);
   const orderedColumns = sortBy(columns, column =>
     readingOrder.indexOf(column.field),
@@ -82,6 +83,7 @@ export async function readRows({
       .filter(({ field }) => field === 'detail')
       .map(column => column.detailLabel),
   );
+  const pathsByKey = new Map<string, PathSegment[]>();
   const rowNumberById = new Map<string, number>();
 
   function findRowProblem(
@@ -97,7 +99,7 @@ export async function readRows({
       };
     }
     if (
-      csvRow === table.rows.at(-1) &&
+      csvRow === lastRow &&
       !reference &&
       TOTALS_LABEL.test(cells.find(Boolean) ?? '')
     ) {
@@ -134,6 +136,7 @@ export async function readRows({
       parentReference: '',
       path: null,
       pathText: '',
+      pathKey: '',
       kind: null,
       fields: { name: '' },
       details: [],
@@ -147,6 +150,7 @@ export async function readRows({
       format,
       defaultCurrency,
       currencyText: cells[currencyIndex] ?? '',
+      pathsByKey,
       addNotice: message =>
         notices.push({
           row: rowNumber,

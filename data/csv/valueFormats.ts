@@ -1,3 +1,5 @@
+import uniqBy from 'lodash/uniqBy';
+
 import type { DecimalSeparator } from '@data/values/amountInput';
 
 import type { ImportField } from './importFields';
@@ -22,21 +24,22 @@ export interface ColumnFormat {
 
 interface ValueType {
   formats: [ValueFormat, ValueFormat];
-  /** Matches the values whose reading can depend on the format. */
-  dependsOnFormat: RegExp;
+  /** Returns the values that can tell the formats apart. */
+  selectEvidence(values: string[]): string[];
   parse(text: string, format: ValueFormat): string | null;
 }
 
 const NUMBER: ValueType = {
   formats: ['.', ','],
-  dependsOnFormat: /[.,．，]/,
+  // One number stands for all that differ from it only in their nonzero digits.
+  selectEvidence: values => uniqBy(values, text => text.replace(/[2-9]/g, '1')),
   parse: (text, format) =>
     parseNumber(splitAmount(text).numberText, format as DecimalSeparator),
 };
 
 const DATE: ValueType = {
   formats: ['dayFirst', 'monthFirst'],
-  dependsOnFormat: /^(?!\d{4})/,
+  selectEvidence: values => values.filter(text => !/^\d{4}/.test(text)),
   parse: (text, format) => parseDate(text, format as DateOrder),
 };
 
@@ -47,20 +50,18 @@ const VALUE_TYPES: Partial<Record<ImportField, ValueType>> = {
   warrantyEndDate: DATE,
 };
 
-/** Returns the format in which the file's own app would have written `example`. */
+/** Every listed app but Sortly writes a decimal point, whatever the user's region. */
 function findNativeFormat(
   { format }: CsvTable,
-  type: ValueType,
-  example: string,
+  { example, options }: Ambiguity,
 ): ValueFormat | null {
-  if (type === DATE) {
-    return format.name === 'Homebox' && example.includes('/')
-      ? 'monthFirst'
-      : null;
-  }
   const writesDecimalPoint =
     format.name !== 'Spreadsheet' && format.name !== 'Sortly';
-  return writesDecimalPoint && !example.includes(',') ? '.' : null;
+  return writesDecimalPoint &&
+    options[0]?.format === '.' &&
+    !example.includes(',')
+    ? '.'
+    : null;
 }
 
 /**
@@ -80,8 +81,8 @@ export function detectColumnFormat(
   let firstOnlyCount = 0;
   let secondOnlyCount = 0;
   let ambiguity: Ambiguity | null = null;
-  for (const text of listColumnValues(table, columnIndex).filter(value =>
-    type.dependsOnFormat.test(value),
+  for (const text of type.selectEvidence(
+    listColumnValues(table, columnIndex),
   )) {
     const firstReading = type.parse(text, first);
     const secondReading = type.parse(text, second);
@@ -100,7 +101,7 @@ export function detectColumnFormat(
 
   const isEvidenceOneSided = firstOnlyCount > 0 !== secondOnlyCount > 0;
   return ambiguity && !isEvidenceOneSided
-    ? { format: findNativeFormat(table, type, ambiguity.example), ambiguity }
+    ? { format: findNativeFormat(table, ambiguity), ambiguity }
     : {
         format: secondOnlyCount > firstOnlyCount ? second : first,
         ambiguity: null,
