@@ -131,6 +131,8 @@ export const files: FileStore = {
   },
 
   async getUploadPart(name, mime) {
+    // Rejects for a missing file, which the upload would report as a network failure.
+    await getFileSize(getStorePath(name));
     return { uri: files.getUri(name), name, type: mime };
   },
 

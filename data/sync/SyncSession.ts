@@ -12,7 +12,7 @@ import { SyncContext } from './SyncContext';
 import { SyncRunner, SyncScope } from './SyncRunner';
 import { type SyncState, updateSyncState } from './syncSlice';
 
-export const SYNC_INTERVAL_MS = 15 * 60_000;
+const SYNC_INTERVAL_MS = 15 * 60_000;
 
 export interface SessionOptions {
   inventory: Inventory;

@@ -1,0 +1,283 @@
+import { selectRecords } from '@data/database/selectRecords';
+import { listEntries } from '@data/maintenance/entryRepository';
+import { listRefusedRecords } from '@data/sync/syncProblems';
+import { findLinkOfThing, saveTagLink } from '@data/tags/tagLinks';
+import { deleteThings } from '@data/things/deleteThings';
+import { moveThings } from '@data/things/moveThings';
+import { addEntry, addThing } from '@test/support/testInventory';
+
+import { addThings, editThing } from './support/edits';
+import {
+  dropRequest,
+  dropResponse,
+  interceptOnce,
+  runBeforeResponse,
+} from './support/faults';
+import { setUpServer, syncInOrder } from './support/setUpServer';
+
+const DAY_MS = 24 * 60 * 60_000;
+
+const { createAccount, createDevice, createPair } = setUpServer();
+
+describe('first sync', () => {
+  test('a second device receives Things, positions, entries and tag links', async () => {
+    const { phone, tablet, drill } = await createPair();
+    const geoPoint = {
+      lat: 52.52,
+      lng: 13.405,
+      accuracyM: 8,
+      address: 'Berlin',
+      capturedAt: drill.createdAt,
+    };
+    await editThing(phone, drill.id, { geoPoint, value: '7.45' });
+    await addEntry(phone.inventory, drill.id, { title: 'New brushes' });
+    await saveTagLink(phone.inventory, { tagUid: '04A1', thingId: drill.id });
+
+    await syncInOrder(phone, tablet);
+
+    const { database } = tablet.inventory;
+    expect(await tablet.getThing(drill.id)).toEqual(
+      await phone.getThing(drill.id),
+    );
+    expect(await tablet.getThing(drill.id)).toMatchObject({
+      geoPoint,
+      value: '7.45',
+    });
+    expect(await listEntries(database, drill.id)).toMatchObject([
+      { title: 'New brushes' },
+    ]);
+    expect(await findLinkOfThing(database, drill.id)).toMatchObject({
+      tagUid: '04A1',
+    });
+  });
+
+  test("a guest's Things merge with the account's", async () => {
+    const { account, phone } = await createPair();
+    const guest = await createDevice();
+    await addThing(guest.inventory, 'Tent');
+
+    await guest.signIn(account);
+    await phone.sync();
+
+    expect(guest.thingNames).toEqual(['Drill', 'Tent']);
+    expect(phone.thingNames).toEqual(['Drill', 'Tent']);
+  });
+
+  test('a guest sends nothing', async () => {
+    const guest = await createDevice();
+    await addThing(guest.inventory, 'Tent');
+
+    const state = await guest.sync();
+
+    expect(state.status).toBe('localOnly');
+    expect(guest.requests).toEqual([]);
+  });
+});
+
+describe('batches and pages', () => {
+  test('a parent goes up before the children that were created ahead of it', async () => {
+    const { phone } = await createPair({ plan: 'plus' });
+    const items = await addThings(phone, 1_100);
+    const box = await addThing(phone.inventory, 'Box', { kind: 'container' });
+    await moveThings(
+      phone.inventory,
+      items.map(item => item.id),
+      box.id,
+    );
+    phone.requests.length = 0;
+
+    const state = await phone.sync();
+
+    expect(state).toMatchObject({ status: 'synced', unsyncedCount: 0 });
+    expect(phone.listRequests('/sync/push')).toHaveLength(2);
+  });
+
+  test('an interrupted pull continues after its last stored page', async () => {
+    const { phone, tablet } = await createPair({ plan: 'plus' });
+    await addThings(phone, 2_100);
+    await phone.sync();
+    await tablet.sync(interceptOnce('/sync/pull', dropRequest, 1));
+    const storedCount = tablet.inventory.catalog.thingCount;
+    await tablet.launch();
+    tablet.requests.length = 0;
+
+    await tablet.sync();
+
+    expect(storedCount).toBe(2_001);
+    expect(tablet.requests).toHaveLength(1);
+    expect(tablet.inventory.catalog.thingCount).toBe(2_101);
+  });
+
+  test('a page that a full disk refuses is pulled again', async () => {
+    const { phone, tablet } = await createPair();
+    await addThing(phone.inventory, 'Tent');
+    await phone.sync();
+    tablet.isDiskFull = true;
+    const failed = await tablet.sync();
+    tablet.isDiskFull = false;
+
+    await tablet.sync();
+
+    expect(failed).toMatchObject({
+      status: 'error',
+      errorMessage: expect.stringContaining('out of storage'),
+    });
+    expect(tablet.thingNames).toEqual(['Drill', 'Tent']);
+  });
+});
+
+describe('pending edits', () => {
+  test('a push whose response was lost is repeated without effect', async () => {
+    const { phone, tablet, drill } = await createPair();
+    await editThing(phone, drill.id, { name: 'Hammer drill' });
+    const failed = await phone.sync(interceptOnce('/sync/push', dropResponse));
+    await tablet.sync();
+    const { version } = (await tablet.getThing(drill.id))!;
+
+    await phone.sync();
+
+    expect(failed).toMatchObject({ status: 'offline', unsyncedCount: 1 });
+    expect(await phone.getThing(drill.id)).toMatchObject({
+      version,
+      isPending: false,
+    });
+  });
+
+  test('an edit during a push reaches the other device', async () => {
+    const { phone, tablet, drill } = await createPair();
+    await editThing(phone, drill.id, { name: 'First' });
+    const editAgain = runBeforeResponse(() =>
+      editThing(phone, drill.id, { name: 'Second' }),
+    );
+
+    await phone.sync(interceptOnce('/sync/push', editAgain));
+    await tablet.sync();
+
+    expect(phone.thingNames).toEqual(['Second']);
+    expect(tablet.thingNames).toEqual(['Second']);
+  });
+
+  test('a pull does not overwrite an edit made while it ran', async () => {
+    const { phone, tablet, drill } = await createPair();
+    await editThing(tablet, drill.id, { name: 'From the tablet' });
+    await tablet.sync();
+    const edit = runBeforeResponse(() =>
+      editThing(phone, drill.id, { name: 'From the phone' }),
+    );
+
+    await phone.sync(interceptOnce('/sync/pull', edit));
+
+    expect(phone.thingNames).toEqual(['From the phone']);
+  });
+
+  test('one sync runs at a time', async () => {
+    const { phone, drill } = await createPair();
+    await editThing(phone, drill.id, { name: 'Hammer drill' });
+    phone.requests.length = 0;
+
+    phone.network.setConnected(true);
+    await Promise.all([phone.client.syncNow(), phone.client.syncNow()]);
+
+    expect(phone.listRequests('/sync/push')).toHaveLength(1);
+  });
+
+  test('a refused record is flagged and does not block the others', async () => {
+    const { phone, tablet, drill } = await createPair();
+    await phone.inventory.write(transaction =>
+      transaction.put('things', { ...drill, quantity: 0 }),
+    );
+    await addThing(phone.inventory, 'Tent');
+
+    const state = await phone.sync();
+    await tablet.sync();
+
+    expect(state).toMatchObject({ status: 'error', refusedCount: 1 });
+    expect(await listRefusedRecords(phone.inventory.database)).toMatchObject([
+      { thingId: drill.id, title: 'Drill' },
+    ]);
+    expect(tablet.thingNames).toContain('Tent');
+  });
+});
+
+describe('clocks', () => {
+  test("a stamp from a clock a day ahead is replaced with the server's time", async () => {
+    const device = await createDevice();
+    device.clockOffsetMs = DAY_MS;
+    const tent = await addThing(device.inventory, 'Tent');
+
+    const state = await device.signIn(await createAccount());
+
+    const { createdAt, updatedAt } = (await device.getThing(tent.id))!;
+    expect(state).toMatchObject({ status: 'synced', unsyncedCount: 0 });
+    expect(Date.parse(updatedAt)).toBeLessThanOrEqual(Date.now());
+    expect(createdAt).toBe(updatedAt);
+  });
+
+  test('a later edit wins from a clock that is a day behind', async () => {
+    const { phone, tablet, drill } = await createPair();
+    tablet.clockOffsetMs = -DAY_MS;
+    await editThing(phone, drill.id, { name: 'Earlier' });
+    await tablet.sync();
+    await phone.sync();
+    tablet.clockOffsetMs += 60_000;
+    await editThing(tablet, drill.id, { name: 'Later' });
+
+    await syncInOrder(tablet, phone);
+
+    expect(phone.thingNames).toEqual(['Later']);
+  });
+});
+
+describe('repairs', () => {
+  test('two moves that form a cycle end in the same valid tree on both devices', async () => {
+    const { phone, tablet } = await createPair();
+    const box = await addThing(phone.inventory, 'Box', { kind: 'container' });
+    const bag = await addThing(phone.inventory, 'Bag', { kind: 'container' });
+    await syncInOrder(phone, tablet);
+    tablet.clockOffsetMs = 60_000;
+    await moveThings(phone.inventory, [box.id], bag.id);
+    await moveThings(tablet.inventory, [bag.id], box.id);
+
+    await syncInOrder(tablet, phone, tablet);
+
+    for (const { inventory } of [phone, tablet]) {
+      expect(inventory.catalog.formatPath(box.id)).toBe('Bag › Box');
+      expect(inventory.catalog.getThing(bag.id)?.parentId).toBeNull();
+    }
+  });
+
+  test('a Thing put into a container that was deleted elsewhere moves to its space', async () => {
+    const { phone, tablet, drill } = await createPair();
+    const garage = await addThing(phone.inventory, 'Garage', { kind: 'space' });
+    const box = await addThing(phone.inventory, 'Box', {
+      kind: 'container',
+      parentId: garage.id,
+    });
+    await syncInOrder(phone, tablet);
+    await deleteThings(phone.inventory, [box.id], 'parent');
+    await moveThings(tablet.inventory, [drill.id], box.id);
+
+    await syncInOrder(phone, tablet);
+
+    expect(await tablet.getThing(drill.id)).toMatchObject({
+      parentId: garage.id,
+    });
+  });
+
+  test('the newest link of a tag wins', async () => {
+    const { phone, tablet, drill } = await createPair();
+    const tent = await addThing(tablet.inventory, 'Tent');
+    tablet.clockOffsetMs = 60_000;
+    await saveTagLink(phone.inventory, { tagUid: '04A1', thingId: drill.id });
+    await saveTagLink(tablet.inventory, { tagUid: '04A1', thingId: tent.id });
+
+    await syncInOrder(tablet, phone);
+
+    const links = await selectRecords(
+      phone.inventory.database,
+      'tagLinks',
+      'WHERE deletedAt IS NULL',
+    );
+    expect(links).toMatchObject([{ thingId: tent.id }]);
+  });
+});
