@@ -12,6 +12,7 @@ from holdall.media.storage import MediaStorage
 from holdall.settings import Settings
 
 LOOPBACK_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
+SECRET_KEY = "development-only-secret-0123456789"
 UNLIMITED_RATE = "1000000"
 
 
@@ -21,7 +22,7 @@ def build_environment(
     """Return the environment variables of a server on this computer."""
     return {
         "DATABASE_URL": database_url,
-        "SECRET_KEY": "development-only-secret-0123456789",
+        "SECRET_KEY": SECRET_KEY,
         "PUBLIC_URL": f"http://127.0.0.1:{port}",
         "MEDIA_URL": media_url,
         "MAIL_SENDER": "Holdall <sign-in@example.com>",

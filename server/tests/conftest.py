@@ -1,4 +1,5 @@
 from collections.abc import Iterator
+from datetime import timedelta
 from pathlib import Path
 
 import pytest
@@ -7,15 +8,18 @@ from fastapi.testclient import TestClient
 from sqlalchemy import Connection, create_engine
 from sqlalchemy.ext.asyncio import AsyncEngine
 
+from dev.server.app import SECRET_KEY, build_environment
 from dev.server.databases import create_temporary_database
 from dev.server.inbox import Inbox
 from holdall.app import create_app
 from holdall.billing.verifier import PurchaseVerifiers
+from holdall.clock import get_now
 from holdall.database import build_url, create_job_engine
 from holdall.media.storage import MediaStorage
 from holdall.models import metadata
 from holdall.settings import Settings
-from tests.support.accounts import User, sign_in
+from tests.support.accounts import User, set_account_columns, sign_in
+from tests.support.devices import Device
 
 PUBLIC_URL = "https://holdall.example.com"
 
@@ -52,13 +56,20 @@ def job_engine(database: Connection, database_url: str) -> AsyncEngine:
 
 
 @pytest.fixture
-def settings(database: Connection, database_url: str, tmp_path: Path) -> Settings:
+def media_directory(tmp_path: Path) -> Path:
+    return tmp_path / "media"
+
+
+@pytest.fixture
+def settings(
+    database: Connection, database_url: str, media_directory: Path, tmp_path: Path
+) -> Settings:
     return Settings(
         _env_file=None,
         database_url=database_url,
-        secret_key="0123456789abcdef-a-secret-for-tests",
+        secret_key=SECRET_KEY,
         public_url=PUBLIC_URL,
-        media_url=(tmp_path / "media").as_uri(),
+        media_url=media_directory.as_uri(),
         web_directory=tmp_path / "web",
         mail_sender="Holdall <sign-in@example.com>",
         smtp_host="127.0.0.1",
@@ -107,3 +118,28 @@ def user(client: TestClient, inbox: Inbox) -> User:
 @pytest.fixture
 def other_user(client: TestClient, inbox: Inbox) -> User:
     return sign_in(client, inbox, "other@example.com")
+
+
+@pytest.fixture
+def phone(client: TestClient, user: User) -> Device:
+    return Device(client, user)
+
+
+@pytest.fixture
+def tablet(client: TestClient, inbox: Inbox, user: User) -> Device:
+    """A second device of `user`, with a session of its own."""
+    return Device(client, sign_in(client, inbox, user.email))
+
+
+@pytest.fixture
+def plus_plan(database: Connection, user: User) -> None:
+    set_account_columns(database, user, plus_expires_at=get_now() + timedelta(days=365))
+
+
+@pytest.fixture
+def environment(
+    database: Connection, database_url: str, media_directory: Path, inbox: Inbox
+) -> Iterator[dict[str, str]]:
+    """The settings of a child process, whose mail reaches `inbox` by SMTP."""
+    with inbox.listen() as smtp_port:
+        yield build_environment(database_url, media_directory.as_uri(), 80, smtp_port)

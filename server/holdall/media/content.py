@@ -49,12 +49,14 @@ def _create_thumbnail(file: BinaryIO) -> bytes:
     try:
         image = JpegImagePlugin.JpegImageFile(file)
         if image.width * image.height > MAX_PIXEL_COUNT:
-            message = f"An image must have at most {MAX_PIXEL_COUNT} pixels."
-            raise ApiError(ErrorCode.UNSUPPORTED_MEDIA, message)
+            raise Image.DecompressionBombError
         image.thumbnail(THUMBNAIL_SIZE, Image.Resampling.LANCZOS)
         output = io.BytesIO()
         upright = ImageOps.exif_transpose(image).convert("RGB")
         upright.save(output, "JPEG", quality=THUMBNAIL_QUALITY, comment=b"")
+    except Image.DecompressionBombError:
+        message = f"An image must have at most {MAX_PIXEL_COUNT} pixels."
+        raise ApiError(ErrorCode.UNSUPPORTED_MEDIA, message) from None
     except (OSError, SyntaxError, ValueError):
         raise ApiError(ErrorCode.UNSUPPORTED_MEDIA, "The JPEG is damaged or truncated.") from None
     return output.getvalue()

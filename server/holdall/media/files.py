@@ -52,14 +52,14 @@ async def release_files(repository: RecordRepository) -> None:
 
 
 async def reclaim_files(
-    repository: RecordRepository, storage: MediaStorage, writes: Iterable[Record]
+    repository: RecordRepository, storage: MediaStorage, written_ids: Iterable[str]
 ) -> None:
     """After a restore, give re-pushed attachments the objects that were uploaded for them."""
     if not repository.account.is_recently_restored:
         return
     attachments = [
         record
-        for record in (repository.saved[write.id] for write in writes)
+        for record in (repository.saved[record_id] for record_id in written_ids)
         if record.collection == "attachments" and record.is_live
         if record.document["remoteKey"] is None
     ]

@@ -34,10 +34,7 @@ async def store_upload(
     # The objects are written under the lock, which the deletion sweeps also take.
     account = await lock_account(session, owner_id)
     repository = RecordRepository(session, account)
-    attachment = (await repository.load([attachment_id])).get(attachment_id)
-    if attachment is None or attachment.collection != "attachments" or not attachment.is_live:
-        raise ApiError(ErrorCode.NOT_FOUND, "attachmentId does not name a live attachment.")
-
+    attachment = await load_attachment(repository, attachment_id)
     if attachment.document["remoteKey"] is None:
         check_upload(account, attachment, content)
         if content.thumbnail is not None:
@@ -49,6 +46,13 @@ async def store_upload(
         remote_key=build_remote_key(owner_id, attachment_id),
         account=AccountResponse.from_account(account),
     )
+
+
+async def load_attachment(repository: RecordRepository, attachment_id: str) -> Record:
+    attachment = (await repository.load([attachment_id])).get(attachment_id)
+    if attachment is None or attachment.collection != "attachments" or not attachment.is_live:
+        raise ApiError(ErrorCode.NOT_FOUND, "attachmentId does not name a live attachment.")
+    return attachment
 
 
 def check_upload(account: Account, attachment: Record, content: Content) -> None:

@@ -2,6 +2,7 @@
 
 import asyncio
 import os
+import shutil
 from collections.abc import AsyncIterable, AsyncIterator
 from contextlib import suppress
 from pathlib import Path
@@ -24,14 +25,15 @@ class MediaStorage:
             if media_url.startswith("file:")
             else from_url(media_url)
         )
+        self._directory = self._store.prefix if isinstance(self._store, LocalStore) else None
 
     async def write(
         self, owner_id: str, attachment_id: str, variant: Variant, content: BinaryIO | bytes
     ) -> None:
         path = build_object_path(owner_id, attachment_id, variant)
         await self._store.put_async(path, content)
-        if isinstance(self._store, LocalStore) and self._store.prefix:
-            await asyncio.to_thread(_flush_to_disk, self._store.prefix / path)
+        if self._directory:
+            await asyncio.to_thread(_flush_to_disk, self._directory / path)
 
     async def read(
         self, owner_id: str, attachment_id: str, variant: Variant
@@ -45,6 +47,14 @@ class MediaStorage:
         for variant in VARIANTS:
             with suppress(FileNotFoundError):
                 await self._store.delete_async(build_object_path(owner_id, attachment_id, variant))
+
+    async def delete_all(self, owner_id: str) -> None:
+        for attachment_id in await self.list_attachment_ids(owner_id):
+            await self.delete(owner_id, attachment_id)
+        # A killed write leaves a staging file, which obstore neither lists nor deletes.
+        if self._directory:
+            with suppress(FileNotFoundError):
+                await asyncio.to_thread(shutil.rmtree, self._directory / owner_id)
 
     async def list_attachment_ids(self, owner_id: str) -> set[str]:
         """Return the ids that have an object of any variant."""

@@ -21,7 +21,7 @@ async def delete_queued_media(engine: AsyncEngine, storage: MediaStorage) -> Non
 
     for owner_id in owner_ids:
         async with create_session(engine) as session, session.begin():
-            await try_lock_account(session, owner_id)
+            account = await try_lock_account(session, owner_id)
             queued_ids = set(
                 await session.scalars(
                     delete(MediaDeletion)
@@ -29,10 +29,11 @@ async def delete_queued_media(engine: AsyncEngine, storage: MediaStorage) -> Non
                     .returning(MediaDeletion.attachment_id)
                 )
             )
-            attachment_ids = {id_ for id_ in queued_ids if id_ is not None}
-            if None in queued_ids:
-                attachment_ids |= await storage.list_attachment_ids(owner_id)
-            await _delete_unregistered(session, storage, owner_id, attachment_ids)
+            if account is None:
+                await storage.delete_all(owner_id)
+            else:
+                attachment_ids = {id_ for id_ in queued_ids if id_ is not None}
+                await _delete_unregistered(session, storage, owner_id, attachment_ids)
 
 
 async def delete_orphaned_media(engine: AsyncEngine, storage: MediaStorage) -> None:

@@ -1,37 +1,57 @@
 import asyncio
+from dataclasses import dataclass
 from typing import Any
 
 from pydantic_core import to_json
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from holdall.accounts.models import Account
 from holdall.accounts.plans import get_plan
 from holdall.accounts.service import lock_account
 from holdall.live.events import publish_change
 from holdall.media.files import reclaim_files, release_files
 from holdall.media.storage import MediaStorage
-from holdall.sync.batch import Batch, BatchPlan, is_thing_addition, plan_batch
+from holdall.sync.batch import Batch
 from holdall.sync.conflicts import dismiss_conflicts, keep_conflicts
 from holdall.sync.cursors import build_sync_state, parse_cursor
+from holdall.sync.planning import BatchPlan, is_thing_addition, plan_batch
 from holdall.sync.purge import purge_dependents
 from holdall.sync.records import Record, omit_keys
 from holdall.sync.repairs import repair_attachments, repair_tag_links, repair_tree
 from holdall.sync.repository import RecordRepository
 
 
+@dataclass(frozen=True)
+class AppliedBatch:
+    batch: Batch
+    plan: BatchPlan
+    # The state before the batch of the records that it replaces or refers to.
+    previous: dict[str, Record]
+    client_version: int
+    was_client_current: bool
+
+
 async def push_batch(
     session: AsyncSession, storage: MediaStorage, account_id: str, batch: Batch
 ) -> bytes:
     """Apply `batch` under the account lock, and return a `PushResponse` as JSON."""
-    account = await lock_account(session, account_id)
-    client_version = parse_cursor(account, batch.since)
-    was_current = client_version == account.version
-    repository = RecordRepository(session, account)
+    repository = RecordRepository(session, await lock_account(session, account_id))
+    applied = await apply_batch(repository, batch)
+    await release_files(repository)
+    await reclaim_files(repository, storage, applied.plan.writes.keys())
+    if repository.saved:
+        await publish_change(session, account_id, batch.device_id)
+    return build_push_response(repository, applied)
 
-    stored = await repository.load(batch.get_referenced_ids())
-    free_slot_count = await _count_free_slots(repository, batch, stored)
+
+async def apply_batch(repository: RecordRepository, batch: Batch) -> AppliedBatch:
+    account = repository.account
+    client_version = parse_cursor(account, batch.since)
+    was_client_current = client_version == account.version
+
+    previous = await repository.load(batch.get_referenced_ids())
+    free_slot_count = await _count_free_slots(repository, batch, previous)
     plan = await asyncio.to_thread(
-        plan_batch, batch.records, stored, account.epoch, free_slot_count
+        plan_batch, batch.records, previous, account.epoch, free_slot_count
     )
 
     writes = plan.writes.values()
@@ -40,18 +60,10 @@ async def push_batch(
     await dismiss_conflicts(repository, batch.dismissed_conflict_ids)
     await purge_dependents(repository, writes)
     await _resend_dependents_of_refused_purges(repository, batch, plan)
-    await repair_tree(repository, writes, stored)
+    await repair_tree(repository, writes, previous)
     await repair_tag_links(repository, writes)
     await repair_attachments(repository, writes)
-    await release_files(repository)
-    await reclaim_files(repository, storage, writes)
-    if repository.saved:
-        await publish_change(session, account.id, batch.device_id)
-
-    # The client can skip its own writes if the results tell it of every change.
-    if was_current and repository.saved.keys() <= plan.writes.keys():
-        client_version = account.version
-    return build_push_response(account, client_version, batch, plan, stored | repository.saved)
+    return AppliedBatch(batch, plan, previous, client_version, was_client_current)
 
 
 async def _count_free_slots(
@@ -75,15 +87,18 @@ async def _resend_dependents_of_refused_purges(
     await repository.save((await repository.load_dependents(thing_ids)).values())
 
 
-def build_push_response(
-    account: Account, client_version: int, batch: Batch, plan: BatchPlan, stored: dict[str, Record]
-) -> bytes:
-    results = [_build_result(record, plan, stored) for record in batch.records]
+def build_push_response(repository: RecordRepository, applied: AppliedBatch) -> bytes:
+    account, plan = repository.account, applied.plan
+    stored = applied.previous | repository.saved
+    results = [_build_result(record, plan, stored) for record in applied.batch.records]
     results += [
         {"id": record.id, "status": "invalid", "message": record.message}
-        for record in batch.invalid_records
+        for record in applied.batch.invalid_records
     ]
-    state = build_sync_state(account, client_version)
+
+    # The client need not pull its own writes if the results tell it of every change.
+    is_current = applied.was_client_current and repository.saved.keys() <= plan.writes.keys()
+    state = build_sync_state(account, account.version if is_current else applied.client_version)
     return to_json(state.model_dump(mode="json") | {"results": results})
 
 

@@ -2,7 +2,18 @@ from collections.abc import Collection, Iterable
 from typing import Any
 
 from pydantic_core import to_json
-from sqlalchemy import ARRAY, ColumnExpressionArgument, Text, any_, func, literal, select, text
+from sqlalchemy import (
+    ARRAY,
+    ColumnExpressionArgument,
+    Executable,
+    Result,
+    Text,
+    any_,
+    func,
+    literal,
+    select,
+    text,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from holdall.accounts.models import Account
@@ -76,8 +87,7 @@ class RecordRepository:
         }
         if versioned:
             self.saved |= versioned
-            batch = to_json(list(versioned.values())).decode()
-            await self._execute(UPSERT_RECORDS, {"owner_id": self.account.id, "records": batch})
+            await self._upsert(list(versioned.values()))
 
     async def load(self, ids: Collection[str]) -> dict[str, Record]:
         if not ids:
@@ -118,6 +128,10 @@ class RecordRepository:
         statement = select(func.count()).where(RecordRow.owner_id == self.account.id, IS_LIVE_THING)
         return int((await self._execute(statement)).scalar_one())
 
+    async def _upsert(self, records: list[Record]) -> None:
+        parameters = {"owner_id": self.account.id, "records": to_json(records).decode()}
+        await self._execute(UPSERT_RECORDS, parameters)
+
     def _filter_owner(self) -> ColumnExpressionArgument[bool]:
         """Return an owner check that no index serves, so that the other condition picks one."""
         return RecordRow.owner_id.is_not_distinct_from(self.account.id)
@@ -134,6 +148,8 @@ class RecordRepository:
         ).where(*conditions)
         return {row.id: Record(*row) for row in await self._execute(statement)}
 
-    async def _execute(self, statement: Any, parameters: dict[str, Any] | None = None) -> Any:
+    async def _execute(
+        self, statement: Executable, parameters: dict[str, Any] | None = None
+    ) -> Result[*tuple[Any, ...]]:
         # On the connection, because the session would flush the account before each statement.
         return await (await self.session.connection()).execute(statement, parameters)

@@ -1,8 +1,10 @@
 from dataclasses import dataclass
 
 from httpx2 import Client
+from sqlalchemy import Connection, update
 
 from dev.server.inbox import Inbox
+from holdall.accounts.models import Account
 
 
 @dataclass(frozen=True)
@@ -29,3 +31,7 @@ def redeem_code(client: Client, email: str, code: str) -> User:
 def sign_in(client: Client, inbox: Inbox, email: str) -> User:
     client.post("/auth/code", json={"email": email}).raise_for_status()
     return redeem_code(client, email, inbox.get_code(email))
+
+
+def set_account_columns(database: Connection, user: User, **values: object) -> None:
+    database.execute(update(Account).where(Account.id == user.account_id).values(values))

@@ -1,0 +1,128 @@
+"""Decides what happens to each record of a batch. Nothing here does I/O."""
+
+from dataclasses import dataclass, field, replace
+from datetime import timedelta
+
+from holdall.clock import format_timestamp, get_now
+from holdall.sync.merge import resolve_write
+from holdall.sync.records import Record
+from holdall.sync.schemas import PushStatus
+
+MAX_CLOCK_LEAD = timedelta(minutes=5)
+
+
+@dataclass
+class BatchPlan:
+    statuses: dict[str, PushStatus] = field(default_factory=dict)
+    writes: dict[str, Record] = field(default_factory=dict)
+    losers: dict[str, Record] = field(default_factory=dict)
+
+    def refuse(self, record_id: str, status: PushStatus) -> None:
+        self.statuses[record_id] = status
+        del self.writes[record_id]
+        self.losers.pop(record_id, None)
+
+
+def plan_batch(
+    records: list[Record], stored: dict[str, Record], epoch: str, free_slot_count: int | None
+) -> BatchPlan:
+    """Decide the status of each record.
+
+    `stored` has the stored records that `records` replace or refer to. `free_slot_count` is the
+    Thing limit minus the live Things, or None without a limit.
+    """
+    plan = BatchPlan()
+    max_updated_at = format_timestamp(get_now() + MAX_CLOCK_LEAD)
+    for record in records:
+        previous = stored.get(record.id)
+        if previous and previous.collection != record.collection:
+            plan.statuses[record.id] = "invalid"
+        elif record.updated_at > max_updated_at:
+            plan.statuses[record.id] = "clockAhead"
+        else:
+            outcome, loser = resolve_write(record, previous, epoch)
+            plan.statuses[record.id] = "superseded" if outcome == "superseded" else "accepted"
+            if outcome == "write":
+                plan.writes[record.id] = _prepare_write(record, previous, epoch)
+            if loser:
+                plan.losers[record.id] = loser
+
+    _refuse_unknown_parents(plan, stored)
+    if free_slot_count is not None:
+        _apply_thing_limit(plan, stored, free_slot_count)
+        _refuse_unknown_parents(plan, stored)
+    _refuse_purges_of_live_dependents(plan, stored)
+    return plan
+
+
+def _prepare_write(record: Record, previous: Record | None, epoch: str) -> Record:
+    record = replace(record, edit_epoch=None if record.is_replay else epoch)
+    if previous and record.is_purged:
+        return replace(record, thing_id=previous.thing_id)
+    if previous and record.collection == "attachments" and record.is_live:
+        return record.with_fields({"remoteKey": previous.document.get("remoteKey")})
+    return record
+
+
+def _find(plan: BatchPlan, stored: dict[str, Record], record_id: str | None) -> Record | None:
+    """Return the record as it will be after the batch."""
+    return None if record_id is None else plan.writes.get(record_id) or stored.get(record_id)
+
+
+def _refuse_unknown_parents(plan: BatchPlan, stored: dict[str, Record]) -> None:
+    """Repeat until stable, because a refused Thing is an unknown parent in turn."""
+    while orphans := [
+        record for record in plan.writes.values() if not _has_known_parents(plan, stored, record)
+    ]:
+        for record in orphans:
+            if _is_thing_deletion(record, stored):
+                plan.writes[record.id] = record.with_parent(None)
+            else:
+                plan.refuse(record.id, "parentUnknown")
+
+
+def _has_known_parents(plan: BatchPlan, stored: dict[str, Record], record: Record) -> bool:
+    if record.is_purged or record.thing_id is None:
+        return True
+    thing = _find(plan, stored, record.thing_id)
+    if thing is None or thing.collection != "things":
+        return False
+    if record.collection == "things":
+        return True
+    entry_id = record.document.get("maintenanceId")
+    entry = _find(plan, stored, entry_id)
+    has_entry = entry_id is None or (entry is not None and entry.collection == "entries")
+    return has_entry and not thing.is_purged
+
+
+def _is_stored_live(record_id: str, stored: dict[str, Record]) -> bool:
+    return record_id in stored and stored[record_id].is_live
+
+
+def _is_thing_deletion(record: Record, stored: dict[str, Record]) -> bool:
+    is_deleted_thing = record.collection == "things" and not record.is_live
+    return is_deleted_thing and _is_stored_live(record.id, stored)
+
+
+def is_thing_addition(record: Record, stored: dict[str, Record]) -> bool:
+    """Whether `record` is a new or restored Thing."""
+    is_live_thing = record.collection == "things" and record.is_live
+    return is_live_thing and not _is_stored_live(record.id, stored)
+
+
+def _apply_thing_limit(plan: BatchPlan, stored: dict[str, Record], free_slot_count: int) -> None:
+    writes = list(plan.writes.values())
+    deletion_count = sum(_is_thing_deletion(record, stored) for record in writes)
+    additions = [record for record in writes if is_thing_addition(record, stored)]
+    for record in additions[max(0, free_slot_count + deletion_count) :]:
+        plan.refuse(record.id, "thingLimit")
+
+
+def _refuse_purges_of_live_dependents(plan: BatchPlan, stored: dict[str, Record]) -> None:
+    """A live record goes only with its Thing, whose own purge may have been superseded."""
+    for record in list(plan.writes.values()):
+        is_dependent_purge = record.is_purged and record.collection != "things"
+        if is_dependent_purge and _is_stored_live(record.id, stored):
+            thing = _find(plan, stored, record.thing_id)
+            if thing is None or not thing.is_purged:
+                plan.refuse(record.id, "superseded")

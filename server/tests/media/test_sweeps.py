@@ -1,0 +1,68 @@
+import asyncio
+from collections.abc import Callable
+from pathlib import Path
+
+import pytest
+from sqlalchemy.ext.asyncio import AsyncEngine
+
+from holdall.database import create_id
+from holdall.media.storage import MediaStorage
+from holdall.media.tasks import delete_orphaned_media, delete_queued_media
+from tests.support.devices import Device, edit, soft_delete
+from tests.support.files import create_jpeg, create_pdf, list_files
+
+Sweep = Callable[[], None]
+
+
+@pytest.fixture
+def sweep_queue(job_engine: AsyncEngine, storage: MediaStorage) -> Sweep:
+    return lambda: asyncio.run(delete_queued_media(job_engine, storage))
+
+
+@pytest.fixture
+def sweep_orphans(job_engine: AsyncEngine, storage: MediaStorage) -> Sweep:
+    return lambda: asyncio.run(delete_orphaned_media(job_engine, storage))
+
+
+def test_only_the_objects_of_a_removed_attachment_are_deleted(
+    phone: Device, sweep_queue: Sweep, media_directory: Path
+) -> None:
+    removed, kept = phone.add_file(create_jpeg()), phone.add_file(create_pdf())
+    phone.push(attachments=[soft_delete(removed)])
+
+    sweep_queue()
+
+    assert [path.stem for path in list_files(media_directory)] == [kept["id"]]
+
+
+def test_a_file_uploaded_again_before_the_sweep_stays(phone: Device, sweep_queue: Sweep) -> None:
+    pdf = phone.add_file(create_pdf())
+    removed = soft_delete(pdf)
+    phone.push(attachments=[removed])
+    phone.push(attachments=[edit(removed, deletedAt=None)])
+    phone.upload(pdf, create_pdf()).raise_for_status()
+
+    sweep_queue()
+
+    assert phone.download(pdf).content == create_pdf()
+
+
+def test_only_an_object_without_a_row_is_an_orphan(
+    phone: Device, storage: MediaStorage, sweep_orphans: Sweep, media_directory: Path
+) -> None:
+    kept = phone.add_file(create_pdf())
+    asyncio.run(storage.write(phone.user.account_id, create_id(), "original", create_pdf()))
+
+    sweep_orphans()
+
+    assert [path.stem for path in list_files(media_directory)] == [kept["id"]]
+
+
+def test_the_objects_of_an_unknown_account_are_not_orphans(
+    storage: MediaStorage, sweep_orphans: Sweep, media_directory: Path
+) -> None:
+    asyncio.run(storage.write(create_id(), create_id(), "original", create_pdf()))
+
+    sweep_orphans()
+
+    assert len(list_files(media_directory)) == 1

@@ -1,0 +1,122 @@
+import asyncio
+
+import pytest
+from sqlalchemy import Connection, Text, cast, select
+from sqlalchemy.ext.asyncio import AsyncEngine
+
+from dev.server.documents import build_entry, build_tag_link, get_timestamp
+from holdall.sync.models import RecordRow
+from holdall.sync.tasks import purge_deleted_records
+from tests.support.devices import Device, edit, get_statuses, purge, soft_delete
+from tests.support.files import create_pdf
+
+
+@pytest.mark.parametrize(("age_days", "is_purged"), [(29, False), (31, True)])
+def test_the_job_purges_after_thirty_days(
+    phone: Device, job_engine: AsyncEngine, age_days: int, is_purged: bool
+) -> None:
+    thing = phone.add_thing(deletedAt=get_timestamp(days=-age_days))
+    attachment = phone.add_file(create_pdf(), thing)
+    phone.pull()
+
+    asyncio.run(purge_deleted_records(job_engine))
+
+    records = phone.pull()
+    assert ["purgedAt" in records[item["id"]] for item in (thing, attachment)] == [is_purged] * 2
+    assert phone.get_account()["storageUsedBytes"] == (0 if is_purged else attachment["bytes"])
+
+
+def test_a_second_run_of_the_job_changes_nothing(phone: Device, job_engine: AsyncEngine) -> None:
+    phone.add_thing(deletedAt=get_timestamp(days=-31))
+    asyncio.run(purge_deleted_records(job_engine))
+    cursor = phone.pull_page()["cursor"]
+
+    asyncio.run(purge_deleted_records(job_engine))
+
+    assert phone.pull_page()["cursor"] == cursor
+
+
+def test_a_purge_leaves_no_content(phone: Device, database: Connection) -> None:
+    thing = phone.add_thing(name="Secret")
+    entry, link = build_entry(thing, title="Secret"), build_tag_link(thing)
+    phone.push(entries=[entry], tagLinks=[link])
+
+    phone.push(tombstones=[purge(thing)])
+
+    documents = database.scalars(select(cast(RecordRow.document, Text))).all()
+    assert len(documents) == 3
+    assert not [text for text in documents if "Secret" in text or link["tagUid"] in text]
+
+
+def test_a_later_edit_does_not_undo_a_purge(phone: Device, tablet: Device) -> None:
+    thing = phone.add_thing()
+    phone.push(tombstones=[purge(thing)])
+
+    result = tablet.push_thing(edit(thing, name="Edited offline", delay_ms=60_000))
+
+    assert (result["status"], result["tombstone"]["id"]) == ("superseded", thing["id"])
+
+
+def test_an_offline_restore_does_not_undo_the_job(phone: Device, job_engine: AsyncEngine) -> None:
+    thing = phone.add_thing(deletedAt=get_timestamp(days=-31))
+    asyncio.run(purge_deleted_records(job_engine))
+
+    assert phone.push_thing(edit(thing, deletedAt=None))["status"] == "superseded"
+
+
+def test_a_new_entry_of_a_purged_thing_waits(phone: Device, tablet: Device) -> None:
+    thing = phone.add_thing()
+    phone.push(tombstones=[purge(thing)])
+    entry = build_entry(thing)
+
+    assert get_statuses(tablet.push(entries=[entry]), entry) == ["parentUnknown"]
+
+
+def test_edits_based_on_the_tombstones_restore_the_records(phone: Device, tablet: Device) -> None:
+    thing = phone.add_thing()
+    entry = build_entry(thing)
+    phone.push(entries=[entry])
+    phone.push(tombstones=[purge(thing)])
+    tombstones = tablet.pull()
+    restored_thing, restored_entry = (
+        edit(record, delay_ms=2, baseWriteId=tombstones[record["id"]]["writeId"])
+        for record in (thing, entry)
+    )
+
+    tablet.push(things=[restored_thing], entries=[restored_entry])
+
+    records = phone.pull()
+    assert records[thing["id"]]["name"] == thing["name"]
+    assert records[entry["id"]]["title"] == entry["title"]
+
+
+def test_a_purge_spares_a_thing_that_another_device_restored(phone: Device, tablet: Device) -> None:
+    deleted = soft_delete(phone.add_thing())
+    entry = build_entry(deleted)
+    phone.push(things=[deleted], entries=[entry])
+    tablet.push_thing(edit(deleted, deletedAt=None))
+
+    results = phone.push(tombstones=[purge(deleted, delay_ms=9), purge(entry, "entries")])
+
+    assert get_statuses(results, deleted, entry) == ["superseded", "superseded"]
+
+
+def test_a_refused_purge_resends_the_dependent_records(phone: Device, tablet: Device) -> None:
+    thing = phone.add_thing()
+    entry = build_entry(thing)
+    phone.push(entries=[entry])
+    phone.pull()
+    tablet.push_thing(edit(thing, name="Hammer drill"))
+
+    phone.push(tombstones=[purge(thing)])
+
+    assert [record["id"] for record in phone.pull_page()["entries"]] == [entry["id"]]
+
+
+def test_a_retried_purge_is_accepted(phone: Device) -> None:
+    tombstone = purge(phone.add_thing())
+
+    first, second = (phone.push(tombstones=[tombstone]) for _ in range(2))
+
+    assert first == second
+    assert get_statuses(second, tombstone) == ["accepted"]

@@ -1,0 +1,160 @@
+import asyncio
+from collections.abc import Callable
+from datetime import timedelta
+from pathlib import Path
+
+import pytest
+import time_machine
+from sqlalchemy import Connection, delete
+from sqlalchemy.ext.asyncio import AsyncEngine
+
+from dev.server.backups import AccountBackup
+from dev.server.documents import get_timestamp
+from holdall.accounts.models import Account
+from holdall.clock import get_now
+from holdall.database import create_session
+from holdall.media.storage import MediaStorage
+from holdall.media.tasks import delete_orphaned_media, delete_queued_media
+from holdall.sync.restore import change_all_epochs
+from holdall.sync.tasks import purge_deleted_records
+from tests.support.devices import Device, edit, get_error, replay
+from tests.support.files import create_pdf, list_files
+from tests.support.processes import run_module
+
+Restore = Callable[[], None]
+BackUp = Callable[[], Restore]
+
+
+@pytest.fixture
+def back_up(phone: Device, job_engine: AsyncEngine, storage: MediaStorage) -> BackUp:
+    """A function that backs up the account, and returns a function that restores it."""
+    backup = AccountBackup(phone.user.account_id)
+
+    async def save() -> None:
+        async with create_session(job_engine) as session:
+            await backup.save(session)
+
+    async def restore() -> None:
+        async with create_session(job_engine) as session, session.begin():
+            await backup.restore(session, storage)
+
+    def run_backup() -> Restore:
+        asyncio.run(save())
+        return lambda: asyncio.run(restore())
+
+    return run_backup
+
+
+def test_the_command_invalidates_every_cursor(phone: Device, environment: dict[str, str]) -> None:
+    phone.pull()
+
+    run_module(["holdall", "change-epoch"], environment).check_returncode()
+
+    assert get_error(phone.send_pull()) == (409, "epoch_changed")
+    assert get_error(phone.send_push()) == (409, "epoch_changed")
+
+
+@pytest.mark.parametrize("is_newer_first", [True, False])
+def test_replays_restore_the_latest_edit_without_conflicts(
+    phone: Device, tablet: Device, back_up: BackUp, is_newer_first: bool
+) -> None:
+    thing = phone.add_thing()
+    restore = back_up()
+    older = edit(thing, name="Older")
+    pushes = [(phone, older), (tablet, edit(older, name="Newer"))]
+    restore()
+
+    for device, record in reversed(pushes) if is_newer_first else pushes:
+        device.push_thing(replay(record))
+
+    assert phone.pull()[thing["id"]]["name"] == "Newer"
+    assert phone.pull_conflicts() == []
+
+
+def test_a_pending_edit_that_a_replay_replaces_is_kept(
+    phone: Device, tablet: Device, back_up: BackUp
+) -> None:
+    thing = phone.add_thing()
+    back_up()()
+
+    tablet.push_thing(edit(thing, name="Pending"))
+    phone.push_thing(replay(edit(thing, name="Acknowledged", delay_ms=2)))
+
+    assert [conflict["record"]["name"] for conflict in phone.pull_conflicts()] == ["Pending"]
+
+
+def test_a_replayed_attachment_reclaims_its_file(
+    phone: Device, back_up: BackUp, job_engine: AsyncEngine, storage: MediaStorage
+) -> None:
+    thing = phone.add_thing()
+    restore = back_up()
+    attachment = phone.add_file(create_pdf(), thing)
+    restore()
+    asyncio.run(delete_orphaned_media(job_engine, storage))
+
+    result = phone.push(attachments=[replay(attachment)])[attachment["id"]]
+
+    assert phone.download(result["record"]).content == create_pdf()
+    assert phone.get_account()["storageUsedBytes"] == attachment["bytes"]
+
+
+def test_a_file_that_the_storage_lacks_loses_its_remote_key(
+    phone: Device, back_up: BackUp, storage: MediaStorage
+) -> None:
+    attachment = phone.add_file(create_pdf())
+    restore = back_up()
+    asyncio.run(storage.delete(phone.user.account_id, attachment["id"]))
+
+    restore()
+
+    assert phone.pull()[attachment["id"]]["remoteKey"] is None
+    assert phone.get_account()["storageUsedBytes"] == 0
+
+
+def test_the_purge_job_pauses(phone: Device, back_up: BackUp, job_engine: AsyncEngine) -> None:
+    thing = phone.add_thing(deletedAt=get_timestamp(days=-31))
+    back_up()()
+
+    asyncio.run(purge_deleted_records(job_engine))
+
+    assert "purgedAt" not in phone.pull()[thing["id"]]
+
+
+@pytest.mark.parametrize(("age_days", "file_count"), [(29, 1), (31, 0)])
+def test_an_unclaimed_file_stays_for_thirty_days(
+    phone: Device,
+    back_up: BackUp,
+    job_engine: AsyncEngine,
+    storage: MediaStorage,
+    media_directory: Path,
+    age_days: int,
+    file_count: int,
+) -> None:
+    restore = back_up()
+    phone.add_file(create_pdf())
+    restore()
+
+    with time_machine.travel(get_now() + timedelta(days=age_days)):
+        asyncio.run(delete_orphaned_media(job_engine, storage))
+
+    assert len(list_files(media_directory)) == file_count
+
+
+@pytest.mark.parametrize(("age_days", "file_count"), [(29, 1), (31, 0)])
+def test_the_files_of_an_account_that_the_backup_lacks_stay_for_thirty_days(
+    phone: Device,
+    database: Connection,
+    job_engine: AsyncEngine,
+    storage: MediaStorage,
+    media_directory: Path,
+    age_days: int,
+    file_count: int,
+) -> None:
+    phone.add_file(create_pdf())
+    database.execute(delete(Account))
+    asyncio.run(change_all_epochs(job_engine, storage))
+
+    with time_machine.travel(get_now() + timedelta(days=age_days)):
+        asyncio.run(delete_queued_media(job_engine, storage))
+
+    assert len(list_files(media_directory)) == file_count

@@ -1,0 +1,158 @@
+"""One account can neither read nor change another's data, on any route and with the same ids."""
+
+import re
+from collections.abc import Callable, Iterator
+from dataclasses import dataclass
+
+import pytest
+from fastapi.testclient import TestClient
+
+from dev.server.documents import Document, build_entry, build_tag_link, build_thing
+from dev.server.fake_purchases import create_fake_verifiers
+from holdall.app import describe_api
+from holdall.billing.verifier import PurchaseVerifiers, Store
+from tests.support.accounts import User
+from tests.support.devices import Device, edit, get_statuses, purge, soft_delete
+from tests.support.files import create_pdf
+
+OPERATIONS = {
+    f"{method.upper()} {path}": operation
+    for path, methods in describe_api()["paths"].items()
+    for method, operation in methods.items()
+}
+PRIVATE_ROUTES = sorted(route for route in OPERATIONS if "security" in OPERATIONS[route])
+
+OWNER_FILE = create_pdf(1_000)
+STRANGER_FILE = create_pdf(2_000)
+
+
+@dataclass(frozen=True)
+class Targets:
+    owner_id: str
+    owner_cursor: str | None
+    box: Document
+    drill: Document
+    link: Document
+    pdf: Document
+    conflict: Document
+
+
+@pytest.fixture
+def purchase_verifiers() -> PurchaseVerifiers:
+    return create_fake_verifiers()
+
+
+@pytest.fixture
+def targets(phone: Device, tablet: Device) -> Targets:
+    box = phone.add_thing(kind="container")
+    drill = phone.add_thing(parentId=box["id"])
+    link = build_tag_link(drill)
+    phone.push(tagLinks=[link], things=[edit(drill, name="Later", delay_ms=2)])
+    tablet.push_thing(edit(drill, name="Earlier"))
+    pdf = phone.add_file(OWNER_FILE, drill)
+    [conflict] = phone.pull_conflicts()
+    return Targets(phone.user.account_id, phone.cursor, box, drill, link, pdf, conflict)
+
+
+def try_push(stranger: Device, targets: Targets) -> None:
+    child, entry = build_thing(parentId=targets.box["id"]), build_entry(targets.drill)
+    results = stranger.push(things=[child], entries=[entry])
+    assert get_statuses(results, child, entry) == ["parentUnknown"] * 2
+
+    stranger.push(dismissedConflictIds=[targets.conflict["id"]])
+    stranger.push(things=[soft_delete(targets.box), edit(targets.drill, name="Mine", delay_ms=9)])
+    stranger.push(tagLinks=[build_tag_link(targets.drill)], attachments=[soft_delete(targets.pdf)])
+    stranger.push(tombstones=[purge(targets.drill, delay_ms=10)])
+    assert targets.link["id"] not in stranger.pull()
+    assert targets.conflict["id"] not in stranger.pull()
+
+
+def try_pull(stranger: Device, targets: Targets) -> None:
+    assert stranger.pull() == {}
+    stranger.cursor = targets.owner_cursor
+    assert stranger.send_pull().status_code == 400
+
+
+def try_upload(stranger: Device, targets: Targets) -> None:
+    assert stranger.upload(targets.pdf, STRANGER_FILE).status_code == 404
+    stranger.push(
+        things=[targets.box, targets.drill],
+        attachments=[targets.pdf | {"bytes": len(STRANGER_FILE)}],
+    )
+    uploaded = stranger.upload(targets.pdf, STRANGER_FILE).json()
+    assert stranger.download(uploaded).content == STRANGER_FILE
+    assert stranger.download(targets.pdf).status_code == 404
+
+
+def try_download(stranger: Device, targets: Targets) -> None:
+    forged_key = targets.pdf["remoteKey"].replace(targets.owner_id, stranger.user.account_id)
+    assert stranger.download(targets.pdf).status_code == 404
+    assert stranger.download({"remoteKey": forged_key}).status_code == 404
+
+
+def try_get_account(stranger: Device, _: Targets) -> None:
+    account = stranger.get_account()
+    assert (account["email"], account["storageUsedBytes"]) == (stranger.user.email, 0)
+
+
+def try_delete_account(stranger: Device, targets: Targets) -> None:
+    try_upload(stranger, targets)
+    stranger.request("DELETE", "/account").raise_for_status()
+
+
+def try_sign_out(stranger: Device, _: Targets) -> None:
+    stranger.request("DELETE", "/auth/session").raise_for_status()
+
+
+def try_purchase(stranger: Device, targets: Targets) -> None:
+    proof = f"fake:{targets.owner_id}:holdall.plus.annual:1"
+    body = {"store": Store.APP_STORE, "proof": proof}
+    assert stranger.request("POST", "/billing/purchases", json=body).status_code == 409
+
+
+ATTEMPTS: dict[str, Callable[[Device, Targets], None]] = {
+    "POST /sync/push": try_push,
+    "GET /sync/pull": try_pull,
+    "POST /media": try_upload,
+    "GET /media/{key}": try_download,
+    "GET /account": try_get_account,
+    "DELETE /account": try_delete_account,
+    "DELETE /auth/session": try_sign_out,
+    "POST /billing/purchases": try_purchase,
+}
+
+
+@pytest.mark.parametrize("route", PRIVATE_ROUTES)
+def test_a_stranger_changes_nothing(
+    client: TestClient, phone: Device, other_user: User, targets: Targets, route: str
+) -> None:
+    def read_owner_data() -> list[object]:
+        records = Device(client, phone.user).pull()
+        return [records, phone.get_account(), phone.download(targets.pdf).content]
+
+    expected = read_owner_data()
+
+    ATTEMPTS[route](Device(client, other_user), targets)
+
+    assert read_owner_data() == expected
+
+
+@pytest.mark.parametrize("route", PRIVATE_ROUTES)
+def test_a_private_route_needs_a_token(client: TestClient, route: str) -> None:
+    method, path = route.split()
+
+    assert client.request(method, re.sub(r"{\w+}", "key", path)).status_code == 401
+
+
+@pytest.mark.parametrize("path", ["/media", "/sync/push"])
+def test_a_large_body_is_not_read_before_authentication(client: TestClient, path: str) -> None:
+    read_chunks = []
+
+    def stream_body() -> Iterator[bytes]:
+        read_chunks.append(b"chunk")
+        yield b"chunk"
+
+    headers = {"Content-Type": "multipart/form-data; boundary=boundary"}
+    response = client.post(path, content=stream_body(), headers=headers)
+
+    assert (response.status_code, read_chunks) == (401, [])

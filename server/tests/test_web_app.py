@@ -1,0 +1,33 @@
+import pytest
+from fastapi.testclient import TestClient
+
+from holdall.database import create_id
+from holdall.settings import Settings
+from tests.support.devices import get_error
+
+INDEX_HTML = "<!doctype html><title>Holdall</title>"
+NAVIGATION_HEADERS = {"Accept": "text/html"}
+
+
+@pytest.fixture
+def settings(settings: Settings) -> Settings:
+    settings.web_directory.mkdir()
+    (settings.web_directory / "index.html").write_text(INDEX_HTML)
+    return settings
+
+
+@pytest.mark.parametrize(
+    "path", ["/", f"/thing/{create_id()}", "/maintenance", "/settings/account", "/sign-in"], ids=len
+)
+def test_each_web_route_gets_the_index_page(client: TestClient, path: str) -> None:
+    assert client.get(path, headers=NAVIGATION_HEADERS).text == INDEX_HTML
+
+
+def test_a_missing_asset_is_not_found(client: TestClient) -> None:
+    assert get_error(client.get("/assets/missing.js")) == (404, "not_found")
+
+
+def test_the_policy_allows_no_inline_or_foreign_script(client: TestClient) -> None:
+    directives = client.get("/").headers["Content-Security-Policy"].split("; ")
+
+    assert {"default-src 'self'", "script-src 'self' 'wasm-unsafe-eval'"} <= set(directives)
