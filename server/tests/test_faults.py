@@ -12,13 +12,13 @@ from subprocess import DEVNULL
 import httpx2
 import psycopg
 import pytest
+import time_machine
 from moto.server import ThreadedMotoServer
 from sqlalchemy import Connection, text
+from sqlalchemy.ext.asyncio import AsyncEngine
 
 from dev.server.documents import build_thing
 from dev.server.inbox import Inbox
-import time_machine
-from sqlalchemy.ext.asyncio import AsyncEngine
 from holdall.accounts.models import RESTORE_GRACE
 from holdall.clock import get_now
 from holdall.database import create_id

@@ -47,7 +47,9 @@ def test_an_account_from_sign_in_to_deletion(
     assert list(media_directory.iterdir()) == []
 
 
-def test_logs_hold_no_private_data(environment: dict[str, str], inbox: Inbox, tmp_path: Path) -> None:
+def test_logs_hold_no_private_data(
+    environment: dict[str, str], inbox: Inbox, tmp_path: Path
+) -> None:
     log_path = tmp_path / "api.log"
     with log_path.open("wb") as log, start_api(environment, log) as api:
         phone = Device(api.client, sign_in(api.client, inbox, EMAIL))
@@ -64,7 +66,7 @@ def test_a_fake_purchase_is_refused(environment: dict[str, str], inbox: Inbox) -
     with start_api(environment) as api:
         phone = Device(api.client, sign_in(api.client, inbox, "plus@example.com"))
         proof = f"fake:{phone.user.account_id}:holdall.plus.annual:1"
-        body = {"store": Store.APP_STORE, "proof": proof}
+        body = {"store": Store.APP_STORE, "productId": "holdall.plus.annual", "proof": proof}
 
         response = phone.request("POST", "/billing/purchases", json=body)
 

@@ -25,13 +25,7 @@ def resolve_write(pushed: Record, stored: Record | None, epoch: str) -> Resoluti
     if pushed.stamp > stored.stamp:
         is_conflict = _is_unseen_edit(pushed, stored, epoch) and not pushed.has_same_content(stored)
         return Resolution("write", stored if is_conflict else None)
-    is_conflict = (
-        not pushed.is_replay
-        and pushed.device_id != stored.device_id
-        # Otherwise this is the retry of a write that another device has since edited.
-        and pushed.write_id != stored.base_write_id
-        and not pushed.has_same_content(stored)
-    )
+    is_conflict = _is_overlooked(pushed, stored, epoch) and not pushed.has_same_content(stored)
     return Resolution("superseded", pushed if is_conflict else None)
 
 
@@ -42,6 +36,16 @@ def _is_unseen_edit(pushed: Record, stored: Record, epoch: str) -> bool:
     if pushed.is_replay:
         return stored.edit_epoch == epoch
     return pushed.base_write_id != stored.write_id
+
+
+def _is_overlooked(pushed: Record, stored: Record, epoch: str) -> bool:
+    """Whether `pushed` is another device's edit that the author of `stored` did not have."""
+    if pushed.device_id == stored.device_id or pushed.write_id == stored.base_write_id:
+        return False
+    if pushed.is_replay:
+        # A replay is merely stale, unless the restore lost it and an edit then passed over it.
+        return stored.edit_epoch == epoch and pushed.updated_at > (stored.epoch_base_time or "")
+    return True
 
 
 def _can_replace_tombstone(pushed: Record, tombstone: Record) -> bool:

@@ -47,6 +47,8 @@ class RecordRow(Base):
     base_write_id: Mapped[str | None] = mapped_column(ID_TYPE)
     # The epoch in which this write arrived as an edit. Null if it was sent again after a restore.
     edit_epoch: Mapped[str | None] = mapped_column(ID_TYPE)
+    # The `updatedAt` of the record that the first edit in `edit_epoch` replaced.
+    epoch_base_time: Mapped[str | None]
 
     document: Mapped[dict[str, Any]]
     document_bytes: Mapped[int]

@@ -56,12 +56,19 @@ def plan_batch(
 
 
 def _prepare_write(record: Record, previous: Record | None, epoch: str) -> Record:
-    record = replace(record, edit_epoch=None if record.is_replay else epoch)
+    if not record.is_replay:
+        record = replace(record, edit_epoch=epoch, epoch_base_time=_get_base_time(previous, epoch))
     if previous and record.is_purged:
         return replace(record, thing_id=previous.thing_id)
     if previous and record.collection == "attachments" and record.is_live:
         return record.with_fields({"remoteKey": previous.document.get("remoteKey")})
     return record
+
+
+def _get_base_time(previous: Record | None, epoch: str) -> str | None:
+    if previous is None:
+        return None
+    return previous.epoch_base_time if previous.edit_epoch == epoch else previous.updated_at
 
 
 def _find(plan: BatchPlan, stored: dict[str, Record], record_id: str | None) -> Record | None:

@@ -23,6 +23,7 @@ class Record:
     device_id: str | None = None
     base_write_id: str | None = None
     edit_epoch: str | None = None
+    epoch_base_time: str | None = None
 
     @property
     def write_id(self) -> str:

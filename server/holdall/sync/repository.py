@@ -25,21 +25,23 @@ from holdall.sync.tree import Node
 UPSERT_RECORDS = text("""
     INSERT INTO records (
         owner_id, id, collection, version, thing_id, tag_uid, deleted_at, is_purged,
-        device_id, base_write_id, edit_epoch, document, document_bytes
+        device_id, base_write_id, edit_epoch, epoch_base_time,
+        document, document_bytes
     )
     SELECT
         :owner_id, id, collection, (document->>'version')::bigint, thing_id, document->>'tagUid',
         (document->>'deletedAt')::timestamptz, document ? 'purgedAt',
-        device_id, base_write_id, edit_epoch, document, octet_length(document::text)
+        device_id, base_write_id, edit_epoch, epoch_base_time,
+        document, octet_length(document::text)
     FROM jsonb_to_recordset(CAST(CAST(:records AS text) AS jsonb)) AS batch (
         id uuid, collection text, thing_id uuid, document jsonb,
-        device_id uuid, base_write_id uuid, edit_epoch uuid
+        device_id uuid, base_write_id uuid, edit_epoch uuid, epoch_base_time text
     )
     ON CONFLICT (owner_id, id) DO UPDATE SET
         version = excluded.version, thing_id = excluded.thing_id, tag_uid = excluded.tag_uid,
         deleted_at = excluded.deleted_at, is_purged = excluded.is_purged,
         device_id = excluded.device_id, base_write_id = excluded.base_write_id,
-        edit_epoch = excluded.edit_epoch,
+        edit_epoch = excluded.edit_epoch, epoch_base_time = excluded.epoch_base_time,
         document = excluded.document, document_bytes = excluded.document_bytes
 """)
 
@@ -145,6 +147,7 @@ class RecordRepository:
             RecordRow.device_id,
             RecordRow.base_write_id,
             RecordRow.edit_epoch,
+            RecordRow.epoch_base_time,
         ).where(*conditions)
         return {row.id: Record(*row) for row in await self._execute(statement)}
 

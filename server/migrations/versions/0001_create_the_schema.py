@@ -77,6 +77,7 @@ def upgrade() -> None:
         sa.Column("device_id", sa.Uuid(as_uuid=False), nullable=True),
         sa.Column("base_write_id", sa.Uuid(as_uuid=False), nullable=True),
         sa.Column("edit_epoch", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("epoch_base_time", sa.Text(), nullable=True),
         sa.Column(
             "document", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
         ),

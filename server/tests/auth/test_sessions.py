@@ -53,7 +53,9 @@ def test_the_job_deletes_expired_sessions(
     assert len(database.execute(select(AuthSession)).all()) == row_count
 
 
-@pytest.mark.parametrize(("key", "algorithm"), [(jwt.Key.load("another-secret-" * 3, "HS256"), "HS256"), (None, "none")])
+@pytest.mark.parametrize(
+    ("key", "algorithm"), [(jwt.Key.load("another-secret-" * 3, "HS256"), "HS256"), (None, "none")]
+)
 def test_a_token_without_the_signature_is_refused(phone: Device, key: Any, algorithm: str) -> None:
     claims = jwt.decode(phone.user.token, options={"verify_signature": False})
     headers = {"Authorization": f"Bearer {jwt.encode(claims, key, algorithm)}"}

@@ -95,9 +95,7 @@ def receive_event(connection: ClientConnection) -> str:
 
 
 @contextmanager
-def start_api(
-    environment: dict[str, str], log: Log = None
-) -> Iterator[ApiProcess]:
+def start_api(environment: dict[str, str], log: Log = None) -> Iterator[ApiProcess]:
     """Run the production entry point on a free loopback port."""
     port = find_free_port()
     arguments = ["holdall", "serve", f"--port={port}"]

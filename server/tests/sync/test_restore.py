@@ -83,6 +83,34 @@ def test_a_pending_edit_that_a_replay_replaces_is_kept(
     assert [conflict["record"]["name"] for conflict in phone.pull_conflicts()] == ["Pending"]
 
 
+def test_a_replay_that_pending_edits_passed_over_is_kept(
+    phone: Device, tablet: Device, back_up: BackUp
+) -> None:
+    thing = phone.add_thing()
+    back_up()()
+    pending = edit(thing, name="Pending", delay_ms=2)
+    tablet.push_thing(pending)
+    tablet.push_thing(edit(pending, notes="Edited again"))
+
+    phone.push_thing(replay(edit(thing, name="Acknowledged")))
+
+    assert [conflict["record"]["name"] for conflict in phone.pull_conflicts()] == ["Acknowledged"]
+
+
+def test_a_replay_older_than_the_backup_is_not_kept(
+    phone: Device, tablet: Device, back_up: BackUp
+) -> None:
+    stale = phone.add_thing()
+    backed_up = edit(stale, name="Backed up")
+    tablet.push_thing(backed_up)
+    back_up()()
+    tablet.push_thing(edit(backed_up, name="Pending"))
+
+    phone.push_thing(replay(stale))
+
+    assert phone.pull_conflicts() == []
+
+
 def test_a_replayed_attachment_reclaims_its_file(
     phone: Device, back_up: BackUp, job_engine: AsyncEngine, storage: MediaStorage
 ) -> None:
