@@ -11,7 +11,10 @@ async function createServices() {
   const inventory = await createTestInventory();
   await addThing(inventory, 'Drill');
   const services = createTestServices(inventory);
-  await services.preferenceStorage.setItem(PREFERENCES_KEY, '{"hasFinishedOnboarding":true}');
+  await services.preferenceStorage.setItem(
+    PREFERENCES_KEY,
+    '{"hasFinishedOnboarding":true}',
+  );
   return services;
 }
 
@@ -26,7 +29,9 @@ beforeEach(() => {
 
 test('a database that fails to open keeps its Things for the next attempt', async () => {
   const services = await createServices();
-  jest.spyOn(services, 'openDatabase').mockRejectedValueOnce(new Error('database is locked'));
+  jest
+    .spyOn(services, 'openDatabase')
+    .mockRejectedValueOnce(new Error('database is locked'));
   render(<App services={services} />);
   await screen.findByText('Couldn’t open your inventory');
 

@@ -23,7 +23,7 @@ export function TabButton({
   overdueCount,
   onPress,
 }: TabButtonProps): ReactElement {
-  const { colors, isAndroid } = useTheme();
+  const { colors, isAndroid, fontScale } = useTheme();
   const color = isSelected ? 'accent' : 'textSecondary';
   return (
     <Touchable
@@ -35,7 +35,11 @@ export function TabButton({
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={tab.title}
       onPress={onPress}
-      style={[styles.tab, isAndroid && styles.androidTab]}
+      style={[
+        styles.tab,
+        isAndroid && styles.androidTab,
+        fontScale > 1 && styles.labelWidthTab,
+      ]}
     >
       <View
         style={[
@@ -82,6 +86,7 @@ const styles = StyleSheet.create({
     paddingTop: 6,
   },
   androidTab: { gap: 4, paddingTop: 12, paddingBottom: 10 },
+  labelWidthTab: { flexBasis: 'auto' },
   iconBox: {
     width: 64,
     height: 26,

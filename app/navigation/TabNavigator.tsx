@@ -1,7 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
-import { SCREENS } from './registry';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
 import { TabStack } from './TabStack';
@@ -14,9 +13,7 @@ export function TabNavigator(): ReactElement {
       screenOptions={{ headerShown: false }}
       tabBar={props => <TabBar {...props} />}
     >
-      {TABS.filter(tab =>
-        SCREENS.some(({ name }) => name === tab.rootRoute),
-      ).map(tab => (
+      {TABS.map(tab => (
         <Tab.Screen key={tab.name} name={tab.name}>
           {() => <TabStack tab={tab} />}
         </Tab.Screen>

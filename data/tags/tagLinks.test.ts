@@ -3,7 +3,12 @@ import { purgeThings } from '@data/things/deletedThings';
 import { deleteThings } from '@data/things/deleteThings';
 import { addThing, createTestInventory } from '@test/support/testInventory';
 
-import { findLinkOfTag, findThingIdOfTag, saveTagLink, unlinkTag } from './tagLinks';
+import {
+  findLinkOfTag,
+  findThingIdOfTag,
+  saveTagLink,
+  unlinkTag,
+} from './tagLinks';
 import { createTagUris } from './thingLinks';
 
 const UID = '04A1B2C3D4E5F6';
@@ -63,7 +68,9 @@ describe('a tag with a fixed UID', () => {
 });
 
 describe('a tag with a random UID', () => {
-  beforeEach(() => saveTagLink(inventory, { tagUid: '08111111', thingId: drillId }));
+  beforeEach(() =>
+    saveTagLink(inventory, { tagUid: '08111111', thingId: drillId }),
+  );
 
   test('finds its Thing by payload', async () => {
     expect(await scanTag('08222222', drillUris)).toBe(drillId);
@@ -78,7 +85,11 @@ describe('a tag with a random UID', () => {
     const tag = { uid: '08222222', uris: drillUris };
     const link = await findLinkOfTag(inventory.database, tag, null);
 
-    await saveTagLink(inventory, { tagUid: tag.uid, thingId: saw.id, replacedLinkId: link?.id });
+    await saveTagLink(inventory, {
+      tagUid: tag.uid,
+      thingId: saw.id,
+      replacedLinkId: link?.id,
+    });
 
     expect(inventory.catalog.getThing(drillId)?.hasTag).toBe(false);
   });
@@ -87,5 +98,7 @@ describe('a tag with a random UID', () => {
 test('refuses to link a deleted Thing', async () => {
   await deleteThings(inventory, [drillId], 'topLevel');
 
-  await expect(saveTagLink(inventory, { tagUid: UID, thingId: drillId })).rejects.toThrow('This Thing was deleted');
+  await expect(
+    saveTagLink(inventory, { tagUid: UID, thingId: drillId }),
+  ).rejects.toThrow('This Thing was deleted');
 });

@@ -8,7 +8,10 @@ test('a tag holds only the app link without a link domain', () => {
 });
 
 test('a tag holds the https link first with a link domain', () => {
-  expect(createTagUris(ID, DOMAIN)).toEqual([`https://${DOMAIN}/thing/${ID}`, `holdall://thing/${ID}`]);
+  expect(createTagUris(ID, DOMAIN)).toEqual([
+    `https://${DOMAIN}/thing/${ID}`,
+    `holdall://thing/${ID}`,
+  ]);
 });
 
 test('a label prefers the https link', () => {

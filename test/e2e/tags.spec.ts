@@ -2,7 +2,13 @@ import { expect, type Page, test } from '@playwright/test';
 
 import type { FakeTag } from '@dev/fakes/FakeNfc';
 
-import { fillField, getControl, getText, launchPhone, tap } from './support/phone';
+import {
+  fillField,
+  getControl,
+  getText,
+  launchPhone,
+  tap,
+} from './support/phone';
 
 const BLANK_TAG: FakeTag = { uid: '04B00000000001', uris: [] };
 
@@ -15,7 +21,9 @@ async function presentTag(page: Page, tag: FakeTag) {
   }, tag);
 }
 
-test('acceptance 7: a linked tag opens its Thing when the app is closed', async ({ page }) => {
+test('acceptance 7: a linked tag opens its Thing when the app is closed', async ({
+  page,
+}) => {
   await launchPhone(page);
   await tap(page, 'Add a Thing');
   await fillField(page, 'Name', 'Cordless drill');
@@ -31,11 +39,15 @@ test('acceptance 7: a linked tag opens its Thing when the app is closed', async 
   await expect(getControl(page, 'Things', 'tab')).toBeVisible();
 });
 
-test('acceptance 8: scanning an unlinked tag offers to link it', async ({ page }) => {
+test('acceptance 8: scanning an unlinked tag offers to link it', async ({
+  page,
+}) => {
   await launchPhone(page);
   await tap(page, 'Scan');
 
   await presentTag(page, BLANK_TAG);
 
-  await expect(getText(page, "This tag isn't linked. Link it to a Thing?")).toBeVisible();
+  await expect(
+    getText(page, "This tag isn't linked. Link it to a Thing?"),
+  ).toBeVisible();
 });

@@ -11,7 +11,10 @@ export function createBlankTag(): FakeTag {
   return { uid: '04B00000000001', uris: [] };
 }
 
-export async function createLinkedTag(inventory: Inventory, thingId: string): Promise<FakeTag> {
+export async function createLinkedTag(
+  inventory: Inventory,
+  thingId: string,
+): Promise<FakeTag> {
   const uid = `04${thingId.slice(-12).toUpperCase()}`;
   await saveTagLink(inventory, { tagUid: uid, thingId });
   return { uid, uris: createTagUris(thingId, null) };

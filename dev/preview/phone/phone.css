@@ -45,7 +45,7 @@ textarea {
   pointer-events: none;
   mask-size: 100% 100%;
   /* Black over light content and white over dark content. */
-  backdrop-filter: grayscale(1) invert(1) contrast(100);
+  backdrop-filter: grayscale(1) brightness(0.9) invert(1) contrast(100);
 }
 
 .scene,

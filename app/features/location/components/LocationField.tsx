@@ -3,18 +3,15 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@app/components/Banner';
 import { FormAction } from '@app/components/form/FormAction';
-import { IconTile } from '@app/components/IconTile';
-import { ListRow } from '@app/components/list/ListRow';
-import { TextLink } from '@app/components/TextLink';
 import { useAction } from '@app/hooks/useAction';
 import { useAnnouncement } from '@app/hooks/useAnnouncement';
 import { useServices } from '@app/services/useServices';
 import { useTheme } from '@app/theme/useTheme';
 import { SPACING } from '@data/design/tokens';
-import { formatPosition } from '@data/location/formatPosition';
 import type { GeoPoint } from '@data/records/thing';
 
 import { usePositionCapture } from '../hooks/usePositionCapture';
+import { PositionRow } from './PositionRow';
 
 interface LocationFieldProps {
   value: GeoPoint | null;
@@ -27,7 +24,7 @@ export function LocationField({
   onChange,
 }: LocationFieldProps): ReactElement {
   const { links } = useServices();
-  const { isAndroid, colors, radii } = useTheme();
+  const { isAndroid } = useTheme();
   const { status, capturePosition, clearPosition } =
     usePositionCapture(onChange);
   const openSettings = useAction(() => links.openAppSettings());
@@ -36,27 +33,7 @@ export function LocationField({
 
   return (
     <>
-      {value && (
-        <ListRow
-          title={value.address ?? 'Saved position'}
-          subtitle={formatPosition(value)}
-          hasSeparator={!isAndroid}
-          leading={<IconTile icon="map-marker" color="accent" size={32} />}
-          trailing={
-            <TextLink
-              label="Clear"
-              accessibilityLabel="Clear position"
-              onPress={clearPosition}
-            />
-          }
-          style={
-            isAndroid && {
-              backgroundColor: colors.background,
-              borderRadius: radii.card,
-            }
-          }
-        />
-      )}
+      {value && <PositionRow geoPoint={value} onClear={clearPosition} />}
       <FormAction
         title="Save current GPS position"
         icon="crosshairs-gps"

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { IconTile } from '@app/components/IconTile';
 import { ListGroup } from '@app/components/list/ListGroup';
+import { RemindersRow } from '@app/features/reminders/components/RemindersRow';
 import { useOpenForResult } from '@app/navigation/results';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { usePreferences, useUpdatePreferences } from '@app/redux/hooks';
@@ -37,6 +38,7 @@ export function PreferencesGroup(): ReactElement {
         leading={<IconTile icon="currency-usd" color="green" size={32} />}
         onPress={chooseCurrency}
       />
+      <RemindersRow />
     </ListGroup>
   );
 }

@@ -34,11 +34,15 @@ test('restores a Thing and says where it is', async () => {
 
   await press('Restore Drill');
 
-  expect(await screen.findByText('Restored “Drill” to Garage')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Restored “Drill” to Garage'),
+  ).toBeOnTheScreen();
 });
 
 test('opens Plans when a restore would exceed the Thing limit', async () => {
-  await inventory.write(transaction => transaction.setMetadata({ thingLimit: 1 }));
+  await inventory.write(transaction =>
+    transaction.setMetadata({ thingLimit: 1 }),
+  );
   const { navigation } = await openRecentlyDeleted();
 
   await press('Restore Drill');
@@ -54,7 +58,9 @@ test('deletes permanently after confirmation', async () => {
   await press('Delete permanently');
 
   await screen.findByText('Nothing deleted');
-  expect(await lookUpThing(inventory.database, thingId)).toEqual({ status: 'purged' });
+  expect(await lookUpThing(inventory.database, thingId)).toEqual({
+    status: 'purged',
+  });
 });
 
 test('keeps the Things when the confirmation is cancelled', async () => {
@@ -63,5 +69,7 @@ test('keeps the Things when the confirmation is cancelled', async () => {
   await press('Delete all permanently');
   await press('Cancel');
 
-  expect(await lookUpThing(inventory.database, thingId)).toMatchObject({ status: 'deleted' });
+  expect(await lookUpThing(inventory.database, thingId)).toMatchObject({
+    status: 'deleted',
+  });
 });

@@ -8,6 +8,7 @@ import type { ScreenProps } from '@app/navigation/routes';
 import { useDeletedThings } from '@data/hooks/useThingQueries';
 
 import { AppSignature } from '../components/AppSignature';
+import { DocumentsGroup } from '../components/DocumentsGroup';
 import { PreferencesGroup } from '../components/PreferencesGroup';
 
 export function SettingsScreen({
@@ -17,6 +18,7 @@ export function SettingsScreen({
   return (
     <Screen title="Settings">
       <PreferencesGroup />
+      <DocumentsGroup />
       <TransferSettings />
       <ListGroup>
         <ListGroup.LinkRow

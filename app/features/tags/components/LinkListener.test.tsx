@@ -1,8 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { Inventory } from '@data/inventory/Inventory';
+import { SCHEDULE_URL } from '@data/reminders/planReminders';
 import { createThingUrl } from '@data/tags/thingLinks';
-import { createTestServices, type TestServices } from '@test/support/createTestServices';
+import {
+  createTestServices,
+  type TestServices,
+} from '@test/support/createTestServices';
 import { press, renderApp } from '@test/support/renderApp';
 import { addThing, createTestInventory } from '@test/support/testInventory';
 
@@ -56,10 +60,25 @@ test('a URL keeps the draft of an open editor', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ladder');
 });
 
+test('a reminder for several Things opens Maintenance beneath an open editor', async () => {
+  const { navigation } = await renderApp({
+    inventory,
+    services,
+    route: ['ThingEditor'],
+  });
+
+  await receiveUrl(SCHEDULE_URL);
+  await press('Cancel');
+
+  expect(navigation.getCurrentRoute()?.name).toBe('Maintenance');
+});
+
 test('a malformed URL gets an explanation', async () => {
   await renderApp({ inventory, services });
 
   await receiveUrl('holdall://thing/42');
 
-  expect(screen.getByRole('heading', { name: 'This link doesn’t work' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('heading', { name: 'This link doesn’t work' }),
+  ).toBeOnTheScreen();
 });

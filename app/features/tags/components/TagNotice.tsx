@@ -30,7 +30,7 @@ export function TagNotice({
         glyphSize={36}
         style={styles.tile}
       />
-      <Text variant="navigation" align="center">
+      <Text weight="600" align="center">
         {title}
       </Text>
       <Text variant="subtitle" color="textSecondary" align="center">

@@ -1,9 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
 
 import type { Inventory } from '@data/inventory/Inventory';
-import { createTestServices, type TestServices } from '@test/support/createTestServices';
+import {
+  createTestServices,
+  type TestServices,
+} from '@test/support/createTestServices';
 import { press, renderApp } from '@test/support/renderApp';
-import { createBlankTag, createLinkedTag, presentTag } from '@test/support/tags';
+import {
+  createBlankTag,
+  createLinkedTag,
+  presentTag,
+} from '@test/support/tags';
 import { addThing, createTestInventory } from '@test/support/testInventory';
 
 let inventory: Inventory;
@@ -17,7 +24,11 @@ beforeEach(async () => {
 });
 
 function openDetail() {
-  return renderApp({ inventory, services, route: ['ThingDetail', { thingId }] });
+  return renderApp({
+    inventory,
+    services,
+    route: ['ThingDetail', { thingId }],
+  });
 }
 
 async function openLinkSheet() {
@@ -31,7 +42,9 @@ test('writes the link to a blank tag and shows it on Detail', async () => {
 
   await presentTag(services, tag);
 
-  expect(await screen.findByRole('button', { name: 'Tag linked · Unlink' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Tag linked · Unlink' }),
+  ).toBeOnTheScreen();
   expect(tag.uris).toEqual([`holdall://thing/${thingId}`]);
 });
 
@@ -39,14 +52,17 @@ test.each([
   ['notWritable', 'Tag is not writable'],
   ['tooSmall', 'This tag is too small for the link'],
   ['tagLost', 'The tag moved away too soon'],
-] as const)('stores no link when the write fails with %s', async (writeError, message) => {
-  await openLinkSheet();
+] as const)(
+  'stores no link when the write fails with %s',
+  async (writeError, message) => {
+    await openLinkSheet();
 
-  await presentTag(services, { ...createBlankTag(), writeError });
+    await presentTag(services, { ...createBlankTag(), writeError });
 
-  expect(await screen.findByText(message)).toBeOnTheScreen();
-  expect(inventory.catalog.getThing(thingId)?.hasTag).toBe(false);
-});
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+    expect(inventory.catalog.getThing(thingId)?.hasTag).toBe(false);
+  },
+);
 
 test.each([
   ['unavailable', 'NFC not available on this device'],
@@ -83,12 +99,17 @@ test('asks before it overwrites the tag of another Thing', async () => {
 
   await presentTag(services, tag);
 
-  expect(await screen.findByText("Tag already linked to 'Drill' — relink?")).toBeOnTheScreen();
+  expect(
+    await screen.findByText("Tag already linked to 'Drill' — relink?"),
+  ).toBeOnTheScreen();
   expect(tag.uris).toEqual([`holdall://thing/${drill.id}`]);
 });
 
 test('relinks the tag after confirmation', async () => {
-  const tag = await createLinkedTag(inventory, (await addThing(inventory, 'Drill')).id);
+  const tag = await createLinkedTag(
+    inventory,
+    (await addThing(inventory, 'Drill')).id,
+  );
   await openLinkSheet();
   await presentTag(services, tag);
 
@@ -99,15 +120,23 @@ test('relinks the tag after confirmation', async () => {
 });
 
 test('asks again when a third Thing’s tag follows the confirmation', async () => {
-  const drillTag = await createLinkedTag(inventory, (await addThing(inventory, 'Drill')).id);
-  const tentTag = await createLinkedTag(inventory, (await addThing(inventory, 'Tent')).id);
+  const drillTag = await createLinkedTag(
+    inventory,
+    (await addThing(inventory, 'Drill')).id,
+  );
+  const tentTag = await createLinkedTag(
+    inventory,
+    (await addThing(inventory, 'Tent')).id,
+  );
   await openLinkSheet();
   await presentTag(services, drillTag);
 
   await press('Relink');
   await presentTag(services, tentTag);
 
-  expect(await screen.findByText("Tag already linked to 'Tent' — relink?")).toBeOnTheScreen();
+  expect(
+    await screen.findByText("Tag already linked to 'Tent' — relink?"),
+  ).toBeOnTheScreen();
 });
 
 test('unlinks a tag from Detail', async () => {
@@ -117,5 +146,7 @@ test('unlinks a tag from Detail', async () => {
   await press('Tag linked · Unlink');
   await press('Unlink tag');
 
-  expect(await screen.findByRole('button', { name: 'Link tag' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Link tag' }),
+  ).toBeOnTheScreen();
 });

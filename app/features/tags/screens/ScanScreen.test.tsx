@@ -3,9 +3,16 @@ import { act, screen } from '@testing-library/react-native';
 import type { Inventory } from '@data/inventory/Inventory';
 import { createThingUrl } from '@data/tags/thingLinks';
 import { deleteThings } from '@data/things/deleteThings';
-import { createTestServices, type TestServices } from '@test/support/createTestServices';
+import {
+  createTestServices,
+  type TestServices,
+} from '@test/support/createTestServices';
 import { press, renderApp } from '@test/support/renderApp';
-import { createBlankTag, createLinkedTag, presentTag } from '@test/support/tags';
+import {
+  createBlankTag,
+  createLinkedTag,
+  presentTag,
+} from '@test/support/tags';
 import { addThing, createTestInventory } from '@test/support/testInventory';
 
 let inventory: Inventory;
@@ -35,7 +42,10 @@ test('opens the Thing of a linked tag', async () => {
 
   await presentTag(services, tag);
 
-  expect(navigation.getCurrentRoute()).toMatchObject({ name: 'ThingDetail', params: { thingId } });
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'ThingDetail',
+    params: { thingId },
+  });
 });
 
 test('leaves no session open after a scan', async () => {
@@ -79,7 +89,10 @@ describe('without NFC', () => {
 
     await showCode(createThingUrl(thingId, null));
 
-    expect(navigation.getCurrentRoute()).toMatchObject({ name: 'ThingDetail', params: { thingId } });
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: 'ThingDetail',
+      params: { thingId },
+    });
   });
 
   test('says that another QR code is not a label', async () => {
@@ -87,7 +100,9 @@ describe('without NFC', () => {
 
     await showCode('https://example.com/');
 
-    expect(screen.getByText('That code isn’t a Holdall label.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('That code isn’t a Holdall label.'),
+    ).toBeOnTheScreen();
   });
 
   test('offers the system settings when camera access is denied', async () => {
