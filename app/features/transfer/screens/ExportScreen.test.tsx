@@ -1,0 +1,95 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { StorageFullError } from '@data/errors';
+import { getStoredName } from '@data/records/attachment';
+import { createWorkshop } from '@test/support/backups';
+import { createTestServices } from '@test/support/createTestServices';
+import { press, pressTab, renderApp } from '@test/support/renderApp';
+
+it('tells a guest in Settings that this device holds the only copy', async () => {
+  await renderApp({
+    preferences: { lastExportAt: '2026-03-01T12:00:00.000Z' },
+  });
+
+  await pressTab('Settings');
+
+  expect(await screen.findByText(/holds the only copy/)).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: /^Export, Last export: Mar 1, 2026/ }),
+  ).toBeOnTheScreen();
+});
+
+it('hands the backup to the share sheet and records the date', async () => {
+  const { inventory } = await createWorkshop();
+  const { services, store } = await renderApp({ inventory, route: ['Export'] });
+
+  await press('Export backup');
+
+  await waitFor(() =>
+    expect(store.getState().preferences.lastExportAt).not.toBeNull(),
+  );
+  expect(services.sharing.sharedFiles).toMatchObject([
+    {
+      fileName: expect.stringMatching(/^Holdall backup \d{4}-\d\d-\d\d\.zip$/),
+      mime: 'application/zip',
+    },
+  ]);
+});
+
+it('records no date when the share sheet is dismissed', async () => {
+  const { services, store } = await renderApp({ route: ['Export'] });
+  services.sharing.isDismissed = true;
+
+  await press('Export backup');
+
+  expect(
+    await screen.findByRole('button', { name: 'Save or share' }),
+  ).toBeOnTheScreen();
+  expect(store.getState().preferences.lastExportAt).toBeNull();
+});
+
+it('names a missing file before anything is shared', async () => {
+  const { inventory, pdf } = await createWorkshop();
+  await inventory.files.remove(getStoredName(pdf));
+  const { services } = await renderApp({ inventory, route: ['Export'] });
+
+  await press('Export backup');
+
+  expect(await screen.findByText('Manual.pdf')).toBeOnTheScreen();
+  expect(services.sharing.sharedFiles).toEqual([]);
+});
+
+it('says when the device is out of storage', async () => {
+  const { inventory } = await createWorkshop();
+  const services = createTestServices(inventory);
+  jest
+    .spyOn(services.archiver, 'create')
+    .mockRejectedValue(new StorageFullError());
+  await renderApp({ inventory, services, route: ['Export'] });
+
+  await press('Export backup');
+
+  expect(await screen.findByText(/out of storage/)).toBeOnTheScreen();
+});
+
+it('shows progress and can be stopped', async () => {
+  const { services } = await renderApp({ route: ['Export'] });
+  jest.spyOn(services.archiver, 'create').mockImplementation(
+    (_fileName, _sources, { onProgress, signal }) =>
+      new Promise((_, reject) => {
+        onProgress?.(0.4);
+        signal?.addEventListener('abort', reject);
+      }),
+  );
+  await press('Export backup');
+  await screen.findByRole('progressbar', {
+    name: 'Packing your backup',
+    value: { now: 40 },
+  });
+
+  await press('Stop');
+
+  expect(
+    await screen.findByRole('button', { name: 'Export backup' }),
+  ).toBeOnTheScreen();
+});
