@@ -56,6 +56,17 @@ test('the tapped photo becomes the cover', async () => {
   expect(thing.coverPhotoId).toBe(photos[1]?.id);
 });
 
+test('removing the cover clears the choice', async () => {
+  const { inventory, pickFromLibrary } = await openEditor();
+  await pickFromLibrary(await createJpeg(), await createJpeg());
+  await press('Use photo 2 as the cover', 'radio');
+  await press('Remove photo 2');
+
+  await press('Save');
+
+  expect((await waitForThing(inventory, 'Drill')).coverPhotoId).toBeNull();
+});
+
 test('a photo from the camera is saved with its thumbnail', async () => {
   const { inventory } = await openEditor();
   await press('Camera');

@@ -25,7 +25,7 @@ interface PhotoStripProps {
   otherPhotoCount: number;
   coverPhotoId?: string | null;
   /** Lets a tap on a photo make it the cover. */
-  onChooseCover?(photoId: string): void;
+  onChooseCover?(photoId: string | null): void;
 }
 
 export function PhotoStrip({
@@ -55,6 +55,13 @@ export function PhotoStrip({
     void attachments.importSources(sources ?? [], importPhoto);
   }, 'Couldn’t add a photo');
 
+  function removePhoto(photoId: string): void {
+    attachments.removeDraft(photoId);
+    if (photoId === coverPhotoId) {
+      onChooseCover?.(null);
+    }
+  }
+
   return (
     <View style={styles.container}>
       <View style={styles.row}>
@@ -79,7 +86,7 @@ export function PhotoStrip({
                 onChooseCover={
                   hasCoverChoice ? () => onChooseCover(photo.id) : undefined
                 }
-                onRemove={() => attachments.removeDraft(photo.id)}
+                onRemove={() => removePhoto(photo.id)}
               />
             ))}
             {pendingCount > 0 && (

@@ -77,7 +77,9 @@ export function useRapidAdd(parentId: string | null): RapidAdd {
     if (await writeWithinLimit(() => saveThing(inventory, edit))) {
       haptics.play('success');
       setAddedIds(ids => [edit.id, ...ids]);
-      attachments.clearDrafts();
+      edit.attachments.added.forEach(photo =>
+        attachments.removeDraft(photo.id),
+      );
       form.reset();
       // Someone who takes photos needs the viewfinder next; someone who only types, the keyboard.
       if (edit.attachments.added.length > 0) {
