@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useContext, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
@@ -9,6 +9,7 @@ import { useTheme } from '@app/theme/useTheme';
 import { formatDate, getToday } from '@data/values/calendarDate';
 
 import { IconButton } from '../IconButton';
+import { RevealContext } from '../screen/RevealContext';
 import { FieldError } from './FieldError';
 import type { FieldProps } from './FieldProps';
 import { ValueField } from './ValueField';
@@ -36,6 +37,8 @@ export function DateField<Values extends FieldValues>({
   const { colors, colorScheme, isAndroid } = useTheme();
   const { field, fieldState } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
+  const pickerFrame = useRef<View>(null);
+  const revealView = useContext(RevealContext);
   const date: string | null = field.value || null;
   const today = getToday();
   const initialDate =
@@ -84,14 +87,21 @@ export function DateField<Values extends FieldValues>({
       />
       <FieldError message={fieldState.error?.message} />
       {isOpen && (
-        <DatePicker
-          value={initialDate}
-          minimumDate={minimumDate}
-          accentColor={colors.accent}
-          colorScheme={colorScheme}
-          onSelect={selectDate}
-          onDismiss={() => setIsOpen(false)}
-        />
+        <View
+          ref={pickerFrame}
+          onLayout={() =>
+            pickerFrame.current && revealView?.(pickerFrame.current)
+          }
+        >
+          <DatePicker
+            value={initialDate}
+            minimumDate={minimumDate}
+            accentColor={colors.accent}
+            colorScheme={colorScheme}
+            onSelect={selectDate}
+            onDismiss={() => setIsOpen(false)}
+          />
+        </View>
       )}
     </View>
   );

@@ -1,4 +1,4 @@
-import { useContext } from 'react';
+import { useCallback, useContext, useImperativeHandle, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import type { ReactElement, ReactNode, Ref } from 'react';
@@ -9,6 +9,8 @@ import { useKeyboardInset } from '@app/hooks/useKeyboardInset';
 import { useTheme } from '@app/theme/useTheme';
 import { SPACING } from '@data/design/tokens';
 
+import { RevealContext } from './RevealContext';
+
 export interface ScreenBodyProps {
   children: ReactNode;
   /** Turn it off when the content has its own list. The content then gets no padding. */
@@ -16,7 +18,7 @@ export interface ScreenBodyProps {
   /** Stays below the content and above the keyboard. */
   footer?: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: Ref<ScrollView | null>;
 }
 
 /** Keeps a screen's content clear of the keyboard and the home indicator. */
@@ -35,13 +37,41 @@ export function ScreenBody({
   // An iOS scroll view avoids the keyboard itself. An edge-to-edge Android window is never resized.
   const isInsetNative = !isAndroid && isScrollable && !footer;
 
+  const frame = useRef<View>(null);
+  const scrollView = useRef<ScrollView>(null);
+  const scrollOffset = useRef(0);
+  useImperativeHandle(scrollRef, () => scrollView.current);
+
+  const revealView = useCallback(
+    (view: View) => {
+      frame.current?.measureInWindow(
+        (_frameX, frameY, _frameWidth, frameHeight) =>
+          view.measureInWindow((_x, y, _width, height) => {
+            const hiddenHeight =
+              y + height + bottomInset - (frameY + frameHeight);
+            if (hiddenHeight > 0) {
+              scrollView.current?.scrollTo({
+                y: scrollOffset.current + hiddenHeight,
+              });
+            }
+          }),
+      );
+    },
+    [bottomInset],
+  );
+
   return (
     <View
+      ref={frame}
       style={[styles.fill, !isInsetNative && { paddingBottom: keyboardInset }]}
     >
       {isScrollable ? (
         <ScrollView
-          ref={scrollRef}
+          ref={scrollView}
+          scrollEventThrottle={16}
+          onScroll={event => {
+            scrollOffset.current = event.nativeEvent.contentOffset.y;
+          }}
           automaticallyAdjustKeyboardInsets={isInsetNative}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode={isInsetNative ? 'interactive' : 'none'}
@@ -51,7 +81,7 @@ export function ScreenBody({
             contentStyle,
           ]}
         >
-          {children}
+          <RevealContext value={revealView}>{children}</RevealContext>
         </ScrollView>
       ) : (
         <View style={[styles.fill, contentStyle]}>{children}</View>

@@ -42,10 +42,6 @@ export function OnboardingScreen(): ReactElement {
       <ScrollView
         bounces={false}
         style={{ backgroundColor: colors.background }}
-        contentContainerStyle={[
-          styles.content,
-          { paddingBottom: insets.bottom + SPACING.sm },
-        ]}
       >
         <View
           style={[
@@ -63,25 +59,33 @@ export function OnboardingScreen(): ReactElement {
           width={width}
           illustrationHeight={illustrationHeight}
         />
-        <View style={styles.buttons}>
-          <Button
-            label="Start without account"
-            onPress={() => finishOnboarding({ opensSignIn: false })}
-          />
-          <Button
-            label="Sign in"
-            variant="text"
-            onPress={() => finishOnboarding({ opensSignIn: true })}
-          />
-        </View>
       </ScrollView>
+      <View
+        style={[
+          styles.buttons,
+          {
+            backgroundColor: colors.background,
+            paddingBottom: insets.bottom + SPACING.sm,
+          },
+        ]}
+      >
+        <Button
+          label="Start without account"
+          onPress={() => finishOnboarding({ opensSignIn: false })}
+        />
+        <Button
+          label="Sign in"
+          variant="text"
+          onPress={() => finishOnboarding({ opensSignIn: true })}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: BRAND_COLORS.green },
-  content: { flexGrow: 1 },
+
   backdrop: {
     position: 'absolute',
     top: 0,
@@ -101,7 +105,6 @@ const styles = StyleSheet.create({
   },
   name: { color: BRAND_COLORS.cream },
   buttons: {
-    marginTop: 'auto',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.xxl,
   },

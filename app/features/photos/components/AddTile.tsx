@@ -12,10 +12,17 @@ import { tileStyles } from './tileStyles';
 interface AddTileProps {
   icon: IconName;
   label: string;
+  /** Shares the row's width, when there are no photos beside it. */
+  isWide: boolean;
   onPress(): void;
 }
 
-export function AddTile({ icon, label, onPress }: AddTileProps): ReactElement {
+export function AddTile({
+  icon,
+  label,
+  isWide,
+  onPress,
+}: AddTileProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Touchable
@@ -24,11 +31,12 @@ export function AddTile({ icon, label, onPress }: AddTileProps): ReactElement {
       style={[
         tileStyles.tile,
         styles.addTile,
+        isWide && styles.wide,
         { backgroundColor: colors.accentSoft },
       ]}
     >
       <Icon name={icon} size={24} color="accent" />
-      <Text variant="tab" weight="600" color="accent">
+      <Text variant={isWide ? 'badge' : 'tab'} weight="600" color="accent">
         {label}
       </Text>
     </Touchable>
@@ -37,4 +45,5 @@ export function AddTile({ icon, label, onPress }: AddTileProps): ReactElement {
 
 const styles = StyleSheet.create({
   addTile: { gap: 2 },
+  wide: { flex: 1 },
 });

@@ -41,6 +41,7 @@ export function PhotoStrip({
   const { drafts, pendingCount, errorMessage } = attachments;
   const photos = drafts.filter(draft => draft.type === 'photo');
   const cover = photos.find(photo => photo.id === coverPhotoId) ?? photos[0];
+  const isEmpty = photos.length + pendingCount === 0;
   const hasCoverChoice = onChooseCover !== undefined && photos.length > 1;
   const maxCount =
     LIMITS.photoCount - otherPhotoCount - photos.length - pendingCount;
@@ -65,7 +66,7 @@ export function PhotoStrip({
   return (
     <View style={styles.container}>
       <View style={styles.row}>
-        {photos.length + pendingCount > 0 && (
+        {!isEmpty && (
           <ScrollView
             ref={scrollView}
             horizontal
@@ -102,11 +103,13 @@ export function PhotoStrip({
         <AddTile
           icon="camera-outline"
           label="Camera"
+          isWide={isEmpty}
           onPress={() => addPhotos.run('camera')}
         />
         <AddTile
           icon="image-outline"
           label="Library"
+          isWide={isEmpty}
           onPress={() => addPhotos.run('library')}
         />
       </View>

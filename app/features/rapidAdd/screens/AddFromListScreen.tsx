@@ -37,7 +37,7 @@ export function AddFromListScreen({
   const nameCount = parseNameList(
     useWatch({ control: form.control, name: 'names' }),
   ).length;
-  const { limitError, writeWithinLimit } = useThingLimitGuard();
+  const { writeWithinLimit } = useThingLimitGuard();
   const { allowRemoval } = useDiscardConfirmation(nameCount > 0);
   const availableCount = (thingLimit ?? Infinity) - thingCount;
   const path = inventory.catalog.formatPath(parentId);
@@ -50,9 +50,10 @@ export function AddFromListScreen({
       return;
     }
     const remainingNames = names.slice(addedCount);
-    showToast({ message: `Added ${formatCount(fieldsList.length, 'Thing')}` });
+
     form.setValue('names', remainingNames.join('\n'));
     if (remainingNames.length === 0) {
+      showToast({ message: `Added ${formatCount(addedCount, 'Thing')}` });
       allowRemoval();
       navigation.goBack();
     }
@@ -68,8 +69,24 @@ export function AddFromListScreen({
     onPress: () => add.run(availableCount),
   };
 
+  const limitBanner = form.formState.isSubmitted &&
+    nameCount > Math.max(availableCount, 0) && (
+      <Banner
+        isAlert
+        tone="warning"
+        icon="lock-outline"
+        title={`${formatCount(nameCount, 'name')} not added yet`}
+        message={`The Free plan holds up to ${thingLimit} Things.`}
+        actions={[
+          { label: 'See plans', onPress: () => add.run(nameCount) },
+          ...(availableCount > 0 ? [addAvailableAction] : []),
+        ]}
+      />
+    );
+
   return (
     <ModalScreen
+      footer={limitBanner}
       isForm
       title="Paste a list"
       confirm={{
@@ -78,18 +95,6 @@ export function AddFromListScreen({
         isLoading: add.isRunning,
       }}
     >
-      {limitError && nameCount > availableCount && (
-        <Banner
-          tone="warning"
-          icon="lock-outline"
-          title={`${formatCount(nameCount, 'name')} not added yet`}
-          message={limitError.message}
-          actions={[
-            { label: 'See plans', onPress: () => add.run(nameCount) },
-            ...(availableCount > 0 ? [addAvailableAction] : []),
-          ]}
-        />
-      )}
       <FormGroup
         footer={`${nameCount === 0 ? 'Each line becomes an item' : `Adds ${formatCount(nameCount, 'item')}`}${path && ` in ${path}`}.`}
       >
