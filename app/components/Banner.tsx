@@ -22,7 +22,9 @@ interface BannerProps {
   /** Makes the whole banner a button with a chevron. */
   onPress?(): void;
   /** The first action is the primary one. */
-  actions?: { label: string; onPress(): void }[];
+  actions?: { label: string; onPress(): void; isDisabled?: boolean }[];
+  /** Content between the message and the actions. */
+  children?: ReactNode;
   /** Announces the banner when it appears. For the result of a user's action. */
   isAlert?: boolean;
 }
@@ -35,6 +37,7 @@ export function Banner({
   leading,
   onPress,
   actions = [],
+  children,
   isAlert = false,
 }: BannerProps): ReactElement {
   const { colors, radii, isLargeText } = useTheme();
@@ -72,6 +75,7 @@ export function Banner({
   return (
     <View role={isAlert ? 'alert' : undefined} style={style}>
       {summary}
+      {children}
       {actions.length > 0 && (
         <View style={[styles.actions, !isLargeText && styles.actionsInRow]}>
           {actions.map((action, index) => (

@@ -1,7 +1,7 @@
-import { useCallback, useContext, useImperativeHandle, useRef } from 'react';
+import { useCallback, useContext, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ReactElement, ReactNode, RefObject } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -18,7 +18,7 @@ export interface ScreenBodyProps {
   /** Stays below the content and above the keyboard. */
   footer?: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
-  scrollRef?: Ref<ScrollView | null>;
+  scrollRef?: RefObject<ScrollView | null>;
 }
 
 /** Keeps a screen's content clear of the keyboard and the home indicator. */
@@ -38,9 +38,9 @@ export function ScreenBody({
   const isInsetNative = !isAndroid && isScrollable && !footer;
 
   const frame = useRef<View>(null);
-  const scrollView = useRef<ScrollView>(null);
+  const ownScrollRef = useRef<ScrollView>(null);
+  const scrollView = scrollRef ?? ownScrollRef;
   const scrollOffset = useRef(0);
-  useImperativeHandle(scrollRef, () => scrollView.current);
 
   const revealView = useCallback(
     (view: View) => {
@@ -57,7 +57,7 @@ export function ScreenBody({
           }),
       );
     },
-    [bottomInset],
+    [bottomInset, scrollView],
   );
 
   return (
