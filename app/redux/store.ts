@@ -1,8 +1,11 @@
 import { combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
 
+import { sessionSlice } from '@data/account/sessionSlice';
+import { syncSlice } from '@data/sync/syncSlice';
+
 import { type Preferences, preferencesSlice } from './preferencesSlice';
 
-const reducer = combineSlices(preferencesSlice);
+const reducer = combineSlices(preferencesSlice, sessionSlice, syncSlice);
 
 export type RootState = ReturnType<typeof reducer>;
 

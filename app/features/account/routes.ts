@@ -3,7 +3,6 @@ export type AccountRoutes = {
   Account: undefined;
   FreeUpSpace: undefined;
   DeleteAccount: undefined;
-  Conflict: { thingId: string };
 };
 
 export type AccountResults = {

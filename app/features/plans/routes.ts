@@ -1,5 +1,5 @@
 export type PlansRoutes = {
-  Plans: { reason?: 'thingLimit' | 'storageQuota' } | undefined;
+  Plans: { reason?: 'thingLimit' } | undefined;
 };
 
 export type PlansResults = {

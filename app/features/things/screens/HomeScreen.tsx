@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Fab } from '@app/components/Fab';
 import { Screen } from '@app/components/screen/Screen';
+import { useSyncRefreshControl } from '@app/features/account/hooks/useSyncRefreshControl';
 import { SelectionBar } from '@app/features/selection/components/SelectionBar';
 import { useSelection } from '@app/features/selection/hooks/useSelection';
 import { useAnnouncement } from '@app/hooks/useAnnouncement';
@@ -22,6 +23,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { filter, hasFilters } = filterState;
   const things = useThingList(usePreferences().sort, filter);
   const selection = useSelection();
+  const refreshControl = useSyncRefreshControl();
   const isNarrowed = hasFilters || filter.query.trim() !== '';
   useAnnouncement(isNarrowed ? formatCount(things.length, 'result') : null);
 
@@ -46,6 +48,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
         things={things}
         query={filter.query}
         selection={selection}
+        refreshControl={refreshControl}
         header={
           <HomeHeader
             filterState={filterState}

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
 import { Text } from '@app/components/Text';
+import { ThingNotices } from '@app/features/account/components/notices/ThingNotices';
 import { OverdueBanners } from '@app/features/maintenance/components/OverdueBanners';
 import { useServices } from '@app/services/useServices';
 import { SPACING } from '@data/design/tokens';
@@ -40,6 +41,7 @@ export function DetailOverview({ thing }: { thing: Thing }): ReactElement {
         </Text>
       </View>
       <Breadcrumb thingId={thing.id} />
+      <ThingNotices thingId={thing.id} />
       <OverdueBanners thingId={thing.id} />
       <FactsCard thing={thing} />
       <DetailsGroup

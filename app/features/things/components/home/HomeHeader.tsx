@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
 import { LargeTitle } from '@app/components/screen/LargeTitle';
+import { HomeNotices } from '@app/features/account/components/notices/HomeNotices';
 import { ScanButton } from '@app/features/tags/components/ScanButton';
 import { SPACING } from '@data/design/tokens';
 import { useThingUsage } from '@data/hooks/useInventory';
@@ -34,6 +35,7 @@ export function HomeHeader({
           </>
         }
       />
+      <HomeNotices />
       {hasThings && (
         <View>
           <SearchBar

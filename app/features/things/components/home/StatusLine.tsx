@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
+import { SyncStatusLabel } from '@app/features/account/components/SyncStatusLabel';
 import { useThingUsage } from '@data/hooks/useInventory';
 
 /** The sync status, and the plan usage on a plan with a limit. */
@@ -10,10 +10,7 @@ export function StatusLine(): ReactElement {
   const { thingCount, thingLimit } = useThingUsage();
   return (
     <View style={styles.line}>
-      <Icon name="cellphone" size={16} />
-      <Text variant="subtitle" color="textSecondary">
-        Local only
-      </Text>
+      <SyncStatusLabel variant="subtitle" />
       {thingLimit !== null && (
         <>
           <Text aria-hidden variant="subtitle" color="textSecondary">

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { ListGroup } from '@app/components/list/ListGroup';
+import { ProgressBar } from '@app/components/ProgressBar';
+import { formatCount } from '@data/values/formatCount';
+
+import type { Download } from '../hooks/useLocalDataCheck';
+
+export function DownloadProgress({
+  download: { completedCount, totalCount, cancel },
+}: {
+  download: Download;
+}): ReactElement {
+  return (
+    <ListGroup>
+      <ListGroup.Row
+        title="Downloading"
+        value={`${completedCount} of ${formatCount(totalCount, 'file')}`}
+      >
+        <ProgressBar
+          label="Download progress"
+          value={completedCount}
+          max={totalCount}
+        />
+      </ListGroup.Row>
+      <ListGroup.ActionRow title="Cancel download" onPress={cancel} />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+
+import { ListGroup } from '@app/components/list/ListGroup';
+import { useAction } from '@app/hooks/useAction';
+import { useServices } from '@app/services/useServices';
+import { useToday } from '@data/hooks/useToday';
+import { describeInstant } from '@data/sync/describeSync';
+import { useSyncClient, useSyncState } from '@data/sync/useSync';
+import { formatCount } from '@data/values/formatCount';
+
+import { SyncStatusLabel } from './SyncStatusLabel';
+
+export function SyncGroup(): ReactElement {
+  const client = useSyncClient();
+  const { locale } = useServices();
+  const today = useToday();
+  const { status, errorMessage, lastSyncAt, unsyncedCount } = useSyncState(
+    state => state,
+  );
+  const syncNow = useAction(() => client.syncNow());
+  const offlineMessage =
+    unsyncedCount > 0
+      ? `${formatCount(unsyncedCount, 'change')} will sync when you’re back online.`
+      : 'Holdall works offline, and syncs when you’re back online.';
+
+  return (
+    <ListGroup
+      header="Sync"
+      footer={
+        status === 'offline' ? offlineMessage : (errorMessage ?? undefined)
+      }
+    >
+      <ListGroup.Row
+        title="Status"
+        trailing={<SyncStatusLabel variant="body" />}
+      />
+      <ListGroup.Row
+        title="Last sync"
+        value={
+          lastSyncAt ? describeInstant(lastSyncAt, today, locale) : 'Not yet'
+        }
+      />
+      <ListGroup.ActionRow
+        title="Sync now"
+        icon="sync"
+        isLoading={syncNow.isRunning}
+        onPress={syncNow.run}
+      />
+    </ListGroup>
+  );
+}

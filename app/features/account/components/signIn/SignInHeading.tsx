@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+
+import { Logomark } from '@app/components/Logomark';
+import { Text } from '@app/components/Text';
+import { SPACING } from '@data/design/tokens';
+
+export function SignInHeading({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <View style={styles.heading}>
+      <Logomark size={64} />
+      <Text role="heading" variant="title" align="center" style={styles.title}>
+        {title}
+      </Text>
+      <Text color="textSecondary" align="center">
+        {children}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.md,
+  },
+  title: { marginTop: SPACING.md },
+});

@@ -1,0 +1,97 @@
+import { useState } from 'react';
+
+import { useAppNavigation } from '@app/navigation/useAppNavigation';
+import { useServices } from '@app/services/useServices';
+import { measureStoredData } from '@data/account/storedData';
+import { useInventory } from '@data/hooks/useInventory';
+import { useSession, useSyncClient } from '@data/sync/useSync';
+import { formatBytes, formatCount } from '@data/values/formatCount';
+
+export interface Download {
+  completedCount: number;
+  totalCount: number;
+  cancel(): void;
+}
+
+interface LocalDataCheck {
+  /** Offers to download the cloud-only files. Resolves with whether to continue. */
+  confirmKeep(): Promise<boolean>;
+  /** Offers to sync or export what only this device has. Resolves with whether to continue. */
+  confirmWipe(): Promise<boolean>;
+  download: Download | null;
+}
+
+/** The questions that prevent a loss of data when the device leaves an account. */
+export function useLocalDataCheck(): LocalDataCheck {
+  const { dialogs } = useServices();
+  const { database } = useInventory();
+  const client = useSyncClient();
+  const navigation = useAppNavigation();
+  const isSignedIn = useSession().status === 'signedIn';
+  const [download, setDownload] = useState<Download | null>(null);
+
+  /** Returns false when the user cancels. */
+  async function downloadFiles(): Promise<boolean> {
+    const controller = new AbortController();
+    const cancel = (): void => controller.abort();
+    try {
+      await client.downloadCloudOnlyFiles({
+        signal: controller.signal,
+        onProgress: progress => setDownload({ ...progress, cancel }),
+      });
+    } finally {
+      setDownload(null);
+    }
+    return !controller.signal.aborted;
+  }
+
+  async function confirmKeep(isRetry = false): Promise<boolean> {
+    const { count, bytes } = (await measureStoredData(database)).cloudOnlyFiles;
+    if (count === 0) {
+      return true;
+    }
+    const files = formatCount(count, 'file');
+    const choice = await dialogs.showAlert({
+      title: isRetry
+        ? `Couldn’t download ${files}`
+        : `Download ${files} first?`,
+      message: `${formatBytes(bytes)} of your photos and files are in the cloud and not on this device.`,
+      actions: [
+        { id: 'download', label: isRetry ? 'Try again' : 'Download' },
+        { id: 'skip', label: 'Continue without them', isDestructive: true },
+      ],
+    });
+    return choice === 'download'
+      ? (await downloadFiles()) && confirmKeep(true)
+      : choice === 'skip';
+  }
+
+  async function confirmWipe(canSync = isSignedIn): Promise<boolean> {
+    const stored = await measureStoredData(database);
+    if (stored.deviceOnlyRecordCount + stored.deviceOnlyFiles.count === 0) {
+      return true;
+    }
+    const records = formatCount(stored.deviceOnlyRecordCount, 'record');
+    const files = formatCount(stored.deviceOnlyFiles.count, 'file');
+    const choice = await dialogs.showAlert({
+      title: 'Some data is only on this device',
+      message: `${records} and ${files} have not synced. Removing them can’t be undone.`,
+      actions: [
+        canSync
+          ? { id: 'sync', label: 'Sync first' }
+          : { id: 'export', label: 'Export first' },
+        { id: 'wipe', label: 'Remove anyway', isDestructive: true },
+      ],
+    });
+    if (choice === 'sync') {
+      await client.syncNow();
+      return confirmWipe(false);
+    }
+    if (choice === 'export') {
+      navigation.navigate('Export');
+    }
+    return choice === 'wipe';
+  }
+
+  return { confirmKeep, confirmWipe, download };
+}

@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+
+import { TextLink } from '@app/components/TextLink';
+import { useAction } from '@app/hooks/useAction';
+import { useServices } from '@app/services/useServices';
+import { SPACING } from '@data/design/tokens';
+
+export function LegalLinks(): ReactElement {
+  const { config, links } = useServices();
+  const openPage = useAction((path: string) =>
+    links.openUrl(config.apiUrl + path),
+  );
+  return (
+    <View style={styles.links}>
+      <TextLink label="Terms" onPress={() => openPage.run('/terms')} />
+      <TextLink label="Privacy" onPress={() => openPage.run('/privacy')} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.xxxl },
+});

@@ -1,0 +1,67 @@
+import { Image, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+
+import cityBike from '@app/assets/pictures/city-bike.jpg';
+import filmCamera from '@app/assets/pictures/film-camera.jpg';
+import mantelClock from '@app/assets/pictures/mantel-clock.jpg';
+import violin from '@app/assets/pictures/violin.jpg';
+import { Logomark } from '@app/components/Logomark';
+import { Text } from '@app/components/Text';
+import { SPACING } from '@data/design/tokens';
+
+const LOGO_SIZE = 82;
+
+const PICTURES = [
+  { source: violin, size: 60, x: -126, y: 10, rotate: '-10deg' },
+  { source: mantelClock, size: 60, x: 126, y: 10, rotate: '10deg' },
+  { source: cityBike, size: 68, x: -71, y: 2, rotate: '-5deg' },
+  { source: filmCamera, size: 68, x: 71, y: 2, rotate: '5deg' },
+];
+
+export function PlansHeading({
+  title,
+  message,
+}: {
+  title: string;
+  message: string;
+}): ReactElement {
+  return (
+    <View style={styles.heading}>
+      <View aria-hidden style={styles.pictures}>
+        {PICTURES.map(({ source, size, x, y, rotate }) => (
+          <Image
+            key={x}
+            source={source}
+            style={[
+              styles.picture,
+              {
+                width: size,
+                height: size,
+                transform: [{ translateX: x }, { translateY: y }, { rotate }],
+              },
+            ]}
+          />
+        ))}
+        <View>
+          <Logomark size={LOGO_SIZE} />
+        </View>
+      </View>
+      <Text role="heading" variant="title" align="center">
+        {title}
+      </Text>
+      <Text color="textSecondary" align="center">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: SPACING.xs, paddingBottom: SPACING.xs },
+  pictures: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: SPACING.md,
+  },
+  picture: { position: 'absolute', borderRadius: 14 },
+});

@@ -1,0 +1,107 @@
+import { useState } from 'react';
+
+import type { Tone } from '@app/components/tones';
+import { type Action, useAction } from '@app/hooks/useAction';
+import type { Entitlement } from '@app/services/Billing';
+import { useServices } from '@app/services/useServices';
+import { ApiError, hasCode, OfflineError } from '@data/api/ApiError';
+import { getErrorMessage } from '@data/errors';
+import { useSyncClient } from '@data/sync/useSync';
+
+interface PurchaseNotice {
+  tone: Tone;
+  title: string;
+  message: string;
+}
+
+const NOTICES = {
+  pending: {
+    tone: 'warning',
+    title: 'Your purchase is waiting for approval',
+    message: 'Plus starts as soon as the store confirms it.',
+  },
+  creditedLater: {
+    tone: 'warning',
+    title: 'Your purchase went through',
+    message: 'We couldn’t confirm it yet. Plus starts as soon as we can.',
+  },
+  storeFailed: {
+    tone: 'danger',
+    title: 'The store couldn’t complete that',
+    message: 'Your plan hasn’t changed. Please try again.',
+  },
+  nothingToRestore: {
+    tone: 'neutral',
+    title: 'No subscription to restore',
+    message: 'This store account has no active Holdall Plus subscription.',
+  },
+} satisfies Record<string, PurchaseNotice>;
+
+function describeCreditFailure(error: unknown): PurchaseNotice {
+  if (hasCode(error, 'purchase_pending')) {
+    return NOTICES.pending;
+  }
+  const isTransient =
+    error instanceof OfflineError ||
+    (error instanceof ApiError && error.status >= 500);
+  return isTransient
+    ? NOTICES.creditedLater
+    : {
+        tone: 'danger',
+        title: 'Your plan hasn’t changed',
+        message: getErrorMessage(error),
+      };
+}
+
+interface Purchase {
+  buy: Action<[packageId: string, accountId: string]>;
+  restore: Action<[]>;
+  /** The outcome of the last attempt, unless it granted Plus or was cancelled. */
+  notice: PurchaseNotice | null;
+}
+
+export function usePurchase(): Purchase {
+  const { billing } = useServices();
+  const client = useSyncClient();
+  const [notice, setNotice] = useState<PurchaseNotice | null>(null);
+
+  function credit(entitlement: Entitlement): Promise<PurchaseNotice | null> {
+    return client
+      .creditPurchase(entitlement)
+      .then(
+        ({ plan }) => (plan === 'plus' ? null : NOTICES.nothingToRestore),
+        describeCreditFailure,
+      );
+  }
+
+  async function buy(
+    packageId: string,
+    accountId: string,
+  ): Promise<PurchaseNotice | null> {
+    const result = await billing.purchase(packageId, accountId);
+    if (result.status === 'purchased') {
+      return credit(result.entitlement);
+    }
+    return result.status === 'pending' ? NOTICES.pending : null;
+  }
+
+  async function restore(): Promise<PurchaseNotice | null> {
+    const entitlement = await billing.restore();
+    return entitlement ? credit(entitlement) : NOTICES.nothingToRestore;
+  }
+
+  async function showOutcome(
+    attempt: Promise<PurchaseNotice | null>,
+  ): Promise<void> {
+    setNotice(null);
+    setNotice(await attempt.catch(() => NOTICES.storeFailed));
+  }
+
+  return {
+    notice,
+    buy: useAction((packageId: string, accountId: string) =>
+      showOutcome(buy(packageId, accountId)),
+    ),
+    restore: useAction(() => showOutcome(restore())),
+  };
+}
