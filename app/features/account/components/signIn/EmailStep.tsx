@@ -55,10 +55,8 @@ export function EmailStep({
           autoFocus
           inputMode="email"
           autoComplete="email"
-          textContentType="emailAddress"
           autoCapitalize="none"
           autoCorrect={false}
-          returnKeyType="send"
           onSubmitEditing={() => submit.run()}
         />
       </FormGroup>
