@@ -1,0 +1,36 @@
+import { type Browser, expect, type Page } from '@playwright/test';
+
+import { fillField, getText, launchPhone, tap } from './phone';
+import { getSignInCode } from './server';
+
+/** Submits the email step of the open sign-in screen, and returns the mailed code. */
+export async function requestCode(page: Page, email: string) {
+  await fillField(page, 'Email', email);
+  await tap(page, 'Send code');
+  await expect(getText(page, 'Check your email')).toBeVisible();
+  return getSignInCode(email);
+}
+
+export async function enterSignIn(page: Page, email: string) {
+  await fillField(page, 'Code', await requestCode(page, email));
+}
+
+export function openSignIn(page: Page) {
+  return page.evaluate(() => window.preview.navigation.navigate('SignIn'));
+}
+
+/** Signs in from Home, and waits for the first sync. */
+export async function signInPhone(page: Page, email: string) {
+  await openSignIn(page);
+  await enterSignIn(page, email);
+  await expect(getText(page, 'Check your email')).toBeHidden();
+  await expect(getText(page, 'Synced')).toBeVisible();
+}
+
+/** Launches the app on another device, with its own storage, and signs in. */
+export async function launchSecondPhone(browser: Browser, email: string) {
+  const page = await browser.newPage();
+  await launchPhone(page);
+  await signInPhone(page, email);
+  return page;
+}

@@ -1,0 +1,102 @@
+import { type Browser, expect, type Page, test } from '@playwright/test';
+
+import { launchSecondPhone, signInPhone } from './support/account';
+import { addThing, saveEditor } from './support/editor';
+import {
+  fillField,
+  getControl,
+  getText,
+  launchPhone,
+  setAirplaneMode,
+  tap,
+} from './support/phone';
+import { createAccount } from './support/server';
+
+/** Returns a second phone. Both phones show Home with the same drill. */
+async function shareDrill(page: Page, browser: Browser) {
+  const { account } = await createAccount();
+  await launchPhone(page);
+  await addThing(page, 'Drill');
+  await tap(page, 'Back');
+  await signInPhone(page, account.email);
+  return launchSecondPhone(browser, account.email);
+}
+
+async function editNotes(page: Page, notes: string) {
+  await tap(page, /^Drill/);
+  await tap(page, 'Edit');
+  await fillField(page, 'Notes', notes);
+  await saveEditor(page);
+  await tap(page, 'Back');
+}
+
+test("an offline edit reaches another device's open Detail screen", async ({
+  page,
+  browser,
+}) => {
+  const secondPage = await shareDrill(page, browser);
+  await tap(secondPage, /^Drill/);
+  await setAirplaneMode(page, true);
+  await editNotes(page, 'Charge monthly');
+  await expect(getText(page, 'Offline')).toBeVisible();
+
+  // The push is held until the test has seen Syncing.
+  await page.route('**/sync/push', async route => {
+    await expect(getText(page, 'Syncing')).toBeVisible();
+    await route.continue();
+  });
+  await setAirplaneMode(page, false);
+
+  await expect(getText(secondPage, 'Charge monthly')).toBeVisible();
+  await expect(getText(page, 'Synced')).toBeVisible();
+});
+
+test('the edit that loses a conflict can be restored', async ({
+  page,
+  browser,
+}) => {
+  const secondPage = await shareDrill(page, browser);
+  await setAirplaneMode(page, true);
+  await editNotes(page, 'Older edit');
+  await editNotes(secondPage, 'Newer edit');
+  await expect(getText(secondPage, 'Synced')).toBeVisible();
+  await setAirplaneMode(page, false);
+
+  await tap(secondPage, /^“Drill” was edited on two devices/);
+  await expect(getText(secondPage, 'Now: Newer edit')).toBeVisible();
+  await tap(secondPage, 'Restore');
+
+  await expect(getText(secondPage, 'Edited on two devices')).toBeHidden();
+  await tap(page, /^Drill/);
+  await expect(getText(page, 'Newer edit')).toBeHidden();
+  await expect(getText(page, 'Older edit')).toBeVisible();
+});
+
+test('Home offers to restore an edited Thing that another device deleted', async ({
+  page,
+  browser,
+}) => {
+  const secondPage = await shareDrill(page, browser);
+  await setAirplaneMode(page, true);
+  await editNotes(page, 'Still have it');
+  await tap(secondPage, /^Drill/);
+  await tap(secondPage, 'Delete Thing');
+  await tap(secondPage, 'Delete');
+  await expect(getText(secondPage, 'Synced')).toBeVisible();
+  await setAirplaneMode(page, false);
+
+  await tap(page, 'Restore');
+
+  await expect(getControl(secondPage, /^Drill/)).toBeVisible();
+});
+
+test('a new device shows the photos of the account', async ({ page }) => {
+  const { account } = await createAccount({ hasHousehold: true });
+  await launchPhone(page);
+
+  await signInPhone(page, account.email);
+
+  await expect(
+    getControl(page, /^Film camera/).locator('img'),
+  ).not.toHaveJSProperty('naturalWidth', 0);
+});
