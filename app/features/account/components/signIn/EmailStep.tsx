@@ -57,6 +57,7 @@ export function EmailStep({
           autoComplete="email"
           autoCapitalize="none"
           autoCorrect={false}
+          enterKeyHint="send"
           onSubmitEditing={() => submit.run()}
         />
       </FormGroup>
