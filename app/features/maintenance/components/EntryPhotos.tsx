@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { Picture } from '@app/components/Picture';
 import { Touchable } from '@app/components/Touchable';

@@ -1,0 +1,66 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { PDF_CONTENT } from '@test/support/maintenance';
+import { press, renderApp } from '@test/support/renderApp';
+import {
+  addThing,
+  createSourceFile,
+  createTestInventory,
+} from '@test/support/testInventory';
+
+async function addFilesOnDetail(contentsByName: Record<string, string>) {
+  const inventory = await createTestInventory();
+  const { id: thingId } = await addThing(inventory, 'Drill');
+  const app = await renderApp({
+    inventory,
+    route: ['ThingDetail', { thingId }],
+  });
+  app.services.documentPicker.selection = await Promise.all(
+    Object.entries(contentsByName).map(([name, content]) =>
+      createSourceFile(inventory.files, name, content),
+    ),
+  );
+  await press('Add PDF');
+  return app;
+}
+
+test('a file of the wrong type is refused by name, and the others are added', async () => {
+  await addFilesOnDetail({ 'notes.txt': 'text', 'receipt.pdf': PDF_CONTENT });
+
+  expect(await screen.findByText('receipt.pdf')).toBeOnTheScreen();
+  expect(screen.getByText("“notes.txt” isn't a PDF.")).toBeOnTheScreen();
+});
+
+test('a PDF opens, and is shared under its own name', async () => {
+  const { services } = await addFilesOnDetail({ 'receipt.pdf': PDF_CONTENT });
+  await press(/^receipt\.pdf/);
+
+  await press('Share');
+
+  const { uri } = screen.getByTestId('pdf-view').props;
+  expect(services.sharing.sharedFiles).toEqual([
+    { uri, fileName: 'receipt.pdf', mime: 'application/pdf' },
+  ]);
+});
+
+test('a PDF that cannot be shown says what to do', async () => {
+  await addFilesOnDetail({ 'receipt.pdf': PDF_CONTENT });
+  await press(/^receipt\.pdf/);
+  const view = await screen.findByTestId('pdf-view');
+
+  await act(async () => view.props.onError(new Error('Password required')));
+
+  expect(
+    screen.getByText(/Share it to open it in another app/),
+  ).toBeOnTheScreen();
+});
+
+test('deleting a PDF removes its file', async () => {
+  const { inventory } = await addFilesOnDetail({ 'receipt.pdf': PDF_CONTENT });
+  await press('Remove receipt.pdf');
+
+  await press('Delete');
+
+  await screen.findByText('No files yet');
+  expect(await inventory.files.listNames()).toEqual([]);
+});
