@@ -19,6 +19,7 @@ import { getRegionalSettings } from './locale';
 import { createNetwork } from './network';
 import { createNfc } from './nfc';
 import { notifications } from './notifications';
+import { pdfPrinter } from './pdfPrinter';
 import { photoLibrary } from './photoLibrary';
 import { createPreferenceStorage } from './preferenceStorage';
 import { sharing } from './sharing';
@@ -48,6 +49,7 @@ export function createNativeServices(config: AppConfig): Services {
     network: createNetwork(),
     preferenceStorage: createPreferenceStorage(),
     sharing,
+    pdfPrinter,
     billing,
     dialogs,
     haptics,

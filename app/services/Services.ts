@@ -19,6 +19,7 @@ import type { Links } from './Links';
 import type { NativeViews } from './NativeViews';
 import type { Nfc } from './Nfc';
 import type { Notifications } from './Notifications';
+import type { PdfPrinter } from './PdfPrinter';
 import type { DocumentPicker, PhotoLibrary } from './Pickers';
 
 export interface AppConfig {
@@ -50,6 +51,7 @@ export interface Services {
   network: Network;
   preferenceStorage: PreferenceStorage;
   sharing: Sharing;
+  pdfPrinter: PdfPrinter;
   billing: Billing;
   dialogs: Dialogs;
   haptics: Haptics;

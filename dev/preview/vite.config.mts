@@ -2,6 +2,7 @@ import path from 'node:path';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 
+import { createPrintPlugin } from '../pdf/printPlugin.mts';
 import { createWorkletsPlugin } from './workletsPlugin.mts';
 
 const projectDirectory = path.resolve(import.meta.dirname, '../..');
@@ -26,7 +27,7 @@ export default defineConfig(({ mode }) => {
   return {
     root: import.meta.dirname,
     cacheDir: path.join(projectDirectory, '.local/vite/preview'),
-    plugins: [react(), createWorkletsPlugin()],
+    plugins: [react(), createWorkletsPlugin(), createPrintPlugin()],
     define,
     resolve: {
       extensions,

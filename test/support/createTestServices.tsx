@@ -3,6 +3,7 @@ import { Platform, View } from 'react-native';
 import type { Services } from '@app/services/Services';
 import type { Inventory } from '@data/inventory/Inventory';
 import { createFakes } from '@dev/fakes/createFakes';
+import { FakePdfPrinter } from '@dev/fakes/FakePdfPrinter';
 import { FakePicker, FakeSharing } from '@dev/fakes/FakePickers';
 import { createMemoryStore } from '@dev/fakes/FakeStorage';
 import { createFakeViews } from '@dev/fakes/views/createFakeViews';
@@ -47,6 +48,7 @@ export function createTestServices(inventory: Inventory) {
     photoLibrary: new FakePicker(),
     documentPicker: new FakePicker(),
     sharing: new FakeSharing(),
+    pdfPrinter: new FakePdfPrinter(),
     views,
   } satisfies Services;
 }

@@ -1,6 +1,7 @@
 import type { Services } from '@app/services/Services';
 import type { Fakes } from '@dev/fakes/createFakes';
 import { createFakeViews } from '@dev/fakes/views/createFakeViews';
+import { previewPdfPrinter } from '@dev/pdf/previewPdfPrinter';
 import type { BlobFileStore } from '@web/files/BlobFileStore';
 import { canvasImageResizer } from '@web/files/canvasImageResizer';
 import { createBlobArchiver } from '@web/files/createBlobArchiver';
@@ -31,6 +32,7 @@ export function createPreviewServices(
     photoLibrary,
     documentPicker,
     sharing,
+    pdfPrinter: previewPdfPrinter,
     views: { ...createFakeViews(fakes.camera), HtmlView, PdfView },
   };
 }

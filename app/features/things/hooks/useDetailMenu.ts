@@ -41,6 +41,11 @@ export function useDetailMenu(
       label: 'Print label',
       onSelect: () => navigate('Labels', { thingIds: [id] }),
     },
+    hasChildren && {
+      id: 'contentsSheet',
+      label: 'Print contents sheet',
+      onSelect: () => navigate('ContentsSheet', { thingId: id }),
+    },
     {
       id: 'report',
       label: 'Insurance report',

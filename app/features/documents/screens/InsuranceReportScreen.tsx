@@ -1,0 +1,122 @@
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '@app/components/EmptyState';
+import { ErrorState } from '@app/components/ErrorState';
+import { FormGroup } from '@app/components/form/FormGroup';
+import { SelectField } from '@app/components/form/SelectField';
+import { TextField } from '@app/components/form/TextField';
+import { LoadingState } from '@app/components/LoadingState';
+import { ModalScreen } from '@app/components/screen/ModalScreen';
+import type { ScreenProps } from '@app/navigation/routes';
+import { useServices } from '@app/services/useServices';
+import { PAPER_OPTIONS } from '@data/documents/paper';
+import {
+  describeUnavailablePhotos,
+  useReportForm,
+} from '@data/documents/report/useReportForm';
+
+import { CreatePdfButton } from '../components/CreatePdfButton';
+import { EvidenceGroup } from '../components/EvidenceGroup';
+import { ReportProgress } from '../components/ReportProgress';
+import { ReportTotals } from '../components/ReportTotals';
+import { useCreatePdf } from '../hooks/useCreatePdf';
+
+export function InsuranceReportScreen({
+  route,
+}: ScreenProps<'InsuranceReport'>): ReactElement {
+  const { dialogs } = useServices();
+  const {
+    form: { control },
+    scopeOptions,
+    scope,
+    report,
+    progress,
+    build,
+  } = useReportForm(route.params ?? {});
+  const hasItems = Boolean(report.data?.items.length);
+
+  async function confirmWithoutPhotos(count: number): Promise<boolean> {
+    const choice = await dialogs.showAlert({
+      title: describeUnavailablePhotos(count),
+      message:
+        'Photos from your other devices download when you’re online and signed in.',
+      actions: [{ id: 'continue', label: 'Continue without' }],
+    });
+    return choice === 'continue';
+  }
+
+  const createPdf = useCreatePdf(async () => {
+    const result = await build();
+    const count = result?.unavailablePhotoCount ?? 0;
+    return result && (count === 0 || (await confirmWithoutPhotos(count)))
+      ? result.document
+      : null;
+  });
+
+  const footer = createPdf.isRunning ? (
+    <ReportProgress progress={progress} />
+  ) : (
+    <CreatePdfButton action={createPdf} />
+  );
+
+  return (
+    <ModalScreen
+      isForm
+      title="Insurance report"
+      cancelLabel="Close"
+      footer={hasItems && footer}
+    >
+      {scopeOptions.length > 1 && (
+        <FormGroup>
+          <SelectField
+            control={control}
+            name="scope"
+            label="Report on"
+            options={scopeOptions}
+          />
+        </FormGroup>
+      )}
+      {report.isPending && <LoadingState />}
+      {report.error && (
+        <ErrorState error={report.error} onRetry={report.refetch} />
+      )}
+      {report.data && !hasItems && (
+        <EmptyState
+          icon="shield-home-outline"
+          title="Nothing to report"
+          message="Add Things with their photos and values, then make the report."
+        />
+      )}
+      {report.data && hasItems && (
+        <>
+          <ReportTotals report={report.data} />
+          <EvidenceGroup report={report.data} scope={scope} />
+          <FormGroup header="On the cover">
+            <TextField
+              control={control}
+              name="ownerName"
+              label="Policyholder"
+              placeholder="Optional"
+              autoComplete="name"
+              autoCapitalize="words"
+            />
+            <TextField
+              control={control}
+              name="reference"
+              label="Policy or claim number"
+              placeholder="Optional"
+              autoCapitalize="characters"
+              autoCorrect={false}
+            />
+            <SelectField
+              control={control}
+              name="paper"
+              label="Paper"
+              options={PAPER_OPTIONS}
+            />
+          </FormGroup>
+        </>
+      )}
+    </ModalScreen>
+  );
+}
