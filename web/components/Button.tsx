@@ -1,0 +1,51 @@
+import type { ReactElement, ReactNode } from 'react';
+import clsx from 'clsx';
+import {
+  Button as AriaButton,
+  type ButtonProps as AriaButtonProps,
+} from 'react-aria-components';
+
+import styles from './Button.module.css';
+import { Icon } from './Icon';
+import { Spinner } from './Spinner';
+
+export type ButtonVariant =
+  'primary' | 'tonal' | 'neutral' | 'danger' | 'plain' | 'link';
+
+export interface ButtonProps extends Omit<
+  AriaButtonProps,
+  'children' | 'className'
+> {
+  variant?: ButtonVariant;
+  /** A path from @mdi/js. A button without children needs an `aria-label`. */
+  icon?: string;
+  className?: string;
+  children?: ReactNode;
+}
+
+export function Button({
+  variant = 'neutral',
+  icon,
+  className,
+  children,
+  ...props
+}: ButtonProps): ReactElement {
+  return (
+    <AriaButton
+      {...props}
+      className={clsx(
+        styles.button,
+        styles[variant],
+        !children && styles.iconOnly,
+        className,
+      )}
+    >
+      {props.isPending ? (
+        <Spinner label="In progress" />
+      ) : (
+        icon && <Icon path={icon} size={children ? 18 : 20} />
+      )}
+      {children}
+    </AriaButton>
+  );
+}

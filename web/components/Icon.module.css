@@ -1,0 +1,5 @@
+.icon {
+  flex: none;
+  fill: currentColor;
+  vertical-align: middle;
+}

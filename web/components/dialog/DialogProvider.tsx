@@ -1,0 +1,46 @@
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useState,
+} from 'react';
+import uniqueId from 'lodash/uniqueId';
+
+import {
+  CloseDialogContext,
+  OpenDialogsContext,
+  OpenDialogContext,
+} from './useDialog';
+
+interface OpenDialog {
+  key: string;
+  element: ReactElement;
+  close(): void;
+}
+
+export function DialogProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const [dialogs, setDialogs] = useState<OpenDialog[]>([]);
+  const openDialog = useCallback((element: ReactElement) => {
+    const key = uniqueId();
+    const close = (): void =>
+      setDialogs(current => current.filter(dialog => dialog.key !== key));
+    setDialogs(current => [...current, { key, element, close }]);
+  }, []);
+
+  return (
+    <OpenDialogContext value={openDialog}>
+      <OpenDialogsContext value={dialogs}>
+        {children}
+        {dialogs.map(({ key, element, close }) => (
+          <CloseDialogContext key={key} value={close}>
+            {element}
+          </CloseDialogContext>
+        ))}
+      </OpenDialogsContext>
+    </OpenDialogContext>
+  );
+}

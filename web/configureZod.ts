@@ -1,0 +1,4 @@
+import { z } from 'zod';
+
+// The Content-Security-Policy forbids the `new Function` of zod's compiler.
+z.config({ jitless: true });

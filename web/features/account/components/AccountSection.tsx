@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import {
+  mdiAccountOutline,
+  mdiCloudSyncOutline,
+  mdiStarOutline,
+} from '@mdi/js';
+
+import { useInventory, useMetadata } from '@data/hooks/useInventory';
+import { SYNC_STATUS_LABELS } from '@data/sync/syncSlice';
+import { useSyncClient, useSyncState } from '@data/sync/useSync';
+import { formatDate, toCalendarDate } from '@data/values/calendarDate';
+import { getDateFormat } from '@data/values/intlCache';
+import { Button } from '@web/components/Button';
+import { useOpenDialog } from '@web/components/dialog/useDialog';
+import { Section, SectionRow } from '@web/components/Section';
+
+import { useSignOut } from '../hooks/useSignOut';
+import styles from './AccountSection.module.css';
+import { PlansDialog } from './PlansDialog';
+import { UsageMeters } from './UsageMeters';
+
+export function AccountSection(): ReactElement | null {
+  const { locale } = useInventory();
+  const account = useMetadata('account');
+  const client = useSyncClient();
+  const { status, lastSyncAt } = useSyncState(state => state);
+  const openDialog = useOpenDialog();
+  const signOut = useSignOut();
+  if (!account) {
+    return null;
+  }
+  const planEnd = account.planRenewsAt ?? account.planExpiresAt;
+  const timeFormat = getDateFormat(locale, {
+    dateStyle: 'medium',
+    timeStyle: 'short',
+  });
+
+  return (
+    <Section title="Account">
+      <SectionRow
+        icon={mdiAccountOutline}
+        title={account.email}
+        description="Signing out leaves nothing in this browser."
+      >
+        <Button onPress={signOut}>Sign out</Button>
+      </SectionRow>
+      <SectionRow
+        icon={mdiCloudSyncOutline}
+        title={SYNC_STATUS_LABELS[status]}
+        description={
+          lastSyncAt && `Last synced ${timeFormat.format(new Date(lastSyncAt))}`
+        }
+      >
+        <Button
+          isPending={status === 'syncing'}
+          onPress={() => client.syncNow()}
+        >
+          Sync now
+        </Button>
+      </SectionRow>
+      <SectionRow
+        icon={mdiStarOutline}
+        title={account.plan === 'plus' ? 'Plus plan' : 'Free plan'}
+        description={
+          account.plan === 'plus' &&
+          planEnd &&
+          `${account.planRenewsAt ? 'Renews' : 'Ends'} ${formatDate(toCalendarDate(planEnd), locale)}`
+        }
+      >
+        <Button onPress={() => openDialog(<PlansDialog />)}>See plans</Button>
+      </SectionRow>
+      <div className={styles.meters}>
+        <UsageMeters />
+      </div>
+    </Section>
+  );
+}

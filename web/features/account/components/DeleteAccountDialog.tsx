@@ -1,0 +1,51 @@
+import { type ReactElement, useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
+
+import { useMetadata } from '@data/hooks/useInventory';
+import { useSyncClient } from '@data/sync/useSync';
+import { Banner } from '@web/components/Banner';
+import { Dialog } from '@web/components/dialog/Dialog';
+import { Checkbox } from '@web/components/form/Checkbox';
+
+import { useRestart } from '../hooks/useSignOut';
+
+export function DeleteAccountDialog(): ReactElement {
+  const client = useSyncClient();
+  const account = useMetadata('account');
+  const restart = useRestart();
+  const [isUnderstood, setIsUnderstood] = useState(false);
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: () => client.deleteAccount('wipe'),
+    onSuccess: restart,
+  });
+
+  return (
+    <Dialog
+      title="Delete your account?"
+      error={error}
+      confirm={{
+        label: 'Delete account',
+        variant: 'danger',
+        isDisabled: !isUnderstood,
+        isPending,
+        onPress: mutate,
+      }}
+    >
+      <p>
+        This removes every Thing, photo and file of{' '}
+        <strong>{account?.email}</strong> from the cloud. Your phone keeps only
+        what it has already downloaded. To keep everything, export a backup
+        first.
+      </p>
+      {account?.planRenewsAt && (
+        <Banner tone="warning" title="The store keeps billing">
+          Deleting the account doesn’t cancel Plus. Cancel it in the App Store
+          or Google Play.
+        </Banner>
+      )}
+      <Checkbox isSelected={isUnderstood} onChange={setIsUnderstood}>
+        I understand that this can’t be undone
+      </Checkbox>
+    </Dialog>
+  );
+}

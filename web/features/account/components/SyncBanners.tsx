@@ -1,0 +1,144 @@
+import type { ReactElement } from 'react';
+import {
+  mdiCloudOffOutline,
+  mdiLockOutline,
+  mdiTrashCanOutline,
+} from '@mdi/js';
+import { useNavigate } from 'react-router';
+
+import { useInventory } from '@data/hooks/useInventory';
+import { discardDeletedThing } from '@data/sync/deletionOffers';
+import { useSyncClient, useSyncState } from '@data/sync/useSync';
+import { useDeletionOffers } from '@data/sync/useSyncQueries';
+import { restoreThing } from '@data/things/deletedThings';
+import { formatCount } from '@data/values/formatCount';
+import { Banner } from '@web/components/Banner';
+import { Button } from '@web/components/Button';
+import { useOpenDialog } from '@web/components/dialog/useDialog';
+import { showErrorToast } from '@web/components/toast/showToast';
+
+import { useUnsavedCount } from '../hooks/useUnsavedCount';
+import { PlansDialog } from './PlansDialog';
+
+function ConnectionBanner(): ReactElement | null {
+  const client = useSyncClient();
+  const status = useSyncState(state => state.status);
+  const errorMessage = useSyncState(state => state.errorMessage);
+  const unsavedCount = useUnsavedCount();
+  if (status !== 'offline' && status !== 'error') {
+    return null;
+  }
+  const isOffline = status === 'offline';
+  return (
+    <Banner
+      tone={isOffline ? 'warning' : 'danger'}
+      icon={mdiCloudOffOutline}
+      title={isOffline ? 'You’re offline' : (errorMessage ?? undefined)}
+      actions={
+        <Button variant="link" onPress={() => client.syncNow()}>
+          Try again
+        </Button>
+      }
+    >
+      {unsavedCount > 0
+        ? `${formatCount(unsavedCount, 'change')} not saved yet. Keep this tab open: Holdall keeps trying.`
+        : 'You can keep working. Changes wait in this tab until they can be saved.'}
+    </Banner>
+  );
+}
+
+function LimitBanners(): ReactElement {
+  const navigate = useNavigate();
+  const openDialog = useOpenDialog();
+  const blockedThingCount = useSyncState(state => state.blockedThingCount);
+  const blockedFileCount = useSyncState(state => state.blockedFileCount);
+  const plansButton = (
+    <Button variant="link" onPress={() => openDialog(<PlansDialog />)}>
+      See plans
+    </Button>
+  );
+  return (
+    <>
+      {blockedThingCount > 0 && (
+        <Banner
+          tone="warning"
+          icon={mdiLockOutline}
+          title="Your plan is full"
+          actions={plansButton}
+        >
+          {formatCount(blockedThingCount, 'Thing')} not saved yet. Keep this tab
+          open until there is room.
+        </Banner>
+      )}
+      {blockedFileCount > 0 && (
+        <Banner
+          tone="warning"
+          icon={mdiLockOutline}
+          title="Cloud storage is full"
+          actions={
+            <>
+              {plansButton}
+              <Button
+                variant="link"
+                onPress={() => navigate('/settings/storage')}
+              >
+                Free up space
+              </Button>
+            </>
+          }
+        >
+          {formatCount(blockedFileCount, 'file')} not saved yet. Keep this tab
+          open until there is room.
+        </Banner>
+      )}
+    </>
+  );
+}
+
+function DeletionOfferBanner(): ReactElement | null {
+  const inventory = useInventory();
+  const thing = useDeletionOffers().data?.[0];
+  if (!thing) {
+    return null;
+  }
+  return (
+    <Banner
+      tone="warning"
+      icon={mdiTrashCanOutline}
+      title={`“${thing.name}” was deleted on another device`}
+      actions={
+        <>
+          <Button
+            variant="link"
+            onPress={() =>
+              restoreThing(inventory, thing.id).catch(showErrorToast)
+            }
+          >
+            Restore
+          </Button>
+          <Button
+            variant="link"
+            onPress={() =>
+              discardDeletedThing(inventory, thing.id).catch(showErrorToast)
+            }
+          >
+            Discard
+          </Button>
+        </>
+      }
+    >
+      You changed it here in the meantime.
+    </Banner>
+  );
+}
+
+/** Says why changes are not saved, above every page. */
+export function SyncBanners(): ReactElement {
+  return (
+    <>
+      <ConnectionBanner />
+      <LimitBanners />
+      <DeletionOfferBanner />
+    </>
+  );
+}

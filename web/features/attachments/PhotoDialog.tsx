@@ -1,0 +1,89 @@
+import { type ReactElement, useState } from 'react';
+import { mdiChevronLeft, mdiChevronRight, mdiDownload } from '@mdi/js';
+
+import { useAttachmentUri } from '@data/hooks/useAttachmentUri';
+import type { Attachment } from '@data/records/attachment';
+import { Banner } from '@web/components/Banner';
+import { Button } from '@web/components/Button';
+import { Dialog } from '@web/components/dialog/Dialog';
+import { saveFile } from '@web/files/saveFile';
+import { useWindowEvent } from '@web/hooks/useWindowEvent';
+
+import styles from './PhotoDialog.module.css';
+
+interface PhotoDialogProps {
+  title: string;
+  photos: Attachment[];
+  initialIndex: number;
+}
+
+export function PhotoDialog({
+  title,
+  photos,
+  initialIndex,
+}: PhotoDialogProps): ReactElement {
+  const [index, setIndex] = useState(initialIndex);
+  const photo = photos[index] as Attachment;
+  const { uri, status, retry } = useAttachmentUri(photo, 'original');
+  const step = (offset: number): void =>
+    setIndex((index + offset + photos.length) % photos.length);
+  useWindowEvent('keydown', ({ key }) => {
+    if (key === 'ArrowLeft' || key === 'ArrowRight') {
+      step(key === 'ArrowLeft' ? -1 : 1);
+    }
+  });
+
+  return (
+    <Dialog
+      title={title}
+      size="large"
+      cancelLabel={null}
+      actions={
+        <>
+          {photos.length > 1 && (
+            <div className={styles.pager}>
+              <Button
+                icon={mdiChevronLeft}
+                aria-label="Previous photo"
+                onPress={() => step(-1)}
+              />
+              <span role="status">
+                {index + 1} of {photos.length}
+              </span>
+              <Button
+                icon={mdiChevronRight}
+                aria-label="Next photo"
+                onPress={() => step(1)}
+              />
+            </div>
+          )}
+          <Button
+            icon={mdiDownload}
+            isPending={status === 'downloading'}
+            isDisabled={status === 'unavailable'}
+            onPress={() => uri && saveFile(uri, photo.fileName)}
+          >
+            Download
+          </Button>
+        </>
+      }
+    >
+      {status === 'unavailable' && (
+        <Banner
+          tone="warning"
+          actions={
+            <Button variant="link" onPress={retry}>
+              Try again
+            </Button>
+          }
+        >
+          The full photo isn’t available. You may be offline, or its phone
+          hasn’t uploaded it yet.
+        </Banner>
+      )}
+      <div className={styles.frame}>
+        {uri && <img src={uri} alt={`Photo ${index + 1} of ${title}`} />}
+      </div>
+    </Dialog>
+  );
+}

@@ -1,0 +1,22 @@
+import { importPdf, importPhoto } from '@data/attachments/importFiles';
+import type { SourceFile } from '@data/files/FileStore';
+import type { Inventory } from '@data/inventory/Inventory';
+import { type AttachmentDraft, MIME_BY_TYPE } from '@data/records/attachment';
+
+export const PHOTO_TYPES = ['image/*'];
+export const PDF_TYPES = [MIME_BY_TYPE.file];
+
+/** Stores a PDF as it is, and anything else as a resized photo without metadata. */
+export function importBrowserFile(
+  inventory: Inventory,
+  file: File,
+): Promise<AttachmentDraft> {
+  const source: SourceFile = {
+    uri: URL.createObjectURL(file),
+    fileName: file.name,
+    bytes: file.size,
+  };
+  return file.type === MIME_BY_TYPE.file
+    ? importPdf(inventory, source)
+    : importPhoto(inventory, source);
+}

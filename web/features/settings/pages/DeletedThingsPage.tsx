@@ -1,0 +1,110 @@
+import type { ReactElement } from 'react';
+import { mdiTrashCanOutline } from '@mdi/js';
+
+import { useInventory } from '@data/hooks/useInventory';
+import { usePagedItems } from '@data/hooks/usePagedItems';
+import { useDeletedThings } from '@data/hooks/useThingQueries';
+import { LIMITS } from '@data/records/limits';
+import type { Thing } from '@data/records/thing';
+import {
+  countDaysUntilPurge,
+  purgeThings,
+  restoreThing,
+} from '@data/things/deletedThings';
+import { describeThings } from '@data/things/describeThing';
+import { formatCount } from '@data/values/formatCount';
+import { Button } from '@web/components/Button';
+import { ConfirmDialog } from '@web/components/dialog/ConfirmDialog';
+import { useOpenDialog } from '@web/components/dialog/useDialog';
+import { EmptyState } from '@web/components/EmptyState';
+import { Page } from '@web/components/page/Page';
+import { ThingPicture } from '@web/components/Picture';
+import { MoreRow, Section, SectionRow } from '@web/components/Section';
+import { showErrorToast, showToast } from '@web/components/toast/showToast';
+import { FirstSyncGate } from '@web/features/account/components/FirstSyncGate';
+
+const RETENTION_MESSAGE = `Deleted Things stay here for ${LIMITS.retentionDays} days, with their photos and history.`;
+
+export function DeletedThingsPage(): ReactElement {
+  const inventory = useInventory();
+  const openDialog = useOpenDialog();
+  const { data: things = [], isSuccess } = useDeletedThings();
+  const page = usePagedItems(things);
+
+  async function restore(thing: Thing): Promise<void> {
+    await restoreThing(inventory, thing.id);
+    showToast({ message: `Restored ${describeThings([thing])}` });
+  }
+
+  function askToPurge(purgedThings: Thing[]): void {
+    openDialog(
+      <ConfirmDialog
+        title={`Delete ${describeThings(purgedThings)} permanently?`}
+        message="Photos, files and history go too. This can’t be undone."
+        confirmLabel="Delete permanently"
+        onConfirm={() =>
+          purgeThings(
+            inventory,
+            purgedThings.map(({ id }) => id),
+          )
+        }
+      />,
+    );
+  }
+
+  return (
+    <Page
+      title="Recently deleted"
+      backPath="/settings"
+      actions={
+        things.length > 0 && (
+          <Button variant="danger" onPress={() => askToPurge(things)}>
+            Delete all
+          </Button>
+        )
+      }
+    >
+      {isSuccess && things.length === 0 && (
+        <FirstSyncGate>
+          <EmptyState
+            icon={mdiTrashCanOutline}
+            title="Nothing deleted"
+            message={RETENTION_MESSAGE}
+          />
+        </FirstSyncGate>
+      )}
+      {things.length > 0 && (
+        <Section
+          title={formatCount(things.length, 'Thing')}
+          footer={RETENTION_MESSAGE}
+        >
+          {page.visibleItems.map(thing => (
+            <SectionRow
+              key={thing.id}
+              icon={
+                <ThingPicture thing={{ ...thing, cover: null }} size={40} />
+              }
+              title={thing.name}
+              description={`${formatCount(countDaysUntilPurge(thing.deletedAt ?? thing.updatedAt), 'day')} left`}
+            >
+              <Button
+                variant="tonal"
+                aria-label={`Restore ${thing.name}`}
+                onPress={() => restore(thing).catch(showErrorToast)}
+              >
+                Restore
+              </Button>
+              <Button
+                variant="plain"
+                icon={mdiTrashCanOutline}
+                aria-label={`Delete ${thing.name} permanently`}
+                onPress={() => askToPurge([thing])}
+              />
+            </SectionRow>
+          ))}
+          <MoreRow {...page} />
+        </Section>
+      )}
+    </Page>
+  );
+}

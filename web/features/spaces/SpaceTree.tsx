@@ -1,0 +1,78 @@
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { mdiPlus } from '@mdi/js';
+import { useSearchParams } from 'react-router';
+
+import { useCatalog } from '@data/hooks/useInventory';
+import {
+  flattenTree,
+  listBranches,
+  type TreeRow,
+} from '@data/things/spaceTree';
+import { Button } from '@web/components/Button';
+import { useOpenThingEditor } from '@web/features/editor/hooks/useOpenThingEditor';
+import textStyles from '@web/theme/text.module.css';
+
+import styles from './SpaceTree.module.css';
+import { SpaceTreeRow } from './SpaceTreeRow';
+
+/** A tree with more spaces and containers than this starts collapsed. */
+const MAX_EXPANDED_ROW_COUNT = 24;
+
+export function SpaceTree(): ReactElement {
+  const catalog = useCatalog();
+  const { addThing } = useOpenThingEditor();
+  const currentId = useSearchParams()[0].get('in');
+  const [expansionById, setExpansionById] = useState<Record<string, boolean>>(
+    {},
+  );
+  const setExpanded = useCallback(
+    (id: string, isExpanded: boolean) =>
+      setExpansionById(current => ({ ...current, [id]: isExpanded })),
+    [],
+  );
+
+  const rows = useMemo(() => {
+    const branchCount = catalog
+      .getAll('updated')
+      .filter(({ kind }) => kind !== 'item').length;
+    const isExpanded = ({ thing }: TreeRow): boolean =>
+      expansionById[thing.id] ?? branchCount <= MAX_EXPANDED_ROW_COUNT;
+    return listBranches(catalog, catalog.getTopLevel())
+      .flatMap(root => flattenTree(catalog, root, isExpanded))
+      .map(row => ({
+        ...row,
+        isExpanded: isExpanded(row),
+        thingCount: catalog.getDescendants(row.thing.id).length,
+      }));
+  }, [catalog, expansionById]);
+
+  return (
+    <div className={styles.tree}>
+      <div className={styles.header}>
+        <span id="spaces-title">Spaces</span>
+        <Button
+          variant="plain"
+          icon={mdiPlus}
+          aria-label="Add a space"
+          onPress={() => addThing({ kind: 'space' })}
+        />
+      </div>
+      {rows.length === 0 ? (
+        <p className={textStyles.caption}>
+          Add a room or a shed, then drag Things onto it.
+        </p>
+      ) : (
+        <ul aria-labelledby="spaces-title">
+          {rows.map(row => (
+            <SpaceTreeRow
+              key={row.thing.id}
+              {...row}
+              isCurrent={row.thing.id === currentId}
+              onExpandedChange={setExpanded}
+            />
+          ))}
+        </ul>
+      )}
+    </div>
+  );
+}

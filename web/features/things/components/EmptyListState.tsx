@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import {
+  mdiFilterVariant,
+  mdiMagnify,
+  mdiPlus,
+  mdiShapeOutline,
+} from '@mdi/js';
+
+import { useThingUsage } from '@data/hooks/useInventory';
+import { Button } from '@web/components/Button';
+import { EmptyState } from '@web/components/EmptyState';
+
+import { useListParams } from '../hooks/useListParams';
+
+export function EmptyListState({ onAdd }: { onAdd(): void }): ReactElement {
+  const { thingCount } = useThingUsage();
+  const [params, updateParams] = useListParams();
+  const query = params.q.trim();
+  const clearFiltersButton = (params.kind || params.in || params.tagged) && (
+    <Button
+      onPress={() => updateParams({ kind: null, in: null, tagged: false })}
+    >
+      Clear filters
+    </Button>
+  );
+
+  if (thingCount === 0) {
+    return (
+      <EmptyState
+        icon={mdiShapeOutline}
+        title="No Things yet"
+        message="Add one here, or sign in on your phone to bring its Things along."
+      >
+        <Button variant="primary" icon={mdiPlus} onPress={onAdd}>
+          Add your first Thing
+        </Button>
+      </EmptyState>
+    );
+  }
+  if (query === '') {
+    return (
+      <EmptyState icon={mdiFilterVariant} title="Nothing matches these filters">
+        {clearFiltersButton}
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState
+      icon={mdiMagnify}
+      title={`Nothing matches '${query}'`}
+      message="Search looks in names, descriptions, notes, details, serials and place names."
+    >
+      <Button variant="tonal" onPress={() => updateParams({ q: '' })}>
+        Clear search
+      </Button>
+      {clearFiltersButton}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,119 @@
+import { type KeyboardEvent, type RefObject, useEffect, useState } from 'react';
+import { defaultRangeExtractor, useVirtualizer } from '@tanstack/react-virtual';
+import clamp from 'lodash/clamp';
+import union from 'lodash/union';
+import { flushSync } from 'react-dom';
+
+import type { ThingSummary } from '@data/catalog/ThingSummary';
+import { useMatchSnippets } from '@data/hooks/useThingQueries';
+import type { MatchSnippet } from '@data/search/matchSnippet';
+
+import { useListParams } from './useListParams';
+
+interface VirtualThingsOptions {
+  things: readonly ThingSummary[];
+  scrollerRef: RefObject<HTMLElement | null>;
+  columnCount: number;
+  rowHeight: number;
+  /** The height of a sticky header above the rows. */
+  headerHeight?: number;
+}
+
+export interface VirtualThing {
+  thing: ThingSummary;
+  index: number;
+  top: number;
+  snippet: MatchSnippet | null;
+  /** Only one Thing is in the tab order. The arrow keys reach the others. */
+  isTabStop: boolean;
+  onFocus(): void;
+}
+
+interface VirtualThings {
+  items: VirtualThing[];
+  height: number;
+  onKeyDown(event: KeyboardEvent): void;
+}
+
+/** Returns the Things in view. Each must render a link inside an element with its `data-index`. */
+export function useVirtualThings({
+  things,
+  scrollerRef,
+  columnCount,
+  rowHeight,
+  headerHeight = 0,
+}: VirtualThingsOptions): VirtualThings {
+  const [{ q, kind, in: ancestorId, tagged, sort, order }] = useListParams();
+  const [focusedIndex, setFocusedIndex] = useState(0);
+  const tabStopIndex = Math.min(focusedIndex, things.length - 1);
+  const virtualizer = useVirtualizer({
+    count: Math.ceil(things.length / columnCount),
+    getScrollElement: () => scrollerRef.current,
+    estimateSize: () => rowHeight,
+    overscan: 2,
+    scrollMargin: headerHeight,
+    // The tab stop stays mounted while it is scrolled out of view.
+    rangeExtractor: range =>
+      union(defaultRangeExtractor(range), [
+        Math.floor(tabStopIndex / columnCount),
+      ]).sort((a, b) => a - b),
+  });
+
+  useEffect(() => {
+    scrollerRef.current?.scrollTo(0, 0);
+    setFocusedIndex(0);
+  }, [scrollerRef, q, kind, ancestorId, tagged, sort, order]);
+
+  const placedThings = virtualizer.getVirtualItems().flatMap(row => {
+    const firstIndex = row.index * columnCount;
+    return things
+      .slice(firstIndex, firstIndex + columnCount)
+      .map((thing, column) => ({
+        thing,
+        index: firstIndex + column,
+        top: row.start - headerHeight,
+      }));
+  });
+  const snippets = useMatchSnippets(
+    placedThings.map(({ thing }) => thing.id),
+    q,
+  );
+
+  function onKeyDown(event: KeyboardEvent): void {
+    const pageSize =
+      Math.floor((scrollerRef.current?.clientHeight ?? 0) / rowHeight) *
+      columnCount;
+    const offsets: Record<string, number> = {
+      ArrowUp: -columnCount,
+      ArrowDown: columnCount,
+      ...(columnCount > 1 && { ArrowLeft: -1, ArrowRight: 1 }),
+      PageUp: -pageSize,
+      PageDown: pageSize,
+      Home: -things.length,
+      End: things.length,
+    };
+    const offset = offsets[event.key];
+    if (offset === undefined || event.altKey || event.metaKey) {
+      return;
+    }
+    event.preventDefault();
+    const index = clamp(tabStopIndex + offset, 0, things.length - 1);
+    flushSync(() => setFocusedIndex(index));
+    const element = scrollerRef.current?.querySelector(
+      `[data-index="${index}"]`,
+    );
+    element?.querySelector('a')?.focus({ preventScroll: true });
+    element?.scrollIntoView({ block: 'nearest' });
+  }
+
+  return {
+    items: placedThings.map(item => ({
+      ...item,
+      snippet: snippets[item.thing.id] ?? null,
+      isTabStop: item.index === tabStopIndex,
+      onFocus: () => setFocusedIndex(item.index),
+    })),
+    height: virtualizer.getTotalSize(),
+    onKeyDown,
+  };
+}

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { mdiPlus } from '@mdi/js';
+
+import { Button } from '@web/components/Button';
+import { Page } from '@web/components/page/Page';
+import { SearchField } from '@web/components/SearchField';
+import { FirstSyncGate } from '@web/features/account/components/FirstSyncGate';
+import { DetailPanel } from '@web/features/detail/components/DetailPanel';
+import { useOpenThingEditor } from '@web/features/editor/hooks/useOpenThingEditor';
+
+import { EmptyListState } from '../components/EmptyListState';
+import { FilterBar } from '../components/FilterBar';
+import { SelectionBar } from '../components/SelectionBar';
+import { ThingCards } from '../components/ThingCards';
+import { ThingTable } from '../components/ThingTable';
+import { useListedThings } from '../hooks/useListedThings';
+import { useListParams } from '../hooks/useListParams';
+import { useSelection } from '../hooks/useSelection';
+import { SEARCH_FIELD_ID } from '../searchFieldId';
+import styles from './ThingsPage.module.css';
+
+export function ThingsPage(): ReactElement {
+  const [params, updateParams] = useListParams();
+  const things = useListedThings(params);
+  const selection = useSelection(things);
+  const { addThing } = useOpenThingEditor();
+  const addThingHere = (): void => addThing({ parentId: params.in });
+  const ThingList = params.view === 'cards' ? ThingCards : ThingTable;
+
+  return (
+    <>
+      <Page
+        title="Things"
+        layout="full"
+        actions={
+          <>
+            <div role="search" className={styles.search}>
+              <SearchField
+                id={SEARCH_FIELD_ID}
+                label="Search Things"
+                value={params.q}
+                onChange={q => updateParams({ q })}
+              />
+            </div>
+            <Button variant="primary" icon={mdiPlus} onPress={addThingHere}>
+              Add a Thing
+            </Button>
+          </>
+        }
+      >
+        <FilterBar things={things} />
+        {things.length > 0 ? (
+          <ThingList things={things} selection={selection} />
+        ) : (
+          <FirstSyncGate>
+            <EmptyListState onAdd={addThingHere} />
+          </FirstSyncGate>
+        )}
+        {selection.things.length > 0 && <SelectionBar selection={selection} />}
+      </Page>
+      <DetailPanel />
+    </>
+  );
+}

@@ -1,0 +1,6 @@
+import { useMediaQuery } from './useMediaQuery';
+
+/** Whether a Thing's details fit beside the list. Otherwise they cover it. */
+export function useHasRoomForPanel(): boolean {
+  return useMediaQuery('(width >= 1200px)');
+}
