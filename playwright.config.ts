@@ -38,7 +38,7 @@ export default defineConfig({
     },
     {
       name: 'server',
-      command: `poetry -C server run python -m dev.server --port ${API_PORT} --temporary`,
+      command: `npm run --silent build:web -- --logLevel error && poetry -C server run python -m dev.server --port ${API_PORT} --temporary`,
       env: { PYTHONPATH: __dirname },
       url: `${API_URL}/health`,
       timeout: 180_000,

@@ -18,6 +18,7 @@ CONTENT_SECURITY_POLICY = "; ".join(
     [
         "default-src 'self'",
         "script-src 'self' 'wasm-unsafe-eval'",
+        "connect-src 'self' blob:",
         "img-src 'self' blob: data:",
         "frame-src blob:",
         "object-src 'none'",

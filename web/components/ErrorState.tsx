@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import { mdiCloudAlertOutline } from '@mdi/js';
+import type { ReactElement } from 'react';
 
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';

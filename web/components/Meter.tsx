@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import clsx from 'clsx';
+import type { ReactElement } from 'react';
 import { Label, ProgressBar } from 'react-aria-components';
 
 import styles from './Meter.module.css';

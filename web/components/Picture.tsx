@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
+import type { ThingSummary } from '@data/catalog/ThingSummary';
 import {
   getThingAppearance,
   type ThingAppearance,
 } from '@data/design/thingIcons';
-import type { ThingSummary } from '@data/catalog/ThingSummary';
 import {
   type AttachmentVariant,
   useAttachmentUri,

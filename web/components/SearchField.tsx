@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import { mdiClose, mdiMagnify } from '@mdi/js';
+import type { ReactElement } from 'react';
 import {
   Input,
   SearchField as AriaSearchField,

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import clsx from 'clsx';
+import type { ReactElement } from 'react';
 
 import styles from './TreeIndent.module.css';
 

@@ -24,6 +24,8 @@ def renew_session_cookie(request: HTTPConnection, response: Response, settings: 
 
 def clear_session_cookie(response: Response, settings: Settings) -> None:
     _write_cookie(response, settings, "", timedelta(0))
+    # The browser's HTTP cache holds the owner's photos and files.
+    response.headers["Clear-Site-Data"] = '"cache"'
 
 
 def _write_cookie(response: Response, settings: Settings, token: str, lifetime: timedelta) -> None:

@@ -8,8 +8,8 @@ import uniqueId from 'lodash/uniqueId';
 
 import {
   CloseDialogContext,
-  OpenDialogsContext,
   OpenDialogContext,
+  OpenDialogsContext,
 } from './useDialog';
 
 interface OpenDialog {

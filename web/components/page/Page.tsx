@@ -5,8 +5,8 @@ import {
   useEffect,
 } from 'react';
 import { mdiArrowLeft, mdiMenu } from '@mdi/js';
-import { useNavigate } from 'react-router';
 import clsx from 'clsx';
+import { useNavigate } from 'react-router';
 
 import { Button } from '../Button';
 import { OpenNavigationContext } from './NavigationContext';

@@ -1,4 +1,3 @@
-import type { ReactElement, ReactNode } from 'react';
 import {
   mdiCog,
   mdiCogOutline,
@@ -7,6 +6,7 @@ import {
   mdiWrench,
   mdiWrenchOutline,
 } from '@mdi/js';
+import type { ReactElement, ReactNode } from 'react';
 import { Link, useLocation } from 'react-router';
 
 import { useThingUsage } from '@data/hooks/useInventory';

@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
 import {
   mdiAccountOutline,
   mdiCloudSyncOutline,
   mdiStarOutline,
 } from '@mdi/js';
+import type { ReactElement } from 'react';
 
 import { useInventory, useMetadata } from '@data/hooks/useInventory';
 import { SYNC_STATUS_LABELS } from '@data/sync/syncSlice';

@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
 import {
   mdiCloudAlertOutline,
   mdiCloudCheckOutline,
   mdiCloudOffOutline,
   mdiCloudSyncOutline,
 } from '@mdi/js';
+import type { ReactElement } from 'react';
 
 import { useMetadata } from '@data/hooks/useInventory';
 import { SYNC_STATUS_LABELS, type SyncStatus } from '@data/sync/syncSlice';

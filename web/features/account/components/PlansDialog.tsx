@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import { mdiCellphone, mdiCheck } from '@mdi/js';
+import type { ReactElement } from 'react';
 
 import { useMetadata } from '@data/hooks/useInventory';
 import {

@@ -1,10 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
 import { useQuery } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
 
 import { getErrorMessage } from '@data/errors';
 import { useMetadata } from '@data/hooks/useInventory';
 import { useSession, useSyncClient } from '@data/sync/useSync';
-
 import { ErrorState } from '@web/components/ErrorState';
 import { LoadingState } from '@web/components/LoadingState';
 import { StandalonePage } from '@web/components/page/StandalonePage';

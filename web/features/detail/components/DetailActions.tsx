@@ -1,4 +1,3 @@
-import type { ReactElement } from 'react';
 import {
   mdiArrowRightTop,
   mdiContentDuplicate,
@@ -7,6 +6,7 @@ import {
   mdiPencilOutline,
   mdiTrashCanOutline,
 } from '@mdi/js';
+import type { ReactElement } from 'react';
 
 import type { ThingSummary } from '@data/catalog/ThingSummary';
 import { Button } from '@web/components/Button';

@@ -102,7 +102,7 @@ export function ThingEditorDialog({
               )}
             />
             <ParentField thingId={thingId} />
-            <TextField name="description" label="Description" />
+            <TextField name="description" label="Description" rowCount={2} />
             <TextField name="notes" label="Notes" rowCount={3} />
             <Controller
               control={form.control}

@@ -1,0 +1,87 @@
+import {
+  expect,
+  type Locator,
+  type Page,
+  test as base,
+} from '@playwright/test';
+
+import { API_URL } from './addresses';
+import { getControl, tap } from './phone';
+import { createAccount, getSignInCode } from './server';
+
+type AccountSeed = Parameters<typeof createAccount>[0];
+
+/**
+ * `web` is a desktop page in a browser context of its own. An uncaught error or
+ * a Content-Security-Policy violation in it fails the test.
+ */
+export const test = base.extend<{ web: Page }>({
+  async web({ browser }, provide) {
+    const context = await browser.newContext({
+      baseURL: API_URL,
+      viewport: { width: 1440, height: 900 },
+    });
+    const page = await context.newPage();
+    const errors: string[] = [];
+    page.on('pageerror', error => errors.push(error.message));
+    await page.addInitScript(() =>
+      document.addEventListener('securitypolicyviolation', event =>
+        reportError(
+          new Error(`${event.violatedDirective} refused ${event.blockedURI}`),
+        ),
+      ),
+    );
+    await provide(page);
+    await context.close();
+    expect(errors).toEqual([]);
+  },
+});
+
+/** Completes the sign-in form that the page shows. */
+export async function signInOnWeb(page: Page, email: string) {
+  await page.getByLabel('Email').fill(email);
+  await tap(page, 'Send code');
+  const codeField = getControl(page, 'Code', 'textbox');
+  await codeField.waitFor();
+  await codeField.fill(await getSignInCode(email));
+  await tap(page, 'Sign in');
+  await expect(codeField).toBeHidden();
+}
+
+export function getSyncStatus(page: Page): Locator {
+  return page.getByRole('status', { name: 'Sync status' });
+}
+
+/** Signs in to a new account, by default with the sample household, and returns its email address. */
+export async function launchWeb(
+  page: Page,
+  seed: AccountSeed = { hasHousehold: true },
+) {
+  const { account } = await createAccount(seed);
+  await page.goto(API_URL);
+  await signInOnWeb(page, account.email);
+  await expect(getSyncStatus(page)).toHaveText('Synced');
+  return account.email;
+}
+
+/** Finds a Thing's link in the table. The table renders only the rows in view. */
+export function getThingLink(page: Page, name: string): Locator {
+  return page
+    .getByRole('table', { name: 'Things' })
+    .getByRole('link', { name, exact: true });
+}
+
+export function getDetailPanel(page: Page): Locator {
+  return page.getByLabel('Thing details');
+}
+
+export function searchThings(page: Page, query: string) {
+  return getControl(page, 'Search Things', 'searchbox').fill(query);
+}
+
+/** Searches for a Thing and opens its details. */
+export async function openThing(page: Page, name: string) {
+  await searchThings(page, name);
+  await getThingLink(page, name).click();
+  await expect(getControl(page, name, 'heading')).toBeVisible();
+}
