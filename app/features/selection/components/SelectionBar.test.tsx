@@ -24,7 +24,7 @@ test('deletes the selection, and Undo restores all of it', async () => {
   await waitFor(() => expect(inventory.catalog.thingCount).toBe(5));
 });
 
-test.each([['Move', 'MoveThings']])(
+test.each([['Move', 'MoveThings'], ['CSV', 'ExportCsv']])(
   '%s opens %s with the selection',
   async (label, routeName) => {
     const { navigation, bike, drill } = await selectBikeAndDrill();

@@ -16,6 +16,8 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import type { Size } from './useFittedSize';
+
 const DOUBLE_TAP_SCALE = 2.5;
 const MAX_SCALE = 6;
 
@@ -26,13 +28,14 @@ interface Zoom {
 }
 
 interface ZoomOptions {
-  width: number;
-  height: number;
+frame: Size;
+/** The size of the centred content at scale 1. */
+content: Size;
   onZoomChange(isZoomed: boolean): void;
 }
 
-/** Pinch, pan and double tap for a view of the given size. */
-export function useZoomGesture({ width, height, onZoomChange }: ZoomOptions): {
+/** Pinch, pan and double tap that keep `content` in view. */
+export function useZoomGesture({ frame, content, onZoomChange }: ZoomOptions): {
   gesture: ComposedGesture;
   zoomStyle: AnimatedStyle<ImageStyle>;
 } {
@@ -46,8 +49,8 @@ export function useZoomGesture({ width, height, onZoomChange }: ZoomOptions): {
 
   function clampToBounds({ scale, x, y }: Zoom): Zoom {
     'worklet';
-    const maxX = (width * (scale - 1)) / 2;
-    const maxY = (height * (scale - 1)) / 2;
+    const maxX = Math.max(content.width * scale - frame.width, 0) / 2;
+    const maxY = Math.max(content.height * scale - frame.height, 0) / 2;
     return { scale, x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY) };
   }
 
@@ -58,8 +61,8 @@ export function useZoomGesture({ width, height, onZoomChange }: ZoomOptions): {
     const ratio = scale / current.scale;
     return clampToBounds({
       scale,
-      x: (focalX - width / 2) * (1 - ratio) + current.x * ratio,
-      y: (focalY - height / 2) * (1 - ratio) + current.y * ratio,
+      x: (focalX - frame.width / 2) * (1 - ratio) + current.x * ratio,
+      y: (focalY - frame.height / 2) * (1 - ratio) + current.y * ratio,
     });
   }
 

@@ -6,6 +6,7 @@ import Animated from 'react-native-reanimated';
 import { useAttachmentUri } from '@data/hooks/useAttachmentUri';
 import type { AttachmentSource } from '@data/records/attachment';
 
+import { useFittedSize } from '../../hooks/useFittedSize';
 import { useZoomGesture } from '../../hooks/useZoomGesture';
 import { PhotoPlaceholder } from './PhotoPlaceholder';
 
@@ -20,11 +21,9 @@ export function ZoomablePhoto({
   label,
   onZoomChange,
 }: ZoomablePhotoProps): ReactElement {
-  const { width, height } = useWindowDimensions();
+  const frame = useWindowDimensions();
   const { uri, ...download } = useAttachmentUri(photo, 'original');
-  const { gesture, zoomStyle } = useZoomGesture({
-    width,
-    height,
+  const { gesture, zoomStyle } = useZoomGesture({ frame, content: useFittedSize(uri, frame),
     onZoomChange,
   });
 
