@@ -2,7 +2,6 @@ import type { Catalog } from '@data/catalog/Catalog';
 import type { ThingSummary } from '@data/catalog/ThingSummary';
 import { LIMITS } from '@data/records/limits';
 
-
 import type { ChildDestination } from './deleteThings';
 import { describeThings } from './describeThing';
 
@@ -31,7 +30,10 @@ export function describeDeletion(
     return { title, message: retention, choices: plainChoices };
   }
 
-  const contents = keptChildren.length === 1 ? describeThings(keptChildren) : `the ${describeThings(keptChildren)} inside`;
+  const contents =
+    keptChildren.length === 1
+      ? describeThings(keptChildren)
+      : `the ${describeThings(keptChildren)} inside`;
   const newParents = new Set(
     keptChildren.map(({ id }) =>
       catalog.getAncestors(id).filter(isKept).at(-1),

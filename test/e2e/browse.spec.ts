@@ -27,7 +27,9 @@ test('acceptance 5: search finds a note in another case', async ({ page }) => {
   await tap(page, 'Save');
   await tap(page, 'Back');
 
-  await getControl(page, 'Search Things', 'searchbox').pressSequentially('SPRING');
+  await getControl(page, 'Search Things', 'searchbox').pressSequentially(
+    'SPRING',
+  );
 
   await expect(getControl(page, /^Garden shears,/)).toContainText(
     'Notes: oil every spring',
@@ -59,10 +61,14 @@ test('a double tap zooms a photo in the viewer', async ({ page }) => {
     .toBeCloseTo(fittedBox!.width * 2.5, 0);
 });
 
-test('the search field keeps its focus while the results run out', async ({ page }) => {
+test('the search field keeps its focus while the results run out', async ({
+  page,
+}) => {
   await launchPhone(page, { sample: true });
 
-  await getControl(page, 'Search Things', 'searchbox').pressSequentially('kayak');
+  await getControl(page, 'Search Things', 'searchbox').pressSequentially(
+    'kayak',
+  );
 
   await expect(getText(page, "Nothing matches 'kayak'")).toBeVisible();
 });

@@ -24,19 +24,19 @@ test('deletes the selection, and Undo restores all of it', async () => {
   await waitFor(() => expect(inventory.catalog.thingCount).toBe(5));
 });
 
-test.each([['Move', 'MoveThings'], ['CSV', 'ExportCsv']])(
-  '%s opens %s with the selection',
-  async (label, routeName) => {
-    const { navigation, bike, drill } = await selectBikeAndDrill();
+test.each([
+  ['Move', 'MoveThings'],
+  ['CSV', 'ExportCsv'],
+])('%s opens %s with the selection', async (label, routeName) => {
+  const { navigation, bike, drill } = await selectBikeAndDrill();
 
-    await press(label);
+  await press(label);
 
-    expect(navigation.getCurrentRoute()).toMatchObject({
-      name: routeName,
-      params: { thingIds: [bike.id, drill.id] },
-    });
-  },
-);
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: routeName,
+    params: { thingIds: [bike.id, drill.id] },
+  });
+});
 
 test('Select all adds only the search results', async () => {
   await selectBikeAndDrill();

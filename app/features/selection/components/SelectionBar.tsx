@@ -84,8 +84,14 @@ export function SelectionBar({
           isDisabled={isEmpty}
           onPress={() => navigation.navigate('InsuranceReport', { thingIds })}
         />
-        <SelectionAction label="CSV" icon="table-arrow-right" isDisabled={isEmpty} onPress={() => navigation.navigate('ExportCsv', { thingIds })} />
-<SelectionAction label="Delete"
+        <SelectionAction
+          label="CSV"
+          icon="table-arrow-right"
+          isDisabled={isEmpty}
+          onPress={() => navigation.navigate('ExportCsv', { thingIds })}
+        />
+        <SelectionAction
+          label="Delete"
           icon="trash-can-outline"
           color="danger"
           isDisabled={isEmpty}

@@ -13,7 +13,11 @@ export function useFittedSize(uri: string | null, frame: Size): Size {
     queryFn: uri
       ? () =>
           new Promise<Size>((resolve, reject) =>
-            Image.getSize(uri, (width, height) => resolve({ width, height }), reject),
+            Image.getSize(
+              uri,
+              (width, height) => resolve({ width, height }),
+              reject,
+            ),
           )
       : skipToken,
     staleTime: Infinity,

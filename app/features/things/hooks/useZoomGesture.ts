@@ -28,9 +28,9 @@ interface Zoom {
 }
 
 interface ZoomOptions {
-frame: Size;
-/** The size of the centred content at scale 1. */
-content: Size;
+  frame: Size;
+  /** The size of the centred content at scale 1. */
+  content: Size;
   onZoomChange(isZoomed: boolean): void;
 }
 

@@ -25,7 +25,7 @@ export function SearchBar({
   query,
   onChangeQuery,
 }: SearchBarProps): ReactElement {
-  const { isAndroid, isLargeText } = useTheme();
+  const { isAndroid } = useTheme();
   const { listView } = usePreferences();
   const updatePreferences = useUpdatePreferences();
   const otherView = listView === 'cards' ? COMPACT : CARDS;
@@ -33,7 +33,7 @@ export function SearchBar({
   return (
     <View style={styles.bar}>
       <SearchField
-        placeholder={isLargeText ? 'Search' : 'Search Things'}
+        placeholder="Search Things"
         value={query}
         onChangeText={onChangeQuery}
         style={styles.field}

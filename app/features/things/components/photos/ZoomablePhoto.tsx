@@ -23,7 +23,9 @@ export function ZoomablePhoto({
 }: ZoomablePhotoProps): ReactElement {
   const frame = useWindowDimensions();
   const { uri, ...download } = useAttachmentUri(photo, 'original');
-  const { gesture, zoomStyle } = useZoomGesture({ frame, content: useFittedSize(uri, frame),
+  const { gesture, zoomStyle } = useZoomGesture({
+    frame,
+    content: useFittedSize(uri, frame),
     onZoomChange,
   });
 
