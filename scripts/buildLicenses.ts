@@ -16,6 +16,7 @@ interface License {
 /** Joins the hard-wrapped lines of each paragraph, so that the text wraps on a phone. */
 function unwrapParagraphs(text: string): string {
   return text
+    .replace(/^#+ /gm, '')
     .trim()
     .split(/\n\s*\n/)
     .map(paragraph => paragraph.trim().replace(/\s+/g, ' '))

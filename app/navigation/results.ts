@@ -54,6 +54,10 @@ export function useReturnResult<Name extends keyof Results>(): (
   const { key } = useRoute();
   return useCallback(
     result => {
+      // After a double tap, going back again would close the opener too.
+      if (!navigation.isFocused()) {
+        return;
+      }
       if (resultsByRouteKey.has(key)) {
         resultsByRouteKey.set(key, result);
       }

@@ -16,8 +16,10 @@ export function useCloseAndOpen(): CloseAndOpen {
   const container = useNavigationContainer();
   return useCallback(
     (name, params) => {
-      navigation.goBack();
-      container.dispatch(StackActions.push(name, params));
+      if (navigation.isFocused()) {
+        navigation.goBack();
+        container.dispatch(StackActions.push(name, params));
+      }
     },
     [navigation, container],
   );

@@ -114,7 +114,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     width: MENU_WIDTH,
     maxHeight: MAX_HEIGHT,
-    boxShadow: '0 8px 36px rgba(0, 0, 0, 0.26)',
+    boxShadow:
+      '0 0 0 1px rgba(128, 128, 128, 0.2), 0 8px 36px rgba(0, 0, 0, 0.26)',
   },
   row: {
     flexDirection: 'row',

@@ -7,12 +7,15 @@ import { ListRow } from '@app/components/list/ListRow';
 import { ThingPicture } from '@app/components/ThingPicture';
 import { useTheme } from '@app/theme/useTheme';
 import { SPACING } from '@data/design/tokens';
+import type { Attachment } from '@data/records/attachment';
 import type { Thing } from '@data/records/thing';
 import { countDaysUntilPurge } from '@data/things/deletedThings';
+import { selectPhotos } from '@data/things/thingPhotos';
 import { formatCount } from '@data/values/formatCount';
 
 interface DeletedThingRowProps {
   thing: Thing;
+  photos: Attachment[];
   onRestore(): void;
   onPurge(): void;
 }
@@ -21,11 +24,17 @@ const URGENT_DAY_COUNT = 3;
 
 export function DeletedThingRow({
   thing,
+  photos,
   onRestore,
   onPurge,
 }: DeletedThingRowProps): ReactElement {
   const { isLargeText } = useTheme();
   const dayCount = countDaysUntilPurge(thing.deletedAt ?? thing.updatedAt);
+  const [cover = null] = selectPhotos(
+    photos,
+    null,
+    thing.coverPhotoId ?? undefined,
+  );
   const actions = (
     <View style={[styles.actions, isLargeText && styles.stackedActions]}>
       <Button
@@ -51,9 +60,7 @@ export function DeletedThingRow({
       subtitle={`${formatCount(dayCount, 'day')} left`}
       subtitleColor={dayCount <= URGENT_DAY_COUNT ? 'danger' : 'textSecondary'}
       leading={
-        !isLargeText && (
-          <ThingPicture thing={{ ...thing, cover: null }} size={40} />
-        )
+        !isLargeText && <ThingPicture thing={{ ...thing, cover }} size={40} />
       }
       trailing={!isLargeText && actions}
     >

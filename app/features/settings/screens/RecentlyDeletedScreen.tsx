@@ -15,11 +15,13 @@ import { LIMITS } from '@data/records/limits';
 
 import { DeletedThingRow } from '../components/DeletedThingRow';
 import { useDeletedThingActions } from '../hooks/useDeletedThingActions';
+import { useDeletedThingPhotos } from '../hooks/useDeletedThingPhotos';
 
 const EXPLANATION = `Deleted Things stay here for ${LIMITS.retentionDays} days, with their photos, files and maintenance.`;
 
 export function RecentlyDeletedScreen(): ReactElement {
   const { data: things, error, refetch } = useDeletedThings();
+  const photosByThingId = useDeletedThingPhotos();
   const { restore, purge } = useDeletedThingActions();
 
   if (!things) {
@@ -55,6 +57,7 @@ export function RecentlyDeletedScreen(): ReactElement {
           <ListCell isFirst={index === 0} isLast={index === things.length - 1}>
             <DeletedThingRow
               thing={item}
+              photos={photosByThingId?.[item.id] ?? []}
               onRestore={() => restore(item)}
               onPurge={() => purge([item])}
             />

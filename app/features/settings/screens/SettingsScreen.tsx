@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { IconTile } from '@app/components/IconTile';
 import { ListGroup } from '@app/components/list/ListGroup';
 import { Screen } from '@app/components/screen/Screen';
+import { AccountSettingsGroup } from '@app/features/account/components/AccountSettingsGroup';
+import { DeleteAccountGroup } from '@app/features/account/components/DeleteAccountGroup';
 import { TransferSettings } from '@app/features/transfer/components/TransferSettings';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useDeletedThings } from '@data/hooks/useThingQueries';
@@ -17,6 +19,7 @@ export function SettingsScreen({
   const deletedCount = useDeletedThings().data?.length;
   return (
     <Screen title="Settings">
+      <AccountSettingsGroup />
       <PreferencesGroup />
       <DocumentsGroup />
       <TransferSettings />
@@ -35,6 +38,7 @@ export function SettingsScreen({
           onPress={() => navigation.navigate('About')}
         />
       </ListGroup>
+      <DeleteAccountGroup />
       <AppSignature logoSize={44} />
     </Screen>
   );
