@@ -12,6 +12,7 @@ import type { ThingSummary } from '@data/catalog/ThingSummary';
 import { Button } from '@web/components/Button';
 import { Menu, MenuItem } from '@web/components/Menu';
 import { showErrorToast, showToast } from '@web/components/toast/showToast';
+import { DocumentMenuItems } from '@web/features/documents/components/DocumentMenuItems';
 import { useOpenThingEditor } from '@web/features/editor/hooks/useOpenThingEditor';
 import { useMoveAndDelete } from '@web/features/move/useMoveAndDelete';
 
@@ -60,6 +61,7 @@ export function DetailActions({
         >
           Copy link
         </MenuItem>
+        <DocumentMenuItems thing={thing} />
         <MenuItem
           icon={mdiTrashCanOutline}
           isDestructive

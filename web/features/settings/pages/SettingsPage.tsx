@@ -15,6 +15,7 @@ import { Page } from '@web/components/page/Page';
 import { Section, SectionRow } from '@web/components/Section';
 import { AccountSection } from '@web/features/account/components/AccountSection';
 import { DeleteAccountDialog } from '@web/features/account/components/DeleteAccountDialog';
+import { DocumentsSection } from '@web/features/documents/components/DocumentsSection';
 
 import { AboutSection } from '../components/AboutSection';
 
@@ -26,6 +27,7 @@ export function SettingsPage(): ReactElement {
   return (
     <Page title="Settings">
       <AccountSection />
+      <DocumentsSection />
       <Section title="Storage">
         <SectionRow
           icon={mdiTrashCanOutline}

@@ -12,6 +12,7 @@ import { formatTotals } from '@data/values/formatMoney';
 import { sumValues } from '@data/values/money';
 import { Button } from '@web/components/Button';
 import { showErrorToast } from '@web/components/toast/showToast';
+import { DocumentButtons } from '@web/features/documents/components/DocumentButtons';
 import { useMoveAndDelete } from '@web/features/move/useMoveAndDelete';
 import { saveFile } from '@web/files/saveFile';
 
@@ -50,6 +51,7 @@ export function SelectionBar({
         >
           Move
         </Button>
+        <DocumentButtons things={things} />
         <Button
           variant="plain"
           icon={mdiTrayArrowUp}
