@@ -14,9 +14,11 @@ function buildAcknowledgement(
   { tableName, record }: SentRecord,
   version: number | null,
 ): SqlStatement {
+  // An attachment that has a file on the server comes back as a record.
+  const clearRemoteKey = tableName === 'attachments' ? 'remoteKey = NULL,' : '';
   return {
     sql: `UPDATE ${tableName}
-          SET isPending = (writeId != ?), baseWriteId = ?, baseUpdatedAt = ?, version = ?,
+          SET ${clearRemoteKey} isPending = (writeId != ?), baseWriteId = ?, baseUpdatedAt = ?, version = ?,
             syncProblem = CASE syncProblem WHEN 'deleted' THEN syncProblem END
           WHERE id = ?`,
     params: [
@@ -95,7 +97,7 @@ export async function applyPushResults(
   { results, serverTime }: ApiSchemas['PushResponse'],
 ): Promise<void> {
   const sentById = new Map(batch.map(sent => [sent.record.id, sent]));
-  const serverRecords: Partial<ServerRecords> = {};
+  const serverRecords: ServerRecords = {};
   for (const result of results) {
     const sent = sentById.get(result.id) as SentRecord;
     const { tableName, record } = sent;

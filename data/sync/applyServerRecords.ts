@@ -3,13 +3,12 @@ import { selectRecordsIn } from '@data/database/selectRecords';
 import { createStamps } from '@data/inventory/stamps';
 import type { Transaction } from '@data/inventory/Transaction';
 import type { Attachment } from '@data/records/attachment';
-import type { AnyRecord } from '@data/records/collections';
+import { type AnyRecord, getThingId } from '@data/records/collections';
 import type {
   Collection,
   RecordStamps,
   Tombstone,
 } from '@data/records/RecordStamps';
-import type { Thing } from '@data/records/thing';
 
 import { isUnsyncedEdit } from './pendingRecords';
 import {
@@ -21,23 +20,16 @@ import {
 } from './storeRecords';
 import {
   applyThingDeletions,
+  DEPENDENT_COLLECTIONS,
   isRestorable,
   type ThingDeletion,
 } from './thingDeletions';
 
-export type ServerRecords = Record<Collection, ServerRecord[]>;
+export type ServerRecords = Partial<Record<Collection, ServerRecord[]>>;
 
-/** Loads the local record or tombstone of each id. */
-export async function loadLocalRecords(
-  database: Database,
-  collection: Collection,
-  ids: string[],
-): Promise<Map<string, StoredRecord>> {
-  const records = [
-    ...(await selectRecordsIn(database, collection, 'id', ids)),
-    ...(await selectRecordsIn(database, 'tombstones', 'id', ids)),
-  ];
-  return new Map(records.map(record => [record.id, record]));
+interface Replacement {
+  local: AnyRecord | undefined;
+  received: ServerRecord & RecordStamps;
 }
 
 function storeTombstone(
@@ -63,36 +55,44 @@ function storeTombstone(
 function storeRecord(
   transaction: Transaction,
   collection: Collection,
-  record: ServerRecord & RecordStamps,
-  local: AnyRecord | undefined,
+  { local, received }: Replacement,
 ): void {
-  if ('purgedAt' in record) {
-    storeTombstone(transaction, record, local);
-  } else if ('mime' in record) {
-    storeAttachment(transaction, record, local as Attachment | undefined);
+  if ('purgedAt' in received) {
+    storeTombstone(transaction, received, local);
+  } else if ('mime' in received) {
+    storeAttachment(transaction, received, local as Attachment | undefined);
   } else {
-    transaction.put(collection, record);
+    transaction.put(collection, received);
   }
 }
 
 /**
- * Replaces local records with the server's, except those for which `canReplace`
- * is false. Returns the ids of the purged Things that the device keeps.
+ * Replaces local records with the server's, except where `canReplace` is false.
+ * Returns the ids of the purged Things that the device keeps.
  */
 export async function applyServerRecords(
   database: Database,
   transaction: Transaction,
-  serverRecords: Partial<ServerRecords>,
-  canReplace: (local: StoredRecord) => boolean,
+  serverRecords: ServerRecords,
+  canReplace: (local: StoredRecord, received: ServerRecord) => boolean,
 ): Promise<Set<string>> {
-  const deletions: ThingDeletion[] = [];
-  const lists = Object.entries(serverRecords) as [Collection, ServerRecord[]][];
-  for (const [collection, records] of lists) {
+  async function stageReplacements(
+    collection: Collection,
+  ): Promise<Replacement[]> {
+    const records = serverRecords[collection] ?? [];
     const ids = records.map(record => record.id);
-    const localRecords = await loadLocalRecords(database, collection, ids);
-    for (const received of records) {
-      const stored = localRecords.get(received.id);
-      if (stored && !canReplace(stored)) {
+    const storedRecords = [
+      ...(await selectRecordsIn(database, collection, 'id', ids)),
+      ...(await selectRecordsIn(database, 'tombstones', 'id', ids)),
+    ];
+    const storedById = new Map(
+      storedRecords.map(record => [record.id, record]),
+    );
+
+    const replacements: Replacement[] = [];
+    for (const record of records) {
+      const stored = storedById.get(record.id);
+      if (stored && !canReplace(stored, record)) {
         continue;
       }
       const isTombstone = stored !== undefined && 'purgedAt' in stored;
@@ -100,16 +100,34 @@ export async function applyServerRecords(
         transaction.remove('tombstones', stored);
       }
       const local = isTombstone ? undefined : stored;
-      const record = markAcknowledged(received);
-      if (collection === 'things' && local && record.deletedAt !== null) {
-        deletions.push({
-          local: local as Thing,
-          received: record as Thing | Tombstone,
-        });
-      } else {
-        storeRecord(transaction, collection, record, local);
+      replacements.push({ local, received: markAcknowledged(record) });
+    }
+    return replacements;
+  }
+
+  const deletions: ThingDeletion[] = [];
+  for (const replacement of await stageReplacements('things')) {
+    if (replacement.local && replacement.received.deletedAt !== null) {
+      deletions.push(replacement as ThingDeletion);
+    } else {
+      storeRecord(transaction, 'things', replacement);
+    }
+  }
+  const { keptIds, removedIds } = await applyThingDeletions(
+    database,
+    transaction,
+    deletions,
+  );
+
+  // The purge of a Thing has already kept or removed its local records.
+  for (const collection of DEPENDENT_COLLECTIONS) {
+    for (const { local, received } of await stageReplacements(collection)) {
+      if (local && removedIds.has(getThingId(local))) {
+        storeRecord(transaction, collection, { local: undefined, received });
+      } else if (!local || !keptIds.has(getThingId(local))) {
+        storeRecord(transaction, collection, { local, received });
       }
     }
   }
-  return applyThingDeletions(database, transaction, deletions);
+  return keptIds;
 }

@@ -6,11 +6,27 @@ import { selectRecordsIn } from '@data/database/selectRecords';
 import type { Transaction } from '@data/inventory/Transaction';
 import { COLLECTIONS } from '@data/records/collections';
 
-import { applyServerRecords, type ServerRecords } from './applyServerRecords';
+import { applyServerRecords } from './applyServerRecords';
 import { listDeletionOffers } from './deletionOffers';
+import { isUnsyncedEdit } from './pendingRecords';
+import type { ServerRecord, StoredRecord } from './storeRecords';
 import type { SyncContext } from './SyncContext';
 
 type Page = ApiSchemas['PullResponse'];
+
+/**
+ * A pending record waits for its push. An edited Thing meets its tombstone here,
+ * so that it is kept before the tombstones of its entries and files arrive.
+ */
+function canReplace(local: StoredRecord, received: ServerRecord): boolean {
+  return (
+    !local.isPending ||
+    ('kind' in local &&
+      'purgedAt' in received &&
+      isUnsyncedEdit(local) &&
+      local.baseWriteId !== received.writeId)
+  );
+}
 
 async function applyConflicts(
   database: Database,
@@ -59,12 +75,12 @@ async function applyPage(
         ...page.tombstones.filter(record => record.collection === collection),
       ],
     ]),
-  ) as ServerRecords;
+  );
   const keptThingIds = await applyServerRecords(
     database,
     transaction,
     records,
-    local => !local.isPending,
+    canReplace,
   );
   await applyConflicts(database, transaction, page, keptThingIds);
 }

@@ -11,7 +11,11 @@ import type { Thing } from '@data/records/thing';
 import { isUnsyncedEdit } from './pendingRecords';
 import { removeRecord } from './storeRecords';
 
-const DEPENDENT_COLLECTIONS = ['entries', 'attachments', 'tagLinks'] as const;
+export const DEPENDENT_COLLECTIONS = [
+  'entries',
+  'attachments',
+  'tagLinks',
+] as const;
 
 export interface ThingDeletion {
   local: Thing;
@@ -98,18 +102,19 @@ function keepPurgedThing(
 
 /**
  * Applies other devices' deletions of Things. A Thing with an unseen change is
- * flagged for listDeletionOffers. Returns the ids of the purged Things that stay.
+ * flagged for listDeletionOffers. Returns the ids of the purged Things.
  */
 export async function applyThingDeletions(
   database: Database,
   transaction: Transaction,
   deletions: ThingDeletion[],
-): Promise<Set<string>> {
+): Promise<{ keptIds: Set<string>; removedIds: Set<string> }> {
   const dependentsByThingId = await loadDependents(
     database,
     deletions.map(({ local }) => local.id),
   );
   const keptIds = new Set<string>();
+  const removedIds = new Set<string>();
   for (const deletion of deletions) {
     const { local, received } = deletion;
     const dependents = dependentsByThingId[local.id] ?? [];
@@ -121,6 +126,7 @@ export async function applyThingDeletions(
       keepPurgedThing(transaction, deletion, dependents);
       keptIds.add(local.id);
     } else {
+      removedIds.add(local.id);
       transaction.remove('things', local);
       transaction.put('tombstones', received);
       dependents.forEach(({ collection, record }) =>
@@ -128,5 +134,5 @@ export async function applyThingDeletions(
       );
     }
   }
-  return keptIds;
+  return { keptIds, removedIds };
 }

@@ -44,7 +44,7 @@ export async function startHeadlessClient(
 /** Signs in with the mailed code. `client.waitUntilIdle()` then awaits the first sync. */
 export async function signInByCode(
   client: SyncClient,
-  devApi: DevApi,
+  devApi: Pick<DevApi, 'getSignInCode'>,
   email: string,
 ): Promise<SignInResult> {
   await client.requestCode(email);

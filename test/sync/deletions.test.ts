@@ -14,6 +14,7 @@ import { deleteThings } from '@data/things/deleteThings';
 import { addEntry } from '@test/support/testInventory';
 
 import { addPdf, addPhoto, editRecord, editThing } from './support/edits';
+import { interceptOnce, runBeforeResponse } from './support/faults';
 import { setUpServer, syncInOrder } from './support/setUpServer';
 import type { TestDevice } from './support/TestDevice';
 
@@ -133,6 +134,27 @@ describe('a change to a Thing that was deleted elsewhere', () => {
     expect(await listEntries(database, drill.id)).toMatchObject([
       { title: 'New chuck' },
     ]);
+    expect(await listAttachments(database, drill.id)).toMatchObject([
+      { uploadState: 'uploaded' },
+    ]);
+  });
+
+  test('keeps its entries and files when the purge arrives in a pull', async () => {
+    const { phone, tablet, drill } = await createPair();
+    await addEntry(tablet.inventory, drill.id);
+    await addPdf(tablet, drill.id);
+    await syncInOrder(tablet, phone);
+    await deletePermanently(phone, drill.id);
+    const edit = runBeforeResponse(() =>
+      editThing(tablet, drill.id, { notes: 'Oil it' }),
+    );
+    await tablet.sync(interceptOnce('/sync/pull', edit));
+
+    await restoreThing(tablet.inventory, drill.id);
+    await syncInOrder(tablet, phone);
+
+    const { database } = phone.inventory;
+    expect(await listEntries(database, drill.id)).toHaveLength(1);
     expect(await listAttachments(database, drill.id)).toMatchObject([
       { uploadState: 'uploaded' },
     ]);

@@ -1,3 +1,4 @@
+import { Agent } from 'node:http';
 import axios, {
   AxiosError,
   type AxiosResponse,
@@ -40,7 +41,12 @@ export interface DeviceOptions extends Partial<SyncClientOptions> {
   hasSocket?: boolean;
 }
 
+type TestServer = Pick<DevApi, 'url' | 'getSignInCode'>;
+
 const IDLE_SOCKET: Socket = { addEventListener() {}, send() {}, close() {} };
+
+// A reused connection fails when the server closes it at the same moment.
+axios.defaults.httpAgent = new Agent({ keepAlive: false });
 
 const sendOverHttp = axios.getAdapter('http');
 
@@ -62,13 +68,13 @@ export class TestDevice {
   private readonly files = createTestFileStore();
 
   private constructor(
-    private readonly devApi: DevApi,
+    private readonly server: TestServer,
     private readonly database: Database,
     private readonly options: DeviceOptions,
   ) {}
 
-  static async create(devApi: DevApi, options: DeviceOptions = {}) {
-    const device = new TestDevice(devApi, await createTestDatabase(), options);
+  static async create(server: TestServer, options: DeviceOptions = {}) {
+    const device = new TestDevice(server, await createTestDatabase(), options);
     device.network.setConnected(options.keychain === null);
     await device.launch();
     return device;
@@ -105,7 +111,7 @@ export class TestDevice {
     await cleanUpInventory(this.inventory);
     const { client, store } = await startHeadlessClient(
       this.inventory,
-      this.devApi.url,
+      this.server.url,
       {
         keychain: this.keychain,
         network: this.network,
@@ -149,9 +155,12 @@ export class TestDevice {
   }
 
   /** Signs in and syncs. `choice` answers the question about another owner's records. */
-  signIn({ email }: Account, choice: 'merge' | 'wipe' | 'cancel' = 'cancel') {
+  signIn(
+    { email }: Pick<Account, 'email'>,
+    choice: 'merge' | 'wipe' | 'cancel' = 'cancel',
+  ) {
     return this.runOnline(async () => {
-      const result = await signInByCode(this.client, this.devApi, email);
+      const result = await signInByCode(this.client, this.server, email);
       if (result.status === 'otherOwner') {
         await result.resolve(choice);
       }

@@ -5,13 +5,13 @@ import { addThing } from '@test/support/testInventory';
 import { type DeviceOptions, TestDevice } from './TestDevice';
 
 /** Starts one server for the calling test file, and closes each test's devices after it. */
-export function setUpServer(start: () => Promise<RunningServer> = startServer) {
+export function setUpServer() {
   let server: RunningServer;
   let devApi: DevApi;
   const devices: TestDevice[] = [];
 
   beforeAll(async () => {
-    server = await start();
+    server = await startServer();
     devApi = new DevApi(server.url);
   });
   afterEach(() => Promise.all(devices.splice(0).map(device => device.close())));
