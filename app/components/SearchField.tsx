@@ -25,7 +25,7 @@ export function SearchField({
   trailing,
   style,
 }: SearchFieldProps): ReactElement {
-  const { colors, isAndroid } = useTheme();
+  const { colors, isAndroid, isLargeText } = useTheme();
   return (
     <View
       style={[
@@ -43,7 +43,8 @@ export function SearchField({
       <Input
         role="searchbox"
         aria-label={placeholder}
-        placeholder={placeholder}
+        // The full text does not fit the field at large sizes.
+        placeholder={isLargeText ? 'Search' : placeholder}
         value={value}
         onChangeText={onChangeText}
         autoCapitalize="none"

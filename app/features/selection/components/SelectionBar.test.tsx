@@ -26,6 +26,8 @@ test('deletes the selection, and Undo restores all of it', async () => {
 
 test.each([
   ['Move', 'MoveThings'],
+  ['Labels', 'Labels'],
+  ['Report', 'InsuranceReport'],
   ['CSV', 'ExportCsv'],
 ])('%s opens %s with the selection', async (label, routeName) => {
   const { navigation, bike, drill } = await selectBikeAndDrill();

@@ -58,11 +58,13 @@ export function SelectionBar({
         <Text variant="navigation" numberOfLines={1} style={styles.count}>
           {countLabel}
         </Text>
-        <HeaderButton
-          label={isAllSelected ? 'Clear' : 'Select all'}
-          onPress={toggleAll}
-        />
-        <HeaderButton label="Done" onPress={selection.end} />
+        <View style={styles.buttons}>
+          <HeaderButton
+            label={isAllSelected ? 'Clear' : 'Select all'}
+            onPress={toggleAll}
+          />
+          <HeaderButton label="Done" onPress={selection.end} />
+        </View>
       </View>
       <View style={styles.actions}>
         <Separator inset={0} />
@@ -113,5 +115,6 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.md,
   },
   count: { flexGrow: 1, paddingVertical: SPACING.sm },
+  buttons: { flexDirection: 'row', gap: SPACING.sm },
   actions: { flexDirection: 'row' },
 });
