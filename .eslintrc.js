@@ -44,7 +44,7 @@ module.exports = {
     '!.eslintrc.js',
     'android/',
     'ios/',
-    'server/',
+    '/server/',
     'dist/',
     'playwright-report/',
     '*.generated.*',
