@@ -79,7 +79,7 @@ def create_routed_app() -> FastAPI:
         separate_input_output_schemas=False,
         # The documentation pages load scripts from a CDN, and spans hold query strings.
         openapi_url=None,
-        telemetry={"tracing": False, "logs": False, "auto_configure": False},
+        telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
     )
     add_error_handlers(app)
     app.add_middleware(GZipMiddleware, compresslevel=5)

@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -9,9 +9,15 @@ from holdall.errors import ApiError, ErrorCode
 from holdall.live.events import publish_change, publish_revocation
 from holdall.media.models import MediaDeletion
 
+SELECT_ACCOUNT = select(Account).where(Account.id == bindparam("account_id"))
+# FOR NO KEY UPDATE, which does not block the foreign key check of a new session.
+LOCK_ACCOUNT = SELECT_ACCOUNT.with_for_update(key_share=True).execution_options(
+    populate_existing=True
+)
+
 
 async def get_account(session: AsyncSession, account_id: str) -> Account:
-    return _require(await session.get(Account, account_id))
+    return _require(await session.scalar(SELECT_ACCOUNT, {"account_id": account_id}))
 
 
 async def lock_account(session: AsyncSession, account_id: str) -> Account:
@@ -21,8 +27,7 @@ async def lock_account(session: AsyncSession, account_id: str) -> Account:
 
 async def try_lock_account(session: AsyncSession, account_id: str) -> Account | None:
     """Like `lock_account`, but return None if the account is deleted."""
-    statement = select(Account).where(Account.id == account_id).with_for_update(key_share=True)
-    return await session.scalar(statement.execution_options(populate_existing=True))
+    return await session.scalar(LOCK_ACCOUNT, {"account_id": account_id})
 
 
 def _require(account: Account | None) -> Account:

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 
 import jwt
-from sqlalchemy import delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from holdall.auth.models import AuthSession
@@ -15,6 +15,10 @@ from holdall.settings import Settings
 
 IDLE_LIFETIME = timedelta(days=180)
 RENEWAL_INTERVAL = timedelta(days=1)
+
+SELECT_EXPIRY = select(AuthSession.expires_at).where(
+    AuthSession.id == bindparam("sid"), AuthSession.account_id == bindparam("sub")
+)
 
 
 @dataclass(frozen=True)
@@ -41,13 +45,12 @@ async def authenticate_token(
         raise ApiError(ErrorCode.UNAUTHORIZED, "The token is invalid.") from None
 
     now = get_now()
-    is_token_session = (AuthSession.id == claims["sid"], AuthSession.account_id == claims["sub"])
-    expires_at = await connection.scalar(select(AuthSession.expires_at).where(*is_token_session))
+    expires_at = await connection.scalar(SELECT_EXPIRY, claims)
     if expires_at is None or expires_at <= now:
         raise ApiError(ErrorCode.UNAUTHORIZED, "The session has ended.")
     if expires_at < now + IDLE_LIFETIME - RENEWAL_INTERVAL:
         await connection.execute(
-            update(AuthSession).where(*is_token_session).values(expires_at=now + IDLE_LIFETIME)
+            update(AuthSession).filter_by(id=claims["sid"]).values(expires_at=now + IDLE_LIFETIME)
         )
     return Principal(account_id=claims["sub"], session_id=claims["sid"])
 

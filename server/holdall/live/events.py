@@ -3,10 +3,11 @@
 from typing import Literal
 
 from pydantic import BaseModel
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 CHANNEL = "holdall_accounts"
+NOTIFY = select(func.pg_notify(CHANNEL, bindparam("payload")))
 
 
 class AccountEvent(BaseModel):
@@ -29,4 +30,4 @@ async def publish_revocation(session: AsyncSession, account_id: str) -> None:
 
 
 async def _publish(session: AsyncSession, event: AccountEvent) -> None:
-    await session.execute(select(func.pg_notify(CHANNEL, event.model_dump_json())))
+    await session.execute(NOTIFY, {"payload": event.model_dump_json()})

@@ -1,4 +1,5 @@
 from collections.abc import Collection, Iterable
+from dataclasses import fields
 from typing import Any
 
 from pydantic_core import to_json
@@ -9,15 +10,18 @@ from sqlalchemy import (
     Result,
     Text,
     any_,
+    bindparam,
     func,
     literal,
+    literal_column,
     select,
     text,
+    true,
 )
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from holdall.accounts.models import Account
-from holdall.database import is_any_of
+from holdall.database import ID_TYPE, is_any_of
 from holdall.sync.models import IS_LIVE_THING, RecordRow
 from holdall.sync.records import Record
 from holdall.sync.tree import Node
@@ -45,7 +49,18 @@ UPSERT_RECORDS = text("""
         document = excluded.document, document_bytes = excluded.document_bytes
 """)
 
-# OFFSET 0 keeps each lateral subquery an index lookup per row, whatever the statistics say.
+SELECT_RECORDS = select(*(getattr(RecordRow, field.name) for field in fields(Record)))
+
+# In the next two statements, OFFSET 0 keeps a lateral subquery one index lookup per id. Otherwise
+# the planner reads all the records of an account that its statistics have not seen.
+_ids = func.unnest(bindparam("ids", type_=ARRAY(ID_TYPE))).table_valued("id").render_derived()
+_record = (
+    SELECT_RECORDS.where(RecordRow.owner_id == bindparam("owner_id"), RecordRow.id == _ids.c.id)
+    .offset(literal_column("0"))
+    .lateral()
+)
+SELECT_RECORDS_BY_ID = select(_record).select_from(_ids.join(_record, true()))
+
 SELECT_RELATIVES = text("""
     WITH RECURSIVE ancestors (id) AS (
         SELECT unnest(CAST(:ids AS uuid[]))
@@ -94,8 +109,8 @@ class RecordRepository:
     async def load(self, ids: Collection[str]) -> dict[str, Record]:
         if not ids:
             return {}
-        is_owned = RecordRow.owner_id == self.account.id
-        return await self._load_where(is_owned, is_any_of(RecordRow.id, ids))
+        parameters = {"owner_id": self.account.id, "ids": list(ids)}
+        return _index_records(await self._execute(SELECT_RECORDS_BY_ID, parameters))
 
     async def load_dependents(self, thing_ids: Collection[str]) -> dict[str, Record]:
         """Return the unpurged entries, attachments, tag links and conflicts of `thing_ids`."""
@@ -139,20 +154,14 @@ class RecordRepository:
         return RecordRow.owner_id.is_not_distinct_from(self.account.id)
 
     async def _load_where(self, *conditions: ColumnExpressionArgument[bool]) -> dict[str, Record]:
-        statement = select(
-            RecordRow.id,
-            RecordRow.collection,
-            RecordRow.thing_id,
-            RecordRow.document,
-            RecordRow.device_id,
-            RecordRow.base_write_id,
-            RecordRow.edit_epoch,
-            RecordRow.epoch_base_time,
-        ).where(*conditions)
-        return {row.id: Record(*row) for row in await self._execute(statement)}
+        return _index_records(await self._execute(SELECT_RECORDS.where(*conditions)))
 
     async def _execute(
         self, statement: Executable, parameters: dict[str, Any] | None = None
     ) -> Result[*tuple[Any, ...]]:
         # On the connection, because the session would flush the account before each statement.
         return await (await self.session.connection()).execute(statement, parameters)
+
+
+def _index_records(rows: Result[*tuple[Any, ...]]) -> dict[str, Record]:
+    return {row.id: Record(*row) for row in rows}

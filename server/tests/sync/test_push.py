@@ -1,12 +1,20 @@
 from collections.abc import Callable
+from itertools import pairwise
 from typing import Any
 
 import pytest
 from fastapi import FastAPI
-from sqlalchemy import event
+from sqlalchemy import Connection, event, text
 
-from dev.server.documents import build_entry, build_photo, build_thing, get_timestamp
+from dev.server.documents import (
+    build_entry,
+    build_photo,
+    build_tag_link,
+    build_thing,
+    get_timestamp,
+)
 from holdall.database import create_id
+from tests.support.accounts import User
 from tests.support.devices import Device, edit, get_error, get_statuses, soft_delete
 
 
@@ -159,3 +167,24 @@ def test_500_records_take_as_many_statements_as_one(app: FastAPI, phone: Device)
         return len(statements)
 
     assert count_statements(500) == count_statements(1)
+
+
+@pytest.mark.usefixtures("plus_plan")
+def test_an_edit_reads_few_rows_of_an_account_that_the_statistics_lack(
+    app: FastAPI, phone: Device, other_user: User, database: Connection
+) -> None:
+    Device(phone.client, other_user).push(things=[build_thing() for _ in range(20)])
+    database.execute(text("ANALYZE records"))
+    box, drill = phone.add_thing(kind="container"), phone.add_thing()
+    phone.push(things=[build_thing() for _ in range(1_000)])
+    row_counts: list[int] = []
+
+    @event.listens_for(app.state.engine.sync_engine, "before_cursor_execute", named=True)
+    def count_read_rows(cursor: Any, **_: object) -> None:
+        cursor.execute("SELECT pg_stat_get_xact_tuples_fetched('pk_records'::regclass)")
+        row_counts.append(cursor.fetchone()[0])
+
+    phone.push(things=[edit(drill, parentId=box["id"])], tagLinks=[build_tag_link(drill)])
+
+    increments = [after - before for before, after in pairwise(row_counts)]
+    assert 0 < max(increments) < 50
