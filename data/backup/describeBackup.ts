@@ -16,7 +16,7 @@ export interface BackupContents extends Omit<RecordCounts, 'tagCount'> {
   fileBytes: number;
 }
 
-/** Formats "3 Things · 2 photos". A count of zero is left out. */
+/** Formats "3 Things, 2 photos". A count of zero is left out. */
 function formatRecordCounts(counts: RecordCounts): string {
   const phrases: Parameters<typeof formatCount>[] = [
     [counts.thingCount, 'Thing'],
@@ -28,7 +28,7 @@ function formatRecordCounts(counts: RecordCounts): string {
   return phrases
     .filter(([count]) => count > 0)
     .map(phrase => formatCount(...phrase))
-    .join(' · ');
+    .join(', ');
 }
 
 /** Each outcome's title, Material Design Icons name and palette colour. */
@@ -47,6 +47,9 @@ export const OUTCOME_LOOKS = {
   },
   unchanged: { title: 'Already here', icon: 'check', color: 'gray' },
 } as const satisfies Record<RestoreOutcome, object>;
+
+export const MERGE_NOTE =
+  'Restoring deletes nothing and keeps your newer edits.';
 
 const MAX_NAME_COUNT = 3;
 

@@ -32,7 +32,7 @@ export interface BackupExport {
 
 export interface ExportOptions {
   /** Downloads the cloud-only files first. */
-  syncClient?: Pick<SyncClient, 'downloadCloudOnlyFiles'> | null;
+  syncClient?: Pick<SyncClient, 'downloadCloudOnlyFiles'>;
   onProgress?(label: string, fraction: number): void;
   signal?: AbortSignal;
 }

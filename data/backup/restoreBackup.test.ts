@@ -127,7 +127,7 @@ describe('into an inventory with Things', () => {
       { outcome: 'newerHere', counts: '1 Thing', thingNames: 'Drill' },
       {
         outcome: 'unchanged',
-        counts: '1 maintenance entry · 1 photo · 1 PDF · 1 tag',
+        counts: '1 maintenance entry, 1 photo, 1 PDF, 1 tag',
         thingNames: '',
       },
     ]);

@@ -1,11 +1,11 @@
-import { useContext, useState } from 'react';
+import { useState } from 'react';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { Archiver } from '@data/files/Archiver';
 import { useInventory } from '@data/hooks/useInventory';
 import { useInventoryQuery } from '@data/hooks/useInventoryQuery';
 import { type Task, useTask } from '@data/hooks/useTask';
-import { SyncClientContext } from '@data/sync/useSync';
+import { useSyncClient } from '@data/sync/useSync';
 
 import type { BackupContents } from './describeBackup';
 import { type BackupExport, exportBackup } from './exportBackup';
@@ -34,7 +34,7 @@ export interface BackupExportFlow extends Omit<Task, 'run'> {
 
 export function useBackupExport(archiver: Archiver): BackupExportFlow {
   const inventory = useInventory();
-  const syncClient = useContext(SyncClientContext);
+  const syncClient = useSyncClient();
   const { run, ...task } = useTask();
   const [result, setResult] = useState<BackupExport | null>(null);
 

@@ -192,9 +192,19 @@ function readValue(text: string, context: CellContext): void {
   if (problem) {
     throw new UserError(`${quoteCell(text)} can't be used. ${problem}.`);
   }
-  const isUnset = format.name === 'Homebox' && amount === '0';
-  row.fields.value = isUnset ? null : normalizeAmount(amount, currency);
   row.fields.currency = currency;
+  if (format.name === 'Homebox' && amount === '0') {
+    row.fields.value = null;
+    return;
+  }
+  // A stored "140" is the same amount as "140.00".
+  const storedValue =
+    row.stored?.currency === currency ? row.stored.value : null;
+  const isUnchanged =
+    storedValue !== null && parseNumber(storedValue, '.') === amount;
+  row.fields.value = isUnchanged
+    ? storedValue
+    : normalizeAmount(amount, currency);
 }
 
 function readDate(text: string, context: CellContext): void {

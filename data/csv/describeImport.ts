@@ -1,3 +1,5 @@
+import sortBy from 'lodash/sortBy';
+
 import type { Catalog } from '@data/catalog/Catalog';
 import { getChangedFields } from '@data/records/changedFields';
 import { KIND_LABELS } from '@data/records/thing';
@@ -19,7 +21,10 @@ import {
 
 const EXAMPLE_LENGTH = 60;
 
-/** Formats "Homebox file · 120 rows". */
+export const PROBLEMS_NOTE =
+  'These rows are skipped. Fix them in the file, or import the column as a custom detail.';
+
+/** Formats "From Homebox · 120 rows". */
 export function describeTable({ format, rows }: CsvTable): string {
   const source =
     format.name === 'Spreadsheet' ? format.name : `From ${format.name}`;
@@ -49,12 +54,7 @@ const CHANGE_LABELS: Record<string, string> = {
   details: 'Details',
 };
 
-export interface DraftDescription {
-  path: string;
-  /** How the row was read, or which fields an update changes. */
-  summary: string;
-}
-
+/** Says how the row was read, or which fields an update changes. */
 function summarizeDraft(draft: Draft, locale: string): string {
   const { stored, kind, quantity, value, currency, purchaseDate } = draft;
   if (stored && !isAddition(draft)) {
@@ -82,7 +82,8 @@ export interface ImportPreview extends ImportPlan {
   /** Set when the plan has no room for all additions. */
   limitMessage: string | null;
   confirmLabel: string;
-  describeDraft(draft: Draft): DraftDescription;
+  /** Formats "Garage › Toolbox · $84.50". */
+  describeDraft(draft: Draft): string;
 }
 
 export function buildImportPreview(
@@ -100,23 +101,26 @@ export function buildImportPreview(
   const importLabel = isOverLimit
     ? `Import ${fittingDrafts.length} of ${formatCount(plan.drafts.length, 'Thing')}`
     : `Import ${formatCount(fittingDrafts.length, 'Thing')}`;
+  const skipLabel =
+    plan.problemRowCount > 0
+      ? `, skip ${formatCount(plan.problemRowCount, 'row')}`
+      : '';
   const getAncestorNames = createAncestorLookup(catalog, plan.drafts);
   return {
     ...plan,
-    additions,
+    // Rows come before new locations, because they show how the file was read.
+    additions: sortBy(additions, draft => draft.rowNumber === null),
     updates: plan.drafts.filter(draft => !isAddition(draft)),
     fittingDrafts,
     limitMessage: isOverLimit
       ? `${fittingCount} of ${formatCount(additions.length, 'new Thing')} ${fittingCount === 1 ? 'fits' : 'fit'} in the Free plan, spaces and containers included.`
       : null,
     confirmLabel:
-      plan.problemRowCount > 0
-        ? `${importLabel}, skip ${formatCount(plan.problemRowCount, 'row')}`
-        : importLabel,
-    describeDraft: draft => ({
-      path: getAncestorNames(draft).join(' › '),
-      summary: summarizeDraft(draft, locale),
-    }),
+      fittingDrafts.length > 0 ? importLabel + skipLabel : 'Nothing to import',
+    describeDraft: draft =>
+      [getAncestorNames(draft).join(' › '), summarizeDraft(draft, locale)]
+        .filter(Boolean)
+        .join(' · '),
   };
 }
 

@@ -111,6 +111,7 @@ describe('importing an export', () => {
   it('changes nothing', async () => {
     const { inventory } = await createHousehold();
     await addThing(inventory, 'Cafe\u0301\u00a0set', {
+      value: '140',
       notes: 'a\r\nb\u0007',
       details: [
         { label: 'Shoe  size', value: '4\u00a0m' },

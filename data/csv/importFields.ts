@@ -14,7 +14,7 @@ export const FIELD_LABELS = {
   placeName: 'Place name',
   kind: 'Kind',
   icon: 'Icon',
-  color: 'Icon colour',
+  color: 'Icon color',
   id: 'ID',
   parent: 'Parent ID',
   moreDetails: 'More details',

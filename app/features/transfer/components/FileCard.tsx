@@ -20,7 +20,7 @@ export function FileCard({
         title={fileName}
         titleWeight="600"
         subtitle={description}
-        numberOfLines={2}
+
         leading={<IconTile icon={icon} color={color} size={48} />}
       />
     </ListGroup>

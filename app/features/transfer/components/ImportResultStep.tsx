@@ -22,7 +22,7 @@ export function ImportResultStep({
   useAnnouncement(title);
   return (
     <TransferScreen
-      title="Import a spreadsheet"
+      title="Import"
       task={flow}
       primaryAction={{ label: 'Done', onPress: navigation.goBack }}
       secondaryAction={

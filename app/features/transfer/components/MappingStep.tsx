@@ -32,7 +32,7 @@ export function MappingStep({
 
   return (
     <TransferScreen
-      title="Check the columns"
+      title="Columns"
       task={flow}
       primaryAction={{
         label: 'Preview',

@@ -8,6 +8,7 @@ import {
   describeUnchanged,
   formatCellAddress,
   type ImportPreview,
+  PROBLEMS_NOTE,
 } from '@data/csv/describeImport';
 import type { Draft } from '@data/csv/DraftTree';
 import type { CsvImportFlow } from '@data/csv/useCsvImport';
@@ -24,14 +25,12 @@ interface PreviewStepProps {
 }
 
 export function PreviewStep({ flow, preview }: PreviewStepProps): ReactElement {
-  const canImport = preview.fittingDrafts.length > 0;
   const unchangedMessage = describeUnchanged(preview);
 
   function getDraftRowProps(draft: Draft): ListRowProps {
-    const { path, summary } = preview.describeDraft(draft);
     return {
       title: draft.name,
-      subtitle: [path, summary].filter(Boolean).join(' · '),
+      subtitle: preview.describeDraft(draft),
       numberOfLines: 2,
       leading: <IconTile {...getThingAppearance(draft)} size={40} />,
     };
@@ -42,9 +41,9 @@ export function PreviewStep({ flow, preview }: PreviewStepProps): ReactElement {
       title="Preview"
       task={flow}
       primaryAction={{
-        label: canImport ? preview.confirmLabel : 'Nothing to import',
+        label: preview.confirmLabel,
         onPress: flow.confirm,
-        isDisabled: !canImport,
+        isDisabled: preview.fittingDrafts.length === 0,
       }}
       secondaryAction={{
         label: 'Back to the columns',
@@ -62,7 +61,7 @@ export function PreviewStep({ flow, preview }: PreviewStepProps): ReactElement {
       )}
       <PagedGroup
         header="Problems"
-        footer="These rows are skipped. Fix them in the file, or import the column as a custom detail."
+        footer={PROBLEMS_NOTE}
         items={preview.problems}
         getRowProps={problem => ({
           overline: formatCellAddress(problem),

@@ -47,11 +47,12 @@ export function TransferScreen({
   secondaryAction,
   children,
 }: TransferScreenProps): ReactElement {
+  const { isLargeText } = useTheme();
   const { progress = null, errorMessage, cancel } = task ?? {};
 
   usePreventRemove(progress !== null && !cancel, () => {});
 
-  const footer = progress ? (
+  const actions = progress ? (
     cancel && <Button label="Stop" variant="tonal" onPress={cancel} />
   ) : (
     <View style={styles.actions}>
@@ -61,13 +62,15 @@ export function TransferScreen({
       )}
     </View>
   );
+  // At large text sizes, two pinned buttons would cover half of a small screen.
+  const isPinned = !(isLargeText && secondaryAction);
   return (
     // The key starts each state at the top of its scroll view.
     <ModalScreen
       key={progress ? 'progress' : 'content'}
       title={title}
       cancelLabel="Close"
-      footer={footer}
+      footer={isPinned && actions}
     >
       {errorMessage && !progress ? (
         <Banner
@@ -78,6 +81,7 @@ export function TransferScreen({
         />
       ) : null}
       {progress ? <ProgressPanel {...progress} /> : children}
+      {!isPinned && actions}
     </ModalScreen>
   );
 }

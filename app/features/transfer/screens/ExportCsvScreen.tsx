@@ -32,7 +32,7 @@ export function ExportCsvScreen({
 
   return (
     <TransferScreen
-      title="Export a spreadsheet"
+      title="Export"
       primaryAction={{
         label: 'Export CSV',
         onPress: share.run,

@@ -41,7 +41,7 @@ export function ImportCsvScreen(): ReactElement {
   }
   return (
     <TransferScreen
-      title="Import a spreadsheet"
+      title="Import"
       task={file}
       primaryAction={{
         label: 'Choose a CSV file',

@@ -27,7 +27,7 @@ it('previews a backup without writing', async () => {
 
   expect(
     await screen.findByText(
-      '2 Things · 1 maintenance entry · 1 photo · 1 PDF · 1 tag',
+      '2 Things, 1 maintenance entry, 1 photo, 1 PDF, 1 tag',
     ),
   ).toBeOnTheScreen();
   expect(inventory.catalog.thingCount).toBe(0);

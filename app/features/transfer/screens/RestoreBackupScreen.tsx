@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '@app/components/Banner';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useServices } from '@app/services/useServices';
-import { describeBackup } from '@data/backup/describeBackup';
+import { describeBackup, MERGE_NOTE } from '@data/backup/describeBackup';
 import { hasChanges } from '@data/backup/planRestore';
 import { useRestore } from '@data/backup/useRestore';
 
@@ -14,8 +14,7 @@ import { RestoreSummary } from '../components/RestoreSummary';
 import { TransferScreen } from '../components/TransferScreen';
 import { usePickDocument } from '../hooks/usePickDocument';
 
-const TITLE = 'Restore a backup';
-const MERGE_NOTE = 'Restoring deletes nothing and keeps your newer edits.';
+const TITLE = 'Restore';
 
 export function RestoreBackupScreen({
   navigation,
@@ -41,7 +40,12 @@ export function RestoreBackupScreen({
           icon="backup-restore"
           color="teal"
           title="Bring your Things back"
-          message={`Choose a ZIP file that Holdall exported. You see what it holds before anything changes. ${MERGE_NOTE}`}
+          message="Choose a ZIP file that Holdall exported. You see what it holds before anything changes."
+        />
+        <Banner
+          tone="accent"
+          icon="shield-check-outline"
+          message={MERGE_NOTE}
         />
       </TransferScreen>
     );

@@ -16,6 +16,7 @@ import { Section, SectionRow } from '@web/components/Section';
 import { AccountSection } from '@web/features/account/components/AccountSection';
 import { DeleteAccountDialog } from '@web/features/account/components/DeleteAccountDialog';
 import { DocumentsSection } from '@web/features/documents/components/DocumentsSection';
+import { TransferSettings } from '@web/features/transfer/TransferSettings';
 
 import { AboutSection } from '../components/AboutSection';
 
@@ -27,6 +28,7 @@ export function SettingsPage(): ReactElement {
   return (
     <Page title="Settings">
       <AccountSection />
+      <TransferSettings />
       <DocumentsSection />
       <Section title="Storage">
         <SectionRow
