@@ -13,6 +13,10 @@
   gap: 10px;
   min-width: 0;
   white-space: pre-line;
+  & > div {
+    flex: 1;
+    min-width: 0;
+  }
   & strong {
     display: block;
     font-weight: 600;

@@ -6,7 +6,7 @@ import {
 } from '@playwright/test';
 
 import { API_URL } from './addresses';
-import { getControl, tap } from './phone';
+import { fillField, getControl, tap } from './phone';
 import { createAccount, getSignInCode } from './server';
 
 type AccountSeed = Parameters<typeof createAccount>[0];
@@ -37,15 +37,19 @@ export const test = base.extend<{ web: Page }>({
   },
 });
 
-/** Completes the sign-in form that the page shows. */
-export async function signInOnWeb(page: Page, email: string) {
-  await page.getByLabel('Email').fill(email);
+/** Submits both steps of the sign-in form that the page shows. */
+export async function submitSignIn(page: Page, email: string) {
+  await fillField(page, 'Email', email);
   await tap(page, 'Send code');
   const codeField = getControl(page, 'Code', 'textbox');
   await codeField.waitFor();
   await codeField.fill(await getSignInCode(email));
   await tap(page, 'Sign in');
-  await expect(codeField).toBeHidden();
+}
+
+export async function signInOnWeb(page: Page, email: string) {
+  await submitSignIn(page, email);
+  await expect(getControl(page, 'Code', 'textbox')).toBeHidden();
 }
 
 export function getSyncStatus(page: Page): Locator {
@@ -84,4 +88,12 @@ export async function openThing(page: Page, name: string) {
   await searchThings(page, name);
   await getThingLink(page, name).click();
   await expect(getControl(page, name, 'heading')).toBeVisible();
+}
+
+/** Changes one field of the Thing whose details are open. */
+export async function editThing(page: Page, label: string, text: string) {
+  await tap(page, 'Edit');
+  await fillField(page, label, text);
+  await tap(page, 'Save');
+  await expect(getControl(page, 'Save')).toBeHidden();
 }

@@ -1,6 +1,6 @@
 .region {
   position: fixed;
-  z-index: 5;
+  z-index: 15;
   bottom: 84px;
   left: 50%;
   display: flex;

@@ -16,7 +16,7 @@
   display: flex;
   align-items: center;
   justify-content: space-between;
-  margin: 0 -5px 0 10px;
+  margin: 0 -5px -6px 10px;
   color: var(--color-text-secondary);
   font-size: 0.8125rem;
   font-weight: 500;

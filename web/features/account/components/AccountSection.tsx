@@ -8,8 +8,9 @@ import type { ReactElement } from 'react';
 import { useInventory, useMetadata } from '@data/hooks/useInventory';
 import { SYNC_STATUS_LABELS } from '@data/sync/syncSlice';
 import { useSyncClient, useSyncState } from '@data/sync/useSync';
-import { formatDate, toCalendarDate } from '@data/values/calendarDate';
-import { getDateFormat } from '@data/values/intlCache';
+import { describeRenewal, PLAN_LABELS } from '@data/account/describePlan';
+import { describeInstant } from '@data/sync/describeSync';
+import { useToday } from '@data/hooks/useToday';
 import { Button } from '@web/components/Button';
 import { useOpenDialog } from '@web/components/dialog/useDialog';
 import { Section, SectionRow } from '@web/components/Section';
@@ -25,15 +26,11 @@ export function AccountSection(): ReactElement | null {
   const client = useSyncClient();
   const { status, lastSyncAt } = useSyncState(state => state);
   const openDialog = useOpenDialog();
+  const today = useToday();
   const signOut = useSignOut();
   if (!account) {
     return null;
   }
-  const planEnd = account.planRenewsAt ?? account.planExpiresAt;
-  const timeFormat = getDateFormat(locale, {
-    dateStyle: 'medium',
-    timeStyle: 'short',
-  });
 
   return (
     <Section title="Account">
@@ -48,7 +45,8 @@ export function AccountSection(): ReactElement | null {
         icon={mdiCloudSyncOutline}
         title={SYNC_STATUS_LABELS[status]}
         description={
-          lastSyncAt && `Last synced ${timeFormat.format(new Date(lastSyncAt))}`
+          lastSyncAt &&
+          `Last sync: ${describeInstant(lastSyncAt, today, locale)}`
         }
       >
         <Button
@@ -60,12 +58,8 @@ export function AccountSection(): ReactElement | null {
       </SectionRow>
       <SectionRow
         icon={mdiStarOutline}
-        title={account.plan === 'plus' ? 'Plus plan' : 'Free plan'}
-        description={
-          account.plan === 'plus' &&
-          planEnd &&
-          `${account.planRenewsAt ? 'Renews' : 'Ends'} ${formatDate(toCalendarDate(planEnd), locale)}`
-        }
+        title={`${PLAN_LABELS[account.plan]} plan`}
+        description={describeRenewal(account, locale)}
       >
         <Button onPress={() => openDialog(<PlansDialog />)}>See plans</Button>
       </SectionRow>

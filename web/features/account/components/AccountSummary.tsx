@@ -1,3 +1,4 @@
+import { PLAN_LABELS } from '@data/account/describePlan';
 import {
   mdiCloudAlertOutline,
   mdiCloudCheckOutline,
@@ -38,7 +39,7 @@ export function AccountSummary(): ReactElement | null {
     <>
       <div className={styles.plan}>
         <div className={styles.planHeader}>
-          {account.plan === 'plus' ? 'Plus plan' : 'Free plan'}
+          {PLAN_LABELS[account.plan]} plan
           <Button variant="link" onPress={() => openDialog(<PlansDialog />)}>
             Plans
           </Button>

@@ -1,3 +1,7 @@
+import {
+  ACCOUNT_DELETION_MESSAGE,
+  SUBSCRIPTION_WARNING,
+} from '@data/account/describePlan';
 import { type ReactElement, useState } from 'react';
 import { useMutation } from '@tanstack/react-query';
 
@@ -31,17 +35,15 @@ export function DeleteAccountDialog(): ReactElement {
         onPress: mutate,
       }}
     >
+      <Banner tone="danger" title={account?.email}>
+        {ACCOUNT_DELETION_MESSAGE}
+      </Banner>
       <p>
-        This removes every Thing, photo and file of{' '}
-        <strong>{account?.email}</strong> from the cloud. Your phone keeps only
-        what it has already downloaded. To keep everything, export a backup
-        first.
+        Your phone keeps only what it has already downloaded. To keep
+        everything, export a backup first.
       </p>
-      {account?.planRenewsAt && (
-        <Banner tone="warning" title="The store keeps billing">
-          Deleting the account doesn’t cancel Plus. Cancel it in the App Store
-          or Google Play.
-        </Banner>
+      {account?.plan === 'plus' && (
+        <Banner tone="warning">{SUBSCRIPTION_WARNING}</Banner>
       )}
       <Checkbox isSelected={isUnderstood} onChange={setIsUnderstood}>
         I understand that this can’t be undone

@@ -18,6 +18,7 @@
   }
   & li {
     display: flex;
+    justify-content: space-between;
     gap: 8px;
     margin-top: 10px;
   }

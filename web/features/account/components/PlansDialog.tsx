@@ -2,12 +2,7 @@ import { mdiCellphone, mdiCheck } from '@mdi/js';
 import type { ReactElement } from 'react';
 
 import { useMetadata } from '@data/hooks/useInventory';
-import {
-  FREE_STORAGE_BYTES,
-  FREE_THING_LIMIT,
-  PLUS_STORAGE_BYTES,
-} from '@data/records/limits';
-import { formatBytes } from '@data/values/formatCount';
+import { PLAN_FEATURES, PLAN_LABELS } from '@data/account/describePlan';
 import { Badge } from '@web/components/Badge';
 import { Banner } from '@web/components/Banner';
 import { Dialog } from '@web/components/dialog/Dialog';
@@ -15,45 +10,34 @@ import { Icon } from '@web/components/Icon';
 
 import styles from './PlansDialog.module.css';
 
-const PLANS = [
-  {
-    id: 'free',
-    name: 'Free',
-    things: `Up to ${FREE_THING_LIMIT} Things`,
-    bytes: FREE_STORAGE_BYTES,
-  },
-  {
-    id: 'plus',
-    name: 'Plus',
-    things: 'Unlimited Things',
-    bytes: PLUS_STORAGE_BYTES,
-  },
-];
+const PLANS = ['free', 'plus'] as const;
 
 export function PlansDialog(): ReactElement {
   const currentPlan = useMetadata('account')?.plan;
   return (
     <Dialog title="Plans" size="medium" cancelLabel="Done">
       <div className={styles.plans}>
-        {PLANS.map(({ id, name, things, bytes }) => (
+        {PLANS.map(plan => (
           <div
-            key={id}
+            key={plan}
             className={styles.plan}
-            aria-current={id === currentPlan}
+            aria-current={plan === currentPlan}
           >
             <h3>
-              {name}{' '}
-              {id === currentPlan && <Badge tone="accent">Your plan</Badge>}
+              {PLAN_LABELS[plan]}{' '}
+              {plan === currentPlan && <Badge tone="accent">Your plan</Badge>}
             </h3>
             <ul>
-              {[
-                things,
-                `${formatBytes(bytes)} of photos and files`,
-                'Sync between phone and web',
-              ].map(feature => (
-                <li key={feature}>
-                  <Icon path={mdiCheck} />
-                  {feature}
+              {PLAN_FEATURES.map(({ label, [plan]: amount }) => (
+                <li key={label}>
+                  {label}{' '}
+                  <strong>
+                    {amount === true ? (
+                      <Icon path={mdiCheck} label="Included" />
+                    ) : (
+                      amount
+                    )}
+                  </strong>
                 </li>
               ))}
             </ul>

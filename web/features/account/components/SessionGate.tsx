@@ -55,7 +55,7 @@ export function SessionGate({
         ) : (
           <SignInForm
             title="Sign in"
-            message="Use the email address of your Holdall account. We’ll send you a code, so there’s no password."
+            message="We’ll email you a code, so there’s no password. Use the same address as on your phone."
           />
         )}
       </StandalonePage>

@@ -1,3 +1,5 @@
+import { describeDeletionOffer } from '@data/sync/describeSync';
+import { ConfirmDialog } from '@web/components/dialog/ConfirmDialog';
 import {
   mdiCloudOffOutline,
   mdiLockOutline,
@@ -97,15 +99,26 @@ function LimitBanners(): ReactElement {
 
 function DeletionOfferBanner(): ReactElement | null {
   const inventory = useInventory();
+  const openDialog = useOpenDialog();
   const thing = useDeletionOffers().data?.[0];
   if (!thing) {
     return null;
   }
+  const { title, message } = describeDeletionOffer(thing.name);
+  const discardDialog = (
+    <ConfirmDialog
+      title={`Discard your changes to “${thing.name}”?`}
+      message="The Thing stays deleted."
+      confirmLabel="Discard"
+      onConfirm={() => discardDeletedThing(inventory, thing.id)}
+    />
+  );
+
   return (
     <Banner
       tone="warning"
       icon={mdiTrashCanOutline}
-      title={`“${thing.name}” was deleted on another device`}
+      title={title}
       actions={
         <>
           <Button
@@ -116,18 +129,13 @@ function DeletionOfferBanner(): ReactElement | null {
           >
             Restore
           </Button>
-          <Button
-            variant="link"
-            onPress={() =>
-              discardDeletedThing(inventory, thing.id).catch(showErrorToast)
-            }
-          >
+          <Button variant="link" onPress={() => openDialog(discardDialog)}>
             Discard
           </Button>
         </>
       }
     >
-      You changed it here in the meantime.
+      {message}
     </Banner>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useMetadata, useThingUsage } from '@data/hooks/useInventory';
-import { formatBytes } from '@data/values/formatCount';
+import { describeStorage } from '@data/account/describePlan';
 import { Meter } from '@web/components/Meter';
 
 export function UsageMeters(): ReactElement | null {
@@ -11,6 +11,7 @@ export function UsageMeters(): ReactElement | null {
     return null;
   }
   const { storageUsedBytes, storageQuotaBytes } = account;
+  const { used, quota } = describeStorage(account);
   return (
     <>
       {thingLimit !== null && (
@@ -26,7 +27,7 @@ export function UsageMeters(): ReactElement | null {
         label="Storage"
         value={storageUsedBytes}
         maxValue={storageQuotaBytes}
-        valueLabel={`${formatBytes(storageUsedBytes)} / ${formatBytes(storageQuotaBytes)}`}
+        valueLabel={`${used} / ${quota}`}
         isCritical={storageUsedBytes >= storageQuotaBytes}
       />
     </>

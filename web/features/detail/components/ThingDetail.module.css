@@ -129,15 +129,18 @@
   }
 }
 .differences {
-  margin-top: 6px;
-  & dt {
-    margin-top: 6px;
-    font-weight: 600;
+  margin-top: 8px;
+  padding: 0 10px;
+  border-radius: var(--radius-thumbnail);
+  background: var(--color-surface);
+  color: var(--color-text);
+  & label {
+    padding-block: 8px;
   }
-  & dd {
-    display: -webkit-box;
-    overflow: hidden;
-    -webkit-box-orient: vertical;
-    -webkit-line-clamp: 6;
-  }
+}
+.editText {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 8;
 }

@@ -16,7 +16,7 @@ import { useThingPath } from '@web/hooks/useThingPath';
 import textStyles from '@web/theme/text.module.css';
 
 import { useAddFiles } from '../hooks/useAddFiles';
-import { ConflictNotices } from './ConflictNotices';
+import { SyncNotices } from './SyncNotices';
 import { ContentsSection } from './ContentsSection';
 import { DetailActions } from './DetailActions';
 import { DetailSection } from './DetailSection';
@@ -74,7 +74,7 @@ export function ThingDetail({
         )}
       </div>
       <DetailActions thing={summary} onDeleted={onDeleted} />
-      <ConflictNotices thingId={thing.id} />
+      <SyncNotices thingId={thing.id} />
       <FactList thing={thing} hasTag={summary.hasTag} />
       {thing.kind !== 'item' && <ContentsSection thingId={thing.id} />}
       {thing.notes && (

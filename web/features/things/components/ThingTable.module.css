@@ -108,7 +108,7 @@
 }
 .updated {
   composes: cell;
-  width: 92px;
+  width: 88px;
 }
 .inlinePath {
   composes: cell;

@@ -1,5 +1,5 @@
 import { mdiPlus } from '@mdi/js';
-import type { ReactElement } from 'react';
+import type { KeyboardEvent, ReactElement } from 'react';
 
 import { Button } from '@web/components/Button';
 import { Page } from '@web/components/page/Page';
@@ -18,6 +18,15 @@ import { useListParams } from '../hooks/useListParams';
 import { useSelection } from '../hooks/useSelection';
 import { SEARCH_FIELD_ID } from '../searchFieldId';
 import styles from './ThingsPage.module.css';
+
+function focusResults(event: KeyboardEvent): void {
+  if (event.key === 'ArrowDown' && !event.nativeEvent.isComposing) {
+    event.preventDefault();
+    document
+      .querySelector<HTMLElement>('[data-index] a[tabindex="0"]')
+      ?.focus();
+  }
+}
 
 export function ThingsPage(): ReactElement {
   const [params, updateParams] = useListParams();
@@ -40,6 +49,7 @@ export function ThingsPage(): ReactElement {
                 label="Search Things"
                 value={params.q}
                 onChange={q => updateParams({ q })}
+                onKeyDown={focusResults}
               />
             </div>
             <Button variant="primary" icon={mdiPlus} onPress={addThingHere}>
