@@ -25,6 +25,7 @@ from dev.server.databases import (
 )
 from dev.server.inbox import Inbox
 from dev.server.seeds import Seeder
+from holdall.app import KEEP_ALIVE_SECONDS
 from holdall.database import create_job_engine, create_session
 from holdall.logs import configure_logging
 from holdall.media.storage import MediaStorage
@@ -117,7 +118,11 @@ def main() -> None:
 
         app = create_dev_app(settings, inbox, media_directory)
         config = uvicorn.Config(
-            app, log_level=logging.WARNING, access_log=False, timeout_graceful_shutdown=2
+            app,
+            log_level=logging.WARNING,
+            access_log=False,
+            timeout_keep_alive=KEEP_ALIVE_SECONDS,
+            timeout_graceful_shutdown=2,
         )
         print(f"Server listening at http://127.0.0.1:{port}", flush=True)
         uvicorn.Server(config).run(sockets=[listener])

@@ -8,7 +8,7 @@ import sys
 import uvicorn
 from pydantic import ValidationError
 
-from holdall.app import describe_api
+from holdall.app import KEEP_ALIVE_SECONDS, describe_api
 from holdall.billing.stores import create_purchase_verifiers
 from holdall.database import create_job_engine
 from holdall.jobs import create_jobs
@@ -61,6 +61,7 @@ def main() -> None:
                 port=arguments.port,
                 workers=arguments.processes,
                 access_log=False,
+                timeout_keep_alive=KEEP_ALIVE_SECONDS,
                 ws_max_size=MAX_MESSAGE_BYTES,
             )
         case "worker":

@@ -28,6 +28,8 @@ from holdall.sync.endpoints import router as sync_router
 from holdall.sync.schemas import PushRequest
 
 DEFAULT_MAX_BODY_BYTES = 64 * 1024
+# Longer than the idle timeouts of proxies and clients, so that none reuses a closing connection.
+KEEP_ALIVE_SECONDS = 130
 
 ROUTERS = (
     health_router,

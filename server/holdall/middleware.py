@@ -21,15 +21,15 @@ CONTENT_SECURITY_POLICY = "; ".join(
         "connect-src 'self' blob:",
         "img-src 'self' blob: data:",
         "frame-src blob:",
-        "object-src 'none'",
+        # A blob: page inherits this policy, and Chromium shows a PDF through an <embed>.
+        "object-src blob:",
         "base-uri 'none'",
         "form-action 'self'",
-        "frame-ancestors 'none'",
+        "frame-ancestors 'self'",
     ]
 )
 
 DEFAULT_HEADERS = {
-    "Cache-Control": "no-store",
     "Content-Security-Policy": CONTENT_SECURITY_POLICY,
     "Referrer-Policy": "same-origin",
     "X-Content-Type-Options": "nosniff",
@@ -57,6 +57,8 @@ class ResponseMiddleware:
             if message["type"] == "http.response.start":
                 status = message["status"]
                 headers = MutableHeaders(scope=message)
+                # Only the web app's static files have an ETag.
+                headers.setdefault("Cache-Control", "no-cache" if "ETag" in headers else "no-store")
                 for name, value in DEFAULT_HEADERS.items():
                     headers.setdefault(name, value)
             await send(message)

@@ -3,7 +3,7 @@ from fastapi.testclient import TestClient
 
 from holdall.database import create_id
 from holdall.settings import Settings
-from tests.support.devices import get_error
+from tests.support.devices import Device, get_error
 
 INDEX_HTML = "<!doctype html><title>Holdall</title>"
 NAVIGATION_HEADERS = {"Accept": "text/html"}
@@ -31,3 +31,8 @@ def test_the_policy_allows_no_inline_or_foreign_script(client: TestClient) -> No
     directives = client.get("/").headers["Content-Security-Policy"].split("; ")
 
     assert {"default-src 'self'", "script-src 'self' 'wasm-unsafe-eval'"} <= set(directives)
+
+
+def test_a_browser_may_store_static_files_and_no_inventory(phone: Device) -> None:
+    assert phone.client.get("/").headers["Cache-Control"] == "no-cache"
+    assert phone.send_pull().headers["Cache-Control"] == "no-store"
