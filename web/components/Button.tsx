@@ -27,12 +27,20 @@ export function Button({
   variant = 'neutral',
   icon,
   className,
+  isPending,
   children,
   ...props
 }: ButtonProps): ReactElement {
   return (
     <AriaButton
       {...props}
+      // React Aria's own isPending leaves an unlabelled image in the page when the button unmounts.
+      {...(isPending && {
+        'aria-disabled': true,
+        type: 'button',
+        onPress: undefined,
+      })}
+
       className={clsx(
         styles.button,
         styles[variant],
@@ -40,8 +48,8 @@ export function Button({
         className,
       )}
     >
-      {props.isPending ? (
-        <Spinner label="In progress" />
+      {isPending ? (
+        <Spinner />
       ) : (
         icon && <Icon path={icon} size={children ? 18 : 20} />
       )}

@@ -12,16 +12,22 @@ import styles from './SearchField.module.css';
 
 interface SearchFieldProps extends AriaSearchFieldProps {
   label: string;
+  /** For a field in an Autocomplete, whose arrow keys move through the list below it. */
+  isCombobox?: boolean;
 }
 
 export function SearchField({
   label,
+  isCombobox,
   ...props
 }: SearchFieldProps): ReactElement {
   return (
     <AriaSearchField {...props} aria-label={label} className={styles.field}>
       <Icon path={mdiMagnify} size={20} />
-      <Input placeholder={label} />
+      <Input
+        placeholder={label}
+        {...(isCombobox && { role: 'combobox', 'aria-expanded': true })}
+      />
       <Button variant="plain" icon={mdiClose} />
     </AriaSearchField>
   );

@@ -2,8 +2,13 @@ import type { ReactElement } from 'react';
 
 import styles from './Spinner.module.css';
 
-export function Spinner({ label }: { label: string }): ReactElement {
+/** Without a label the spinner is decorative. */
+export function Spinner({ label }: { label?: string }): ReactElement {
   return (
-    <span className={styles.spinner} role="progressbar" aria-label={label} />
+    <span
+      className={styles.spinner}
+      role={label && 'progressbar'}
+      aria-label={label}
+    />
   );
 }

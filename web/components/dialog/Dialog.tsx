@@ -36,6 +36,8 @@ interface DialogProps {
   error?: unknown;
   /** Asks before the dialog or the tab closes. */
   isDirty?: boolean;
+  /** Prevents closing, while work runs that cannot be cancelled. */
+  isLocked?: boolean;
   children: ReactNode;
 }
 
@@ -48,15 +50,21 @@ export function Dialog({
   actions,
   error,
   isDirty = false,
+  isLocked = false,
   children,
 }: DialogProps): ReactElement {
   const close = useCloseDialog();
   const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
   const requestClose = isDirty ? () => setIsAskingToDiscard(true) : close;
-  useUnloadWarning(isDirty);
+  useUnloadWarning(isDirty || isLocked);
 
   return (
-    <ModalOverlay isOpen onOpenChange={requestClose} className={styles.overlay}>
+    <ModalOverlay
+      isOpen
+      isKeyboardDismissDisabled={isLocked}
+      onOpenChange={requestClose}
+      className={styles.overlay}
+    >
       <Modal className={clsx(styles.modal, styles[size])}>
         <AriaDialog className={styles.column}>
           <form
@@ -76,6 +84,7 @@ export function Dialog({
                 variant="plain"
                 icon={mdiClose}
                 aria-label="Close"
+                isDisabled={isLocked}
                 onPress={requestClose}
               />
             </div>
@@ -87,7 +96,9 @@ export function Dialog({
             )}
             <div className={styles.footer}>
               {cancelLabel && (
-                <Button onPress={requestClose}>{cancelLabel}</Button>
+                <Button isDisabled={isLocked} onPress={requestClose}>
+                  {cancelLabel}
+                </Button>
               )}
               {actions}
               {confirm && (

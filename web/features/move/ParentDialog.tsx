@@ -87,7 +87,11 @@ export function ParentDialog({
   return (
     <Dialog title={title} error={error}>
       <Autocomplete inputValue={query} onInputChange={setQuery}>
-        <SearchField label="Search spaces and containers" autoFocus />
+        <SearchField
+          label="Search spaces and containers"
+          isCombobox
+          autoFocus
+        />
         <Virtualizer layout={ListLayout} layoutOptions={LAYOUT_OPTIONS}>
           <ListBox
             aria-label="Spaces and containers"

@@ -50,11 +50,11 @@ function AppearanceDialog({
 
   return (
     <Dialog
-      title="Icon and colour"
+      title="Icon and color"
       confirm={{ label: 'Done', onPress: confirm }}
     >
       <RadioGroup
-        aria-label="Colour"
+        aria-label="Color"
         orientation="horizontal"
         className={styles.colors}
         value={color}
@@ -76,7 +76,7 @@ function AppearanceDialog({
         ))}
       </RadioGroup>
       <Autocomplete inputValue={query} onInputChange={setQuery}>
-        <SearchField label="Search icons" />
+        <SearchField label="Search icons" isCombobox />
         <ListBox
           aria-label="Icons"
           layout="grid"
@@ -128,7 +128,7 @@ export function AppearanceButton(): ReactElement {
 
   return (
     <AriaButton
-      aria-label="Icon and colour"
+      aria-label="Icon and color"
       className={styles.button}
       onPress={() =>
         openDialog(
