@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import logomarkUrl from '@web/theme/logomark.svg';
+import logomarkUrl from '@web/theme/logomark.svg?inline';
 
 import styles from './Logo.module.css';
 

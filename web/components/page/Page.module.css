@@ -24,6 +24,7 @@
 }
 .header {
   display: flex;
+  flex: none;
   flex-wrap: wrap;
   align-items: center;
   gap: 10px 12px;

@@ -1,6 +1,5 @@
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { mdiPlus } from '@mdi/js';
-import { useSearchParams } from 'react-router';
 
 import { useCatalog } from '@data/hooks/useInventory';
 import {
@@ -10,6 +9,8 @@ import {
 } from '@data/things/spaceTree';
 import { Button } from '@web/components/Button';
 import { useOpenThingEditor } from '@web/features/editor/hooks/useOpenThingEditor';
+import { useListParams } from '@web/features/things/hooks/useListParams';
+import { parseListParams } from '@web/features/things/listParams';
 import textStyles from '@web/theme/text.module.css';
 
 import styles from './SpaceTree.module.css';
@@ -21,7 +22,11 @@ const MAX_EXPANDED_ROW_COUNT = 24;
 export function SpaceTree(): ReactElement {
   const catalog = useCatalog();
   const { addThing } = useOpenThingEditor();
-  const currentId = useSearchParams()[0].get('in');
+  const [{ in: currentId, view, sort, order }] = useListParams();
+  const listParams = useMemo(
+    () => ({ ...parseListParams(''), view, sort, order }),
+    [view, sort, order],
+  );
   const [expansionById, setExpansionById] = useState<Record<string, boolean>>(
     {},
   );
@@ -67,6 +72,7 @@ export function SpaceTree(): ReactElement {
             <SpaceTreeRow
               key={row.thing.id}
               {...row}
+              listParams={listParams}
               isCurrent={row.thing.id === currentId}
               onExpandedChange={setExpanded}
             />

@@ -9,6 +9,10 @@ import { ThingPicture } from '@web/components/Picture';
 import { showErrorToast } from '@web/components/toast/showToast';
 import { TreeIndent } from '@web/components/TreeIndent';
 import { moveWithUndo } from '@web/features/move/moveWithUndo';
+import {
+  formatListParams,
+  type ListParams,
+} from '@web/features/things/listParams';
 import { useHasRoomForPanel } from '@web/hooks/useHasRoomForPanel';
 import textStyles from '@web/theme/text.module.css';
 
@@ -17,6 +21,8 @@ import { startThingDrag, useThingDrop } from './useThingDrag';
 
 interface SpaceTreeRowProps extends TreeRow {
   thingCount: number;
+  /** The list that the row's link narrows to its contents. */
+  listParams: ListParams;
   isExpanded: boolean;
   isCurrent: boolean;
   onExpandedChange(id: string, isExpanded: boolean): void;
@@ -26,6 +32,7 @@ function Row({
   thing,
   lastSiblingFlags,
   thingCount,
+  listParams,
   isExpandable,
   isExpanded,
   isCurrent,
@@ -55,7 +62,10 @@ function Row({
         </button>
       )}
       <Link
-        to={{ pathname, search: `in=${thing.id}` }}
+        to={{
+          pathname,
+          search: formatListParams({ ...listParams, in: thing.id }),
+        }}
         aria-current={isCurrent}
         className={styles.link}
         onDragStart={event => startThingDrag(event, [thing.id])}

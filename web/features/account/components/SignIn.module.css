@@ -15,7 +15,7 @@
     font-weight: 600;
   }
 }
-.code input {
+.form .code input {
   height: 56px;
   font-size: 1.5rem;
   font-weight: 600;

@@ -44,7 +44,7 @@ export function MaintenanceLog({
     >
       {entries?.length === 0 && (
         <p className={textStyles.secondary}>
-          Log repairs and services, and when the next is due.
+          Log repairs, services and what’s due next.
         </p>
       )}
       <ol>

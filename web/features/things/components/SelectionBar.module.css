@@ -29,20 +29,24 @@
   display: flex;
   flex-wrap: wrap;
   & button {
-    padding-inline: 14px;
+    padding-inline: 11px;
   }
 }
 /* The bar inverts the scheme, so its danger colour mixes toward the bar's text. */
 .delete {
   color: color-mix(in oklch, var(--color-danger) 45%, var(--color-background));
 }
-@container page (width < 620px) {
+@container page (width < 760px) {
   .actions {
     order: 1;
     width: 100%;
     & button {
       flex: 1;
-      padding-inline: 6px;
+      flex-direction: column;
+      gap: 2px;
+      padding: 4px 0;
+      font-size: 0.75rem;
+      white-space: nowrap;
     }
   }
 }

@@ -89,12 +89,13 @@
 }
 .quantity {
   composes: cell;
-  width: 52px;
+  width: 44px;
   text-align: right;
 }
 .value {
   composes: cell;
-  width: 88px;
+  width: 108px;
+  padding-left: 8px;
   text-align: right;
   & span {
     color: var(--color-text);
@@ -103,12 +104,12 @@
 }
 .nextDue {
   composes: cell;
-  width: 124px;
-  padding-left: 24px;
+  width: 122px;
+  padding-left: 22px;
 }
 .updated {
   composes: cell;
-  width: 88px;
+  width: 96px;
 }
 .inlinePath {
   composes: cell;
@@ -153,7 +154,7 @@
   .value {
     width: auto;
     min-width: 56px;
-    max-width: 100px;
+    max-width: 120px;
     padding-right: 6px;
   }
 }
