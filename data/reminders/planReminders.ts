@@ -8,6 +8,7 @@ import type { DueEntry } from '@data/maintenance/dueEntries';
 import { listDueItems, listWarrantyItems } from '@data/maintenance/schedule';
 import { createThingUrl } from '@data/tags/thingLinks';
 import { addToDate, toCalendarDate } from '@data/values/calendarDate';
+import { formatNames } from '@data/values/formatNames';
 
 /** The link that opens the Maintenance tab. */
 export const SCHEDULE_URL = 'holdall://maintenance';
@@ -61,12 +62,12 @@ function planDay(day: string, notices: Notice[]): Reminder[] {
   const date = dayjs(`${day} ${REMINDER_TIME}`).toDate();
   const things = [...new Set(notices.map(notice => notice.thing))];
   if (things.length > MAX_THINGS_PER_DAY) {
-    const names = things.slice(0, MAX_THINGS_PER_DAY).map(({ name }) => name);
+    const names = things.map(({ name }) => name);
     return [
       {
         id: day,
         title: `${things.length} Things need attention`,
-        body: `${names.join(', ')} and ${things.length - names.length} more`,
+        body: formatNames(names, MAX_THINGS_PER_DAY),
         date,
         url: SCHEDULE_URL,
       },

@@ -1,7 +1,7 @@
 import type { PdfPrinter } from '@app/services/PdfPrinter';
 import { renderHtml } from '@data/documents/PrintDocument';
 
-import { PRINT_ROUTE } from './printRoute';
+import { PRINT_ROUTE } from './printRoute.mts';
 
 export const previewPdfPrinter: PdfPrinter = {
   async createPdf(document) {

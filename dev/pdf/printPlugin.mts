@@ -1,9 +1,10 @@
 import type { IncomingMessage, ServerResponse } from 'node:http';
+import path from 'node:path';
 import { text } from 'node:stream/consumers';
-import type { Connect, Plugin } from 'vite';
+import { type Connect, type Plugin, runnerImport } from 'vite';
 
-import { PRINT_ROUTE } from './printRoute.ts';
-import { printWithChromium } from './printWithChromium.ts';
+import { PRINT_ROUTE } from './printRoute.mts';
+import type * as Printer from './printWithChromium.ts';
 
 async function handlePrint(
   request: IncomingMessage,
@@ -17,7 +18,11 @@ async function handlePrint(
     response.writeHead(400).end('Expected a POST of text/html');
     return;
   }
-  const pdf = await printWithChromium(await text(request));
+  // A Vite config can import only .mts files directly.
+  const { module: printer } = await runnerImport<typeof Printer>(
+    path.join(import.meta.dirname, 'printWithChromium.ts'),
+  );
+  const pdf = await printer.printWithChromium(await text(request));
   response.writeHead(200, { 'Content-Type': 'application/pdf' }).end(pdf);
 }
 

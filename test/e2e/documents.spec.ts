@@ -82,7 +82,7 @@ test('workflow 4: a contents sheet lists a box and carries its code', async ({
 }) => {
   const topRightCorner = { left: 150, top: 0, width: 60, height: 70 };
   await launchPhone(page, { sample: true });
-  await fillField(page, 'Search Things', 'Toolbox');
+  await getControl(page, 'Search Things', 'searchbox').fill('Toolbox');
   await tap(page, /^Toolbox/);
   await chooseMenuItem(page, 'More actions', 'Print contents sheet');
 

@@ -76,15 +76,13 @@ test('workflow 3: the first due date asks for permission, and its reminder opens
 
   await addOilChange(page, '2026-06-20');
 
-  await expect
-    .poll(listReminders)
-    .toMatchObject([
-      {
-        title: 'Mower',
-        body: 'Due today: Oil change',
-        date: new Date('2026-06-20T09:00'),
-      },
-    ]);
+  await expect.poll(listReminders).toMatchObject([
+    {
+      title: 'Mower',
+      body: 'Due today: Oil change',
+      date: new Date('2026-06-20T09:00'),
+    },
+  ]);
   expect(await countRequests()).toBe(1);
 
   const [reminder] = await listReminders();

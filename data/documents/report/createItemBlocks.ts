@@ -4,6 +4,7 @@ import truncate from 'lodash/truncate';
 import { formatDate } from '@data/values/calendarDate';
 import { formatCount } from '@data/values/formatCount';
 import { formatMoney } from '@data/values/formatMoney';
+import { formatNames } from '@data/values/formatNames';
 import { type Money, sumValues } from '@data/values/money';
 
 import { type Html, html } from '../html';
@@ -36,11 +37,10 @@ export function renderTotals(totals: Money[], locale: string): Html {
 }
 
 function describeReceipts(receiptNames: string[]): string {
-  const names = receiptNames
-    .slice(0, MAX_RECEIPT_COUNT)
-    .map(name => truncate(name, { length: MAX_RECEIPT_NAME_LENGTH }));
-  const otherCount = receiptNames.length - names.length;
-  return names.join(', ') + (otherCount > 0 ? ` and ${otherCount} more` : '');
+  const names = receiptNames.map(name =>
+    truncate(name, { length: MAX_RECEIPT_NAME_LENGTH }),
+  );
+  return formatNames(names, MAX_RECEIPT_COUNT);
 }
 
 function listDetails(item: ReportItem): { label: string; text: string }[] {

@@ -9,7 +9,6 @@ import { useCatalog, useInventory } from '@data/hooks/useInventory';
 import { createTextSchema } from '@data/records/fieldSchemas';
 import { LIMITS } from '@data/records/limits';
 import { getToday } from '@data/values/calendarDate';
-import { formatCount } from '@data/values/formatCount';
 
 import { getDefaultPaper, type PaperName } from '../paper';
 import {
@@ -39,10 +38,6 @@ export interface ReportForm {
   progress: number | null;
   /** Resolves with null when the form is invalid, or when its screen closes meanwhile. */
   build(): Promise<BuiltReport | null>;
-}
-
-export function describeUnavailablePhotos(count: number): string {
-  return `${formatCount(count, 'photo')} couldn’t be loaded`;
 }
 
 export function useReportForm({

@@ -6,7 +6,6 @@ import { IconTile } from '@app/components/IconTile';
 import { ListGroup } from '@app/components/list/ListGroup';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import {
-  describeItemNames,
   EVIDENCE_KINDS,
   type EvidenceKind,
   listItemsWithout,
@@ -14,6 +13,9 @@ import {
 import type { Report } from '@data/documents/report/readReport';
 import type { DocumentScope } from '@data/documents/scope';
 import { formatCount } from '@data/values/formatCount';
+import { formatNames } from '@data/values/formatNames';
+
+const NAMED_THING_COUNT = 3;
 
 const ICONS: Record<EvidenceKind, IconName> = {
   photo: 'camera-outline',
@@ -46,7 +48,10 @@ export function EvidenceGroup({
           <ListGroup.LinkRow
             key={kind}
             title={`No ${kind}`}
-            subtitle={describeItemNames(items)}
+            subtitle={formatNames(
+              items.map(({ name }) => name),
+              NAMED_THING_COUNT,
+            )}
             numberOfLines={2}
             accessibilityLabel={`No ${kind}, ${formatCount(items.length, 'Thing')}`}
             leading={<IconTile icon={ICONS[kind]} color="yellow" size={32} />}

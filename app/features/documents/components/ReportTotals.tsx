@@ -1,14 +1,15 @@
-import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { Text } from '@app/components/Text';
 import { useServices } from '@app/services/useServices';
 import { useTheme } from '@app/theme/useTheme';
 import { SPACING } from '@data/design/tokens';
+import {
+  describeReportScope,
+  describeReportValue,
+} from '@data/documents/report/describeReport';
 import type { Report } from '@data/documents/report/readReport';
-import { joinPhrases } from '@data/things/describeThing';
-import { formatCount } from '@data/values/formatCount';
-import { formatTotals } from '@data/values/formatMoney';
 
 export function ReportTotals({ report }: { report: Report }): ReactElement {
   const { colors, radii } = useTheme();
@@ -22,13 +23,10 @@ export function ReportTotals({ report }: { report: Report }): ReactElement {
       ]}
     >
       <Text variant="title" color="accent">
-        {formatTotals(report.totals, locale) || 'No values yet'}
+        {describeReportValue(report, locale)}
       </Text>
       <Text variant="subtitle" numberOfLines={3}>
-        {joinPhrases([
-          formatCount(report.items.length, 'Thing'),
-          report.scopeTitle,
-        ])}
+        {describeReportScope(report)}
       </Text>
     </View>
   );

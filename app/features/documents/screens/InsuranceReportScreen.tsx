@@ -10,10 +10,8 @@ import { ModalScreen } from '@app/components/screen/ModalScreen';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useServices } from '@app/services/useServices';
 import { PAPER_OPTIONS } from '@data/documents/paper';
-import {
-  describeUnavailablePhotos,
-  useReportForm,
-} from '@data/documents/report/useReportForm';
+import { describeUnavailablePhotos } from '@data/documents/report/describeReport';
+import { useReportForm } from '@data/documents/report/useReportForm';
 
 import { CreatePdfButton } from '../components/CreatePdfButton';
 import { EvidenceGroup } from '../components/EvidenceGroup';

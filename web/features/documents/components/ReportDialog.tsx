@@ -1,15 +1,13 @@
-import type { ReactElement } from 'react';
 import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 
 import { PAPER_OPTIONS } from '@data/documents/paper';
-import {
-  describeUnavailablePhotos,
-  useReportForm,
-} from '@data/documents/report/useReportForm';
+import { describeUnavailablePhotos } from '@data/documents/report/describeReport';
+import { useReportForm } from '@data/documents/report/useReportForm';
 import type { DocumentScope } from '@data/documents/scope';
-import { Dialog } from '@web/components/dialog/Dialog';
 import { ConfirmDialog } from '@web/components/dialog/ConfirmDialog';
+import { Dialog } from '@web/components/dialog/Dialog';
 import { useOpenDialog } from '@web/components/dialog/useDialog';
 import { FieldRow } from '@web/components/form/Field';
 import { TextField } from '@web/components/form/TextField';

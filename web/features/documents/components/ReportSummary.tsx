@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 
 import {
+  describeReportScope,
+  describeReportValue,
+} from '@data/documents/report/describeReport';
+import {
   EVIDENCE_KINDS,
   listItemsWithout,
 } from '@data/documents/report/missingEvidence';
 import type { Report } from '@data/documents/report/readReport';
 import { useCatalog, useInventory } from '@data/hooks/useInventory';
-import { joinPhrases } from '@data/things/describeThing';
 import { formatCount } from '@data/values/formatCount';
-import { formatTotals } from '@data/values/formatMoney';
 import { useOpenThingEditor } from '@web/features/editor/hooks/useOpenThingEditor';
 import textStyles from '@web/theme/text.module.css';
 
@@ -22,13 +24,8 @@ export function ReportSummary({ report }: { report: Report }): ReactElement {
   return (
     <>
       <p className={styles.totals}>
-        <strong>
-          {formatTotals(report.totals, locale) || 'No values yet'}
-        </strong>
-        {joinPhrases([
-          formatCount(report.items.length, 'Thing'),
-          report.scopeTitle,
-        ])}
+        <strong>{describeReportValue(report, locale)}</strong>
+        {describeReportScope(report)}
       </p>
       <div className={styles.evidence}>
         <h3>What an insurer looks for</h3>

@@ -1,0 +1,69 @@
+import { screen } from '@testing-library/react-native';
+
+import { addAttachments } from '@data/attachments/attachmentRepository';
+import { getThumbnailName } from '@data/records/attachment';
+import { getPageTexts } from '@test/support/documents';
+import { typeInto } from '@test/support/editor';
+import { press, renderApp } from '@test/support/renderApp';
+import {
+  addThing,
+  createPhotoDraft,
+  createTestInventory,
+} from '@test/support/testInventory';
+
+async function openReport() {
+  const inventory = await createTestInventory();
+  const violin = await addThing(inventory, 'Violin', { value: '1400' });
+  const photo = await createPhotoDraft(inventory);
+  await addAttachments(inventory, violin.id, [photo]);
+  await addThing(inventory, 'Vase');
+  return {
+    ...(await renderApp({ inventory, route: ['InsuranceReport'] })),
+    photo,
+  };
+}
+
+test('a missing value can be entered from the report', async () => {
+  await openReport();
+  await press('No value, 1 Thing');
+  await press(/^Vase/);
+  await typeInto('Value', '50');
+
+  await press('Save');
+  await press('Close');
+
+  expect(await screen.findByText('$1,450')).toBeOnTheScreen();
+  expect(screen.getByText('Every Thing has a value')).toBeOnTheScreen();
+});
+
+test('the policyholder goes on the cover', async () => {
+  const { services } = await openReport();
+  await typeInto('Policyholder', 'Sam Rivera');
+
+  await press('Create PDF');
+
+  await screen.findByRole('button', { name: 'Share' });
+  expect(getPageTexts(services.pdfPrinter.documents[0]!)[0]).toContain(
+    'Policyholder Sam Rivera',
+  );
+});
+
+test('a photo that cannot be loaded asks before the report goes without it', async () => {
+  const { inventory, services, photo } = await openReport();
+  await inventory.files.remove(getThumbnailName(photo));
+  await press('Create PDF');
+  await screen.findByText('1 photo couldn’t be loaded');
+  expect(services.pdfPrinter.documents).toEqual([]);
+
+  await press('Continue without');
+
+  expect(
+    await screen.findByRole('button', { name: 'Share' }),
+  ).toBeOnTheScreen();
+});
+
+test('an empty inventory has nothing to report', async () => {
+  await renderApp({ route: ['InsuranceReport'] });
+
+  expect(await screen.findByText('Nothing to report')).toBeOnTheScreen();
+});

@@ -1,0 +1,54 @@
+import { screen } from '@testing-library/react-native';
+
+import { StorageFullError } from '@data/errors';
+import { getPageTexts } from '@test/support/documents';
+import { typeInto } from '@test/support/editor';
+import { press, renderApp } from '@test/support/renderApp';
+import { addThing, createTestInventory } from '@test/support/testInventory';
+
+async function openLabels() {
+  const inventory = await createTestInventory();
+  const box = await addThing(inventory, 'Box', { kind: 'container' });
+  await addThing(inventory, 'Saw', { parentId: box.id });
+  return renderApp({ inventory, route: ['Labels'] });
+}
+
+test('without a selection, the containers get labels, and the PDF can be shared', async () => {
+  const { services } = await openLabels();
+
+  await press('Create PDF');
+  await press('Share');
+
+  expect(services.pdfPrinter.documents.map(getPageTexts)).toEqual([['Box']]);
+  expect(services.sharing.sharedFiles).toMatchObject([
+    { fileName: 'Holdall labels.pdf' },
+  ]);
+});
+
+test('a start position beyond the sheet is refused', async () => {
+  const { services } = await openLabels();
+  await typeInto('Start at label', '31');
+
+  await press('Create PDF');
+
+  expect(screen.getByText('Enter a number from 1 to 30')).toBeOnTheScreen();
+  expect(services.pdfPrinter.documents).toEqual([]);
+});
+
+test('a failure to print is shown', async () => {
+  const { services } = await openLabels();
+  jest
+    .spyOn(services.pdfPrinter, 'createPdf')
+    .mockRejectedValue(new StorageFullError());
+
+  await press('Create PDF');
+
+  expect(await screen.findByText(/out of storage/)).toBeOnTheScreen();
+});
+
+test('an empty inventory has nothing to label', async () => {
+  await renderApp({ route: ['Labels'] });
+
+  expect(await screen.findByText('Nothing to label')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Create PDF' })).toBeNull();
+});
