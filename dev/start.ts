@@ -1,6 +1,5 @@
 /** `npm run dev`: starts the preview, the web app, Metro and the server. */
 import { spawn } from 'node:child_process';
-import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { type RunningServer, startServer } from './server/startServer';
@@ -86,9 +85,7 @@ async function startAll(): Promise<void> {
     'Phone preview',
     await startVite('dev/preview/vite.config.mts', PORTS.preview),
   );
-  if (existsSync(path.join(PROJECT_DIRECTORY, 'web/vite.config.mts'))) {
-    printAddress('Web app', await startVite('web/vite.config.mts', PORTS.web));
-  }
+  printAddress('Web app', await startVite('web/vite.config.mts', PORTS.web));
   printAddress('Metro', `http://${HOST}:${PORTS.metro}/`);
   const server = await pendingServer;
   printAddress(

@@ -7,6 +7,7 @@ import type { Fakes } from '@dev/fakes/createFakes';
 export interface PreviewControls extends Fakes {
   navigation: NavigationContainerRef<Routes>;
   disk: { isFull: boolean };
+  pressBackButton(): void;
   /** Deletes the database, the files and the preferences. Reload afterwards. */
   eraseDevice(): Promise<void>;
 }

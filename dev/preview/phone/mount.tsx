@@ -15,6 +15,7 @@ import { addHousehold, getSampleThingId } from '@dev/sample/addHousehold';
 
 import { parseOptions } from '../options';
 import { enforceAirplaneMode } from './airplaneMode';
+import { createBackButton } from './backButton';
 import { createPreviewServices } from './createPreviewServices';
 import { eraseDatabase } from './persistentDatabase';
 import { PersistentFileStore } from './PersistentFileStore';
@@ -65,6 +66,9 @@ export async function mount(root: Root): Promise<void> {
     ...fakes,
     navigation,
     disk: files,
+    pressBackButton: createBackButton(
+      () => navigation.canGoBack() && navigation.goBack(),
+    ),
     async eraseDevice() {
       root.unmount();
       window.localStorage.clear();

@@ -108,7 +108,7 @@ export function Workbench(): ReactElement {
             <button onClick={() => relaunch()}>Restart</button>
             <button onClick={reset}>Reset</button>
             {options.platform === 'android' && (
-              <button onClick={() => phone?.navigation.goBack()}>
+              <button onClick={() => phone?.pressBackButton()}>
                 Back button
               </button>
             )}
