@@ -6,7 +6,8 @@ import {
   mdiWrench,
   mdiWrenchOutline,
 } from '@mdi/js';
-import type { ReactElement, ReactNode } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { VisuallyHidden } from 'react-aria-components';
 import { Link, useLocation } from 'react-router';
 
 import { useThingUsage } from '@data/hooks/useInventory';
@@ -54,7 +55,13 @@ function OverdueBadge(): ReactElement | null {
   const today = useToday();
   const { data: entries = [] } = useDueEntries();
   const { length } = entries.filter(entry => isOverdue(entry.nextDue, today));
-  return length > 0 ? <Badge tone="danger">{length} overdue</Badge> : null;
+  // The word has no room beside a count of three digits.
+  const Word = length < 100 ? Fragment : VisuallyHidden;
+  return length > 0 ? (
+    <Badge tone="danger">
+      {length} <Word>overdue</Word>
+    </Badge>
+  ) : null;
 }
 
 export function Sidebar(): ReactElement {

@@ -1,9 +1,4 @@
-import {
-  type ReactElement,
-  type ReactNode,
-  useDeferredValue,
-  useMemo,
-} from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import {
   mdiChevronDown,
   mdiClose,
@@ -26,6 +21,8 @@ import { Icon } from '@web/components/Icon';
 import { Menu, MenuItem } from '@web/components/Menu';
 import { SegmentedControl } from '@web/components/SegmentedControl';
 
+import { useDebouncedValue } from '@web/hooks/useDebouncedValue';
+
 import { useListParams } from '../hooks/useListParams';
 import {
   getNextSort,
@@ -33,6 +30,9 @@ import {
   type SortColumn,
 } from '../listParams';
 import styles from './FilterBar.module.css';
+
+/** Summing thousands of amounts, and announcing the sum, wait for a pause in typing. */
+const TOTALS_DELAY_MS = 150;
 
 interface FilterChipProps {
   label: string;
@@ -86,8 +86,7 @@ function Totals({
   noun: string;
 }): ReactElement {
   const { locale } = useInventory();
-  // Summing thousands of amounts must not delay a keystroke.
-  const summedThings = useDeferredValue(things);
+  const summedThings = useDebouncedValue(things, TOTALS_DELAY_MS);
   const text = useMemo(
     () =>
       joinPhrases([

@@ -29,10 +29,10 @@ export function useListedThings({
     [catalog, sort, order, locale],
   );
   return useMemo(() => {
-    if (matches.length === sortedThings.length) {
-      return sortedThings;
+    if (sortedThings === catalog.getAll('updated')) {
+      return matches;
     }
     const matchSet = new Set(matches);
     return sortedThings.filter(thing => matchSet.has(thing));
-  }, [matches, sortedThings]);
+  }, [catalog, matches, sortedThings]);
 }
