@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import {
   type Attachment,
@@ -40,13 +40,18 @@ export const COLLECTIONS: Collection[] = [
   'tagLinks',
 ];
 
+/** Compiling evaluates code, which the web app's Content-Security-Policy forbids. */
+function compileSchema<Schema extends z.ZodType>(schema: Schema): Schema {
+  return z.config().jitless ? schema : z.compile(schema);
+}
+
 export const SCHEMAS: {
   [Name in Collection]: z.ZodType<FieldsByCollection[Name]>;
 } = {
-  things: thingSchema,
-  entries: entrySchema,
-  attachments: attachmentSchema,
-  tagLinks: tagLinkSchema,
+  things: compileSchema(thingSchema),
+  entries: compileSchema(entrySchema),
+  attachments: compileSchema(attachmentSchema),
+  tagLinks: compileSchema(tagLinkSchema),
 };
 
 export const FIELD_NAMES: Record<Collection, string[]> = {

@@ -14,7 +14,7 @@ export function createTextSchema(maxLength: number): z.ZodString {
     .string()
     .trim()
     .refine(text => fitsLength(text, maxLength), {
-      error: `Use at most ${maxLength.toLocaleString('en')} characters`,
+      error: () => `Use at most ${maxLength.toLocaleString('en')} characters`,
     })
     .refine(text => !UNSTORABLE_CHARACTER.test(text), {
       error: "Contains a character that can't be saved",
