@@ -55,6 +55,9 @@ for (const colorScheme of ['light', 'dark'] as const) {
       ]) {
         await checkDialog(web, buttonName);
       }
+      await tap(web, 'Edit');
+      await tap(web, 'Icon and color');
+      await checkAccessibility(web, 'icon picker');
     });
   });
 }

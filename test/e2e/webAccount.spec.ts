@@ -121,6 +121,7 @@ test('an expired session keeps an open form', async ({ web }) => {
   await fillField(web, 'Name', 'Cello');
 
   await endSession(web);
+  await expect(getControl(web, 'Email', 'textbox')).toBeFocused();
   await signInOnWeb(web, email);
 
   await expect(getControl(web, 'Name', 'textbox')).toHaveValue('Cello');

@@ -1,7 +1,7 @@
 import type { Inventory } from '@data/inventory/Inventory';
 import { undoChanges } from '@data/inventory/undoChanges';
-import { describeThings } from '@data/things/describeThing';
 import { moveThings } from '@data/things/moveThings';
+import { describeMove } from '@data/things/thingNotices';
 import { showToast } from '@web/components/toast/showToast';
 
 export async function moveWithUndo(
@@ -15,10 +15,8 @@ export async function moveWithUndo(
   }
   const { catalog } = inventory;
   const things = thingIds.flatMap(id => catalog.getThing(id) ?? []);
-  const destination =
-    parentId === null ? 'the top level' : catalog.getThing(parentId)?.name;
   showToast({
-    message: `Moved ${describeThings(things)} to ${destination}`,
+    message: describeMove(catalog, things, parentId),
     action: { label: 'Undo', onPress: () => undoChanges(inventory, changes) },
   });
 }

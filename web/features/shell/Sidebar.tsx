@@ -1,3 +1,4 @@
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import {
   mdiCog,
   mdiCogOutline,
@@ -6,7 +7,6 @@ import {
   mdiWrench,
   mdiWrenchOutline,
 } from '@mdi/js';
-import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { VisuallyHidden } from 'react-aria-components';
 import { Link, useLocation } from 'react-router';
 

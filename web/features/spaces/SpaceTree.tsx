@@ -1,7 +1,7 @@
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { mdiPlus } from '@mdi/js';
 
-import { useCatalog } from '@data/hooks/useInventory';
+import { useCatalog, useMetadata } from '@data/hooks/useInventory';
 import {
   flattenTree,
   listBranches,
@@ -21,6 +21,7 @@ const MAX_EXPANDED_ROW_COUNT = 24;
 
 export function SpaceTree(): ReactElement {
   const catalog = useCatalog();
+  const isLoaded = useMetadata('lastSyncAt') !== null;
   const { addThing } = useOpenThingEditor();
   const [{ in: currentId, view, sort, order }] = useListParams();
   const listParams = useMemo(
@@ -62,7 +63,7 @@ export function SpaceTree(): ReactElement {
           onPress={() => addThing({ kind: 'space' })}
         />
       </div>
-      {rows.length === 0 ? (
+      {rows.length === 0 && isLoaded ? (
         <p className={textStyles.caption}>
           Add a room or a shed, then drag Things onto it.
         </p>

@@ -8,6 +8,7 @@ import { useInventory } from '@data/hooks/useInventory';
 import { undoChanges } from '@data/inventory/undoChanges';
 import { describeThings } from '@data/things/describeThing';
 import { moveThings } from '@data/things/moveThings';
+import { describeMove } from '@data/things/thingNotices';
 
 import { ParentChooser } from '../components/ParentChooser';
 
@@ -33,12 +34,8 @@ export function MoveThingsScreen({
   async function moveTo(parentId: string | null): Promise<void> {
     const changes = await moveThings(inventory, thingIds, parentId);
     if (changes.length > 0) {
-      const destination =
-        parentId === null
-          ? 'the top level'
-          : inventory.catalog.getThing(parentId)?.name;
       showToast({
-        message: `Moved ${subject} to ${destination}`,
+        message: describeMove(inventory.catalog, things, parentId),
         action: {
           label: 'Undo',
           onPress: () => undoChanges(inventory, changes),

@@ -17,6 +17,7 @@ import { useInventory, useThingUsage } from '@data/hooks/useInventory';
 import { createThingFields } from '@data/records/thing';
 import { nameListSchema, parseNameList } from '@data/things/nameList';
 import { createThings } from '@data/things/saveThing';
+import { describeNameList } from '@data/things/thingNotices';
 import { formatCount } from '@data/values/formatCount';
 
 const formSchema = z.object({ names: nameListSchema });
@@ -95,9 +96,7 @@ export function AddFromListScreen({
         isLoading: add.isRunning,
       }}
     >
-      <FormGroup
-        footer={`${nameCount === 0 ? 'Each line becomes an item' : `Adds ${formatCount(nameCount, 'item')}`}${path && ` in ${path}`}.`}
-      >
+      <FormGroup footer={describeNameList(nameCount, path)}>
         <TextField
           control={form.control}
           name="names"

@@ -6,7 +6,7 @@ import { ThingLimitError } from '@data/errors';
 import { useInventory } from '@data/hooks/useInventory';
 import type { Thing } from '@data/records/thing';
 import { purgeThings, restoreThing } from '@data/things/deletedThings';
-import { formatCount } from '@data/values/formatCount';
+import { describePurge } from '@data/things/thingNotices';
 
 interface DeletedThingActions {
   restore(thing: Thing): Promise<void>;
@@ -38,14 +38,8 @@ export function useDeletedThingActions(): DeletedThingActions {
   }
 
   async function purge(things: Thing[]): Promise<void> {
-    const subject =
-      things.length === 1
-        ? `“${things[0]?.name}”`
-        : formatCount(things.length, 'Thing');
     const choice = await dialogs.showActionSheet({
-      title: `Delete ${subject} permanently?`,
-      message:
-        'Photos, files and maintenance entries go too. This can’t be undone.',
+      ...describePurge(things),
       actions: [
         { id: 'purge', label: 'Delete permanently', isDestructive: true },
       ],

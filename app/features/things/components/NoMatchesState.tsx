@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@app/components/EmptyState';
+import { describeNoMatches } from '@data/things/thingNotices';
 
 interface NoMatchesStateProps {
   query: string;
@@ -17,8 +18,7 @@ export function NoMatchesState({
   return (
     <EmptyState
       icon="magnify"
-      title={`Nothing matches '${query.trim()}'`}
-      message="Search looks in names, descriptions, notes, details, serials and place names."
+      {...describeNoMatches(query)}
       action={{ label: 'Clear search', variant: 'tonal', onPress: onClear }}
       secondaryAction={
         onClearFilters && { label: 'Clear filters', onPress: onClearFilters }

@@ -5,12 +5,12 @@ import {
 } from '@mdi/js';
 import type { ReactElement } from 'react';
 
+import { describeRenewal, PLAN_LABELS } from '@data/account/describePlan';
 import { useInventory, useMetadata } from '@data/hooks/useInventory';
+import { useToday } from '@data/hooks/useToday';
+import { describeInstant } from '@data/sync/describeSync';
 import { SYNC_STATUS_LABELS } from '@data/sync/syncSlice';
 import { useSyncClient, useSyncState } from '@data/sync/useSync';
-import { describeRenewal, PLAN_LABELS } from '@data/account/describePlan';
-import { describeInstant } from '@data/sync/describeSync';
-import { useToday } from '@data/hooks/useToday';
 import { Button } from '@web/components/Button';
 import { useOpenDialog } from '@web/components/dialog/useDialog';
 import { Section, SectionRow } from '@web/components/Section';

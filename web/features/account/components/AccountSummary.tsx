@@ -1,4 +1,3 @@
-import { PLAN_LABELS } from '@data/account/describePlan';
 import {
   mdiCloudAlertOutline,
   mdiCloudCheckOutline,
@@ -7,6 +6,7 @@ import {
 } from '@mdi/js';
 import type { ReactElement } from 'react';
 
+import { PLAN_LABELS } from '@data/account/describePlan';
 import { useMetadata } from '@data/hooks/useInventory';
 import { SYNC_STATUS_LABELS, type SyncStatus } from '@data/sync/syncSlice';
 import { useSyncState } from '@data/sync/useSync';

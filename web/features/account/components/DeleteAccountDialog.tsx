@@ -1,10 +1,10 @@
+import { type ReactElement, useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
+
 import {
   ACCOUNT_DELETION_MESSAGE,
   SUBSCRIPTION_WARNING,
 } from '@data/account/describePlan';
-import { type ReactElement, useState } from 'react';
-import { useMutation } from '@tanstack/react-query';
-
 import { useMetadata } from '@data/hooks/useInventory';
 import { useSyncClient } from '@data/sync/useSync';
 import { Banner } from '@web/components/Banner';

@@ -1,8 +1,8 @@
 import { mdiCellphone, mdiCheck } from '@mdi/js';
 import type { ReactElement } from 'react';
 
-import { useMetadata } from '@data/hooks/useInventory';
 import { PLAN_FEATURES, PLAN_LABELS } from '@data/account/describePlan';
+import { useMetadata } from '@data/hooks/useInventory';
 import { Badge } from '@web/components/Badge';
 import { Banner } from '@web/components/Banner';
 import { Dialog } from '@web/components/dialog/Dialog';

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -35,6 +35,9 @@ export function SignInForm({
     defaultValues: { email: defaultEmail },
   });
 
+  // autoFocus would run too early, while a dialog beneath still holds the focus.
+  useEffect(() => form.setFocus('email'), [form, recipient]);
+
   async function requestCode({ email }: { email: string }): Promise<void> {
     try {
       await client.requestCode(email);
@@ -64,7 +67,6 @@ export function SignInForm({
           inputMode="email"
           autoComplete="email"
           spellCheck={false}
-          autoFocus
         />
         <Button
           type="submit"

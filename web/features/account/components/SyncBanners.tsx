@@ -1,5 +1,3 @@
-import { describeDeletionOffer } from '@data/sync/describeSync';
-import { ConfirmDialog } from '@web/components/dialog/ConfirmDialog';
 import {
   mdiCloudOffOutline,
   mdiLockOutline,
@@ -8,14 +6,16 @@ import {
 import type { ReactElement } from 'react';
 import { useNavigate } from 'react-router';
 
-import { useInventory } from '@data/hooks/useInventory';
+import { useInventory, useInventoryState } from '@data/hooks/useInventory';
 import { discardDeletedThing } from '@data/sync/deletionOffers';
+import { describeDeletionOffer } from '@data/sync/describeSync';
 import { useSyncClient, useSyncState } from '@data/sync/useSync';
 import { useDeletionOffers } from '@data/sync/useSyncQueries';
 import { restoreThing } from '@data/things/deletedThings';
 import { formatCount } from '@data/values/formatCount';
 import { Banner } from '@web/components/Banner';
 import { Button } from '@web/components/Button';
+import { ConfirmDialog } from '@web/components/dialog/ConfirmDialog';
 import { useOpenDialog } from '@web/components/dialog/useDialog';
 import { showErrorToast } from '@web/components/toast/showToast';
 
@@ -27,7 +27,12 @@ function ConnectionBanner(): ReactElement | null {
   const status = useSyncState(state => state.status);
   const errorMessage = useSyncState(state => state.errorMessage);
   const unsavedCount = useUnsavedCount();
-  if (status !== 'offline' && status !== 'error') {
+  // With nothing to show, the page itself reports the failure.
+  const isBlank = useInventoryState(
+    ({ catalog, metadata }) =>
+      catalog.thingCount === 0 && metadata.lastSyncAt === null,
+  );
+  if (isBlank || (status !== 'offline' && status !== 'error')) {
     return null;
   }
   const isOffline = status === 'offline';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useMetadata, useThingUsage } from '@data/hooks/useInventory';
 import { describeStorage } from '@data/account/describePlan';
+import { useMetadata, useThingUsage } from '@data/hooks/useInventory';
 import { Meter } from '@web/components/Meter';
 
 export function UsageMeters(): ReactElement | null {

@@ -16,7 +16,6 @@ import { useThingPath } from '@web/hooks/useThingPath';
 import textStyles from '@web/theme/text.module.css';
 
 import { useAddFiles } from '../hooks/useAddFiles';
-import { SyncNotices } from './SyncNotices';
 import { ContentsSection } from './ContentsSection';
 import { DetailActions } from './DetailActions';
 import { DetailSection } from './DetailSection';
@@ -24,6 +23,7 @@ import { FactList } from './FactList';
 import { FilesSection } from './FilesSection';
 import { LocationSection } from './LocationSection';
 import { PhotoGallery } from './PhotoGallery';
+import { SyncNotices } from './SyncNotices';
 import styles from './ThingDetail.module.css';
 
 interface ThingDetailProps {

@@ -9,6 +9,7 @@ import { useInventory } from '@data/hooks/useInventory';
 import { createThingFields } from '@data/records/thing';
 import { nameListSchema, parseNameList } from '@data/things/nameList';
 import { createThings } from '@data/things/saveThing';
+import { describeNameList } from '@data/things/thingNotices';
 import { formatCount } from '@data/values/formatCount';
 import { Button } from '@web/components/Button';
 import { Dialog } from '@web/components/dialog/Dialog';
@@ -73,7 +74,7 @@ export function AddSeveralDialog({
         <TextField
           name="names"
           label="Names, one a line"
-          description={`${nameCount === 0 ? 'Each line becomes an item' : `Adds ${formatCount(nameCount, 'item')}`}${path && ` in ${path}`}.`}
+          description={describeNameList(nameCount, path)}
           rowCount={10}
           autoFocus
         />

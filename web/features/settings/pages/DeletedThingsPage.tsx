@@ -12,6 +12,7 @@ import {
   restoreThing,
 } from '@data/things/deletedThings';
 import { describeThings } from '@data/things/describeThing';
+import { describePurge } from '@data/things/thingNotices';
 import { formatCount } from '@data/values/formatCount';
 import { Button } from '@web/components/Button';
 import { ConfirmDialog } from '@web/components/dialog/ConfirmDialog';
@@ -39,8 +40,7 @@ export function DeletedThingsPage(): ReactElement {
   function askToPurge(purgedThings: Thing[]): void {
     openDialog(
       <ConfirmDialog
-        title={`Delete ${describeThings(purgedThings)} permanently?`}
-        message="Photos, files and history go too. This can’t be undone."
+        {...describePurge(purgedThings)}
         confirmLabel="Delete permanently"
         onConfirm={() =>
           purgeThings(

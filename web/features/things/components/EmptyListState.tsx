@@ -7,6 +7,7 @@ import {
 import type { ReactElement } from 'react';
 
 import { useThingUsage } from '@data/hooks/useInventory';
+import { describeNoMatches } from '@data/things/thingNotices';
 import { Button } from '@web/components/Button';
 import { EmptyState } from '@web/components/EmptyState';
 
@@ -45,11 +46,7 @@ export function EmptyListState({ onAdd }: { onAdd(): void }): ReactElement {
     );
   }
   return (
-    <EmptyState
-      icon={mdiMagnify}
-      title={`Nothing matches '${query}'`}
-      message="Search looks in names, descriptions, notes, details, serials and place names."
-    >
+    <EmptyState icon={mdiMagnify} {...describeNoMatches(query)}>
       <Button variant="tonal" onPress={() => updateParams({ q: '' })}>
         Clear search
       </Button>

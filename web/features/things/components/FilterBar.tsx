@@ -20,7 +20,6 @@ import { Button } from '@web/components/Button';
 import { Icon } from '@web/components/Icon';
 import { Menu, MenuItem } from '@web/components/Menu';
 import { SegmentedControl } from '@web/components/SegmentedControl';
-
 import { useDebouncedValue } from '@web/hooks/useDebouncedValue';
 
 import { useListParams } from '../hooks/useListParams';

@@ -6,6 +6,7 @@ import { useAction } from '@app/hooks/useAction';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { useInventory } from '@data/hooks/useInventory';
 import { restoreThing, type ThingLookup } from '@data/things/deletedThings';
+import { describeMissingThing } from '@data/things/thingNotices';
 
 export function MissingThingState({
   lookup,
@@ -28,8 +29,7 @@ export function MissingThingState({
         <EmptyState
           icon="trash-can-outline"
           iconColor="gray"
-          title="This Thing was deleted"
-          message={`“${lookup.thing.name}” is in Recently deleted, with its photos and history.`}
+          {...describeMissingThing(lookup)}
           action={{
             label: 'Restore',
             isLoading: restore.isRunning,
@@ -43,8 +43,7 @@ export function MissingThingState({
         <EmptyState
           icon="trash-can-outline"
           iconColor="gray"
-          title="This Thing was deleted"
-          message="It can no longer be restored."
+          {...describeMissingThing(lookup)}
           action={goBack}
         />
       );
@@ -53,8 +52,7 @@ export function MissingThingState({
         <EmptyState
           icon="help"
           iconColor="gray"
-          title="This Thing isn’t here"
-          message="If you added it on another device, sign in to the same account and let it sync."
+          {...describeMissingThing(lookup)}
           action={goBack}
         />
       );
