@@ -54,6 +54,7 @@ export type LocalDataChoice = 'keep' | 'wipe';
 export class SyncClient {
   private session: SyncSession | null = null;
   private isConnected = true;
+  private isStopped = true;
   private unsubscribeFromNetwork: (() => void) | undefined;
   private readonly codes: CodeSignIn;
 
@@ -71,6 +72,7 @@ export class SyncClient {
   async start(): Promise<void> {
     const { inventory, keychain, network, dispatch } = this.options;
     this.stop();
+    this.isStopped = false;
     this.unsubscribeFromNetwork = network.subscribe(isConnected => {
       if (isConnected !== this.isConnected) {
         this.isConnected = isConnected;
@@ -94,6 +96,7 @@ export class SyncClient {
 
   /** Stops all requests, sockets and timers. The session stays stored. */
   stop(): void {
+    this.isStopped = true;
     this.unsubscribeFromNetwork?.();
     this.session?.close();
     this.session = null;
@@ -233,6 +236,9 @@ export class SyncClient {
   }
 
   private openSession(token: string | null): void {
+    if (this.isStopped) {
+      return;
+    }
     this.session?.close();
     this.session = new SyncSession(this.options, this.createApi(token), () => {
       // If this fails, the next launch gets the 401 again.

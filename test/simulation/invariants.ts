@@ -1,7 +1,7 @@
+import axios from 'axios';
 import keyBy from 'lodash/keyBy';
 import pick from 'lodash/pick';
 import sumBy from 'lodash/sumBy';
-import axios from 'axios';
 
 import { COLLECTIONS, FIELD_NAMES } from '@data/records/collections';
 import { findParentProblem } from '@data/things/hierarchy';

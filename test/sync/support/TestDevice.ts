@@ -15,13 +15,13 @@ import type { Socket } from '@data/sync/LiveUpdates';
 import type { SyncClient, SyncClientOptions } from '@data/sync/SyncClient';
 import { FakeNetwork } from '@dev/fakes/FakeNetwork';
 import { createFakeKeychain, createMemoryStore } from '@dev/fakes/FakeStorage';
+import { createSharpImageResizer } from '@dev/files/sharpImageResizer';
 import type { DevApi } from '@dev/sync/DevApi';
 import {
   type HeadlessClient,
   signInByCode,
   startHeadlessClient,
 } from '@dev/sync/headlessClient';
-import { createSharpImageResizer } from '@dev/files/sharpImageResizer';
 import {
   createTestDatabase,
   createTestFileStore,
