@@ -1,3 +1,5 @@
+import partition from 'lodash/partition';
+
 import { formatDate, toCalendarDate } from '@data/values/calendarDate';
 import { formatBytes, formatCount } from '@data/values/formatCount';
 
@@ -6,13 +8,17 @@ import type { RestoreOutcome, RestorePlan, RestoreStep } from './planRestore';
 
 interface RecordCounts {
   thingCount: number;
+  deletedThingCount: number;
   entryCount: number;
   photoCount: number;
   pdfCount: number;
   tagCount: number;
 }
 
-export interface BackupContents extends Omit<RecordCounts, 'tagCount'> {
+export interface BackupContents extends Omit<
+  RecordCounts,
+  'deletedThingCount' | 'tagCount'
+> {
   fileBytes: number;
 }
 
@@ -20,6 +26,7 @@ export interface BackupContents extends Omit<RecordCounts, 'tagCount'> {
 function formatRecordCounts(counts: RecordCounts): string {
   const phrases: Parameters<typeof formatCount>[] = [
     [counts.thingCount, 'Thing'],
+    [counts.deletedThingCount, 'in Recently deleted', 'in Recently deleted'],
     [counts.entryCount, 'maintenance entry', 'maintenance entries'],
     [counts.photoCount, 'photo'],
     [counts.pdfCount, 'PDF'],
@@ -66,7 +73,10 @@ export function summarizeRestore({ steps }: RestorePlan): OutcomeSummary[] {
     .map(outcome => {
       const hasOutcome = (step: Pick<RestoreStep, 'outcome'>): boolean =>
         step.outcome === outcome;
-      const things = steps.things.filter(hasOutcome);
+      const [things, deletedThings] = partition(
+        steps.things.filter(hasOutcome),
+        step => step.record.deletedAt === null,
+      );
       const attachments = steps.attachments.filter(hasOutcome);
       const photoCount = attachments.filter(
         step => step.record.type === 'photo',
@@ -80,6 +90,7 @@ export function summarizeRestore({ steps }: RestorePlan): OutcomeSummary[] {
         outcome,
         counts: formatRecordCounts({
           thingCount: things.length,
+          deletedThingCount: deletedThings.length,
           entryCount: steps.entries.filter(hasOutcome).length,
           photoCount,
           pdfCount: attachments.length - photoCount,

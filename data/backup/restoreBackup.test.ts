@@ -48,6 +48,21 @@ describe('into an empty inventory', () => {
     expect(await readContent(copy)).toEqual(await readContent(inventory));
   });
 
+  it('counts Recently deleted apart in the preview', async () => {
+    const { inventory, garage } = await createWorkshop();
+    await deleteThings(inventory, [garage.id], 'parent');
+    const target = await createTestInventory();
+
+    const plan = await planRestore(
+      target,
+      await openZip(target, await exportZip(inventory)),
+    );
+
+    expect(summarizeRestore(plan)[0]?.counts).toMatch(
+      /^1 Thing, 1 in Recently deleted,/,
+    );
+  });
+
   it('keeps two details with the same label', async () => {
     const { inventory, drill } = await createWorkshop();
 

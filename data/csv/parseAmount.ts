@@ -43,7 +43,7 @@ const CURRENCIES_BY_SYMBOL = new Map<string, string[]>([
 ]);
 
 /** Text before the number, the number, and text after it. */
-const AMOUNT_PARTS = /^([^\d.,-]*)([\d.,' ’-]*[\d-](?:e[+-]?\d+)?)(.*)$/i;
+const AMOUNT_PARTS = /^([^\d.,-]*)([\d.,' ’-]*[\d-](?:e[+-]?\d+)?)(.*)$/is;
 const EXPONENT_NOTATION = /^\d+(?:[.,]\d+)?e[+-]?\d\d?$/i;
 
 /** Returns a decimal string without trailing zeros, or null. */

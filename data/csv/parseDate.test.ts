@@ -37,6 +37,10 @@ describe('parseDate', () => {
 });
 
 describe('parseEpochDate', () => {
+  it('rejects epoch seconds', () => {
+    expect(parseEpochDate('1709251200')).toBeNull();
+  });
+
   it.each(['-10:00', '-05:00', 'Z', '+05:30', '+09:00', '+13:00'])(
     'reads a midnight at UTC offset %s',
     offset => {

@@ -19,7 +19,7 @@ const MONTH_NAMES = [
   'december',
 ];
 
-const TIME_SUFFIX = /(?:t|,? )\d{1,2}:\d\d.*$/;
+const TIME_SUFFIX = /(?:t|,? )\d{1,2}:\d\d.*$/s;
 const WEEKDAY_PREFIX = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[., ]+/;
 const YEAR_FIRST = /^(\d{4})(?:[-/.](\d\d?)[-/.](\d\d?)|(\d\d)(\d\d))$/;
 const YEAR_LAST = /^(\d\d?) ?[-/. ] ?(\d\d?) ?[-/. ] ?(\d{4}|\d\d)$/;
@@ -83,7 +83,8 @@ export function parseDate(cell: string, order: DateOrder): string | null {
 
 /** Reads the epoch milliseconds of a midnight in this or in any other time zone. */
 export function parseEpochDate(text: string): string | null {
-  if (!/^-?\d{9,13}$/.test(text)) {
+  // Ten digits are epoch seconds, which would read as a day in 1970.
+  if (!/^-?\d{11,13}$/.test(text)) {
     return null;
   }
   const time = Number(text);

@@ -9,7 +9,8 @@ import {
   type ProgressListener,
 } from '@data/values/forEachInBatches';
 
-import { CELL_READERS, type CellContext } from './cellReaders';
+import type { CellContext } from './CellContext';
+import { CELL_READERS } from './cellReaders';
 import type { Column } from './columns';
 import type { ImportField } from './importFields';
 import type { ImportRow, PathSegment, RowMessage } from './ImportRow';

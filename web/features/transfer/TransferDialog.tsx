@@ -28,6 +28,7 @@ export function TransferDialog({
       <Dialog
         title={props.title}
         size="medium"
+        isLocked={!cancel}
         cancelLabel={cancel ? 'Stop' : null}
       >
         <div className={styles.progress}>
