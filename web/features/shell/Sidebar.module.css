@@ -1,4 +1,5 @@
 .sidebar {
+  contain: strict;
   position: relative;
   display: flex;
   flex-direction: column;

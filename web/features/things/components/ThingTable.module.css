@@ -44,6 +44,7 @@
   position: relative;
 }
 .row {
+  contain: strict;
   position: absolute;
   right: 0;
   left: 0;

@@ -1,4 +1,10 @@
-import { type KeyboardEvent, type RefObject, useEffect, useState } from 'react';
+import {
+  type KeyboardEvent,
+  type RefObject,
+  useDeferredValue,
+  useEffect,
+  useState,
+} from 'react';
 import { defaultRangeExtractor, useVirtualizer } from '@tanstack/react-virtual';
 import clamp from 'lodash/clamp';
 import union from 'lodash/union';
@@ -74,9 +80,10 @@ export function useVirtualThings({
         top: row.start - headerHeight,
       }));
   });
+  // Snippets follow a frame later, so that they do not delay a keystroke's rows.
   const snippets = useMatchSnippets(
     placedThings.map(({ thing }) => thing.id),
-    q,
+    useDeferredValue(q),
   );
 
   function onKeyDown(event: KeyboardEvent): void {
