@@ -51,7 +51,14 @@ export class LiveUpdates {
     this.socket = socket;
 
     const hello: ApiSchemas['SocketHello'] = { deviceId, token };
-    socket.addEventListener('open', () => socket.send(JSON.stringify(hello)));
+    socket.addEventListener('open', () => {
+      if (this.socket === socket) {
+        socket.send(JSON.stringify(hello));
+      } else {
+        // React Native on Android ignores close() while a socket connects.
+        socket.close();
+      }
+    });
     socket.addEventListener('message', () => {
       if (this.socket === socket) {
         this.backoff.reset();

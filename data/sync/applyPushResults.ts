@@ -42,10 +42,8 @@ export function buildRefusal(
 }
 
 /** Replaces a stamp from the future with one from the server's time. */
-function buildRestamp(
-  { tableName, record }: SentRecord,
-  serverTime: string,
-): SqlStatement {
+function buildRestamp(sent: SentRecord, serverTime: string): SqlStatement {
+  const { tableName, record } = sent;
   const base: RecordStamps = {
     ...record,
     updatedAt: record.baseUpdatedAt ?? '',
@@ -56,6 +54,10 @@ function buildRestamp(
     serverTime,
     null,
   );
+  if (updatedAt >= record.updatedAt) {
+    // The acknowledged stamp is itself ahead, so another attempt would fail alike.
+    return buildRefusal(sent, 'invalid');
+  }
   return {
     sql: `UPDATE ${tableName}
           SET updatedAt = ?, writeId = ?,

@@ -11,6 +11,8 @@ import { encodeBatch, loadBatch, type SentRecord } from './pushBatch';
 import type { SyncContext } from './SyncContext';
 
 const MAX_BATCH_RECORDS = 1_000;
+/** A slow uplink must finish a batch within the request timeout. */
+const MAX_BATCH_JSON_LENGTH = 1024 ** 2;
 
 const PROGRESS_STATUSES = ['accepted', 'superseded', 'clockAhead'];
 
@@ -27,7 +29,7 @@ function mergeOutcomes(outcomes: PushOutcome[]): PushOutcome {
   };
 }
 
-/** Sends a batch that was too large in halves. One oversized record is refused. */
+/** Narrows a batch that cannot go up whole down to the record at fault, and flags it. */
 async function sendInHalves(
   context: SyncContext,
   batch: SentRecord[],
@@ -52,17 +54,22 @@ async function sendBatch(
   dismissedConflicts: ConflictRecord[] = [],
 ): Promise<PushOutcome> {
   const { api, deviceId, inventory } = context;
+  const lists = encodeBatch(batch);
+  if (JSON.stringify(lists).length > MAX_BATCH_JSON_LENGTH) {
+    return sendInHalves(context, batch);
+  }
+
   let response: ApiSchemas['PushResponse'];
   try {
     context.checkIsOpen();
     response = await api.push({
       deviceId,
       since: inventory.metadata.cursor,
-      ...encodeBatch(batch),
+      ...lists,
       dismissedConflictIds: dismissedConflicts.map(conflict => conflict.id),
     });
   } catch (error) {
-    if (hasStatus(error, 413) && batch.length > 0) {
+    if (hasStatus(error, 413, 422) && batch.length > 0) {
       return sendInHalves(context, batch);
     }
     throw error;

@@ -64,6 +64,24 @@ test('a dropped socket reconnects and pulls what it missed', async () => {
   expect(tablet.thingNames).toEqual(['Hammer drill']);
 });
 
+test('a socket that opens after the sign-out is closed without the token', async () => {
+  const socket = {
+    addEventListener: jest.fn(),
+    send: jest.fn(),
+    close: jest.fn(),
+  };
+  const { phone } = await createPair({}, { openSocket: () => socket });
+  await phone.client.signOut('keep');
+  socket.close.mockClear();
+
+  socket.addEventListener.mock.calls
+    .filter(([type]) => type === 'open')
+    .forEach(([, listener]) => listener({}));
+
+  expect(socket.send).not.toHaveBeenCalled();
+  expect(socket.close).toHaveBeenCalled();
+});
+
 test('a plan change arrives live', async () => {
   const { account, tablet } = await createConnectedPair();
 

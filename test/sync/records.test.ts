@@ -92,6 +92,33 @@ describe('batches and pages', () => {
     expect(phone.listRequests('/sync/push')).toHaveLength(2);
   });
 
+  test('long records go up in batches of about a megabyte', async () => {
+    const { phone } = await createPair({ plan: 'plus' });
+    for (let index = 0; index < 60; index++) {
+      await addThing(phone.inventory, 'Diary', { notes: 'x'.repeat(20_000) });
+    }
+    phone.requests.length = 0;
+
+    const state = await phone.sync();
+
+    expect(state.unsyncedCount).toBe(0);
+    expect(phone.listRequests('/sync/push')).toHaveLength(2);
+  });
+
+  test('a record that makes the server refuse a whole batch is isolated', async () => {
+    const { phone, tablet } = await createPair();
+    const tent = await addThing(phone.inventory, 'Tent');
+    await phone.inventory.write(transaction =>
+      transaction.put('things', { ...tent, id: 'malformed' }),
+    );
+
+    const state = await phone.sync();
+    await tablet.sync();
+
+    expect(state).toMatchObject({ status: 'error', refusedCount: 1 });
+    expect(tablet.thingNames).toEqual(['Drill', 'Tent']);
+  });
+
   test('an interrupted pull continues after its last stored page', async () => {
     const { phone, tablet } = await createPair({ plan: 'plus' });
     await addThings(phone, 2_100);
@@ -211,6 +238,23 @@ describe('clocks', () => {
     expect(state).toMatchObject({ status: 'synced', unsyncedCount: 0 });
     expect(Date.parse(updatedAt)).toBeLessThanOrEqual(Date.now());
     expect(createdAt).toBe(updatedAt);
+  });
+
+  test('a stamp that cannot be corrected is flagged instead of being sent forever', async () => {
+    const { phone, drill } = await createPair();
+    const tomorrow = new Date(Date.now() + DAY_MS).toISOString();
+    await phone.inventory.write(transaction =>
+      transaction.put('things', {
+        ...drill,
+        updatedAt: tomorrow,
+        baseUpdatedAt: tomorrow,
+      }),
+    );
+
+    expect(await phone.sync()).toMatchObject({
+      status: 'error',
+      refusedCount: 1,
+    });
   });
 
   test('a later edit wins from a clock that is a day behind', async () => {
