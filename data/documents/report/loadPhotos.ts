@@ -16,7 +16,7 @@ const BATCH_SIZE = 8;
 
 /** A long report gets smaller photos, so that it fits in a phone's memory and in an email. */
 const MAX_LARGE_PHOTO_COUNT = 150;
-const SMALL_PHOTO_OPTIONS: ResizeOptions = { maxEdge: 240, quality: 0.7 };
+const SMALL_PHOTO_OPTIONS: ResizeOptions = { maxEdge: 200, quality: 0.7 };
 
 export interface PhotoLoadOptions {
   /** Null while signed out or offline. */
