@@ -1,4 +1,4 @@
-import pick from 'lodash/pick';
+import mapValues from 'lodash/mapValues';
 import { z } from 'zod';
 
 import { UserError } from '@data/errors';
@@ -49,12 +49,20 @@ export interface Manifest extends BackupRecords {
   exportedAt: string;
 }
 
+const BACKUP_KEYS = mapValues(FIELD_NAMES, fieldNames => [
+  ...Object.keys(stampsSchema.shape),
+  ...fieldNames,
+]);
+
 export function toBackupRecord<Name extends Collection>(
   collection: Name,
   record: RecordByCollection[Name],
 ): BackupRecord<Name> {
-  const keys = [...Object.keys(stampsSchema.shape), ...FIELD_NAMES[collection]];
-  return pick(record, keys) as unknown as BackupRecord<Name>;
+  const backupRecord: Record<string, unknown> = {};
+  for (const key of BACKUP_KEYS[collection]) {
+    backupRecord[key] = record[key as keyof typeof record];
+  }
+  return backupRecord as BackupRecord<Name>;
 }
 
 export function serializeManifest(manifest: Manifest): string {
