@@ -47,6 +47,17 @@ describe('iOS', () => {
     ]);
   });
 
+  test('declares a compiled scene delegate, which iOS 27 requires', () => {
+    expect(info.UIApplicationSceneManifest).toMatchObject({
+      UISceneConfigurations: {
+        UIWindowSceneSessionRoleApplication: [
+          { UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).SceneDelegate' },
+        ],
+      },
+    });
+    expect(project).toContain('/* SceneDelegate.swift in Sources */,');
+  });
+
   test('does not require NFC hardware', () => {
     expect(info.UIRequiredDeviceCapabilities).toEqual(['arm64']);
   });
