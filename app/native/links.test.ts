@@ -31,6 +31,15 @@ test('reports a URL that arrives while the app runs', () => {
   expect(listener.mock.calls).toEqual([[url]]);
 });
 
+test('a URL that arrives before the app subscribes is the initial URL', async () => {
+  jest.mocked(Linking.addEventListener).mockClear();
+  const links = createLinks();
+
+  jest.mocked(Linking.addEventListener).mock.lastCall?.[1]({ url });
+
+  expect(await links.getInitialUrl()).toBe(url);
+});
+
 test.each(['onForegroundEvent', 'onBackgroundEvent'] as const)(
   'reports a notification tap from %s',
   source => {

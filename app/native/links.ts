@@ -6,7 +6,7 @@ import { listenForNotificationTaps } from './notifications';
 
 export function createLinks(): Links {
   const listeners = new Set<(url: string) => void>();
-  /** The URL of a notification that was tapped before the app subscribed. */
+  /** The latest URL that arrived before the app subscribed. */
   let pendingUrl: string | null = null;
 
   function takePendingUrl(): string | null {
@@ -15,10 +15,14 @@ export function createLinks(): Links {
     return url;
   }
 
-  listenForNotificationTaps(url => {
+  function reportUrl(url: string): void {
     pendingUrl = listeners.size === 0 ? url : null;
     listeners.forEach(listener => listener(url));
-  });
+  }
+
+  // Both start now: the app subscribes only once its database is open.
+  Linking.addEventListener('url', ({ url }) => reportUrl(url));
+  listenForNotificationTaps(reportUrl);
 
   return {
     async getInitialUrl() {
@@ -26,16 +30,12 @@ export function createLinks(): Links {
     },
 
     subscribe(listener) {
-      const subscription = Linking.addEventListener('url', ({ url }) =>
-        listener(url),
-      );
       listeners.add(listener);
       const missedUrl = takePendingUrl();
       if (missedUrl) {
         listener(missedUrl);
       }
       return () => {
-        subscription.remove();
         listeners.delete(listener);
       };
     },
