@@ -8,7 +8,9 @@ import { files } from './files';
 import { TEMPORARY_DIRECTORY, toPath } from './paths';
 
 jest.mock('react-native-fs', () => require('@test/native/reactNativeFs'));
-jest.mock('react-native-blob-util', () => ({ fs: { slice: jest.fn() } }));
+jest.mock('react-native-blob-util', () => ({
+  fs: { ls: require('node:fs/promises').readdir, slice: jest.fn() },
+}));
 
 const DISK_FULL = new Error('ENOSPC (No space left on device)');
 const MEDIA_URL = 'https://example.com/media/1';

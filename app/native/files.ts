@@ -78,8 +78,9 @@ export const files: FileStore = {
   },
 
   async listNames() {
+    // Runs at each launch. RNFS.readdir would read every file's attributes.
     return (await RNFS.exists(STORE_DIRECTORY))
-      ? RNFS.readdir(STORE_DIRECTORY)
+      ? BlobUtil.fs.ls(STORE_DIRECTORY)
       : [];
   },
 
