@@ -97,3 +97,31 @@ test('approximate access on Android requests a coarse fix', async () => {
     enableHighAccuracy: false,
   });
 });
+
+test.each([
+  ['the satellite fix', true, 8],
+  ['the network fix when satellites time out', false, 40],
+])('Android returns %s', async (_name, hasSatellites, accuracyM) => {
+  answerAndroidPrompt('granted', 'granted');
+  getCurrentPosition.mockImplementation(
+    (onSuccess, onError, { enableHighAccuracy }) =>
+      enableHighAccuracy && !hasSatellites
+        ? onError({ code: 3 })
+        : onSuccess({ coords: { accuracy: enableHighAccuracy ? 8 : 40 } }),
+  );
+
+  expect(await createGeolocation().getCurrentPosition()).toMatchObject({
+    accuracyM,
+  });
+});
+
+test('location switched off on Android is a denial', async () => {
+  answerAndroidPrompt('granted', 'granted');
+  getCurrentPosition.mockImplementation((_onSuccess, onError) =>
+    onError({ code: 2, POSITION_UNAVAILABLE: 2 }),
+  );
+
+  expect(await createGeolocation().getCurrentPosition()).toEqual({
+    status: 'denied',
+  });
+});

@@ -1,9 +1,19 @@
 import { PermissionsAndroid, Platform } from 'react-native';
-import NativeGeolocation from '@react-native-community/geolocation';
+import NativeGeolocation, {
+  type GeolocationError,
+} from '@react-native-community/geolocation';
 
 import type { Geolocation, PositionResult } from '@app/services/Geolocation';
 
 const FIX_TIMEOUT_MS = 15_000;
+
+/** On Android, POSITION_UNAVAILABLE means that the device's location switch is off. */
+function isAccessOff(error: GeolocationError): boolean {
+  return (
+    error.code === error.PERMISSION_DENIED ||
+    (Platform.OS === 'android' && error.code === error.POSITION_UNAVAILABLE)
+  );
+}
 
 function requestFix(enableHighAccuracy: boolean): Promise<PositionResult> {
   return new Promise(resolve => {
@@ -15,10 +25,7 @@ function requestFix(enableHighAccuracy: boolean): Promise<PositionResult> {
           lng: coords.longitude,
           accuracyM: coords.accuracy,
         }),
-      error =>
-        resolve({
-          status: error.code === error.PERMISSION_DENIED ? 'denied' : 'failed',
-        }),
+      error => resolve({ status: isAccessOff(error) ? 'denied' : 'failed' }),
       { enableHighAccuracy, timeout: FIX_TIMEOUT_MS, maximumAge: 0 },
     );
   });
@@ -34,8 +41,13 @@ async function getAndroidPosition(): Promise<PositionResult> {
   if (results[ACCESS_COARSE_LOCATION] !== 'granted') {
     return { status: 'denied' };
   }
-  // With only the approximate permission, a high-accuracy request fails.
-  return requestFix(results[ACCESS_FINE_LOCATION] === 'granted');
+  // A high-accuracy request uses satellites only, which rarely reach indoors.
+  const networkFix = requestFix(false);
+  if (results[ACCESS_FINE_LOCATION] !== 'granted') {
+    return networkFix;
+  }
+  const satelliteFix = await requestFix(true);
+  return satelliteFix.status === 'success' ? satelliteFix : networkFix;
 }
 
 export function createGeolocation(): Geolocation {
