@@ -17,6 +17,8 @@ test.each([
   ['1’850.50', 'de-CH', '1850.50'],
   ['1,00,000', 'en-IN', '100000'],
   ['١٢٫٥', 'ar-EG', '12.5'],
+  ['১,৮৫০', 'bn-BD', '1850'],
+  ['१२.५', 'ne-NP', '12.5'],
   ['１５００', 'ja-JP', '1500'],
 ])('reads %j in %s as %s', (text, locale, expected) => {
   expect(parseAmountInput(text, locale)).toBe(expected);

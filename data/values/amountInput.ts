@@ -1,5 +1,6 @@
 import { getNumberFormat } from './intlCache';
 import { normalizeAmount } from './money';
+import { toAsciiDigits } from './toAsciiDigits';
 
 export type DecimalSeparator = '.' | ',';
 
@@ -9,14 +10,9 @@ const AMOUNT_PATTERNS: Record<DecimalSeparator, RegExp> = {
   ',': /^(-?)(\d*|[1-9]\d{0,2}(?:[. ']\d{2,3})*[. ']\d{3})(?:,(\d*))?$/,
 };
 
-/** Converts Arabic-script and full-width digits and separators to ASCII. */
+/** Converts the digits and separators of other scripts to ASCII. */
 function toAsciiNumber(text: string): string {
-  return text
-    .normalize('NFKC')
-    .replace(/[٠-٩۰-۹]/g, digit => String(digit.charCodeAt(0) % 16))
-    .replace(/٫/g, '.')
-    .replace(/[٬’]/g, "'")
-    .trim();
+  return toAsciiDigits(text).replace(/٫/g, '.').replace(/[٬’]/g, "'").trim();
 }
 
 /** Returns the decimal string, or null when `text` is not a number in this format. */
@@ -37,6 +33,7 @@ function getSeparators(locale: string): {
   decimal: DecimalSeparator;
   group: string | undefined;
 } {
+  // Hermes on iOS ignores `numberingSystem`, so the sample is converted too.
   const sample = getNumberFormat(locale, { numberingSystem: 'latn' }).format(
     1111111.1,
   );

@@ -5,6 +5,7 @@ import type { FieldValues } from 'react-hook-form';
 import { useController } from 'react-hook-form';
 
 import { useTheme } from '@app/theme/useTheme';
+import { toAsciiDigits } from '@data/values/toAsciiDigits';
 
 import { Icon } from '../Icon';
 import { Input } from '../Input';
@@ -20,7 +21,8 @@ const DIGIT_WIDTH = 11;
 
 /** Text that is not a whole number gives NaN, which the form's schema rejects. */
 function parseCount(text: string): number {
-  return /^\d+$/.test(text.trim()) ? Number(text) : NaN;
+  const digits = toAsciiDigits(text).trim();
+  return /^\d+$/.test(digits) ? Number(digits) : NaN;
 }
 
 /** A field that holds a count from 1. It is only typed on Android, and where large text leaves no room for the buttons. */

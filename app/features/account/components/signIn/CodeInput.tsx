@@ -6,6 +6,7 @@ import { Text } from '@app/components/Text';
 import { useTheme } from '@app/theme/useTheme';
 import { CODE_LENGTH } from '@data/account/CodeSignIn';
 import { SPACING } from '@data/design/tokens';
+import { toAsciiDigits } from '@data/values/toAsciiDigits';
 
 interface CodeInputProps {
   code: string;
@@ -46,7 +47,7 @@ export function CodeInput({
         aria-label="Code"
         value={code}
         onChangeText={text =>
-          onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))
+          onChange(toAsciiDigits(text).replace(/\D/g, '').slice(0, CODE_LENGTH))
         }
         autoFocus
         caretHidden
