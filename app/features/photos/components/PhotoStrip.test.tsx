@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
   addAttachments,
@@ -115,6 +116,21 @@ test('denied camera access says how to enable it', async () => {
   expect(
     screen.getByRole('button', { name: 'Open Settings' }),
   ).toBeOnTheScreen();
+});
+
+test('the camera starts on the return from Settings with access', async () => {
+  const addListener = jest.spyOn(AppState, 'addEventListener').mockClear();
+  const { services } = await openEditor();
+  services.camera.access = 'denied';
+  await press('Camera');
+  await press('Open Settings');
+  services.camera.access = 'granted';
+
+  await act(async () =>
+    addListener.mock.calls.forEach(([, listener]) => listener('active')),
+  );
+
+  expect(screen.getByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
 });
 
 test('a cancelled editor leaves no files behind', async () => {

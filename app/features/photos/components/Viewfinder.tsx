@@ -31,10 +31,9 @@ export function Viewfinder({
 }: ViewfinderProps): ReactElement {
   const {
     haptics,
-    links,
     views: { CameraView },
   } = useServices();
-  const access = useCameraAccess();
+  const { access, openSettings } = useCameraAccess();
   const isFocused = useIsFocused();
   const camera = useRef<CameraHandle>(null);
   const [isFlashOn, setIsFlashOn] = useState(false);
@@ -54,7 +53,7 @@ export function Viewfinder({
           message="Camera access is off. Enable it in Settings to take photos."
           action={{
             label: 'Open Settings',
-            onPress: () => links.openAppSettings(),
+            onPress: openSettings,
           }}
         />
       )}

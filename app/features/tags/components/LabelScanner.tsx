@@ -5,7 +5,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { Button } from '@app/components/Button';
 import { Text } from '@app/components/Text';
 import { useCameraAccess } from '@app/features/photos/hooks/useCameraAccess';
-import { useAction } from '@app/hooks/useAction';
 import { useAnnouncement } from '@app/hooks/useAnnouncement';
 import { useServices } from '@app/services/useServices';
 import { useTheme } from '@app/theme/useTheme';
@@ -22,11 +21,10 @@ export function LabelScanner({
 }: {
   onScan(thingId: string): void;
 }): ReactElement {
-  const { config, haptics, links, views } = useServices();
+  const { config, haptics, views } = useServices();
   const { radii } = useTheme();
-  const access = useCameraAccess();
+  const { access, openSettings } = useCameraAccess();
   const isFocused = useIsFocused();
-  const openSettings = useAction(() => links.openAppSettings());
   const lastText = useRef<string | null>(null);
   const [isForeignCode, setIsForeignCode] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
@@ -54,7 +52,7 @@ export function LabelScanner({
           title="Camera access is off"
           advice="Enable it in Settings to scan labels."
         />
-        <Button label="Open Settings" onPress={openSettings.run} />
+        <Button label="Open Settings" onPress={openSettings} />
       </>
     );
   }
