@@ -6,6 +6,7 @@ import { usePreferences } from '@app/redux/hooks';
 import { useTheme } from '@app/theme/useTheme';
 
 import { SCREENS } from './registry';
+import { ScreenInsets } from './ScreenInsets';
 import { renderScreen, Stack } from './Stack';
 import { StackLayoutContext } from './StackLayout';
 import { TabNavigator } from './TabNavigator';
@@ -30,6 +31,7 @@ export function RootNavigator(): ReactElement {
   return (
     <Stack.Navigator
       layout={layout}
+      screenLayout={props => <ScreenInsets {...props} />}
       initialRouteName={startsWithTabs ? 'Tabs' : 'Onboarding'}
     >
       <Stack.Screen
