@@ -31,6 +31,8 @@ export function CameraView({
     <Camera
       device="back"
       outputs={[photoOutput]}
+      // On Android the default, a SurfaceView, ignores rounded corners and transitions.
+      implementationMode="compatible"
       isActive={isActive}
       enableNativeTapToFocusGesture
       enableNativeZoomGesture

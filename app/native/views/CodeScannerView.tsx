@@ -32,6 +32,8 @@ export function CodeScannerView({
     <Camera
       device="back"
       outputs={[scannerOutput]}
+      // On Android the default, a SurfaceView, ignores rounded corners and transitions.
+      implementationMode="compatible"
       isActive={isActive}
       onError={onError}
       style={style}

@@ -1,5 +1,5 @@
 import { type ReactElement, useRef } from 'react';
-import { Platform, View } from 'react-native';
+import { type AccessibilityProps, Platform, View } from 'react-native';
 import {
   type MenuAction as NativeMenuAction,
   type MenuComponentRef,
@@ -29,6 +29,12 @@ export function Menu({
   children,
 }: MenuProps): ReactElement {
   const menuRef = useRef<MenuComponentRef>(null);
+  const isAndroid = Platform.OS === 'android';
+  const buttonProps: AccessibilityProps = {
+    accessible: true,
+    accessibilityRole: 'button',
+    accessibilityLabel,
+  };
   return (
     <MenuView
       ref={menuRef}
@@ -36,19 +42,21 @@ export function Menu({
       onPressAction={({ nativeEvent }) =>
         actions.find(({ id }) => id === nativeEvent.event)?.onSelect()
       }
+      // VoiceOver reads the menu view as one element, and does not reach its children.
+      {...(!isAndroid && buttonProps)}
     >
-      <View
-        accessible
-        accessibilityRole="button"
-        accessibilityLabel={accessibilityLabel}
-        // VoiceOver opens the menu with a synthetic touch; TalkBack sends only an action.
-        {...(Platform.OS === 'android' && {
-          accessibilityActions: [{ name: 'activate' }],
-          onAccessibilityAction: () => menuRef.current?.show(),
-        })}
-      >
-        {children}
-      </View>
+      {isAndroid ? (
+        <View
+          {...buttonProps}
+          // TalkBack sends an action instead of the touch that opens the menu.
+          accessibilityActions={[{ name: 'activate' }]}
+          onAccessibilityAction={() => menuRef.current?.show()}
+        >
+          {children}
+        </View>
+      ) : (
+        children
+      )}
     </MenuView>
   );
 }

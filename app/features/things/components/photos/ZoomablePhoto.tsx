@@ -40,6 +40,8 @@ export function ZoomablePhoto({
           accessibilityIgnoresInvertColors
           source={{ uri }}
           resizeMode="contain"
+          // By default Android decodes a file at the view's size, which blurs when zoomed.
+          resizeMethod="scale"
           style={[StyleSheet.absoluteFill, zoomStyle]}
         />
       </View>
