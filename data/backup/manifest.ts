@@ -62,7 +62,7 @@ export function toBackupRecord<Name extends Collection>(
   for (const key of BACKUP_KEYS[collection]) {
     backupRecord[key] = record[key as keyof typeof record];
   }
-  return backupRecord as BackupRecord<Name>;
+  return backupRecord as unknown as BackupRecord<Name>;
 }
 
 export function serializeManifest(manifest: Manifest): string {
