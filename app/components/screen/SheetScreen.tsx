@@ -30,28 +30,29 @@ export function SheetScreen({
   const { bottom } = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   return (
-    <View style={{ backgroundColor: colors.surface, maxHeight }}>
-      <ScrollView
-        nestedScrollEnabled
-        alwaysBounceVertical={false}
-        contentContainerStyle={[
-          styles.content,
-          { paddingBottom: bottom + SPACING.lg },
-        ]}
-      >
-        <View style={styles.heading}>
-          <Text role="heading" variant="title" align="center">
-            {title}
+    // Must be the root: on iOS, react-native-screens takes a flattened wrapper
+    // for a header, and moves the scroll view below it, out of the sheet.
+    <ScrollView
+      style={{ backgroundColor: colors.surface, maxHeight }}
+      nestedScrollEnabled
+      alwaysBounceVertical={false}
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom: bottom + SPACING.lg },
+      ]}
+    >
+      <View style={styles.heading}>
+        <Text role="heading" variant="title" align="center">
+          {title}
+        </Text>
+        {message ? (
+          <Text color="textSecondary" align="center">
+            {message}
           </Text>
-          {message ? (
-            <Text color="textSecondary" align="center">
-              {message}
-            </Text>
-          ) : null}
-        </View>
-        {children}
-      </ScrollView>
-    </View>
+        ) : null}
+      </View>
+      {children}
+    </ScrollView>
   );
 }
 
