@@ -1,5 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 
+import { deleteThings } from '@data/things/deleteThings';
 import {
   addThing,
   createPhotoDraft,
@@ -46,4 +47,13 @@ test('deleting an attachment deletes its files', async () => {
   await deleteAttachments(inventory, [photo.id]);
 
   expect(await inventory.files.listNames()).toEqual([]);
+});
+
+test('a deleted Thing takes no attachments', async () => {
+  const { inventory, id } = await createThingWithPhotos(1);
+  await deleteThings(inventory, [id], 'parent');
+
+  await expect(
+    addAttachments(inventory, id, [await createPhotoDraft(inventory)]),
+  ).rejects.toThrow('This Thing was deleted');
 });

@@ -10,6 +10,7 @@ import {
   MIME_BY_TYPE,
 } from '@data/records/attachment';
 import { LIMITS } from '@data/records/limits';
+import { checkThingIsLive } from '@data/things/deletedThings';
 
 export const PHOTO_LIMIT_MESSAGE = `A Thing holds up to ${LIMITS.photoCount} photos.`;
 
@@ -122,12 +123,13 @@ export function addAttachments(
   thingId: string,
   added: AttachmentDraft[],
 ): Promise<void> {
-  return inventory.write(transaction =>
-    applyAttachmentEdit(
+  return inventory.write(transaction => {
+    checkThingIsLive(inventory.catalog, thingId);
+    return applyAttachmentEdit(
       inventory.database,
       transaction,
       { thingId, maintenanceId: null },
       { added, removedIds: [] },
-    ),
-  );
+    );
+  });
 }

@@ -7,10 +7,10 @@ import {
 } from '@data/attachments/attachmentRepository';
 import type { Database } from '@data/database/Database';
 import { selectRecord, selectRecords } from '@data/database/selectRecords';
-import { UserError } from '@data/errors';
 import type { Inventory } from '@data/inventory/Inventory';
 import { type Edit, saveEdit } from '@data/inventory/saveEdit';
 import type { MaintenanceEntry } from '@data/records/entry';
+import { checkThingIsLive } from '@data/things/deletedThings';
 
 export interface EntryEdit extends Edit<'entries'> {
   attachments?: AttachmentEdit;
@@ -36,9 +36,7 @@ export function saveEntry(
 ): Promise<MaintenanceEntry> {
   const { database } = inventory;
   return inventory.write(async transaction => {
-    if (!inventory.catalog.getThing(edit.fields.thingId)) {
-      throw new UserError('This Thing was deleted');
-    }
+    checkThingIsLive(inventory.catalog, edit.fields.thingId);
     const entry = await saveEdit(database, transaction, 'entries', edit);
     await applyAttachmentEdit(
       database,

@@ -36,7 +36,9 @@ export const dateSchema = z.iso
   .date({ error: 'Enter a valid date' })
   .refine(date => date >= '0001', { error: 'Enter a valid date' });
 
-export const timestampSchema = z.iso.datetime({ precision: 3 });
+export const timestampSchema = z.iso
+  .datetime({ precision: 3 })
+  .refine(timestamp => timestamp >= '0001');
 
 export const currencySchema = z
   .string()

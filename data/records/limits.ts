@@ -6,6 +6,7 @@ export const LIMITS = {
   serialLength: 200,
   placeNameLength: 200,
   addressLength: 300,
+  accuracyMeters: 100_000_000,
   detailCount: 100,
   detailLabelLength: 40,
   detailValueLength: 200,

@@ -35,7 +35,7 @@ export type ThingColor = (typeof THING_COLORS)[number];
 const geoPointSchema = z.object({
   lat: z.number().min(-90).max(90),
   lng: z.number().min(-180).max(180),
-  accuracyM: z.number().min(0),
+  accuracyM: z.number().min(0).max(LIMITS.accuracyMeters),
   address: createOptionalTextSchema(LIMITS.addressLength),
   capturedAt: timestampSchema,
 });

@@ -2,10 +2,9 @@ import { v4 as createUuid } from 'uuid';
 
 import type { Database } from '@data/database/Database';
 import { selectRecords } from '@data/database/selectRecords';
-import { UserError } from '@data/errors';
 import type { Inventory } from '@data/inventory/Inventory';
 import type { TagLink } from '@data/records/tagLink';
-import { lookUpThing } from '@data/things/deletedThings';
+import { checkThingIsLive, lookUpThing } from '@data/things/deletedThings';
 
 import { parseThingUrl } from './thingLinks';
 
@@ -96,9 +95,7 @@ export function saveTagLink(
   { tagUid, thingId, replacedLinkId = '' }: NewLink,
 ): Promise<void> {
   return inventory.write(async transaction => {
-    if (!inventory.catalog.getThing(thingId)) {
-      throw new UserError('This Thing was deleted');
-    }
+    checkThingIsLive(inventory.catalog, thingId);
     const earlierLinks = await selectRecords(
       inventory.database,
       'tagLinks',

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 
+import type { Catalog } from '@data/catalog/Catalog';
 import type { Database } from '@data/database/Database';
 import {
   selectRecord,
@@ -30,6 +31,13 @@ export async function lookUpThing(
   }
   const tombstone = await selectRecord(database, 'tombstones', id);
   return { status: tombstone ? 'purged' : 'unknown' };
+}
+
+/** Guards a write to a Thing that another device may have deleted meanwhile. */
+export function checkThingIsLive(catalog: Catalog, id: string): void {
+  if (!catalog.getThing(id)) {
+    throw new UserError('This Thing was deleted');
+  }
 }
 
 /** Returns the Things in Recently deleted, the latest deletion first. */
