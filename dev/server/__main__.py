@@ -2,6 +2,7 @@
 
 import argparse
 import asyncio
+import gc
 import logging
 import os
 import signal
@@ -117,6 +118,7 @@ def main() -> None:
             stack.enter_context(start_worker())
 
         app = create_dev_app(settings, inbox, media_directory)
+        gc.freeze()  # As in holdall.production.
         config = uvicorn.Config(
             app,
             log_level=logging.WARNING,

@@ -3,6 +3,7 @@
 import argparse
 import asyncio
 import json
+import logging
 import sys
 
 import uvicorn
@@ -54,6 +55,7 @@ def main() -> None:
     storage = MediaStorage(settings.media_url)
     match arguments.command:
         case "serve":
+            print(f"Serving at http://{arguments.host}:{arguments.port}", flush=True)
             uvicorn.run(
                 "holdall.production:create_production_app",
                 factory=True,
@@ -61,6 +63,8 @@ def main() -> None:
                 port=arguments.port,
                 workers=arguments.processes,
                 access_log=False,
+                # At INFO, uvicorn logs the client address and the URL of each WebSocket.
+                log_level=logging.WARNING,
                 timeout_keep_alive=KEEP_ALIVE_SECONDS,
                 ws_max_size=MAX_MESSAGE_BYTES,
             )

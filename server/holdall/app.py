@@ -4,12 +4,13 @@ from typing import Any
 
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
+from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES
 
 from holdall.accounts.endpoints import router as account_router
 from holdall.auth.endpoints import router as auth_router
 from holdall.billing.endpoints import router as billing_router
 from holdall.billing.verifier import PurchaseVerifiers
-from holdall.database import create_api_engine
+from holdall.database import create_api_engine, create_autocommit_engine
 from holdall.errors import ErrorCode, add_error_handlers, document_errors
 from holdall.geocoding.endpoints import router as geocoding_router
 from holdall.health.endpoints import router as health_router
@@ -17,6 +18,7 @@ from holdall.live.endpoints import router as live_router
 from holdall.live.hub import Hub
 from holdall.live.schemas import SocketEvent, SocketHello
 from holdall.mail import Mailer
+from holdall.media.content import PDF
 from holdall.media.endpoints import router as media_router
 from holdall.media.schemas import UploadForm
 from holdall.media.storage import MediaStorage
@@ -30,6 +32,8 @@ from holdall.sync.schemas import PushRequest
 DEFAULT_MAX_BODY_BYTES = 64 * 1024
 # Longer than the idle timeouts of proxies and clients, so that none reuses a closing connection.
 KEEP_ALIVE_SECONDS = 130
+# A smaller response fits in one packet as it is.
+MIN_COMPRESSED_BYTES = 1_400
 
 ROUTERS = (
     health_router,
@@ -54,6 +58,7 @@ def create_app(
     app = create_routed_app()
     app.state.settings = settings
     app.state.engine = create_api_engine(settings.database_url)
+    app.state.autocommit_engine = create_autocommit_engine(settings.database_url)
     app.state.mailer = mailer
     app.state.storage = storage
     app.state.purchase_verifiers = purchase_verifiers
@@ -84,7 +89,12 @@ def create_routed_app() -> FastAPI:
         telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
     )
     add_error_handlers(app)
-    app.add_middleware(GZipMiddleware, compresslevel=5)
+    app.add_middleware(
+        GZipMiddleware,
+        minimum_size=MIN_COMPRESSED_BYTES,
+        compresslevel=5,
+        exclude_content_types=(*DEFAULT_EXCLUDED_CONTENT_TYPES, PDF),
+    )
     app.add_middleware(ResponseMiddleware)
     for router in ROUTERS:
         app.include_router(router)
@@ -96,3 +106,4 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     async with app.state.hub.listen(app.state.settings.database_url):
         yield
     await app.state.engine.dispose()
+    await app.state.autocommit_engine.dispose()

@@ -22,6 +22,11 @@ async def get_engine(connection: HTTPConnection) -> AsyncEngine:
     return engine
 
 
+async def get_autocommit_engine(connection: HTTPConnection) -> AsyncEngine:
+    engine: AsyncEngine = connection.app.state.autocommit_engine
+    return engine
+
+
 async def get_storage(connection: HTTPConnection) -> MediaStorage:
     storage: MediaStorage = connection.app.state.storage
     return storage
@@ -30,10 +35,11 @@ async def get_storage(connection: HTTPConnection) -> MediaStorage:
 Storage = Annotated[MediaStorage, Depends(get_storage)]
 AppSettings = Annotated[Settings, Depends(get_settings)]
 Engine = Annotated[AsyncEngine, Depends(get_engine)]
+AutocommitEngine = Annotated[AsyncEngine, Depends(get_autocommit_engine)]
 
 
-async def open_transaction(engine: Engine) -> AsyncIterator[AsyncSession]:
-    async with create_session(engine) as session:
+async def open_transaction(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    async with create_session(connection.app.state.engine) as session:
         yield session
         await session.commit()
 

@@ -2,6 +2,10 @@
 
 import logging
 import traceback
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+logger = logging.getLogger(__name__)
 
 
 def configure_logging(level: str) -> None:
@@ -16,3 +20,12 @@ def describe_exception(error: BaseException) -> str:
     stack = "".join(traceback.format_tb(error.__traceback__))
     cause = f"Caused by {describe_exception(error.__cause__)}" if error.__cause__ else ""
     return f"{type(error).__module__}.{type(error).__qualname__}\n{stack}{cause}"
+
+
+@contextmanager
+def log_failure(operation: str) -> Iterator[None]:
+    """Log and suppress an exception, so that one failing item does not block those after it."""
+    try:
+        yield
+    except Exception as error:
+        logger.error("%s failed: %s", operation, describe_exception(error))

@@ -1,5 +1,7 @@
 """The production entry point. Its services are always the real ones."""
 
+import gc
+
 from fastapi import FastAPI
 
 from holdall.app import create_app
@@ -13,9 +15,12 @@ from holdall.settings import Settings
 def create_production_app() -> FastAPI:
     settings = Settings()
     configure_logging(settings.log_level)
-    return create_app(
+    app = create_app(
         settings,
         mailer=SmtpMailer(settings),
         storage=MediaStorage(settings.media_url),
         purchase_verifiers=create_purchase_verifiers(settings),
     )
+    # Otherwise each full collection visits every object of every library while requests wait.
+    gc.freeze()
+    return app

@@ -2,18 +2,19 @@
 
 import hmac
 import math
+from dataclasses import dataclass
 from datetime import datetime, timedelta
 from ipaddress import ip_address, ip_network
 
 from fastapi import Request
-from sqlalchemy import bindparam, case, delete
-from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy import ColumnElement, bindparam, case, delete, literal, select, true
+from sqlalchemy.dialects.postgresql import Insert, insert
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
 
 from holdall.clock import get_now
-from holdall.database import Base, connect_autocommit
-from holdall.dependencies import AppSettings, Engine
+from holdall.database import Base
+from holdall.dependencies import AppSettings, AutocommitEngine
 from holdall.errors import ApiError, ErrorCode
 from holdall.settings import Settings
 
@@ -30,44 +31,63 @@ class RateCounter(Base):
     expires_at: Mapped[datetime]
 
 
-_is_expired = RateCounter.expires_at <= bindparam("now")
-INCREMENT_COUNTER = (
-    insert(RateCounter)
-    .values(key=bindparam("counter_key"), request_count=1, expires_at=bindparam("window_end"))
-    .on_conflict_do_update(
-        index_elements=[RateCounter.key],
-        set_={
-            "request_count": case((_is_expired, 1), else_=RateCounter.request_count + 1),
-            "expires_at": case(
-                (_is_expired, bindparam("window_end")), else_=RateCounter.expires_at
-            ),
-        },
+@dataclass(frozen=True)
+class RateLimit:
+    key: str
+    max_request_count: int
+    window: timedelta
+
+    def build_parameters(self, settings: Settings) -> dict[str, object]:
+        """Return the parameters of a statement from `build_increment`."""
+        now = get_now()
+        secret = settings.secret_key.get_secret_value().encode()
+        counter_key = hmac.digest(secret, self.key.encode(), "sha256").hex()
+        return {"counter_key": counter_key, "now": now, "window_end": now + self.window}
+
+    def check_count(self, request_count: int, window_end: datetime) -> None:
+        if request_count > self.max_request_count:
+            retry_seconds = math.ceil((window_end - get_now()).total_seconds())
+            raise ApiError(
+                ErrorCode.RATE_LIMITED,
+                f"The limit of {self.max_request_count} requests is exceeded. "
+                f"Retry in {retry_seconds} s.",
+                {"Retry-After": str(retry_seconds)},
+            )
+
+
+def build_increment(condition: ColumnElement[bool]) -> Insert:
+    """Return the statement that counts one request if `condition` holds."""
+    window_end = bindparam("window_end", type_=RateCounter.expires_at.type)
+    first_request = select(
+        bindparam("counter_key", type_=RateCounter.key.type), literal(1), window_end
+    ).where(condition)
+    is_expired = RateCounter.expires_at <= bindparam("now")
+    return (
+        insert(RateCounter)
+        .from_select(["key", "request_count", "expires_at"], first_request)
+        .on_conflict_do_update(
+            index_elements=[RateCounter.key],
+            set_={
+                "request_count": case((is_expired, 1), else_=RateCounter.request_count + 1),
+                "expires_at": case((is_expired, window_end), else_=RateCounter.expires_at),
+            },
+        )
     )
-    .returning(RateCounter.request_count, RateCounter.expires_at)
+
+
+INCREMENT_COUNTER = build_increment(true()).returning(
+    RateCounter.request_count, RateCounter.expires_at
 )
 
 
-async def count_request(
-    connection: AsyncConnection, settings: Settings, key: str, limit: int, window: timedelta
-) -> None:
-    """Count one request under `key`, and refuse it if `window` already holds `limit` of them.
+async def count_request(engine: AsyncEngine, settings: Settings, limit: RateLimit) -> None:
+    """Count one request, and refuse it if it exceeds `limit`.
 
-    `connection` must autocommit, so that a request that fails later still counts.
+    `engine` must autocommit, so that a request that fails later still counts.
     """
-    now = get_now()
-    secret = settings.secret_key.get_secret_value().encode()
-    counter_key = hmac.digest(secret, key.encode(), "sha256").hex()
-    result = await connection.execute(
-        INCREMENT_COUNTER, {"counter_key": counter_key, "now": now, "window_end": now + window}
-    )
-    request_count, expires_at = result.one()
-    if request_count > limit:
-        retry_seconds = math.ceil((expires_at - now).total_seconds())
-        raise ApiError(
-            ErrorCode.RATE_LIMITED,
-            f"The limit of {limit} requests is exceeded. Retry in {retry_seconds} s.",
-            {"Retry-After": str(retry_seconds)},
-        )
+    async with engine.connect() as connection:
+        result = await connection.execute(INCREMENT_COUNTER, limit.build_parameters(settings))
+    limit.check_count(*result.one())
 
 
 def get_client_key(request: Request) -> str:
@@ -82,12 +102,13 @@ def get_client_key(request: Request) -> str:
     return str(address.ipv4_mapped or ip_network((address, 64), strict=False))
 
 
-async def limit_client_rate(request: Request, engine: Engine, settings: AppSettings) -> None:
+async def limit_client_rate(
+    request: Request, engine: AutocommitEngine, settings: AppSettings
+) -> None:
     """A dependency for routes that need no account."""
-    async with connect_autocommit(engine) as connection:
-        key = f"client:{get_client_key(request)}"
-        limit = settings.requests_per_client_per_minute
-        await count_request(connection, settings, key, limit, MINUTE)
+    key = f"client:{get_client_key(request)}"
+    limit = RateLimit(key, settings.requests_per_client_per_minute, MINUTE)
+    await count_request(engine, settings, limit)
 
 
 async def delete_expired_counters(session: AsyncSession) -> None:

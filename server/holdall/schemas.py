@@ -12,6 +12,8 @@ UUID_PATTERN = r"[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}"
 TIMESTAMP_PATTERN = r"^[0-9]{4}-[0-9]{2}-[0-9]{2}T[0-9]{2}:[0-9]{2}:[0-9]{2}\.[0-9]{3}Z$"
 # PostgreSQL cannot store NUL in text or jsonb.
 TEXT_PATTERN = r"^[^\x00]*$"
+# Also needs a character that the app does not trim.
+REQUIRED_TEXT_PATTERN = r"^[^\x00]*(?:[^\x00\s\ufeff]|\x85)[^\x00]*$"
 
 
 class ApiModel(BaseModel):
@@ -33,6 +35,7 @@ def check_iso_format(value: str) -> str:
 
 Id = Annotated[str, Field(pattern=f"^{UUID_PATTERN}$")]
 Text = Annotated[str, Field(pattern=TEXT_PATTERN)]
+RequiredText = Annotated[str, Field(pattern=REQUIRED_TEXT_PATTERN)]
 CalendarDate = Annotated[
     str, Field(pattern=r"^[0-9]{4}-[0-9]{2}-[0-9]{2}$"), AfterValidator(check_iso_format)
 ]

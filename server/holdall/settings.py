@@ -8,18 +8,24 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTERS = 10
+LOOPBACK_HOSTS = ("localhost", "127.0.0.1", "[::1]")
+
+# Not the working directory, which can differ between the API, the worker and a command.
+SERVER_DIRECTORY = Path(__file__).resolve().parents[1]
 
 
 class Settings(BaseSettings):
-    model_config = SettingsConfigDict(env_file=".env", extra="ignore", hide_input_in_errors=True)
+    model_config = SettingsConfigDict(
+        env_file=SERVER_DIRECTORY / ".env", extra="ignore", hide_input_in_errors=True
+    )
 
     database_url: str
     secret_key: SecretStr
     public_url: HttpUrl
-    media_url: str = Path("media").resolve().as_uri()
+    media_url: str = (SERVER_DIRECTORY / "media").as_uri()
     broker_url: str | None = None
     log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
-    web_directory: Path = Path(__file__).parents[2] / "web" / "dist"
+    web_directory: Path = SERVER_DIRECTORY.parent / "web" / "dist"
 
     mail_sender: str
     smtp_host: str
@@ -51,3 +57,10 @@ class Settings(BaseSettings):
                 "such as the output of `openssl rand -hex 32`"
             )
         return secret_key
+
+    @field_validator("public_url")
+    @classmethod
+    def check_public_url(cls, url: HttpUrl) -> HttpUrl:
+        if url.path != "/" or (url.scheme != "https" and url.host not in LOOPBACK_HOSTS):
+            raise ValueError("PUBLIC_URL must be an https:// origin without a path")
+        return url

@@ -4,6 +4,7 @@ from celery import Celery
 
 from holdall.database import build_url
 from holdall.jobs import Job
+from holdall.logs import log_failure
 from holdall.settings import Settings
 
 
@@ -25,7 +26,9 @@ def run_worker(settings: Settings, jobs: dict[str, Job]) -> None:
 
     @celery.task(name="run_job")
     def run_job(name: str) -> None:
-        asyncio.run(jobs[name].run())
+        # Celery would log the exception's message, which can quote user data.
+        with log_failure(f"Job {name}"):
+            asyncio.run(jobs[name].run())
 
     for name in jobs:
         run_job.delay(name)

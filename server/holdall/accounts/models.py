@@ -37,7 +37,3 @@ class Account(Base):
     @property
     def is_recently_restored(self) -> bool:
         return self.restored_at is not None and self.restored_at + RESTORE_GRACE > get_now()
-
-    def allocate_version(self) -> int:
-        self.version += 1
-        return self.version

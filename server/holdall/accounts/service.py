@@ -2,7 +2,7 @@ from datetime import datetime
 
 from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from holdall.accounts.models import Account
 from holdall.errors import ApiError, ErrorCode
@@ -17,12 +17,18 @@ LOCK_ACCOUNT = SELECT_ACCOUNT.with_for_update(key_share=True).execution_options(
 
 
 async def get_account(session: AsyncSession, account_id: str) -> Account:
-    return _require(await session.scalar(SELECT_ACCOUNT, {"account_id": account_id}))
+    return _require_account(await session.scalar(SELECT_ACCOUNT, {"account_id": account_id}))
+
+
+async def read_account(connection: AsyncConnection, account_id: str) -> Account:
+    """Like `get_account`, without the cost of a session. Changes to the result are not saved."""
+    row = (await connection.execute(SELECT_ACCOUNT, {"account_id": account_id})).mappings().first()
+    return _require_account(None if row is None else Account(**row))
 
 
 async def lock_account(session: AsyncSession, account_id: str) -> Account:
     """Return the account, locked until the transaction ends."""
-    return _require(await try_lock_account(session, account_id))
+    return _require_account(await try_lock_account(session, account_id))
 
 
 async def try_lock_account(session: AsyncSession, account_id: str) -> Account | None:
@@ -30,7 +36,7 @@ async def try_lock_account(session: AsyncSession, account_id: str) -> Account | 
     return await session.scalar(LOCK_ACCOUNT, {"account_id": account_id})
 
 
-def _require(account: Account | None) -> Account:
+def _require_account(account: Account | None) -> Account:
     if account is None:
         raise ApiError(ErrorCode.UNAUTHORIZED, "The account is deleted.")
     return account

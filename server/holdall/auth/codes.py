@@ -6,7 +6,7 @@ from datetime import timedelta
 
 from sqlalchemy import delete, update
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from holdall.auth.models import SignInCode
 from holdall.clock import get_now
@@ -21,14 +21,16 @@ def generate_code() -> str:
     return f"{secrets.randbelow(1_000_000):06d}"
 
 
-async def store_code(session: AsyncSession, settings: Settings, email: str, code: str) -> None:
+async def store_code(
+    connection: AsyncConnection, settings: Settings, email: str, code: str
+) -> None:
     """Make `code` the only valid code of `email`."""
     values = {
         "code_hash": _hash_code(settings, email, code),
         "attempt_count": 0,
         "expires_at": get_now() + CODE_LIFETIME,
     }
-    await session.execute(
+    await connection.execute(
         insert(SignInCode)
         .values(email=email, **values)
         .on_conflict_do_update(index_elements=[SignInCode.email], set_=values)

@@ -6,19 +6,20 @@ from holdall.auth.cookies import check_origin, clear_session_cookie, set_session
 from holdall.auth.dependencies import AUTH_ERRORS, CurrentPrincipal
 from holdall.auth.schemas import CodeRequest, SignInRequest, SignInResponse
 from holdall.auth.sessions import end_session
-from holdall.database import connect_autocommit
-from holdall.dependencies import AppSettings, Engine, Transaction
+from holdall.dependencies import AppSettings, AutocommitEngine, Transaction
 from holdall.errors import ErrorCode, document_errors
 from holdall.mail import AppMailer
-from holdall.rate_limits import HOUR, count_request, get_client_key
+from holdall.rate_limits import HOUR, RateLimit, count_request, get_client_key
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
 
-async def limit_sign_in_rate(request: Request, engine: Engine, settings: AppSettings) -> None:
-    async with connect_autocommit(engine) as connection:
-        limit = settings.sign_in_requests_per_client_per_hour
-        await count_request(connection, settings, f"sign-in:{get_client_key(request)}", limit, HOUR)
+async def limit_sign_in_rate(
+    request: Request, engine: AutocommitEngine, settings: AppSettings
+) -> None:
+    key = f"sign-in:{get_client_key(request)}"
+    limit = RateLimit(key, settings.sign_in_requests_per_client_per_hour, HOUR)
+    await count_request(engine, settings, limit)
 
 
 @router.post(
@@ -28,7 +29,7 @@ async def limit_sign_in_rate(request: Request, engine: Engine, settings: AppSett
     responses=document_errors(ErrorCode.RATE_LIMITED, ErrorCode.MAIL_FAILED),
 )
 async def request_code(
-    body: CodeRequest, engine: Engine, settings: AppSettings, mailer: AppMailer
+    body: CodeRequest, engine: AutocommitEngine, settings: AppSettings, mailer: AppMailer
 ) -> None:
     """Mail a one-time code. The response is the same whether or not the account exists."""
     await service.send_code(engine, settings, mailer, body.email)

@@ -5,21 +5,19 @@ from holdall.accounts.service import get_or_create_account
 from holdall.auth.codes import generate_code, redeem_code, store_code
 from holdall.auth.messages import build_code_message
 from holdall.auth.sessions import start_session
-from holdall.database import connect_autocommit, create_session
 from holdall.mail import Mailer
-from holdall.rate_limits import HOUR, count_request
+from holdall.rate_limits import HOUR, RateLimit, count_request
 from holdall.settings import Settings
 
 
 async def send_code(engine: AsyncEngine, settings: Settings, mailer: Mailer, email: str) -> None:
-    async with connect_autocommit(engine) as connection:
-        limit = settings.codes_per_address_per_hour
-        await count_request(connection, settings, f"address:{email}", limit, HOUR)
+    """`engine` must autocommit: the code must work when the mail arrives, and SMTP can be slow."""
+    limit = RateLimit(f"address:{email}", settings.codes_per_address_per_hour, HOUR)
+    await count_request(engine, settings, limit)
 
-    # Committed first: the code must work when the mail arrives, and SMTP can be slow.
     code = generate_code()
-    async with create_session(engine) as session, session.begin():
-        await store_code(session, settings, email, code)
+    async with engine.connect() as connection:
+        await store_code(connection, settings, email, code)
     await mailer.send(build_code_message(settings, email, code), email)
 
 

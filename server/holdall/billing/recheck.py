@@ -6,9 +6,10 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 
 from holdall.billing.models import Subscription
 from holdall.billing.service import record_purchase
-from holdall.billing.verifier import PurchaseVerifiers, Store
+from holdall.billing.verifier import PurchaseVerifier, PurchaseVerifiers, Store
 from holdall.clock import get_now
 from holdall.errors import ApiError
+from holdall.logs import log_failure
 
 logger = logging.getLogger(__name__)
 
@@ -25,14 +26,20 @@ async def recheck_subscriptions(engine: AsyncEngine, verifiers: PurchaseVerifier
             .order_by(Subscription.recheck_at)
         )
     for store, subscription_id in due_rows:
-        verifier = verifiers[Store(store)]
-        try:
-            purchase = await verifier.verify_proof(subscription_id)
-        except ApiError as error:
-            logger.warning("Recheck of a %s subscription failed: %s", store, error.code)
-            await _stop_if_token_expired(engine, store, subscription_id)
-        else:
-            await record_purchase(engine, verifier, purchase)
+        with log_failure(f"The recheck of a {store} subscription"):
+            await _recheck_subscription(engine, verifiers[Store(store)], store, subscription_id)
+
+
+async def _recheck_subscription(
+    engine: AsyncEngine, verifier: PurchaseVerifier, store: str, subscription_id: str
+) -> None:
+    try:
+        purchase = await verifier.verify_proof(subscription_id)
+    except ApiError as error:
+        logger.warning("Recheck of a %s subscription failed: %s", store, error.code)
+        await _stop_if_token_expired(engine, store, subscription_id)
+    else:
+        await record_purchase(engine, verifier, purchase)
 
 
 async def _stop_if_token_expired(engine: AsyncEngine, store: str, subscription_id: str) -> None:

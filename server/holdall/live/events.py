@@ -16,18 +16,15 @@ class AccountEvent(BaseModel):
     source_device_id: str | None = None
 
 
-async def publish_change(
-    session: AsyncSession, account_id: str, source_device_id: str | None = None
-) -> None:
-    """Tell the account's devices to pull, except `source_device_id`, which made the change."""
-    event = AccountEvent(kind="change", account_id=account_id, source_device_id=source_device_id)
-    await _publish(session, event)
+async def publish_change(session: AsyncSession, account_id: str) -> None:
+    """Tell the account's devices to pull. Saving a record does this by itself."""
+    await _publish_event(session, AccountEvent(kind="change", account_id=account_id))
 
 
 async def publish_revocation(session: AsyncSession, account_id: str) -> None:
     """Make the account's sockets check their sessions again."""
-    await _publish(session, AccountEvent(kind="revocation", account_id=account_id))
+    await _publish_event(session, AccountEvent(kind="revocation", account_id=account_id))
 
 
-async def _publish(session: AsyncSession, event: AccountEvent) -> None:
+async def _publish_event(session: AsyncSession, event: AccountEvent) -> None:
     await session.execute(NOTIFY, {"payload": event.model_dump_json()})

@@ -7,9 +7,7 @@ from pydantic import ValidationError
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from holdall.auth.cookies import read_session_cookie
-from holdall.auth.dependencies import authenticate_and_count
 from holdall.auth.sessions import authenticate_token
-from holdall.database import connect_autocommit
 from holdall.errors import STATUS_BY_CODE, ApiError, ErrorCode
 from holdall.live.hub import Hub, Subscriber
 from holdall.live.schemas import SocketEvent, SocketHello
@@ -33,7 +31,7 @@ class LiveSocket:
         try:
             hello = await self._receive_hello()
             token = hello.token or read_session_cookie(self.websocket, self.settings)
-            principal = await authenticate_and_count(self.engine, self.settings, token)
+            principal = await authenticate_token(self.engine, self.settings, token)
             with hub.subscribe(principal.account_id, hello.device_id) as subscriber:
                 # The session may have ended between the check above and the subscription.
                 subscriber.add_event("revocation")
@@ -72,8 +70,7 @@ class LiveSocket:
         while True:
             kinds = await subscriber.take_events()
             if "revocation" in kinds:
-                async with connect_autocommit(self.engine) as connection:
-                    await authenticate_token(connection, self.settings, token)
+                await authenticate_token(self.engine, self.settings, token)
             if "change" in kinds:
                 await self.websocket.send_json(SocketEvent(type="changed").model_dump())
 

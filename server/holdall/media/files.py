@@ -57,29 +57,42 @@ async def reclaim_files(
     """After a restore, give re-pushed attachments the objects that were uploaded for them."""
     if not repository.account.is_recently_restored:
         return
-    attachments = [
-        record
-        for record in (repository.saved[record_id] for record_id in written_ids)
-        if record.collection == "attachments" and record.is_live
-        if record.document["remoteKey"] is None
-    ]
-    if not attachments:
-        return
-    sizes = await storage.list_original_sizes(repository.account.id)
-    if files := [(record, sizes[record.id]) for record in attachments if record.id in sizes]:
-        await register_files(repository, files)
+    records = (repository.saved[record_id] for record_id in written_ids)
+    if attachments := list(filter(_lacks_file, records)):
+        sizes = await storage.list_original_sizes(repository.account.id)
+        await _register_stored_files(repository, attachments, sizes)
 
 
-async def forget_missing_files(repository: RecordRepository, storage: MediaStorage) -> None:
-    """Clear the `remoteKey` of each file that the storage lacks, so that a device uploads it."""
+async def reconcile_files(repository: RecordRepository, storage: MediaStorage) -> None:
+    """Make a restored database agree with the storage, which can be older or newer."""
     owner_id = repository.account.id
-    registered_ids = await repository.session.scalars(
-        select(MediaFile.attachment_id).where(MediaFile.owner_id == owner_id)
+    sizes = await storage.list_original_sizes(owner_id)
+    registered_ids = set(
+        await repository.session.scalars(
+            select(MediaFile.attachment_id).where(MediaFile.owner_id == owner_id)
+        )
     )
-    missing_ids = set(registered_ids) - (await storage.list_original_sizes(owner_id)).keys()
+
+    # Without its remoteKey, a device that has the file uploads it again.
+    missing_ids = registered_ids - sizes.keys()
     await _delete_rows(repository, missing_ids)
     attachments = await repository.load(missing_ids)
     await repository.save(item.with_fields({"remoteKey": None}) for item in attachments.values())
+
+    unregistered = await repository.load(sizes.keys() - registered_ids)
+    await _register_stored_files(repository, filter(_lacks_file, unregistered.values()), sizes)
+
+
+def _lacks_file(record: Record) -> bool:
+    is_live_attachment = record.collection == "attachments" and record.is_live
+    return is_live_attachment and record.document["remoteKey"] is None
+
+
+async def _register_stored_files(
+    repository: RecordRepository, attachments: Iterable[Record], sizes: dict[str, int]
+) -> None:
+    if files := [(record, sizes[record.id]) for record in attachments if record.id in sizes]:
+        await register_files(repository, files)
 
 
 async def _delete_rows(repository: RecordRepository, attachment_ids: Collection[str]) -> list[str]:

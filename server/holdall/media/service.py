@@ -10,7 +10,6 @@ from holdall.accounts.plans import get_plan
 from holdall.accounts.schemas import AccountResponse
 from holdall.accounts.service import lock_account
 from holdall.errors import ApiError, ErrorCode
-from holdall.live.events import publish_change
 from holdall.media.content import JPEG, Content, inspect_content
 from holdall.media.files import build_remote_key, register_files
 from holdall.media.models import MediaFile
@@ -41,7 +40,6 @@ async def store_upload(
             await storage.write(owner_id, attachment_id, "thumbnail", content.thumbnail)
         await storage.write(owner_id, attachment_id, "original", file)
         await register_files(repository, [(attachment, content.size_bytes)])
-        await publish_change(session, owner_id)
     return UploadResponse(
         remote_key=build_remote_key(owner_id, attachment_id),
         account=AccountResponse.from_account(account),

@@ -2,6 +2,7 @@
 
 import asyncio
 import os
+import re
 import shutil
 from collections.abc import AsyncIterable, AsyncIterator
 from contextlib import suppress
@@ -10,14 +11,17 @@ from typing import BinaryIO, Literal
 
 from obstore.store import LocalStore, from_url
 
+from holdall.schemas import UUID_PATTERN
+
 Variant = Literal["original", "thumbnail"]
 VARIANTS: tuple[Variant, ...] = ("original", "thumbnail")
 
 DOWNLOAD_CHUNK_BYTES = 256 * 1024
+ID_PATTERN = re.compile(UUID_PATTERN)
 
 
 class MediaStorage:
-    """Objects are named `<owner id>/<attachment id>.<variant>`."""
+    """Objects are named `<owner id>/<attachment id>.<variant>`. Listings omit any other name."""
 
     def __init__(self, media_url: str) -> None:
         self._store = (
@@ -58,23 +62,25 @@ class MediaStorage:
 
     async def list_attachment_ids(self, owner_id: str) -> set[str]:
         """Return the ids that have an object of any variant."""
-        return {Path(path).stem async for path, _ in self._list(owner_id)}
+        return {Path(path).stem async for path, _ in self._list_objects(owner_id)}
 
     async def list_original_sizes(self, owner_id: str) -> dict[str, int]:
         """Return the size of each original by attachment id."""
         return {
             Path(path).stem: size
-            async for path, size in self._list(owner_id)
+            async for path, size in self._list_objects(owner_id)
             if path.endswith(".original")
         }
 
     async def list_owner_ids(self) -> set[str]:
-        return set((await self._store.list_with_delimiter_async())["common_prefixes"])
+        listing = await self._store.list_with_delimiter_async()
+        return set(filter(ID_PATTERN.fullmatch, listing["common_prefixes"]))
 
-    async def _list(self, owner_id: str) -> AsyncIterator[tuple[str, int]]:
+    async def _list_objects(self, owner_id: str) -> AsyncIterator[tuple[str, int]]:
         async for page in self._store.list(owner_id):
             for meta in page:
-                yield meta["path"], meta["size"]
+                if ID_PATTERN.fullmatch(Path(meta["path"]).stem):
+                    yield meta["path"], meta["size"]
 
 
 def build_object_path(owner_id: str, attachment_id: str, variant: Variant) -> str:

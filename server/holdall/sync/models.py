@@ -40,6 +40,7 @@ class RecordRow(Base):
     # A Thing's parent, or the Thing that any other record belongs to.
     thing_id: Mapped[str | None] = mapped_column(ID_TYPE)
     tag_uid: Mapped[str | None]
+    # When the deletion reached the server. A device can be weeks late, or have a wrong clock.
     deleted_at: Mapped[datetime | None]
     is_purged: Mapped[bool]
 

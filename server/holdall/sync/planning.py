@@ -1,7 +1,7 @@
 """Decides what happens to each record of a batch. Nothing here does I/O."""
 
 from dataclasses import dataclass, field, replace
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from holdall.clock import format_timestamp, get_now
 from holdall.sync.merge import resolve_write
@@ -9,6 +9,7 @@ from holdall.sync.records import Record
 from holdall.sync.schemas import PushStatus
 
 MAX_CLOCK_LEAD = timedelta(minutes=5)
+MIN_STAMP_INCREMENT = timedelta(milliseconds=1)
 
 
 @dataclass
@@ -37,7 +38,7 @@ def plan_batch(
         previous = stored.get(record.id)
         if previous and previous.collection != record.collection:
             plan.statuses[record.id] = "invalid"
-        elif record.updated_at > max_updated_at:
+        elif record.updated_at > max_updated_at and not _is_next_stamp(record, previous):
             plan.statuses[record.id] = "clockAhead"
         else:
             outcome, loser = resolve_write(record, previous, epoch)
@@ -53,6 +54,16 @@ def plan_batch(
         _refuse_unknown_parents(plan, stored)
     _refuse_purges_of_live_dependents(plan, stored)
     return plan
+
+
+def _is_next_stamp(record: Record, previous: Record | None) -> bool:
+    """Whether no earlier stamp could replace `previous`, which a wrong server clock accepted."""
+    if previous is None:
+        return False
+    increment = datetime.fromisoformat(record.updated_at) - datetime.fromisoformat(
+        previous.updated_at
+    )
+    return increment <= MIN_STAMP_INCREMENT
 
 
 def _prepare_write(record: Record, previous: Record | None, epoch: str) -> Record:
@@ -71,7 +82,9 @@ def _get_base_time(previous: Record | None, epoch: str) -> str | None:
     return previous.epoch_base_time if previous.edit_epoch == epoch else previous.updated_at
 
 
-def _find(plan: BatchPlan, stored: dict[str, Record], record_id: str | None) -> Record | None:
+def _find_record(
+    plan: BatchPlan, stored: dict[str, Record], record_id: str | None
+) -> Record | None:
     """Return the record as it will be after the batch."""
     return None if record_id is None else plan.writes.get(record_id) or stored.get(record_id)
 
@@ -91,13 +104,13 @@ def _refuse_unknown_parents(plan: BatchPlan, stored: dict[str, Record]) -> None:
 def _has_known_parents(plan: BatchPlan, stored: dict[str, Record], record: Record) -> bool:
     if record.is_purged or record.thing_id is None:
         return True
-    thing = _find(plan, stored, record.thing_id)
+    thing = _find_record(plan, stored, record.thing_id)
     if thing is None or thing.collection != "things":
         return False
     if record.collection == "things":
         return True
     entry_id = record.document.get("maintenanceId")
-    entry = _find(plan, stored, entry_id)
+    entry = _find_record(plan, stored, entry_id)
     has_entry = entry_id is None or (entry is not None and entry.collection == "entries")
     return has_entry and not thing.is_purged
 
@@ -130,6 +143,6 @@ def _refuse_purges_of_live_dependents(plan: BatchPlan, stored: dict[str, Record]
     for record in list(plan.writes.values()):
         is_dependent_purge = record.is_purged and record.collection != "things"
         if is_dependent_purge and _is_stored_live(record.id, stored):
-            thing = _find(plan, stored, record.thing_id)
+            thing = _find_record(plan, stored, record.thing_id)
             if thing is None or not thing.is_purged:
                 plan.refuse(record.id, "superseded")

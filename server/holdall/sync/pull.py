@@ -2,9 +2,9 @@ import json
 from collections.abc import Iterable
 
 from sqlalchemy import Text, bindparam, case, cast, func, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
-from holdall.accounts.service import get_account
+from holdall.accounts.service import read_account
 from holdall.sync.cursors import build_sync_state, parse_cursor
 from holdall.sync.models import IS_VERSIONED, RecordRow
 from holdall.sync.schemas import PullResponse, SyncState
@@ -47,14 +47,17 @@ SELECT_PAGE = select(
 ).order_by(_changes.c.version)
 
 
-async def pull_page(session: AsyncSession, account_id: str, since: str | None) -> str:
+async def pull_page(connection: AsyncConnection, account_id: str, since: str | None) -> str:
     """Return the changes after `since`, oldest first, as a `PullResponse` in JSON.
 
     Every version up to the account's is committed, because writers hold the account lock.
     """
-    account = await get_account(session, account_id)
+    account = await read_account(connection, account_id)
     client_version = parse_cursor(account, since)
-    result = await session.execute(
+    if client_version == account.version:
+        return build_pull_response(build_sync_state(account, client_version), [])
+
+    result = await connection.execute(
         SELECT_PAGE,
         {
             "owner_id": account.id,

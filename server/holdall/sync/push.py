@@ -1,5 +1,5 @@
-import asyncio
 from dataclasses import dataclass
+from functools import partial
 from typing import Any
 
 from pydantic_core import to_json
@@ -7,7 +7,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from holdall.accounts.plans import get_plan
 from holdall.accounts.service import lock_account
-from holdall.live.events import publish_change
 from holdall.media.files import reclaim_files, release_files
 from holdall.media.storage import MediaStorage
 from holdall.sync.batch import Batch
@@ -18,6 +17,7 @@ from holdall.sync.purge import purge_dependents
 from holdall.sync.records import Record, omit_keys
 from holdall.sync.repairs import repair_attachments, repair_tag_links, repair_tree
 from holdall.sync.repository import RecordRepository
+from holdall.threads import run_computation
 
 
 @dataclass(frozen=True)
@@ -34,12 +34,10 @@ async def push_batch(
     session: AsyncSession, storage: MediaStorage, account_id: str, batch: Batch
 ) -> bytes:
     """Apply `batch` under the account lock, and return a `PushResponse` as JSON."""
-    repository = RecordRepository(session, await lock_account(session, account_id))
+    repository = RecordRepository(session, await lock_account(session, account_id), batch.device_id)
     applied = await apply_batch(repository, batch)
     await release_files(repository)
     await reclaim_files(repository, storage, applied.plan.writes.keys())
-    if repository.saved:
-        await publish_change(session, account_id, batch.device_id)
     return build_push_response(repository, applied)
 
 
@@ -50,8 +48,9 @@ async def apply_batch(repository: RecordRepository, batch: Batch) -> AppliedBatc
 
     previous = await repository.load(batch.get_referenced_ids())
     free_slot_count = await _count_free_slots(repository, batch, previous)
-    plan = await asyncio.to_thread(
-        plan_batch, batch.records, previous, account.epoch, free_slot_count
+    plan = await run_computation(
+        partial(plan_batch, batch.records, previous, account.epoch, free_slot_count),
+        len(batch.records),
     )
 
     writes = plan.writes.values()

@@ -4,7 +4,7 @@ from typing import Annotated, Literal, Self
 
 from pydantic import Field, model_validator
 
-from holdall.schemas import ApiModel, CalendarDate, Id, Text, Timestamp
+from holdall.schemas import ApiModel, CalendarDate, Id, RequiredText, Text, Timestamp
 from holdall.sync.money import check_decimal_count
 
 MAX_FILE_BYTES = 25 * 1024**2
@@ -14,7 +14,7 @@ ThingKind = Literal["item", "container", "space"]
 
 Money = Annotated[str, Field(pattern=r"^[0-9]{1,12}(\.[0-9]{1,4})?$")]
 Currency = Annotated[str, Field(pattern=r"^[A-Z]{3}$")]
-Title = Annotated[Text, Field(min_length=1, max_length=120)]
+Title = Annotated[RequiredText, Field(max_length=120)]
 ShortText = Annotated[Text, Field(max_length=200)]
 Notes = Annotated[Text, Field(max_length=20_000)]
 
@@ -28,7 +28,7 @@ class RecordFields(ApiModel):
 
 
 class Detail(ApiModel):
-    label: Text = Field(min_length=1, max_length=40)
+    label: RequiredText = Field(max_length=40)
     value: ShortText
 
 
@@ -94,7 +94,7 @@ class AttachmentFields(RecordFields):
     type: Literal["photo", "file"]
     mime: Literal["image/jpeg", "application/pdf"]
     bytes: int = Field(ge=1, le=MAX_FILE_BYTES, strict=True)
-    file_name: Text = Field(min_length=1, max_length=255)
+    file_name: RequiredText = Field(max_length=255)
     sort_index: int = Field(ge=0, le=2**31 - 1, strict=True)
 
     @model_validator(mode="after")

@@ -1,12 +1,13 @@
 """Repairs after a batch. A repair changes a record's version and never its stamp."""
 
-import asyncio
 from collections.abc import Iterable
+from functools import partial
 
 from holdall.clock import format_timestamp, get_now
 from holdall.sync.records import Record
 from holdall.sync.repository import RecordRepository
 from holdall.sync.tree import find_repairs
+from holdall.threads import run_computation
 
 
 async def repair_tree(
@@ -20,7 +21,8 @@ async def repair_tree(
     ]
     if not changed_ids:
         return
-    parent_ids = await asyncio.to_thread(find_repairs, await repository.load_relatives(changed_ids))
+    nodes = await repository.load_relatives(changed_ids)
+    parent_ids = await run_computation(partial(find_repairs, nodes), len(nodes))
     things = await repository.load(parent_ids)
     await repository.save(thing.with_parent(parent_ids[thing.id]) for thing in things.values())
 

@@ -19,34 +19,46 @@ from sqlalchemy import (
     true,
 )
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm.attributes import set_committed_value
 
 from holdall.accounts.models import Account
+from holdall.clock import get_now
 from holdall.database import ID_TYPE, is_any_of
+from holdall.live.events import CHANNEL, AccountEvent
 from holdall.sync.models import IS_LIVE_THING, RecordRow
 from holdall.sync.records import Record
 from holdall.sync.tree import Node
 
-UPSERT_RECORDS = text("""
-    INSERT INTO records (
-        owner_id, id, collection, version, thing_id, tag_uid, deleted_at, is_purged,
-        device_id, base_write_id, edit_epoch, epoch_base_time,
-        document, document_bytes
+SAVE_RECORDS = text("""
+    WITH saved AS (
+        INSERT INTO records (
+            owner_id, id, collection, version, thing_id, tag_uid, deleted_at, is_purged,
+            device_id, base_write_id, edit_epoch, epoch_base_time,
+            document, document_bytes
+        )
+        SELECT
+            :owner_id, id, collection, (document->>'version')::bigint, thing_id,
+            document->>'tagUid',
+            CASE WHEN document->>'deletedAt' IS NOT NULL THEN CAST(:now AS timestamptz) END,
+            document ? 'purgedAt', device_id, base_write_id, edit_epoch, epoch_base_time,
+            document, octet_length(document::text)
+        FROM jsonb_to_recordset(CAST(CAST(:records AS text) AS jsonb)) AS batch (
+            id uuid, collection text, thing_id uuid, document jsonb,
+            device_id uuid, base_write_id uuid, edit_epoch uuid, epoch_base_time text
+        )
+        ON CONFLICT (owner_id, id) DO UPDATE SET
+            version = excluded.version, thing_id = excluded.thing_id, tag_uid = excluded.tag_uid,
+            deleted_at = CASE
+                WHEN excluded.document->'deletedAt' = records.document->'deletedAt'
+                THEN records.deleted_at ELSE excluded.deleted_at
+            END,
+            is_purged = excluded.is_purged,
+            device_id = excluded.device_id, base_write_id = excluded.base_write_id,
+            edit_epoch = excluded.edit_epoch, epoch_base_time = excluded.epoch_base_time,
+            document = excluded.document, document_bytes = excluded.document_bytes
     )
-    SELECT
-        :owner_id, id, collection, (document->>'version')::bigint, thing_id, document->>'tagUid',
-        (document->>'deletedAt')::timestamptz, document ? 'purgedAt',
-        device_id, base_write_id, edit_epoch, epoch_base_time,
-        document, octet_length(document::text)
-    FROM jsonb_to_recordset(CAST(CAST(:records AS text) AS jsonb)) AS batch (
-        id uuid, collection text, thing_id uuid, document jsonb,
-        device_id uuid, base_write_id uuid, edit_epoch uuid, epoch_base_time text
-    )
-    ON CONFLICT (owner_id, id) DO UPDATE SET
-        version = excluded.version, thing_id = excluded.thing_id, tag_uid = excluded.tag_uid,
-        deleted_at = excluded.deleted_at, is_purged = excluded.is_purged,
-        device_id = excluded.device_id, base_write_id = excluded.base_write_id,
-        edit_epoch = excluded.edit_epoch, epoch_base_time = excluded.epoch_base_time,
-        document = excluded.document, document_bytes = excluded.document_bytes
+    UPDATE accounts SET version = :version WHERE id = :owner_id
+    RETURNING pg_notify(:channel, :event)
 """)
 
 SELECT_RECORDS = select(*(getattr(RecordRow, field.name) for field in fields(Record)))
@@ -90,19 +102,28 @@ SELECT_RELATIVES = text("""
 class RecordRepository:
     """Reads and writes the records of one locked account. Each method is at most one statement."""
 
-    def __init__(self, session: AsyncSession, account: Account) -> None:
+    def __init__(
+        self, session: AsyncSession, account: Account, source_device_id: str | None = None
+    ) -> None:
         self.session = session
         self.account = account
+        # The device that need not be told of this transaction's changes.
+        self._source_device_id = source_device_id
         # The latest state of each record that this transaction wrote.
         self.saved: dict[str, Record] = {}
 
     async def save(self, records: Iterable[Record]) -> None:
-        """Write `records`, giving each the account's next version. This is the only write path."""
-        versioned = {
-            record.id: record.with_fields({"version": self.account.allocate_version()})
-            for record in records
-        }
+        """Write `records` with the account's next versions, and tell its devices to pull.
+
+        This is the only write path.
+        """
+        versioned = {}
+        version = self.account.version
+        for record in records:
+            version += 1
+            versioned[record.id] = record.with_fields({"version": version})
         if versioned:
+            self.account.version = version
             self.saved |= versioned
             await self._upsert(list(versioned.values()))
 
@@ -139,15 +160,28 @@ class RecordRepository:
         rows = await self._execute(
             SELECT_RELATIVES, {"owner_id": self.account.id, "ids": list(thing_ids)}
         )
-        return {row[0]: Node(*row) for row in rows}
+        return {row[0]: Node(*row) for row in rows.all()}
 
     async def count_live_things(self) -> int:
         statement = select(func.count()).where(RecordRow.owner_id == self.account.id, IS_LIVE_THING)
         return int((await self._execute(statement)).scalar_one())
 
     async def _upsert(self, records: list[Record]) -> None:
-        parameters = {"owner_id": self.account.id, "records": to_json(records).decode()}
-        await self._execute(UPSERT_RECORDS, parameters)
+        account = self.account
+        event = AccountEvent(
+            kind="change", account_id=account.id, source_device_id=self._source_device_id
+        )
+        parameters = {
+            "owner_id": account.id,
+            "records": to_json(records).decode(),
+            "now": get_now(),
+            "version": account.version,
+            "channel": CHANNEL,
+            "event": event.model_dump_json(),
+        }
+        await self._execute(SAVE_RECORDS, parameters)
+        # The statement stored the version, so the session need not.
+        set_committed_value(account, "version", account.version)
 
     def _filter_owner(self) -> ColumnExpressionArgument[bool]:
         """Return an owner check that no index serves, so that the other condition picks one."""
@@ -164,4 +198,4 @@ class RecordRepository:
 
 
 def _index_records(rows: Result[*tuple[Any, ...]]) -> dict[str, Record]:
-    return {row.id: Record(*row) for row in rows}
+    return {row.id: Record(*row) for row in rows.all()}

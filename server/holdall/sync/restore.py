@@ -8,7 +8,7 @@ from holdall.accounts.service import lock_account
 from holdall.clock import get_now
 from holdall.database import create_id, create_session
 from holdall.live.events import publish_change
-from holdall.media.files import forget_missing_files
+from holdall.media.files import reconcile_files
 from holdall.media.models import MediaDeletion
 from holdall.media.storage import MediaStorage
 from holdall.sync.repository import RecordRepository
@@ -35,5 +35,5 @@ async def change_epoch(session: AsyncSession, storage: MediaStorage, account_id:
     account.restored_at = get_now()
     # A file that the backup queued for deletion may have been uploaded again since.
     await session.execute(delete(MediaDeletion).where(MediaDeletion.owner_id == account_id))
-    await forget_missing_files(RecordRepository(session, account), storage)
+    await reconcile_files(RecordRepository(session, account), storage)
     await publish_change(session, account_id)

@@ -7,7 +7,7 @@ from holdall.accounts.models import Account
 from holdall.accounts.service import try_lock_account
 from holdall.clock import get_now
 from holdall.database import create_session
-from holdall.live.events import publish_change
+from holdall.logs import log_failure
 from holdall.media.files import release_files
 from holdall.sync.models import IS_PURGEABLE, RecordRow
 from holdall.sync.purge import purge_dependents
@@ -18,7 +18,7 @@ RETENTION = timedelta(days=30)
 
 
 async def purge_deleted_records(engine: AsyncEngine) -> None:
-    """Replace the records that were deleted over 30 days ago with tombstones."""
+    """Replace the records whose deletion arrived over 30 days ago with tombstones."""
     cutoff = get_now() - RETENTION
     async with create_session(engine) as session:
         owner_ids = set(
@@ -28,11 +28,12 @@ async def purge_deleted_records(engine: AsyncEngine) -> None:
         )
 
     for owner_id in owner_ids:
-        async with create_session(engine) as session, session.begin():
-            account = await try_lock_account(session, owner_id)
-            # A device may have undone the deletion after the backup, and not have synced since.
-            if account is not None and not account.is_recently_restored:
-                await purge_account_records(session, account, cutoff)
+        with log_failure(f"The purge of account {owner_id}"):
+            async with create_session(engine) as session, session.begin():
+                account = await try_lock_account(session, owner_id)
+                # A device may have undone the deletion after the backup, and not have synced since.
+                if account is not None and not account.is_recently_restored:
+                    await purge_account_records(session, account, cutoff)
 
 
 async def purge_account_records(session: AsyncSession, account: Account, cutoff: datetime) -> None:
@@ -48,4 +49,3 @@ async def purge_account_records(session: AsyncSession, account: Account, cutoff:
     await repository.save(tombstones)
     await purge_dependents(repository, tombstones)
     await release_files(repository)
-    await publish_change(session, account.id)

@@ -129,3 +129,14 @@ def test_a_socket_refuses_the_cookie_from_another_origin(client: TestClient, inb
             socket.receive_json()
 
     assert disconnect.value.code == 4403
+
+
+def test_an_ended_session_does_not_use_the_accounts_rate_limit(
+    phone: Device, tablet: Device, settings: Settings
+) -> None:
+    settings.requests_per_account_per_minute = 2
+    tablet.request("DELETE", "/auth/session").raise_for_status()
+
+    tablet.send_pull()
+
+    assert phone.send_pull().status_code == 200

@@ -1,6 +1,7 @@
 import asyncio
 from collections.abc import Callable
 from pathlib import Path
+from unittest.mock import AsyncMock
 
 import pytest
 from sqlalchemy.ext.asyncio import AsyncEngine
@@ -8,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 from holdall.database import create_id
 from holdall.media.storage import MediaStorage
 from holdall.media.tasks import delete_orphaned_media, delete_queued_media
+from tests.support.accounts import User
 from tests.support.devices import Device, edit, soft_delete
 from tests.support.files import create_jpeg, create_pdf, list_files
 
@@ -45,6 +47,23 @@ def test_a_file_uploaded_again_before_the_sweep_stays(phone: Device, sweep_queue
     sweep_queue()
 
     assert phone.download(pdf).content == create_pdf()
+
+
+def test_a_failure_for_one_account_does_not_stop_the_sweep(
+    phone: Device,
+    other_user: User,
+    storage: MediaStorage,
+    sweep_queue: Sweep,
+    monkeypatch: pytest.MonkeyPatch,
+) -> None:
+    for device in (phone, Device(phone.client, other_user)):
+        device.push(attachments=[soft_delete(device.add_file(create_pdf()))])
+    delete = AsyncMock(side_effect=[PermissionError, None])
+    monkeypatch.setattr(storage, "delete", delete)
+
+    sweep_queue()
+
+    assert len({call.args[0] for call in delete.call_args_list}) == 2
 
 
 def test_only_an_object_without_a_row_is_an_orphan(

@@ -157,3 +157,10 @@ def test_a_deleted_attachment_takes_no_upload(phone: Device) -> None:
     phone.push(attachments=[soft_delete(pdf)])
 
     assert get_error(phone.upload(pdf, create_pdf())) == (404, "not_found")
+
+
+def test_a_pdf_is_not_compressed_again(phone: Device) -> None:
+    response = phone.download(phone.add_file(create_pdf(100_000)))
+
+    assert "Content-Encoding" not in response.headers
+    assert response.headers["Content-Length"] == "100000"

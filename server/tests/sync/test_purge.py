@@ -1,37 +1,70 @@
 import asyncio
+from datetime import timedelta
 
 import pytest
+import time_machine
 from sqlalchemy import Connection, Text, cast, select
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from dev.server.documents import build_entry, build_tag_link, get_timestamp
+from holdall.clock import get_now
 from holdall.sync.models import RecordRow
 from holdall.sync.tasks import purge_deleted_records
 from tests.support.devices import Device, edit, get_statuses, purge, soft_delete
 from tests.support.files import create_pdf
 
 
+def run_purge_job(engine: AsyncEngine, delay_days: int) -> None:
+    with time_machine.travel(get_now() + timedelta(days=delay_days)):
+        asyncio.run(purge_deleted_records(engine))
+
+
 @pytest.mark.parametrize(("age_days", "is_purged"), [(29, False), (31, True)])
 def test_the_job_purges_after_thirty_days(
     phone: Device, job_engine: AsyncEngine, age_days: int, is_purged: bool
 ) -> None:
-    thing = phone.add_thing(deletedAt=get_timestamp(days=-age_days))
+    thing = phone.add_thing(deletedAt=get_timestamp())
     attachment = phone.add_file(create_pdf(), thing)
     phone.pull()
 
-    asyncio.run(purge_deleted_records(job_engine))
+    run_purge_job(job_engine, age_days)
 
     records = phone.pull()
     assert ["purgedAt" in records[item["id"]] for item in (thing, attachment)] == [is_purged] * 2
     assert phone.get_account()["storageUsedBytes"] == (0 if is_purged else attachment["bytes"])
 
 
+@pytest.mark.parametrize("offset_days", [-40, 400])
+@pytest.mark.parametrize(("delay_days", "is_purged"), [(29, False), (31, True)])
+def test_retention_starts_when_the_deletion_arrives(
+    phone: Device, job_engine: AsyncEngine, offset_days: int, delay_days: int, is_purged: bool
+) -> None:
+    thing = phone.add_thing()
+    phone.push_thing(edit(thing, deletedAt=get_timestamp(days=offset_days)))
+
+    run_purge_job(job_engine, delay_days)
+
+    assert ("purgedAt" in phone.pull()[thing["id"]]) == is_purged
+
+
+def test_an_edit_of_a_deleted_thing_does_not_extend_its_retention(
+    phone: Device, job_engine: AsyncEngine
+) -> None:
+    thing = phone.add_thing(deletedAt=get_timestamp())
+    with time_machine.travel(get_now() + timedelta(days=20)):
+        phone.push_thing(edit(thing, name="Hammer drill"))
+
+    run_purge_job(job_engine, 31)
+
+    assert "purgedAt" in phone.pull()[thing["id"]]
+
+
 def test_a_second_run_of_the_job_changes_nothing(phone: Device, job_engine: AsyncEngine) -> None:
-    phone.add_thing(deletedAt=get_timestamp(days=-31))
-    asyncio.run(purge_deleted_records(job_engine))
+    phone.add_thing(deletedAt=get_timestamp())
+    run_purge_job(job_engine, 31)
     cursor = phone.pull_page()["cursor"]
 
-    asyncio.run(purge_deleted_records(job_engine))
+    run_purge_job(job_engine, 31)
 
     assert phone.pull_page()["cursor"] == cursor
 
@@ -58,8 +91,8 @@ def test_a_later_edit_does_not_undo_a_purge(phone: Device, tablet: Device) -> No
 
 
 def test_an_offline_restore_does_not_undo_the_job(phone: Device, job_engine: AsyncEngine) -> None:
-    thing = phone.add_thing(deletedAt=get_timestamp(days=-31))
-    asyncio.run(purge_deleted_records(job_engine))
+    thing = phone.add_thing(deletedAt=get_timestamp())
+    run_purge_job(job_engine, 31)
 
     assert phone.push_thing(edit(thing, deletedAt=None))["status"] == "superseded"
 

@@ -1,8 +1,10 @@
 from collections.abc import Callable
+from datetime import timedelta
 from itertools import pairwise
 from typing import Any
 
 import pytest
+import time_machine
 from fastapi import FastAPI
 from sqlalchemy import Connection, event, text
 
@@ -13,6 +15,7 @@ from dev.server.documents import (
     build_thing,
     get_timestamp,
 )
+from holdall.clock import get_now
 from holdall.database import create_id
 from tests.support.accounts import User
 from tests.support.devices import Device, edit, get_error, get_statuses, soft_delete
@@ -34,6 +37,16 @@ def test_a_stamp_may_lead_by_five_minutes(phone: Device, lead_minutes: int, stat
     thing = build_thing(updatedAt=get_timestamp(minutes=lead_minutes))
 
     assert phone.push_thing(thing)["status"] == status
+
+
+@pytest.mark.parametrize(("delay_ms", "status"), [(1, "accepted"), (2, "clockAhead")])
+def test_a_record_stays_editable_after_the_servers_clock_is_set_back(
+    phone: Device, delay_ms: int, status: str
+) -> None:
+    with time_machine.travel(get_now() + timedelta(days=1)):
+        thing = phone.add_thing()
+
+    assert phone.push_thing(edit(thing, name="Edited", delay_ms=delay_ms))["status"] == status
 
 
 @pytest.mark.parametrize(

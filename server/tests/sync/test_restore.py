@@ -126,6 +126,29 @@ def test_a_replayed_attachment_reclaims_its_file(
     assert phone.get_account()["storageUsedBytes"] == attachment["bytes"]
 
 
+def test_an_attachment_in_the_backup_reclaims_a_file_uploaded_after_it(
+    phone: Device, back_up: BackUp
+) -> None:
+    attachment = phone.add_attachment(create_pdf())
+    restore = back_up()
+    phone.upload(attachment, create_pdf()).raise_for_status()
+
+    restore()
+
+    assert phone.download(phone.pull()[attachment["id"]]).content == create_pdf()
+
+
+@pytest.mark.parametrize("path", ["lost+found/1", "{owner_id}/copy.original"])
+def test_a_foreign_file_in_the_storage_is_ignored(
+    phone: Device, job_engine: AsyncEngine, storage: MediaStorage, media_directory: Path, path: str
+) -> None:
+    foreign_path = media_directory / path.format(owner_id=phone.user.account_id)
+    foreign_path.parent.mkdir()
+    foreign_path.touch()
+
+    assert asyncio.run(change_all_epochs(job_engine, storage)) == 1
+
+
 def test_a_file_that_the_storage_lacks_loses_its_remote_key(
     phone: Device, back_up: BackUp, storage: MediaStorage
 ) -> None:
@@ -140,7 +163,8 @@ def test_a_file_that_the_storage_lacks_loses_its_remote_key(
 
 
 def test_the_purge_job_pauses(phone: Device, back_up: BackUp, job_engine: AsyncEngine) -> None:
-    thing = phone.add_thing(deletedAt=get_timestamp(days=-31))
+    with time_machine.travel(get_now() - timedelta(days=31)):
+        thing = phone.add_thing(deletedAt=get_timestamp())
     back_up()()
 
     asyncio.run(purge_deleted_records(job_engine))

@@ -38,7 +38,7 @@ A list of what you own is personal. This page says what {{ operator_name }} (“
 <p>The providers that host our servers and deliver our email handle it on our behalf. If you buy Plus, Apple or Google receives your account’s random id with the purchase, and their own privacy policies apply. We disclose data to anyone else only when the law requires it.</p>
 
 <h2>Cookies</h2>
-<p>The web app sets one cookie, which keeps you signed in. It doesn’t keep your inventory in the browser after you close it.</p>
+<p>The web app sets one cookie, which keeps you signed in. It doesn’t keep your records in the browser after you close it. The browser may cache the photos and files that it showed; signing out tells it to clear them.</p>
 
 <h2>How long we keep it</h2>
 <dl>
