@@ -4,13 +4,12 @@ import { sortThings } from './sortThings';
 
 async function createCatalog() {
   const inventory = await createTestInventory();
-  const box10 = await addThing(inventory, {
-    name: 'Box 10',
+  const box10 = await addThing(inventory, 'Box 10', {
     kind: 'container',
   });
-  const box2 = await addThing(inventory, { name: 'Box 2', kind: 'container' });
-  await addThing(inventory, { name: 'Awl', value: '9.00', parentId: box10.id });
-  await addThing(inventory, { name: 'Saw', value: '80.00', parentId: box2.id });
+  const box2 = await addThing(inventory, 'Box 2', { kind: 'container' });
+  await addThing(inventory, 'Awl', { value: '9.00', parentId: box10.id });
+  await addThing(inventory, 'Saw', { value: '80.00', parentId: box2.id });
   return inventory.catalog;
 }
 
