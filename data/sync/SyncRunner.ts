@@ -90,7 +90,7 @@ export class SyncRunner {
         const counts = await selectSyncCounts(inventory);
         return { ...counts, ...describeFailure(new OfflineError()) };
       }
-      this.listener.onState({ status: 'syncing', errorMessage: null });
+      this.listener.onState({ status: 'syncing' });
       await this.syncRecordsAndFiles();
       const counts = await selectSyncCounts(inventory);
       this.backoff.reset();

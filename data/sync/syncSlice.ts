@@ -30,7 +30,7 @@ export interface SyncCounts {
 
 export interface SyncState extends SyncCounts {
   status: SyncStatus;
-  /** Text for the user while `status` is `error`. */
+  /** Why the last sync ended in `error`, for the user. It stays during a retry. */
   errorMessage: string | null;
   /** Set while a sync of several requests runs. */
   progress: SyncProgress | null;

@@ -1,4 +1,5 @@
 import type { ApiSchemas } from '@data/api/types';
+import { isUnsyncedEdit } from '@data/sync/pendingRecords';
 
 import type { DeviceSnapshot, ServerSnapshot } from './snapshots';
 
@@ -100,15 +101,27 @@ export class EditLedger {
     );
   }
 
-  /** A restore takes what only the server had: that includes the conflicts that no device pulled. */
+  /**
+   * A restore takes what only the server had, such as a conflict that no device pulled.
+   * A second restore before an acknowledged edit was sent again leaves it to the later stamp.
+   */
   recordRestore(devices: DeviceSnapshot[], server: ServerSnapshot) {
+    const records = devices.flatMap(device => [
+      ...device.things,
+      ...device.entries,
+    ]);
     const deviceMarkers = findMarkers(devices);
     const pulledMarkers = findMarkers(devices.map(device => device.conflicts));
     const conflictMarkers = findMarkers(server.conflicts);
+    const acknowledgedMarkers = findMarkers(
+      records.filter(record => !isUnsyncedEdit(record)),
+    );
+    const serverMarkers = findMarkers(server);
     this.release(
       marker =>
         !deviceMarkers.has(marker) ||
-        (conflictMarkers.has(marker) && !pulledMarkers.has(marker)),
+        (conflictMarkers.has(marker) && !pulledMarkers.has(marker)) ||
+        (acknowledgedMarkers.has(marker) && !serverMarkers.has(marker)),
     );
   }
 

@@ -60,6 +60,21 @@ test.each(['phone', 'tablet'] as const)(
   },
 );
 
+test('of two edits that were each acknowledged before a restore, the later wins', async () => {
+  const { phone, tablet, drill, restoreServer } = await createBackedUpPair();
+  await editThing(phone, drill.id, { name: 'Before the first restore' });
+  await phone.sync();
+  await restoreServer();
+  tablet.clockOffsetMs = 60_000;
+  await editThing(tablet, drill.id, { name: 'Before the second restore' });
+  await tablet.sync();
+  await restoreServer();
+
+  await syncInOrder(tablet, phone);
+
+  expect(phone.thingNames).toEqual(['Before the second restore']);
+});
+
 test('a Thing that was purged after the backup stays purged', async () => {
   const { phone, tablet, drill, restoreServer } = await createBackedUpPair();
   await deleteThings(phone.inventory, [drill.id], 'parent');
