@@ -2,8 +2,9 @@ import {
   addAttachments,
   deleteAttachments,
 } from '@data/attachments/attachmentRepository';
+import { createThingFields } from '@data/records/thing';
 import { deleteThings } from '@data/things/deleteThings';
-import { saveThing } from '@data/things/saveThing';
+import { createThings, saveThing } from '@data/things/saveThing';
 import { createGarage } from '@test/support/garage';
 import {
   addThing,
@@ -52,6 +53,18 @@ test.each([
   const inventory = await createInventoryWith(['Zebra', 'Äpfel'], { locale });
 
   expect(listNames(inventory, 'name')).toEqual(expected);
+});
+
+test('Things added together are listed by name', async () => {
+  const inventory = await createTestInventory();
+  const names = Array.from({ length: 12 }, (_, index) => `Book ${index + 1}`);
+
+  await createThings(
+    inventory,
+    names.map(name => createThingFields({ currency: 'USD', name })),
+  );
+
+  expect(listNames(inventory, 'updated')).toEqual(names);
 });
 
 test('a sorted list follows later writes', async () => {

@@ -17,18 +17,21 @@ function compareCodeUnits(a: string, b: string): number {
   return a < b ? -1 : 1;
 }
 
-/** Each order is total: the id breaks ties, so every device lists alike. */
+/**
+ * Things saved together share a timestamp and are ordered by name. The id breaks
+ * the remaining ties, so every device lists alike.
+ */
 export function createComparators(
   locale: string,
 ): Record<SortOrder, Comparator> {
   const { compare } = new Intl.Collator(locale, { numeric: true });
+  const compareNames: Comparator = (a, b) =>
+    compare(a.name, b.name) || compareCodeUnits(a.id, b.id);
   return {
-    name: (a, b) => compare(a.name, b.name) || compareCodeUnits(a.id, b.id),
+    name: compareNames,
     updated: (a, b) =>
-      compareCodeUnits(b.updatedAt, a.updatedAt) ||
-      compareCodeUnits(a.id, b.id),
+      compareCodeUnits(b.updatedAt, a.updatedAt) || compareNames(a, b),
     created: (a, b) =>
-      compareCodeUnits(b.createdAt, a.createdAt) ||
-      compareCodeUnits(a.id, b.id),
+      compareCodeUnits(b.createdAt, a.createdAt) || compareNames(a, b),
   };
 }
