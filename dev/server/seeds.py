@@ -1,4 +1,4 @@
-"""The test logins, and fresh accounts like them."""
+"""The test logins, and new accounts like them."""
 
 import asyncio
 import io
@@ -73,13 +73,13 @@ class Seeder:
         await set_entitlement(self.session, account, expires_at=expires_at, will_renew=is_plus)
         return account
 
-    async def _push(self, account: Account, records: dict[str, list[Document]]) -> None:
+    async def _push_records(self, account: Account, records: dict[str, list[Document]]) -> None:
         body = json.dumps({"deviceId": create_id(), "since": None, **records})
         await push_batch(self.session, self.storage, account.id, parse_batch(body.encode()))
 
     async def _add_household(self, account: Account) -> None:
         records = build_household()
-        await self._push(account, records)
+        await self._push_records(account, records)
         for photo in records["attachments"]:
             file = io.BytesIO((PICTURE_DIRECTORY / photo["fileName"]).read_bytes())
             await store_upload(self.session, self.storage, account.id, photo["id"], file)
@@ -96,7 +96,7 @@ class Seeder:
             )
             for index, offset in enumerate(range(0, megabytes, FILLER_FILE_MEGABYTES))
         ]
-        await self._push(account, {"things": [thing], "attachments": pdfs})
+        await self._push_records(account, {"things": [thing], "attachments": pdfs})
         for pdf in pdfs:
             path = self.media_directory / build_object_path(account.id, pdf["id"], "original")
             await asyncio.to_thread(write_sparse_pdf, path, pdf["bytes"])

@@ -35,6 +35,8 @@ DEFAULT_HEADERS = {
     "X-Content-Type-Options": "nosniff",
 }
 
+IMMUTABLE = "public, max-age=31536000, immutable"
+
 INFRASTRUCTURE_ERRORS = (OSError, DBAPIError, PoolTimeoutError, asyncpg.PostgresError, StorageError)
 
 
@@ -57,8 +59,7 @@ class ResponseMiddleware:
             if message["type"] == "http.response.start":
                 status = message["status"]
                 headers = MutableHeaders(scope=message)
-                # Only the web app's static files have an ETag.
-                headers.setdefault("Cache-Control", "no-cache" if "ETag" in headers else "no-store")
+                headers.setdefault("Cache-Control", get_cache_control(scope["path"], headers))
                 for name, value in DEFAULT_HEADERS.items():
                     headers.setdefault(name, value)
             await send(message)
@@ -74,6 +75,15 @@ class ResponseMiddleware:
         template = getattr(scope.get("route"), "path", "-")
         elapsed_ms = (time.perf_counter() - start_time) * 1000
         logger.info("%s %s %s %.0f ms", scope["method"], template, status, elapsed_ms)
+
+
+def get_cache_control(path: str, headers: MutableHeaders) -> str:
+    # Only the web app's static files have an ETag.
+    if "ETag" not in headers:
+        return "no-store"
+    # An asset's name holds a hash of its content, unless the index page answered for it.
+    is_page = headers.get("Content-Type", "text/html").startswith("text/html")
+    return IMMUTABLE if path.startswith("/assets/") and not is_page else "no-cache"
 
 
 def convert_exception(error: Exception) -> ApiError:

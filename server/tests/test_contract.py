@@ -8,7 +8,14 @@ from dev.server.documents import build_entry, build_tag_link, build_thing
 from dev.server.inbox import Inbox
 from fake_server.app import create_fake_app
 from tests.support.accounts import User, redeem_code
-from tests.support.devices import Device, edit, get_error, get_statuses, purge, soft_delete
+from tests.support.devices import (
+    Device,
+    build_tombstone,
+    edit_record,
+    get_error,
+    get_statuses,
+    soft_delete,
+)
 from tests.support.files import create_jpeg, create_pdf
 
 EMAIL = "owner@example.com"
@@ -85,9 +92,9 @@ def test_a_retry_changes_nothing(phone: Device) -> None:
 
 def test_an_earlier_edit_is_superseded_and_kept(phone: Device, tablet: Device) -> None:
     thing = phone.add_thing()
-    phone.push_thing(edit(thing, name="Later", delay_ms=2))
+    phone.push_thing(edit_record(thing, name="Later", delay_ms=2))
 
-    result = tablet.push_thing(edit(thing, name="Earlier"))
+    result = tablet.push_thing(edit_record(thing, name="Earlier"))
 
     assert (result["status"], result["record"]["name"]) == ("superseded", "Later")
     assert [conflict["record"]["name"] for conflict in phone.pull_conflicts()] == ["Earlier"]
@@ -109,7 +116,7 @@ def test_a_purge_reaches_the_dependent_records(phone: Device, tablet: Device) ->
     thing = phone.add_thing()
     pdf = phone.add_file(create_pdf(), thing)
 
-    phone.push(tombstones=[purge(thing)])
+    phone.push(tombstones=[build_tombstone(thing)])
 
     assert {item["id"] for item in tablet.pull_page()["tombstones"]} == {thing["id"], pdf["id"]}
 

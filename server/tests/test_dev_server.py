@@ -51,7 +51,7 @@ def test_the_test_logins_are_seeded_once(
     assert plus.get_account()["plan"] == "plus"
 
 
-def test_an_account_at_249_megabytes_has_no_room_for_three_more(phone: Device) -> None:
+def test_an_account_at_249_megabytes_cannot_upload_three_more(phone: Device) -> None:
     phone.client.post("/dev/accounts", json={"email": phone.user.email, "usedMegabytes": 249})
     content = create_pdf(3 * MEGABYTE)
 

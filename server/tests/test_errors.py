@@ -39,7 +39,7 @@ def test_an_unhandled_exception_reveals_no_message(
     message = "private text"
 
     @app.get("/failure")
-    async def fail() -> None:
+    async def raise_error() -> None:
         raise ValueError(message)
 
     response = client.get("/failure")

@@ -12,7 +12,7 @@ from dev.server.fake_purchases import create_fake_verifiers
 from holdall.app import describe_api
 from holdall.billing.verifier import PurchaseVerifiers, Store
 from tests.support.accounts import User
-from tests.support.devices import Device, edit, get_statuses, purge, soft_delete
+from tests.support.devices import Device, build_tombstone, edit_record, get_statuses, soft_delete
 from tests.support.files import create_pdf
 
 OPERATIONS = {
@@ -23,7 +23,7 @@ OPERATIONS = {
 PRIVATE_ROUTES = sorted(route for route in OPERATIONS if "security" in OPERATIONS[route])
 
 OWNER_FILE = create_pdf(1_000)
-STRANGER_FILE = create_pdf(2_000)
+OTHER_FILE = create_pdf(2_000)
 
 
 @dataclass(frozen=True)
@@ -47,67 +47,71 @@ def targets(phone: Device, tablet: Device) -> Targets:
     box = phone.add_thing(kind="container")
     drill = phone.add_thing(parentId=box["id"])
     link = build_tag_link(drill)
-    phone.push(tagLinks=[link], things=[edit(drill, name="Later", delay_ms=2)])
-    tablet.push_thing(edit(drill, name="Earlier"))
+    phone.push(tagLinks=[link], things=[edit_record(drill, name="Later", delay_ms=2)])
+    tablet.push_thing(edit_record(drill, name="Earlier"))
     pdf = phone.add_file(OWNER_FILE, drill)
     [conflict] = phone.pull_conflicts()
     return Targets(phone.user.account_id, phone.cursor, box, drill, link, pdf, conflict)
 
 
-def try_push(stranger: Device, targets: Targets) -> None:
+def try_push(other_device: Device, targets: Targets) -> None:
     child, entry = build_thing(parentId=targets.box["id"]), build_entry(targets.drill)
-    results = stranger.push(things=[child], entries=[entry])
+    results = other_device.push(things=[child], entries=[entry])
     assert get_statuses(results, child, entry) == ["parentUnknown"] * 2
 
-    stranger.push(dismissedConflictIds=[targets.conflict["id"]])
-    stranger.push(things=[soft_delete(targets.box), edit(targets.drill, name="Mine", delay_ms=9)])
-    stranger.push(tagLinks=[build_tag_link(targets.drill)], attachments=[soft_delete(targets.pdf)])
-    stranger.push(tombstones=[purge(targets.drill, delay_ms=10)])
-    assert targets.link["id"] not in stranger.pull()
-    assert targets.conflict["id"] not in stranger.pull()
-
-
-def try_pull(stranger: Device, targets: Targets) -> None:
-    assert stranger.pull() == {}
-    stranger.cursor = targets.owner_cursor
-    assert stranger.send_pull().status_code == 400
-
-
-def try_upload(stranger: Device, targets: Targets) -> None:
-    assert stranger.upload(targets.pdf, STRANGER_FILE).status_code == 404
-    stranger.push(
-        things=[targets.box, targets.drill],
-        attachments=[targets.pdf | {"bytes": len(STRANGER_FILE)}],
+    other_device.push(dismissedConflictIds=[targets.conflict["id"]])
+    other_device.push(
+        things=[soft_delete(targets.box), edit_record(targets.drill, name="Mine", delay_ms=9)]
     )
-    uploaded = stranger.upload(targets.pdf, STRANGER_FILE).json()
-    assert stranger.download(uploaded).content == STRANGER_FILE
-    assert stranger.download(targets.pdf).status_code == 404
+    other_device.push(
+        tagLinks=[build_tag_link(targets.drill)], attachments=[soft_delete(targets.pdf)]
+    )
+    other_device.push(tombstones=[build_tombstone(targets.drill, delay_ms=10)])
+    assert targets.link["id"] not in other_device.pull()
+    assert targets.conflict["id"] not in other_device.pull()
 
 
-def try_download(stranger: Device, targets: Targets) -> None:
-    forged_key = targets.pdf["remoteKey"].replace(targets.owner_id, stranger.user.account_id)
-    assert stranger.download(targets.pdf).status_code == 404
-    assert stranger.download({"remoteKey": forged_key}).status_code == 404
+def try_pull(other_device: Device, targets: Targets) -> None:
+    assert other_device.pull() == {}
+    other_device.cursor = targets.owner_cursor
+    assert other_device.send_pull().status_code == 400
 
 
-def try_get_account(stranger: Device, _: Targets) -> None:
-    account = stranger.get_account()
-    assert (account["email"], account["storageUsedBytes"]) == (stranger.user.email, 0)
+def try_upload(other_device: Device, targets: Targets) -> None:
+    assert other_device.upload(targets.pdf, OTHER_FILE).status_code == 404
+    other_device.push(
+        things=[targets.box, targets.drill],
+        attachments=[targets.pdf | {"bytes": len(OTHER_FILE)}],
+    )
+    uploaded = other_device.upload(targets.pdf, OTHER_FILE).json()
+    assert other_device.download(uploaded).content == OTHER_FILE
+    assert other_device.download(targets.pdf).status_code == 404
 
 
-def try_delete_account(stranger: Device, targets: Targets) -> None:
-    try_upload(stranger, targets)
-    stranger.request("DELETE", "/account").raise_for_status()
+def try_download(other_device: Device, targets: Targets) -> None:
+    forged_key = targets.pdf["remoteKey"].replace(targets.owner_id, other_device.user.account_id)
+    assert other_device.download(targets.pdf).status_code == 404
+    assert other_device.download({"remoteKey": forged_key}).status_code == 404
 
 
-def try_sign_out(stranger: Device, _: Targets) -> None:
-    stranger.request("DELETE", "/auth/session").raise_for_status()
+def try_get_account(other_device: Device, _: Targets) -> None:
+    account = other_device.get_account()
+    assert (account["email"], account["storageUsedBytes"]) == (other_device.user.email, 0)
 
 
-def try_purchase(stranger: Device, _: Targets) -> None:
-    proof = f"fake:{stranger.user.account_id}:holdall.plus.annual:1"
+def try_delete_account(other_device: Device, targets: Targets) -> None:
+    try_upload(other_device, targets)
+    other_device.request("DELETE", "/account").raise_for_status()
+
+
+def try_sign_out(other_device: Device, _: Targets) -> None:
+    other_device.request("DELETE", "/auth/session").raise_for_status()
+
+
+def try_purchase(other_device: Device, _: Targets) -> None:
+    proof = f"fake:{other_device.user.account_id}:holdall.plus.annual:1"
     body = {"store": Store.APP_STORE, "productId": "holdall.plus.annual", "proof": proof}
-    assert stranger.request("POST", "/billing/purchases", json=body).json()["plan"] == "plus"
+    assert other_device.request("POST", "/billing/purchases", json=body).json()["plan"] == "plus"
 
 
 ATTEMPTS: dict[str, Callable[[Device, Targets], None]] = {
@@ -123,7 +127,7 @@ ATTEMPTS: dict[str, Callable[[Device, Targets], None]] = {
 
 
 @pytest.mark.parametrize("route", PRIVATE_ROUTES)
-def test_a_stranger_changes_nothing(
+def test_another_account_changes_nothing(
     client: TestClient, phone: Device, other_user: User, targets: Targets, route: str
 ) -> None:
     def read_owner_data() -> list[object]:

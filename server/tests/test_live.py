@@ -19,10 +19,10 @@ def test_the_device_that_pushed_gets_no_event(phone: Device) -> None:
 
 
 def test_another_account_gets_no_event(client: TestClient, phone: Device, other_user: User) -> None:
-    stranger = Device(client, other_user)
-    with stranger.open_socket() as socket:
+    other_device = Device(client, other_user)
+    with other_device.open_socket() as socket:
         phone.add_thing()
-        stranger.request("DELETE", "/auth/session")
+        other_device.request("DELETE", "/auth/session")
 
         assert socket.receive()["type"] == "websocket.close"
 

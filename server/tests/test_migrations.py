@@ -11,7 +11,7 @@ from dev.server.inbox import Inbox
 from holdall.migrate import create_alembic_config, migrate_database
 from holdall.settings import Settings
 from tests.support.accounts import sign_in
-from tests.support.devices import Device, edit
+from tests.support.devices import Device, edit_record
 from tests.support.files import create_pdf
 
 # A dump of a version 1.0 database. Never regenerate it: it stands for the deployed ones.
@@ -56,4 +56,4 @@ def test_a_version_1_database_is_readable_and_writable(
     version_1_path.parent.mkdir()
     version_1_path.write_bytes(create_pdf())
     assert phone.download(pdf).content == create_pdf()
-    assert phone.push_thing(edit(drill, name="Drill"))["status"] == "accepted"
+    assert phone.push_thing(edit_record(drill, name="Drill"))["status"] == "accepted"

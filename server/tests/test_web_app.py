@@ -36,3 +36,15 @@ def test_the_policy_allows_no_inline_or_foreign_script(client: TestClient) -> No
 def test_a_browser_may_store_static_files_and_no_inventory(phone: Device) -> None:
     assert phone.client.get("/").headers["Cache-Control"] == "no-cache"
     assert phone.send_pull().headers["Cache-Control"] == "no-store"
+
+
+@pytest.mark.parametrize(("name", "is_immutable"), [("app-1a2b.js", True), ("missing", False)])
+def test_a_browser_keeps_an_asset_without_revalidation(
+    client: TestClient, settings: Settings, name: str, is_immutable: bool
+) -> None:
+    (settings.web_directory / "assets").mkdir()
+    (settings.web_directory / "assets" / "app-1a2b.js").touch()
+
+    response = client.get(f"/assets/{name}", headers=NAVIGATION_HEADERS)
+
+    assert ("immutable" in response.headers["Cache-Control"]) == is_immutable

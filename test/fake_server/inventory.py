@@ -43,7 +43,7 @@ class MemoryRepository(RecordRepository):
     async def load_live_tag_links(
         self, thing_ids: Collection[str], tag_uids: Collection[str]
     ) -> dict[str, Record]:
-        return {link.id: link for link in self._list("tagLinks") if link.is_live}
+        return {link.id: link for link in self._list_records("tagLinks") if link.is_live}
 
     async def load_relatives(self, thing_ids: Collection[str]) -> dict[str, Node]:
         return {
@@ -54,14 +54,14 @@ class MemoryRepository(RecordRepository):
                 thing.is_live,
                 "".join(thing.stamp),
             )
-            for thing in self._list("things")
+            for thing in self._list_records("things")
         }
 
     async def count_live_things(self) -> int:
-        return sum(thing.is_live for thing in self._list("things"))
+        return sum(thing.is_live for thing in self._list_records("things"))
 
-    async def _upsert(self, records: list[Record]) -> None:
+    async def _upsert_records(self, records: list[Record]) -> None:
         self._records.update({record.id: record for record in records})
 
-    def _list(self, collection: str) -> list[Record]:
+    def _list_records(self, collection: str) -> list[Record]:
         return [record for record in self._records.values() if record.collection == collection]

@@ -46,7 +46,7 @@ class GooglePlayApi:
     async def fetch_subscription(self, purchase_token: str) -> bytes:
         """Return the JSON of `purchases.subscriptionsv2.get`."""
         url = f"{self._url}/subscriptionsv2/tokens/{quote(purchase_token, safe='')}"
-        response = await self._send("GET", url, headers=await self._get_headers())
+        response = await self._send_request("GET", url, headers=await self._get_headers())
         if response.status_code in UNKNOWN_TOKEN_STATUSES:
             raise InvalidPurchaseError("Google Play does not know the purchase token.")
         return _require_success(response).content
@@ -54,7 +54,9 @@ class GooglePlayApi:
     async def acknowledge_subscription(self, product_id: str, purchase_token: str) -> None:
         token_path = f"tokens/{quote(purchase_token, safe='')}"
         url = f"{self._url}/subscriptions/{product_id}/{token_path}:acknowledge"
-        _require_success(await self._send("POST", url, headers=await self._get_headers(), json={}))
+        _require_success(
+            await self._send_request("POST", url, headers=await self._get_headers(), json={})
+        )
 
     async def _get_headers(self) -> dict[str, str]:
         if self._access_token is None or self._access_token[1] <= get_now():
@@ -75,12 +77,12 @@ class GooglePlayApi:
             "grant_type": "urn:ietf:params:oauth:grant-type:jwt-bearer",
             "assertion": jwt.encode(claims, self._key),
         }
-        response = await self._send("POST", self._service_account.token_uri, data=form)
+        response = await self._send_request("POST", self._service_account.token_uri, data=form)
         body = _require_success(response).json()
         lifetime = timedelta(seconds=body["expires_in"])
         return body["access_token"], now + lifetime - ACCESS_TOKEN_MARGIN
 
-    async def _send(self, method: str, url: str, **options: Any) -> httpx2.Response:
+    async def _send_request(self, method: str, url: str, **options: Any) -> httpx2.Response:
         # No shared client: each background job runs on an event loop of its own.
         try:
             async with httpx2.AsyncClient(

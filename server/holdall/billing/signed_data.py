@@ -55,8 +55,9 @@ def decode_signed_data(
         raise InvalidPurchaseError(
             "The data is not a Holdall Plus record signed by the App Store."
         ) from error
+    chain = (leaf, intermediate, root)
     # A restored transaction can be older than the validity period of its leaf certificate.
-    if not all(_is_valid_at(link, payload.signed_date) for link in (leaf, intermediate, root)):
+    if not all(_is_valid_at(certificate, payload.signed_date) for certificate in chain):
         raise InvalidPurchaseError("A certificate was not valid at signedDate.")
     return payload
 
@@ -78,5 +79,5 @@ def _load_signing_key(leaf: x509.Certificate) -> jwt.Key:
     return jwt.Key.load(public_key, "ES256")
 
 
-def _is_valid_at(certificate: x509.Certificate, moment: datetime) -> bool:
-    return certificate.not_valid_before_utc <= moment <= certificate.not_valid_after_utc
+def _is_valid_at(certificate: x509.Certificate, instant: datetime) -> bool:
+    return certificate.not_valid_before_utc <= instant <= certificate.not_valid_after_utc

@@ -52,7 +52,7 @@ class Hub:
             if not self._subscribers[account_id]:
                 del self._subscribers[account_id]
 
-    def dispatch(self, event: AccountEvent) -> None:
+    def dispatch_event(self, event: AccountEvent) -> None:
         for subscriber in self._subscribers.get(event.account_id, ()):
             if subscriber.device_id != event.source_device_id:
                 subscriber.add_event(event.kind)
@@ -90,8 +90,8 @@ class Hub:
 
             # LISTEN replays nothing, so assume that each socket missed an event of each kind.
             for account_id in self._subscribers:
-                self.dispatch(AccountEvent(kind="revocation", account_id=account_id))
-                self.dispatch(AccountEvent(kind="change", account_id=account_id))
+                self.dispatch_event(AccountEvent(kind="revocation", account_id=account_id))
+                self.dispatch_event(AccountEvent(kind="change", account_id=account_id))
 
             # Only a query reveals a connection that was dropped without a FIN.
             while not is_closed.is_set():
@@ -105,4 +105,4 @@ class Hub:
     def _handle_notification(
         self, _connection: object, _pid: int, _channel: str, payload: object
     ) -> None:
-        self.dispatch(AccountEvent.model_validate_json(str(payload)))
+        self.dispatch_event(AccountEvent.model_validate_json(str(payload)))

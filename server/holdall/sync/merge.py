@@ -23,13 +23,17 @@ def resolve_write(pushed: Record, stored: Record | None, epoch: str) -> Resoluti
         return Resolution("write" if _can_purge(pushed, stored, epoch) else "superseded")
 
     if pushed.stamp > stored.stamp:
-        is_conflict = _is_unseen_edit(pushed, stored, epoch) and not pushed.has_same_content(stored)
+        is_conflict = _is_stored_edit_concurrent(
+            pushed, stored, epoch
+        ) and not pushed.has_same_content(stored)
         return Resolution("write", stored if is_conflict else None)
-    is_conflict = _is_overlooked(pushed, stored, epoch) and not pushed.has_same_content(stored)
+    is_conflict = _is_pushed_edit_concurrent(pushed, stored, epoch) and not pushed.has_same_content(
+        stored
+    )
     return Resolution("superseded", pushed if is_conflict else None)
 
 
-def _is_unseen_edit(pushed: Record, stored: Record, epoch: str) -> bool:
+def _is_stored_edit_concurrent(pushed: Record, stored: Record, epoch: str) -> bool:
     """Whether `stored` is another device's edit that the author of `pushed` did not have."""
     if pushed.device_id == stored.device_id:
         return False
@@ -38,7 +42,7 @@ def _is_unseen_edit(pushed: Record, stored: Record, epoch: str) -> bool:
     return pushed.base_write_id != stored.write_id
 
 
-def _is_overlooked(pushed: Record, stored: Record, epoch: str) -> bool:
+def _is_pushed_edit_concurrent(pushed: Record, stored: Record, epoch: str) -> bool:
     """Whether `pushed` is another device's edit that the author of `stored` did not have."""
     if pushed.device_id == stored.device_id or pushed.write_id == stored.base_write_id:
         return False
@@ -49,12 +53,12 @@ def _is_overlooked(pushed: Record, stored: Record, epoch: str) -> bool:
 
 
 def _can_replace_tombstone(pushed: Record, tombstone: Record) -> bool:
-    is_deliberate = pushed.base_write_id == tombstone.write_id or pushed.is_replay
-    return is_deliberate and pushed.updated_at > tombstone.updated_at
+    is_based_on_tombstone = pushed.base_write_id == tombstone.write_id
+    return (is_based_on_tombstone or pushed.is_replay) and pushed.updated_at > tombstone.updated_at
 
 
 def _can_purge(tombstone: Record, stored: Record, epoch: str) -> bool:
     """A purge leaves no conflict to restore from, so it never destroys an unseen live edit."""
-    if stored.is_live and _is_unseen_edit(tombstone, stored, epoch):
+    if stored.is_live and _is_stored_edit_concurrent(tombstone, stored, epoch):
         return False
     return tombstone.updated_at >= stored.updated_at

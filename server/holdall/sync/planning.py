@@ -18,7 +18,7 @@ class BatchPlan:
     writes: dict[str, Record] = field(default_factory=dict)
     losers: dict[str, Record] = field(default_factory=dict)
 
-    def refuse(self, record_id: str, status: PushStatus) -> None:
+    def refuse_record(self, record_id: str, status: PushStatus) -> None:
         self.statuses[record_id] = status
         del self.writes[record_id]
         self.losers.pop(record_id, None)
@@ -98,7 +98,7 @@ def _refuse_unknown_parents(plan: BatchPlan, stored: dict[str, Record]) -> None:
             if _is_thing_deletion(record, stored):
                 plan.writes[record.id] = record.with_parent(None)
             else:
-                plan.refuse(record.id, "parentUnknown")
+                plan.refuse_record(record.id, "parentUnknown")
 
 
 def _has_known_parents(plan: BatchPlan, stored: dict[str, Record], record: Record) -> bool:
@@ -135,7 +135,7 @@ def _apply_thing_limit(plan: BatchPlan, stored: dict[str, Record], free_slot_cou
     deletion_count = sum(_is_thing_deletion(record, stored) for record in writes)
     additions = [record for record in writes if is_thing_addition(record, stored)]
     for record in additions[max(0, free_slot_count + deletion_count) :]:
-        plan.refuse(record.id, "thingLimit")
+        plan.refuse_record(record.id, "thingLimit")
 
 
 def _refuse_purges_of_live_dependents(plan: BatchPlan, stored: dict[str, Record]) -> None:
@@ -145,4 +145,4 @@ def _refuse_purges_of_live_dependents(plan: BatchPlan, stored: dict[str, Record]
         if is_dependent_purge and _is_stored_live(record.id, stored):
             thing = _find_record(plan, stored, record.thing_id)
             if thing is None or not thing.is_purged:
-                plan.refuse(record.id, "superseded")
+                plan.refuse_record(record.id, "superseded")

@@ -123,15 +123,16 @@ class RecordRepository:
             version += 1
             versioned[record.id] = record.with_fields({"version": version})
         if versioned:
-            self.account.version = version
+            # The statement stores the version, so the session need not flush it.
+            set_committed_value(self.account, "version", version)
             self.saved |= versioned
-            await self._upsert(list(versioned.values()))
+            await self._upsert_records(list(versioned.values()))
 
     async def load(self, ids: Collection[str]) -> dict[str, Record]:
         if not ids:
             return {}
         parameters = {"owner_id": self.account.id, "ids": list(ids)}
-        return _index_records(await self._execute(SELECT_RECORDS_BY_ID, parameters))
+        return _index_records(await self._execute_statement(SELECT_RECORDS_BY_ID, parameters))
 
     async def load_dependents(self, thing_ids: Collection[str]) -> dict[str, Record]:
         """Return the unpurged entries, attachments, tag links and conflicts of `thing_ids`."""
@@ -157,16 +158,16 @@ class RecordRepository:
 
     async def load_relatives(self, thing_ids: Collection[str]) -> dict[str, Node]:
         """Return `thing_ids`, their ancestors and their live descendants."""
-        rows = await self._execute(
+        rows = await self._execute_statement(
             SELECT_RELATIVES, {"owner_id": self.account.id, "ids": list(thing_ids)}
         )
         return {row[0]: Node(*row) for row in rows.all()}
 
     async def count_live_things(self) -> int:
         statement = select(func.count()).where(RecordRow.owner_id == self.account.id, IS_LIVE_THING)
-        return int((await self._execute(statement)).scalar_one())
+        return int((await self._execute_statement(statement)).scalar_one())
 
-    async def _upsert(self, records: list[Record]) -> None:
+    async def _upsert_records(self, records: list[Record]) -> None:
         account = self.account
         event = AccountEvent(
             kind="change", account_id=account.id, source_device_id=self._source_device_id
@@ -179,18 +180,16 @@ class RecordRepository:
             "channel": CHANNEL,
             "event": event.model_dump_json(),
         }
-        await self._execute(SAVE_RECORDS, parameters)
-        # The statement stored the version, so the session need not.
-        set_committed_value(account, "version", account.version)
+        await self._execute_statement(SAVE_RECORDS, parameters)
 
     def _filter_owner(self) -> ColumnExpressionArgument[bool]:
         """Return an owner check that no index serves, so that the other condition picks one."""
         return RecordRow.owner_id.is_not_distinct_from(self.account.id)
 
     async def _load_where(self, *conditions: ColumnExpressionArgument[bool]) -> dict[str, Record]:
-        return _index_records(await self._execute(SELECT_RECORDS.where(*conditions)))
+        return _index_records(await self._execute_statement(SELECT_RECORDS.where(*conditions)))
 
-    async def _execute(
+    async def _execute_statement(
         self, statement: Executable, parameters: dict[str, Any] | None = None
     ) -> Result[*tuple[Any, ...]]:
         # On the connection, because the session would flush the account before each statement.

@@ -36,8 +36,8 @@ def find_repairs(nodes: dict[str, Node]) -> dict[str, str | None]:
         parent_id = parent_ids[node_id]
         while node.is_live and parent_id is not None:
             parent = nodes[parent_id]
-            has_room = depths[parent_id] < MAX_DEPTH
-            if parent.is_live and has_room and can_contain(parent.kind, node.kind):
+            is_within_depth = depths[parent_id] < MAX_DEPTH
+            if parent.is_live and is_within_depth and can_contain(parent.kind, node.kind):
                 break
             parent_id = parent_ids[parent_id]
         depths[node_id] = 1 if parent_id is None else depths[parent_id] + 1

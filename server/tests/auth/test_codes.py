@@ -104,14 +104,14 @@ def test_the_job_deletes_expired_codes(
 
 
 def test_responses_do_not_reveal_an_account(client: TestClient, inbox: Inbox, user: User) -> None:
-    def probe(email: str) -> list[tuple[int, bytes]]:
+    def collect_responses(email: str) -> list[tuple[int, bytes]]:
         responses = [
             request_code(client, email),
             try_code(client, get_wrong_code(inbox.get_code(email)), email),
         ]
         return [(response.status_code, response.content) for response in responses]
 
-    assert probe(user.email) == probe(EMAIL)
+    assert collect_responses(user.email) == collect_responses(EMAIL)
 
 
 def test_an_address_gets_five_codes_an_hour(client: TestClient) -> None:

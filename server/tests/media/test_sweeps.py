@@ -10,7 +10,7 @@ from holdall.database import create_id
 from holdall.media.storage import MediaStorage
 from holdall.media.tasks import delete_orphaned_media, delete_queued_media
 from tests.support.accounts import User
-from tests.support.devices import Device, edit, soft_delete
+from tests.support.devices import Device, edit_record, soft_delete
 from tests.support.files import create_jpeg, create_pdf, list_files
 
 Sweep = Callable[[], None]
@@ -41,7 +41,7 @@ def test_a_file_uploaded_again_before_the_sweep_stays(phone: Device, sweep_queue
     pdf = phone.add_file(create_pdf())
     removed = soft_delete(pdf)
     phone.push(attachments=[removed])
-    phone.push(attachments=[edit(removed, deletedAt=None)])
+    phone.push(attachments=[edit_record(removed, deletedAt=None)])
     phone.upload(pdf, create_pdf()).raise_for_status()
 
     sweep_queue()

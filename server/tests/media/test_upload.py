@@ -9,7 +9,7 @@ from PIL import Image
 from dev.server.documents import build_pdf_attachment, build_photo
 from holdall.accounts import plans
 from holdall.sync.record_schemas import MAX_FILE_BYTES
-from tests.support.devices import Device, edit, get_error, soft_delete
+from tests.support.devices import Device, edit_record, get_error, soft_delete
 from tests.support.files import create_jpeg, create_pdf, list_files
 
 
@@ -55,7 +55,7 @@ def test_a_download_is_private_and_not_sniffed(phone: Device) -> None:
 def test_an_edit_of_an_attachment_keeps_its_file(phone: Device) -> None:
     pdf = phone.add_file(create_pdf())
 
-    phone.push(attachments=[edit(pdf, sortIndex=1, remoteKey=None)])
+    phone.push(attachments=[edit_record(pdf, sortIndex=1, remoteKey=None)])
 
     assert phone.pull()[pdf["id"]]["remoteKey"] == pdf["remoteKey"]
 

@@ -105,7 +105,7 @@ class Device:
             yield socket
 
 
-def edit(record: Document, *, delay_ms: int = 1, **changes: Any) -> Document:
+def edit_record(record: Document, *, delay_ms: int = 1, **changes: Any) -> Document:
     """Return the next save of `record`, stamped `delay_ms` after it."""
     updated_at = datetime.fromisoformat(record["updatedAt"]) + timedelta(milliseconds=delay_ms)
     stamps = {
@@ -117,10 +117,10 @@ def edit(record: Document, *, delay_ms: int = 1, **changes: Any) -> Document:
 
 
 def soft_delete(record: Document, *, delay_ms: int = 1) -> Document:
-    return edit(record, delay_ms=delay_ms, deletedAt=record["updatedAt"])
+    return edit_record(record, delay_ms=delay_ms, deletedAt=record["updatedAt"])
 
 
-def purge(record: Document, collection: str = "things", *, delay_ms: int = 1) -> Document:
+def build_tombstone(record: Document, collection: str = "things", *, delay_ms: int = 1) -> Document:
     """Return the tombstone that "Delete permanently" pushes."""
     deleted = soft_delete(record, delay_ms=delay_ms)
     keys = ("id", "createdAt", "updatedAt", "deletedAt", "writeId", "baseWriteId")
@@ -128,7 +128,7 @@ def purge(record: Document, collection: str = "things", *, delay_ms: int = 1) ->
     return stamps | {"collection": collection, "purgedAt": deleted["updatedAt"]}
 
 
-def replay(record: Document) -> Document:
+def build_replay(record: Document) -> Document:
     """Return an acknowledged `record` as a client sends it after a server restore."""
     return record | {"baseWriteId": record["writeId"]}
 

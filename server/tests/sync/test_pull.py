@@ -4,14 +4,14 @@ import pytest
 
 from dev.server.documents import build_entry, build_thing
 from holdall.sync import pull
-from tests.support.devices import Device, edit, get_error
+from tests.support.devices import Device, edit_record, get_error
 
 
 def test_a_pull_returns_only_what_changed_since_the_cursor(phone: Device, tablet: Device) -> None:
     drill, _saw = phone.add_thing(), phone.add_thing()
     tablet.pull()
 
-    phone.push_thing(edit(drill, name="Hammer drill"))
+    phone.push_thing(edit_record(drill, name="Hammer drill"))
 
     assert [thing["name"] for thing in tablet.pull_page()["things"]] == ["Hammer drill"]
 

@@ -10,7 +10,7 @@ from dev.server.documents import build_entry, build_tag_link, get_timestamp
 from holdall.clock import get_now
 from holdall.sync.models import RecordRow
 from holdall.sync.tasks import purge_deleted_records
-from tests.support.devices import Device, edit, get_statuses, purge, soft_delete
+from tests.support.devices import Device, build_tombstone, edit_record, get_statuses, soft_delete
 from tests.support.files import create_pdf
 
 
@@ -40,7 +40,7 @@ def test_retention_starts_when_the_deletion_arrives(
     phone: Device, job_engine: AsyncEngine, offset_days: int, delay_days: int, is_purged: bool
 ) -> None:
     thing = phone.add_thing()
-    phone.push_thing(edit(thing, deletedAt=get_timestamp(days=offset_days)))
+    phone.push_thing(edit_record(thing, deletedAt=get_timestamp(days=offset_days)))
 
     run_purge_job(job_engine, delay_days)
 
@@ -52,7 +52,7 @@ def test_an_edit_of_a_deleted_thing_does_not_extend_its_retention(
 ) -> None:
     thing = phone.add_thing(deletedAt=get_timestamp())
     with time_machine.travel(get_now() + timedelta(days=20)):
-        phone.push_thing(edit(thing, name="Hammer drill"))
+        phone.push_thing(edit_record(thing, name="Hammer drill"))
 
     run_purge_job(job_engine, 31)
 
@@ -74,7 +74,7 @@ def test_a_purge_leaves_no_content(phone: Device, database: Connection) -> None:
     entry, link = build_entry(thing, title="Secret"), build_tag_link(thing)
     phone.push(entries=[entry], tagLinks=[link])
 
-    phone.push(tombstones=[purge(thing)])
+    phone.push(tombstones=[build_tombstone(thing)])
 
     documents = database.scalars(select(cast(RecordRow.document, Text))).all()
     assert len(documents) == 3
@@ -83,9 +83,9 @@ def test_a_purge_leaves_no_content(phone: Device, database: Connection) -> None:
 
 def test_a_later_edit_does_not_undo_a_purge(phone: Device, tablet: Device) -> None:
     thing = phone.add_thing()
-    phone.push(tombstones=[purge(thing)])
+    phone.push(tombstones=[build_tombstone(thing)])
 
-    result = tablet.push_thing(edit(thing, name="Edited offline", delay_ms=60_000))
+    result = tablet.push_thing(edit_record(thing, name="Edited offline", delay_ms=60_000))
 
     assert (result["status"], result["tombstone"]["id"]) == ("superseded", thing["id"])
 
@@ -94,12 +94,12 @@ def test_an_offline_restore_does_not_undo_the_job(phone: Device, job_engine: Asy
     thing = phone.add_thing(deletedAt=get_timestamp())
     run_purge_job(job_engine, 31)
 
-    assert phone.push_thing(edit(thing, deletedAt=None))["status"] == "superseded"
+    assert phone.push_thing(edit_record(thing, deletedAt=None))["status"] == "superseded"
 
 
 def test_a_new_entry_of_a_purged_thing_waits(phone: Device, tablet: Device) -> None:
     thing = phone.add_thing()
-    phone.push(tombstones=[purge(thing)])
+    phone.push(tombstones=[build_tombstone(thing)])
     entry = build_entry(thing)
 
     assert get_statuses(tablet.push(entries=[entry]), entry) == ["parentUnknown"]
@@ -109,10 +109,10 @@ def test_edits_based_on_the_tombstones_restore_the_records(phone: Device, tablet
     thing = phone.add_thing()
     entry = build_entry(thing)
     phone.push(entries=[entry])
-    phone.push(tombstones=[purge(thing)])
+    phone.push(tombstones=[build_tombstone(thing)])
     tombstones = tablet.pull()
     restored_thing, restored_entry = (
-        edit(record, delay_ms=2, baseWriteId=tombstones[record["id"]]["writeId"])
+        edit_record(record, delay_ms=2, baseWriteId=tombstones[record["id"]]["writeId"])
         for record in (thing, entry)
     )
 
@@ -123,13 +123,15 @@ def test_edits_based_on_the_tombstones_restore_the_records(phone: Device, tablet
     assert records[entry["id"]]["title"] == entry["title"]
 
 
-def test_a_purge_spares_a_thing_that_another_device_restored(phone: Device, tablet: Device) -> None:
+def test_a_purge_skips_a_thing_that_another_device_restored(phone: Device, tablet: Device) -> None:
     deleted = soft_delete(phone.add_thing())
     entry = build_entry(deleted)
     phone.push(things=[deleted], entries=[entry])
-    tablet.push_thing(edit(deleted, deletedAt=None))
+    tablet.push_thing(edit_record(deleted, deletedAt=None))
 
-    results = phone.push(tombstones=[purge(deleted, delay_ms=9), purge(entry, "entries")])
+    results = phone.push(
+        tombstones=[build_tombstone(deleted, delay_ms=9), build_tombstone(entry, "entries")]
+    )
 
     assert get_statuses(results, deleted, entry) == ["superseded", "superseded"]
 
@@ -139,15 +141,15 @@ def test_a_refused_purge_resends_the_dependent_records(phone: Device, tablet: De
     entry = build_entry(thing)
     phone.push(entries=[entry])
     phone.pull()
-    tablet.push_thing(edit(thing, name="Hammer drill"))
+    tablet.push_thing(edit_record(thing, name="Hammer drill"))
 
-    phone.push(tombstones=[purge(thing)])
+    phone.push(tombstones=[build_tombstone(thing)])
 
     assert [record["id"] for record in phone.pull_page()["entries"]] == [entry["id"]]
 
 
 def test_a_retried_purge_is_accepted(phone: Device) -> None:
-    tombstone = purge(phone.add_thing())
+    tombstone = build_tombstone(phone.add_thing())
 
     first, second = (phone.push(tombstones=[tombstone]) for _ in range(2))
 

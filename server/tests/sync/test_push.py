@@ -18,13 +18,13 @@ from dev.server.documents import (
 from holdall.clock import get_now
 from holdall.database import create_id
 from tests.support.accounts import User
-from tests.support.devices import Device, edit, get_error, get_statuses, soft_delete
+from tests.support.devices import Device, edit_record, get_error, get_statuses, soft_delete
 
 
 def test_the_greater_write_id_wins_between_equal_times(phone: Device, tablet: Device) -> None:
     thing = phone.add_thing()
-    greater = edit(thing, name="Greater", writeId="ffffffff" + create_id()[8:])
-    lesser = edit(thing, name="Lesser", writeId="00000000" + create_id()[8:])
+    greater = edit_record(thing, name="Greater", writeId="ffffffff" + create_id()[8:])
+    lesser = edit_record(thing, name="Lesser", writeId="00000000" + create_id()[8:])
 
     phone.push_thing(greater)
     result = tablet.push_thing(lesser)
@@ -46,7 +46,9 @@ def test_a_record_stays_editable_after_the_servers_clock_is_set_back(
     with time_machine.travel(get_now() + timedelta(days=1)):
         thing = phone.add_thing()
 
-    assert phone.push_thing(edit(thing, name="Edited", delay_ms=delay_ms))["status"] == status
+    assert (
+        phone.push_thing(edit_record(thing, name="Edited", delay_ms=delay_ms))["status"] == status
+    )
 
 
 @pytest.mark.parametrize(
@@ -74,7 +76,7 @@ def test_an_invalid_record_is_refused_alone(phone: Device, changes: dict[str, An
 def test_an_id_cannot_move_to_another_collection(phone: Device) -> None:
     thing = phone.add_thing()
 
-    results = phone.push(entries=[edit(build_entry(thing, id=thing["id"]))])
+    results = phone.push(entries=[edit_record(build_entry(thing, id=thing["id"]))])
 
     assert get_statuses(results, thing) == ["invalid"]
 
@@ -197,7 +199,7 @@ def test_an_edit_reads_few_rows_of_an_account_that_the_statistics_lack(
         cursor.execute("SELECT pg_stat_get_xact_tuples_fetched('pk_records'::regclass)")
         row_counts.append(cursor.fetchone()[0])
 
-    phone.push(things=[edit(drill, parentId=box["id"])], tagLinks=[build_tag_link(drill)])
+    phone.push(things=[edit_record(drill, parentId=box["id"])], tagLinks=[build_tag_link(drill)])
 
     increments = [after - before for before, after in pairwise(row_counts)]
     assert 0 < max(increments) < 50

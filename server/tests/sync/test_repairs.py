@@ -8,7 +8,7 @@ from dev.server.documents import (
     build_thing,
     get_timestamp,
 )
-from tests.support.devices import Device, edit, purge, soft_delete
+from tests.support.devices import Device, build_tombstone, edit_record, soft_delete
 
 
 def add_chain(device: Device, *kinds: str) -> list[Document]:
@@ -28,8 +28,8 @@ def pull_parent_id(device: Device, thing: Document) -> str | None:
 def test_the_latest_member_of_a_cycle_moves_to_the_top(phone: Device, tablet: Device) -> None:
     box, crate = phone.add_thing(kind="container"), phone.add_thing(kind="container")
 
-    phone.push_thing(edit(box, parentId=crate["id"], delay_ms=60_000))
-    tablet.push_thing(edit(crate, parentId=box["id"]))
+    phone.push_thing(edit_record(box, parentId=crate["id"], delay_ms=60_000))
+    tablet.push_thing(edit_record(crate, parentId=box["id"]))
 
     assert pull_parent_id(phone, box) is None
     assert pull_parent_id(phone, crate) == box["id"]
@@ -74,7 +74,7 @@ def test_a_thing_added_to_a_deleted_parent_moves_up(phone: Device, tablet: Devic
 def test_a_child_of_a_purged_parent_moves_up(phone: Device) -> None:
     garage, box, drill = add_chain(phone, "space", "container", "item")
 
-    phone.push(tombstones=[purge(box)])
+    phone.push(tombstones=[build_tombstone(box)])
 
     assert pull_parent_id(phone, drill) == garage["id"]
 
@@ -82,7 +82,7 @@ def test_a_child_of_a_purged_parent_moves_up(phone: Device) -> None:
 def test_a_child_leaves_a_parent_that_became_an_item(phone: Device) -> None:
     garage, box, drill = add_chain(phone, "space", "container", "item")
 
-    phone.push_thing(edit(box, kind="item"))
+    phone.push_thing(edit_record(box, kind="item"))
 
     assert pull_parent_id(phone, drill) == garage["id"]
 
@@ -97,7 +97,7 @@ def test_a_space_skips_the_containers_above_it(phone: Device) -> None:
 def test_a_move_cannot_nest_things_over_fifty_deep(phone: Device) -> None:
     upper, lower = add_chain(phone, *["space"] * 49), add_chain(phone, "container", "item")
 
-    phone.push_thing(edit(lower[0], parentId=upper[-1]["id"]))
+    phone.push_thing(edit_record(lower[0], parentId=upper[-1]["id"]))
 
     assert [pull_parent_id(phone, thing) for thing in lower] == [upper[-1]["id"]] * 2
 

@@ -17,7 +17,7 @@ from holdall.media.storage import MediaStorage
 from holdall.media.tasks import delete_orphaned_media, delete_queued_media
 from holdall.sync.restore import change_all_epochs
 from holdall.sync.tasks import purge_deleted_records
-from tests.support.devices import Device, edit, get_error, replay
+from tests.support.devices import Device, build_replay, edit_record, get_error
 from tests.support.files import create_pdf, list_files
 from tests.support.processes import run_module
 
@@ -30,17 +30,17 @@ def back_up(phone: Device, job_engine: AsyncEngine, storage: MediaStorage) -> Ba
     """A function that backs up the account, and returns a function that restores it."""
     backup = AccountBackup(phone.user.account_id)
 
-    async def save() -> None:
+    async def save_account() -> None:
         async with create_session(job_engine) as session:
             await backup.save(session)
 
-    async def restore() -> None:
+    async def restore_account() -> None:
         async with create_session(job_engine) as session, session.begin():
             await backup.restore(session, storage)
 
     def run_backup() -> Restore:
-        asyncio.run(save())
-        return lambda: asyncio.run(restore())
+        asyncio.run(save_account())
+        return lambda: asyncio.run(restore_account())
 
     return run_backup
 
@@ -60,12 +60,12 @@ def test_replays_restore_the_latest_edit_without_conflicts(
 ) -> None:
     thing = phone.add_thing()
     restore = back_up()
-    older = edit(thing, name="Older")
-    pushes = [(phone, older), (tablet, edit(older, name="Newer"))]
+    older = edit_record(thing, name="Older")
+    pushes = [(phone, older), (tablet, edit_record(older, name="Newer"))]
     restore()
 
     for device, record in reversed(pushes) if is_newer_first else pushes:
-        device.push_thing(replay(record))
+        device.push_thing(build_replay(record))
 
     assert phone.pull()[thing["id"]]["name"] == "Newer"
     assert phone.pull_conflicts() == []
@@ -77,8 +77,8 @@ def test_a_pending_edit_that_a_replay_replaces_is_kept(
     thing = phone.add_thing()
     back_up()()
 
-    tablet.push_thing(edit(thing, name="Pending"))
-    phone.push_thing(replay(edit(thing, name="Acknowledged", delay_ms=2)))
+    tablet.push_thing(edit_record(thing, name="Pending"))
+    phone.push_thing(build_replay(edit_record(thing, name="Acknowledged", delay_ms=2)))
 
     assert [conflict["record"]["name"] for conflict in phone.pull_conflicts()] == ["Pending"]
 
@@ -88,11 +88,11 @@ def test_a_replay_that_pending_edits_passed_over_is_kept(
 ) -> None:
     thing = phone.add_thing()
     back_up()()
-    pending = edit(thing, name="Pending", delay_ms=2)
+    pending = edit_record(thing, name="Pending", delay_ms=2)
     tablet.push_thing(pending)
-    tablet.push_thing(edit(pending, notes="Edited again"))
+    tablet.push_thing(edit_record(pending, notes="Edited again"))
 
-    phone.push_thing(replay(edit(thing, name="Acknowledged")))
+    phone.push_thing(build_replay(edit_record(thing, name="Acknowledged")))
 
     assert [conflict["record"]["name"] for conflict in phone.pull_conflicts()] == ["Acknowledged"]
 
@@ -101,12 +101,12 @@ def test_a_replay_older_than_the_backup_is_not_kept(
     phone: Device, tablet: Device, back_up: BackUp
 ) -> None:
     stale = phone.add_thing()
-    backed_up = edit(stale, name="Backed up")
+    backed_up = edit_record(stale, name="Backed up")
     tablet.push_thing(backed_up)
     back_up()()
-    tablet.push_thing(edit(backed_up, name="Pending"))
+    tablet.push_thing(edit_record(backed_up, name="Pending"))
 
-    phone.push_thing(replay(stale))
+    phone.push_thing(build_replay(stale))
 
     assert phone.pull_conflicts() == []
 
@@ -120,7 +120,7 @@ def test_a_replayed_attachment_reclaims_its_file(
     restore()
     asyncio.run(delete_orphaned_media(job_engine, storage))
 
-    result = phone.push(attachments=[replay(attachment)])[attachment["id"]]
+    result = phone.push(attachments=[build_replay(attachment)])[attachment["id"]]
 
     assert phone.download(result["record"]).content == create_pdf()
     assert phone.get_account()["storageUsedBytes"] == attachment["bytes"]

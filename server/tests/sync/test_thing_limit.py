@@ -7,7 +7,7 @@ from sqlalchemy import Connection
 from dev.server.documents import Document, build_thing
 from holdall.clock import get_now
 from tests.support.accounts import set_account_columns
-from tests.support.devices import Device, edit, get_statuses, soft_delete
+from tests.support.devices import Device, edit_record, get_statuses, soft_delete
 
 
 def push_things(device: Device, thing_count: int) -> list[Document]:
@@ -16,7 +16,9 @@ def push_things(device: Device, thing_count: int) -> list[Document]:
     return things
 
 
-def test_forty_things_meeting_forty_leave_thirty_blocked(phone: Device, tablet: Device) -> None:
+def test_merging_forty_things_into_forty_leaves_thirty_blocked(
+    phone: Device, tablet: Device
+) -> None:
     push_things(tablet, 40)
 
     results = phone.push(things=[build_thing() for _ in range(40)])
@@ -25,7 +27,7 @@ def test_forty_things_meeting_forty_leave_thirty_blocked(phone: Device, tablet: 
     assert statuses == {"accepted": 10, "thingLimit": 30}
 
 
-def test_a_deletion_makes_room_in_the_same_batch(phone: Device) -> None:
+def test_a_deletion_frees_a_slot_in_the_same_batch(phone: Device) -> None:
     old, new = push_things(phone, 50)[0], build_thing()
 
     results = phone.push(things=[new, soft_delete(old)])
@@ -38,13 +40,13 @@ def test_restoring_a_thing_counts_as_adding_one(phone: Device) -> None:
     phone.push_thing(deleted)
     push_things(phone, 50)
 
-    assert phone.push_thing(edit(deleted, deletedAt=None))["status"] == "thingLimit"
+    assert phone.push_thing(edit_record(deleted, deletedAt=None))["status"] == "thingLimit"
 
 
 def test_a_move_into_a_blocked_container_waits_for_it(phone: Device) -> None:
     drill, box = push_things(phone, 50)[0], build_thing(kind="container")
 
-    results = phone.push(things=[box, edit(drill, parentId=box["id"])])
+    results = phone.push(things=[box, edit_record(drill, parentId=box["id"])])
 
     assert get_statuses(results, box, drill) == ["thingLimit", "parentUnknown"]
 
@@ -55,7 +57,7 @@ def test_after_plus_expires_only_additions_are_blocked(phone: Device, database: 
     set_account_columns(database, phone.user, plus_expires_at=get_now())
     new = build_thing()
 
-    results = phone.push(things=[edit(edited, name="Saw"), soft_delete(deleted), new])
+    results = phone.push(things=[edit_record(edited, name="Saw"), soft_delete(deleted), new])
 
     assert get_statuses(results, edited, deleted, new) == ["accepted", "accepted", "thingLimit"]
 
