@@ -1,7 +1,7 @@
-import { StatusBar } from 'react-native';
 import { SafeAreaProviderCompat } from '@react-navigation/elements';
 import type { ReactElement } from 'react';
 
+import { StatusBar } from './components/StatusBar';
 import { ToastProvider } from './components/toast/ToastProvider';
 import { ErrorBoundary } from './launch/ErrorBoundary';
 import { launchApp } from './launch/launchApp';

@@ -17,6 +17,7 @@ interface BannerProps {
   tone: Tone;
   title?: string;
   message?: string;
+  /** Like `leading`, it yields its width to large text. */
   icon?: IconName;
   leading?: ReactNode;
   /** Makes the whole banner a button with a chevron. */
@@ -51,8 +52,10 @@ export function Banner({
 
   const summary = (
     <View style={styles.summary}>
-      {leading}
-      {icon && <Icon name={icon} size={24} color={foreground} />}
+      {!isLargeText && leading}
+      {!isLargeText && icon && (
+        <Icon name={icon} size={24} color={foreground} />
+      )}
       <View style={styles.text}>
         {title ? (
           <Text variant="cardName" color={foreground}>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 
+import { useTheme } from '@app/theme/useTheme';
 import { SPACING } from '@data/design/tokens';
 
 import type { ButtonProps } from './Button';
@@ -29,8 +30,9 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps): ReactElement {
+  const { isLargeText } = useTheme();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isLargeText && styles.fullWidth]}>
       {illustration}
       {icon && (
         <IconTile
@@ -69,6 +71,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     padding: SPACING.xxl,
   },
+  fullWidth: { paddingHorizontal: SPACING.xs },
   tile: { borderRadius: 26 },
   title: { marginTop: SPACING.lg, maxWidth: '100%' },
   action: { marginTop: SPACING.lg, minWidth: 200 },

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Platform, StatusBar } from 'react-native';
 
 import type { AppConfig, Services } from '@app/services/Services';
 
@@ -55,6 +55,14 @@ export function createNativeServices(config: AppConfig): Services {
     haptics,
     links: createLinks(),
     notifications,
-    views: { CameraView, CodeScannerView, PdfView, HtmlView, DatePicker, Menu },
+    views: {
+      CameraView,
+      CodeScannerView,
+      PdfView,
+      HtmlView,
+      DatePicker,
+      Menu,
+      StatusBar,
+    },
   };
 }

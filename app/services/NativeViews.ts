@@ -62,6 +62,11 @@ export interface MenuProps {
   children: ReactNode;
 }
 
+export interface StatusBarProps {
+  barStyle: 'light-content' | 'dark-content';
+  animated?: boolean;
+}
+
 export interface NativeViews {
   CameraView: ComponentType<CameraViewProps>;
   CodeScannerView: ComponentType<CodeScannerViewProps>;
@@ -69,4 +74,5 @@ export interface NativeViews {
   HtmlView: ComponentType<HtmlViewProps>;
   DatePicker: ComponentType<DatePickerProps>;
   Menu: ComponentType<MenuProps>;
+  StatusBar: ComponentType<StatusBarProps>;
 }

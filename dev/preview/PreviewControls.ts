@@ -8,6 +8,8 @@ export interface PreviewControls extends Fakes {
   navigation: NavigationContainerRef<Routes>;
   disk: { isFull: boolean };
   pressBackButton(): void;
+  /** Changes the text size without a reload, as the system settings do. */
+  setFontScale(fontScale: number): void;
   /** Deletes the database, the files and the preferences. Reload afterwards. */
   eraseDevice(): Promise<void>;
 }

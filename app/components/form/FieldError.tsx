@@ -1,5 +1,5 @@
+import { createContext, type ReactElement, useContext } from 'react';
 import { StyleSheet } from 'react-native';
-import type { ReactElement } from 'react';
 
 import { useAnnouncement } from '@app/hooks/useAnnouncement';
 import { useTheme } from '@app/theme/useTheme';
@@ -7,14 +7,20 @@ import { SPACING } from '@data/design/tokens';
 
 import { Text } from '../Text';
 
+/** True inside a FormRow, which shows its fields' errors itself. */
+export const HideFieldErrorContext = createContext(false);
+
 export function FieldError({
   message,
+  align,
 }: {
   message: string | undefined;
+  align?: 'right';
 }): ReactElement | null {
   const { isAndroid } = useTheme();
-  useAnnouncement(message);
-  if (!message) {
+  const isHidden = useContext(HideFieldErrorContext);
+  useAnnouncement(isHidden ? undefined : message);
+  if (!message || isHidden) {
     return null;
   }
   return (
@@ -23,6 +29,7 @@ export function FieldError({
       variant="caption"
       color="danger"
       weight="500"
+      align={align}
       style={isAndroid ? styles.android : styles.ios}
     >
       {message}

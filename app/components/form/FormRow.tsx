@@ -1,24 +1,39 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ReactElement } from 'react';
+import {
+  type FieldPath,
+  type FieldValues,
+  useFormState,
+} from 'react-hook-form';
 
 import { useTheme } from '@app/theme/useTheme';
 import { SPACING } from '@data/design/tokens';
 
+import { FieldError, HideFieldErrorContext } from './FieldError';
+import type { FieldProps } from './FieldProps';
+
 const MIN_WINDOW_WIDTH = 380;
 
-interface FormRowProps {
+interface FormRowProps<Values extends FieldValues> {
+  control: FieldProps<Values>['control'];
+  /** The fields of `children`, whose errors take the row's full width. */
+  names: FieldPath<Values>[];
   children: [ReactElement, ReactElement];
   /** The first field's width as a multiple of the second's. */
   widthRatio?: number;
 }
 
 /** Two fields, side by side on Android when both fit. */
-export function FormRow({
+export function FormRow<Values extends FieldValues>({
+  control,
+  names,
   children,
   widthRatio = 1,
-}: FormRowProps): ReactElement {
+}: FormRowProps<Values>): ReactElement {
   const { isAndroid, fontScale } = useTheme();
   const { width } = useWindowDimensions();
+  const formState = useFormState({ control, name: names });
+
   if (!isAndroid || width / fontScale < MIN_WINDOW_WIDTH) {
     return (
       <>
@@ -28,9 +43,20 @@ export function FormRow({
     );
   }
   return (
-    <View style={styles.row}>
-      <View style={{ flex: widthRatio }}>{children[0]}</View>
-      <View style={styles.second}>{children[1]}</View>
+    <View>
+      <View style={styles.row}>
+        <HideFieldErrorContext value>
+          <View style={{ flex: widthRatio }}>{children[0]}</View>
+          <View style={styles.second}>{children[1]}</View>
+        </HideFieldErrorContext>
+      </View>
+      {names.map((name, index) => (
+        <FieldError
+          key={name}
+          message={control.getFieldState(name, formState).error?.message}
+          align={index > 0 ? 'right' : undefined}
+        />
+      ))}
     </View>
   );
 }

@@ -23,7 +23,7 @@ export interface ListRowProps extends Pick<
   subtitle?: string;
   subtitleColor?: ColorName;
   value?: string;
-  /** Truncates the title and the subtitle. */
+  /** Truncates the title and the subtitle. Large text gets twice the lines. */
   numberOfLines?: number;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -59,6 +59,7 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const { isLargeText } = useTheme();
+  const lineCount = numberOfLines && numberOfLines * (isLargeText ? 2 : 1);
   const content = (
     <>
       {leading ? <View style={styles.leading}>{leading}</View> : null}
@@ -75,7 +76,7 @@ export function ListRow({
               <Text
                 color={isDisabled ? 'textSecondary' : titleColor}
                 weight={titleWeight}
-                numberOfLines={numberOfLines}
+                numberOfLines={lineCount}
               >
                 {title}
               </Text>
@@ -83,7 +84,7 @@ export function ListRow({
                 <Text
                   variant="caption"
                   color={subtitleColor}
-                  numberOfLines={numberOfLines}
+                  numberOfLines={lineCount}
                 >
                   {subtitle}
                 </Text>

@@ -1,9 +1,10 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
 import { useTheme } from '@app/theme/useTheme';
 import { SPACING } from '@data/design/tokens';
 
+import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
@@ -12,6 +13,8 @@ export interface HeaderButtonProps {
   onPress(): void;
   /** Bold on iOS, and a filled button on Android. */
   isPrimary?: boolean;
+  /** Precedes the label with the chevron of an iOS back button. */
+  hasChevron?: boolean;
   isDisabled?: boolean;
   isLoading?: boolean;
 }
@@ -20,6 +23,7 @@ export function HeaderButton({
   label,
   onPress,
   isPrimary = false,
+  hasChevron = false,
   isDisabled = false,
   isLoading = false,
 }: HeaderButtonProps): ReactElement {
@@ -42,6 +46,11 @@ export function HeaderButton({
         ],
       ]}
     >
+      {hasChevron && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-left" size={32} color={color} />
+        </View>
+      )}
       {isLoading ? (
         <ActivityIndicator aria-hidden color={colors[color]} />
       ) : (
@@ -60,11 +69,13 @@ export function HeaderButton({
 
 const styles = StyleSheet.create({
   button: {
+    flexDirection: 'row',
     minHeight: 44,
     minWidth: 44,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACING.xs,
   },
+  chevron: { marginLeft: -14, marginRight: -2 },
   filled: { minHeight: 40, paddingHorizontal: SPACING.xxl, borderRadius: 999 },
 });

@@ -1,7 +1,7 @@
 import { useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ParamListBase } from '@react-navigation/native';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
@@ -10,6 +10,7 @@ import { useTheme } from '@app/theme/useTheme';
 import { SPACING } from '@data/design/tokens';
 
 import { IconButton } from '../IconButton';
+import { StatusBar } from '../StatusBar';
 import type { HeaderButtonProps } from './HeaderButton';
 import { HeaderButton } from './HeaderButton';
 import type { ScreenBodyProps } from './ScreenBody';
@@ -20,6 +21,8 @@ interface ModalScreenProps extends ScreenBodyProps {
   /** The header's Save or Done button. */
   confirm?: Omit<HeaderButtonProps, 'isPrimary'>;
   cancelLabel?: string;
+  /** Draws Cancel as a back button, for a later step of the same modal. */
+  isLaterStep?: boolean;
   /** Defaults to going back. */
   onCancel?(): void;
   /** Gives Android's outlined fields their surface background. */
@@ -31,11 +34,13 @@ export function ModalScreen({
   title,
   confirm,
   cancelLabel = 'Cancel',
+  isLaterStep = false,
   onCancel,
   isForm = false,
   ...bodyProps
 }: ModalScreenProps): ReactElement {
   const navigation = useNavigation<NativeStackNavigationProp<ParamListBase>>();
+  const isFocused = useIsFocused();
   const { colors, isAndroid } = useTheme();
   const backgroundColor =
     isAndroid && isForm ? colors.surface : colors.background;
@@ -54,13 +59,17 @@ export function ModalScreen({
       headerLeft: () =>
         isAndroid ? (
           <IconButton
-            icon="close"
+            icon={isLaterStep ? 'arrow-left' : 'close'}
             label={cancelLabel}
             onPress={handleCancel}
             style={styles.closeButton}
           />
         ) : (
-          <HeaderButton label={cancelLabel} onPress={handleCancel} />
+          <HeaderButton
+            label={cancelLabel}
+            hasChevron={isLaterStep}
+            onPress={handleCancel}
+          />
         ),
       headerRight: confirmLabel
         ? () => (
@@ -80,6 +89,7 @@ export function ModalScreen({
     backgroundColor,
     isAndroid,
     cancelLabel,
+    isLaterStep,
     confirmLabel,
     isDisabled,
     isLoading,
@@ -89,6 +99,8 @@ export function ModalScreen({
 
   return (
     <View style={[styles.screen, { backgroundColor }]}>
+      {/* An iOS page sheet darkens what is behind the status bar. */}
+      {!isAndroid && isFocused && <StatusBar barStyle="light-content" />}
       <ScreenBody {...bodyProps} />
     </View>
   );

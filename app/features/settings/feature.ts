@@ -38,7 +38,7 @@ export const settingsFeature: Feature = {
       name: 'Licenses',
       component: LicensesScreen,
       presentation: 'push',
-      options: { title: 'Licences' },
+      options: { title: 'Licenses' },
     },
     { name: 'License', component: LicenseScreen, presentation: 'push' },
   ],

@@ -4,7 +4,7 @@ import {
   useImperativeHandle,
   useState,
 } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StatusBar, StyleSheet, View } from 'react-native';
 
 import type {
   CameraViewProps,
@@ -60,5 +60,6 @@ export function createFakeViews(
     CodeScannerView,
     DatePicker: FakeDatePicker,
     Menu: FakeMenu,
+    StatusBar,
   };
 }

@@ -12,6 +12,7 @@ import { documentPicker, photoLibrary, sharing } from './browserPickers';
 import { canvasImageAnalyzer } from './canvasImageAnalyzer';
 import { HtmlView, PdfView } from './frameViews';
 import { openPersistentDatabase } from './persistentDatabase';
+import { StatusBar } from './statusBar';
 
 export function createPreviewServices(
   options: PreviewOptions,
@@ -33,6 +34,6 @@ export function createPreviewServices(
     documentPicker,
     sharing,
     pdfPrinter: previewPdfPrinter,
-    views: { ...createFakeViews(fakes.camera), HtmlView, PdfView },
+    views: { ...createFakeViews(fakes.camera), HtmlView, PdfView, StatusBar },
   };
 }

@@ -57,6 +57,18 @@ export async function mount(root: Root): Promise<void> {
   const services = createPreviewServices(options, fakes, files);
   const navigation = createNavigationContainerRef<Routes>();
 
+  function renderPhone(fontScale: number): void {
+    root.render(
+      <Phone
+        options={{ ...options, fontScale }}
+        dialogs={fakes.dialogs}
+        services={services}
+        launch={launchPreview}
+        navigationRef={navigation}
+      />,
+    );
+  }
+
   document.documentElement.dataset.platform = options.platform;
   // Hides the inactive tabs, as a phone does.
   enableScreens();
@@ -66,6 +78,7 @@ export async function mount(root: Root): Promise<void> {
     ...fakes,
     navigation,
     disk: files,
+    setFontScale: renderPhone,
     pressBackButton: createBackButton(
       () => navigation.canGoBack() && navigation.goBack(),
     ),
@@ -77,13 +90,5 @@ export async function mount(root: Root): Promise<void> {
   };
 
   await Promise.all([files.load(), loadFonts()]);
-  root.render(
-    <Phone
-      options={options}
-      dialogs={fakes.dialogs}
-      services={services}
-      launch={launchPreview}
-      navigationRef={navigation}
-    />,
-  );
+  renderPhone(options.fontScale);
 }

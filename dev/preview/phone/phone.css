@@ -38,12 +38,48 @@ textarea {
   scrollbar-width: none;
 }
 
-.system-bars {
+/* react-native-web applies a switch's thumbColor only while it is off. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}
+
+.status-bar,
+.home-indicator {
   position: fixed;
-  inset: 0;
   z-index: 10000;
   pointer-events: none;
-  mask-size: 100% 100%;
+}
+
+.status-bar {
+  inset: 0 0 auto;
+  display: flex;
+  align-items: center;
+  gap: 4px;
+  box-sizing: border-box;
+  padding: 6px 30px 0 36px;
+  font: 600 16px var(--system-font);
+}
+
+[data-platform='android'] .status-bar {
+  padding-inline: 24px;
+  font: 500 14px var(--system-font);
+}
+
+.status-bar time {
+  flex: 1;
+}
+
+.status-bar svg {
+  width: 18px;
+  fill: currentColor;
+}
+
+.home-indicator {
+  bottom: 8px;
+  left: calc(50% - 67px);
+  width: 134px;
+  height: 5px;
+  border-radius: 3px;
   /* Black over light content and white over dark content. */
   backdrop-filter: grayscale(1) brightness(0.9) invert(1) contrast(100);
 }

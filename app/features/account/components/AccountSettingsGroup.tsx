@@ -34,6 +34,7 @@ function Avatar({ email }: { email: string | undefined }): ReactElement {
 /** The first group of Settings: the account and its plan. */
 export function AccountSettingsGroup(): ReactElement {
   const navigation = useAppNavigation();
+  const { isLargeText } = useTheme();
   const { account } = useSession();
   const status = useSyncState(state => state.status);
   const { thingCount, thingLimit } = useThingUsage();
@@ -43,7 +44,7 @@ export function AccountSettingsGroup(): ReactElement {
         title="Account & Sync"
         titleWeight="600"
         subtitle={`${account?.email ?? 'Not signed in'} · ${SYNC_STATUS_LABELS[status]}`}
-        leading={<Avatar email={account?.email} />}
+        leading={!isLargeText && <Avatar email={account?.email} />}
         onPress={() => navigation.navigate('Account')}
       />
       <ListGroup.LinkRow

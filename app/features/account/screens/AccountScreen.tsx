@@ -27,7 +27,7 @@ export function AccountScreen({
         <EmptyState
           icon="cloud-sync-outline"
           title="Back up your Things"
-          message="Sign in to keep a private copy in the cloud, and to use it on your other devices and on the web."
+          message="Sign in to keep a private copy in the cloud, for your other devices and the web app."
           action={{
             label: 'Sign in',
             onPress: () => navigation.navigate('SignIn'),

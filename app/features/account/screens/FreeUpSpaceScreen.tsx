@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@app/components/EmptyState';
@@ -54,10 +55,12 @@ export function FreeUpSpaceScreen(): ReactElement {
             title={catalog.getThing(file.thingId)?.name ?? file.fileName}
             subtitle={`${formatBytes(file.bytes)} · ${file.fileName}`}
             numberOfLines={1}
+            style={styles.fileRow}
             leading={<AttachmentThumbnail attachment={file} />}
             trailing={
               <IconButton
                 icon="trash-can-outline"
+                color="textSecondary"
                 label={`Delete ${file.fileName}`}
                 onPress={() => deleteFile.run(file)}
               />
@@ -75,3 +78,5 @@ export function FreeUpSpaceScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ fileRow: { minHeight: 64 } });

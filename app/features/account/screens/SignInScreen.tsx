@@ -16,7 +16,13 @@ export function SignInScreen(): ReactElement {
   if (isCodeSent) {
     const editEmail = (): void => setIsCodeSent(false);
     return (
-      <ModalScreen title="Sign in" cancelLabel="Back" onCancel={editEmail}>
+      <ModalScreen
+        isForm
+        isLaterStep
+        title="Sign in"
+        cancelLabel="Back"
+        onCancel={editEmail}
+      >
         <CodeStep
           email={email}
           onSignedIn={() => returnResult('signedIn')}

@@ -33,7 +33,11 @@ export function OverviewSection({
 
   return (
     <FormGroup>
-      <FormRow widthRatio={2.4}>
+      <FormRow
+        control={control}
+        names={['parentId', 'quantity']}
+        widthRatio={2.4}
+      >
         <LinkField
           control={control}
           name="parentId"

@@ -1,6 +1,5 @@
 import {
   ScrollView,
-  StatusBar,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -10,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@app/components/Button';
 import { Logomark } from '@app/components/Logomark';
+import { StatusBar } from '@app/components/StatusBar';
 import { Text } from '@app/components/Text';
 import { useFinishOnboarding } from '@app/navigation/useFinishOnboarding';
 import { useTheme } from '@app/theme/useTheme';
@@ -105,6 +105,7 @@ const styles = StyleSheet.create({
   },
   name: { color: BRAND_COLORS.cream },
   buttons: {
+    paddingTop: SPACING.sm,
     gap: SPACING.xs,
     paddingHorizontal: SPACING.xxl,
   },

@@ -1,10 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@app/components/Button';
 import { IconButton } from '@app/components/IconButton';
+import { StatusBar } from '@app/components/StatusBar';
 import { useDiscardConfirmation } from '@app/hooks/useDiscardConfirmation';
 import { useReturnResult } from '@app/navigation/results';
 import type { ScreenProps } from '@app/navigation/routes';

@@ -60,7 +60,7 @@ export function PackageOption({
             {describeMonthlyCost(billingPackage, locale)}
           </Text>
         </View>
-        <Text variant="navigation">
+        <Text weight="700">
           {billingPackage.displayPrice}
           <Text variant="caption" color="textSecondary">
             {` / ${unit}`}

@@ -9,7 +9,7 @@ import { PLAN_FEATURES, PLAN_LABELS } from '@data/account/describePlan';
 import { SPACING } from '@data/design/tokens';
 
 /** Three columns do not fit a phone at larger text sizes. */
-const MAX_FONT_SCALE = 1.2;
+const MAX_TABLE_FONT_SCALE = 1.2;
 
 type Feature = (typeof PLAN_FEATURES)[number];
 
@@ -29,12 +29,7 @@ function Cell({
       {value === true ? (
         <Icon name="check" color={color} />
       ) : (
-        <Text
-          variant="cardName"
-          weight={isPlus ? '600' : '400'}
-          color={color}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
+        <Text variant="cardName" weight={isPlus ? '600' : '400'} color={color}>
           {value}
         </Text>
       )}
@@ -42,13 +37,28 @@ function Cell({
   );
 }
 
-function describeFeature({ label, free, plus }: Feature): string {
+function describeAllowance({ free, plus }: Feature): string {
   return free === true
-    ? `${label}: included in both plans`
-    : `${label}: ${free} on Free, ${plus} on Plus`;
+    ? 'Included in both plans'
+    : `${free} on Free, ${plus} on Plus`;
 }
 
 export function PlanComparison(): ReactElement {
+  const { fontScale } = useTheme();
+  if (fontScale > MAX_TABLE_FONT_SCALE) {
+    return (
+      <ListGroup>
+        {PLAN_FEATURES.map(feature => (
+          <ListGroup.Row
+            key={feature.label}
+            title={feature.label}
+            titleWeight="600"
+            subtitle={describeAllowance(feature)}
+          />
+        ))}
+      </ListGroup>
+    );
+  }
   return (
     <ListGroup>
       <View aria-hidden style={styles.row}>
@@ -61,15 +71,10 @@ export function PlanComparison(): ReactElement {
           key={feature.label}
           accessible
           role="group"
-          aria-label={describeFeature(feature)}
+          aria-label={`${feature.label}: ${describeAllowance(feature)}`}
           style={styles.row}
         >
-          <Text
-            variant="cardName"
-            weight="400"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-            style={styles.label}
-          >
+          <Text variant="cardName" weight="400" style={styles.label}>
             {feature.label}
           </Text>
           <Cell value={feature.free} />
@@ -83,6 +88,16 @@ export function PlanComparison(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', minHeight: 42 },
-  label: { flex: 1, alignSelf: 'center', paddingLeft: SPACING.lg },
-  cell: { width: 96, alignItems: 'center', justifyContent: 'center' },
+  label: {
+    flex: 1,
+    alignSelf: 'center',
+    paddingLeft: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  cell: {
+    width: '27%',
+    minWidth: 88,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -1,4 +1,4 @@
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ReactElement } from 'react';
 
 import cityBike from '@app/assets/pictures/city-bike.jpg';
@@ -11,6 +11,8 @@ import { SPACING } from '@data/design/tokens';
 
 const LOGO_SIZE = 82;
 
+/** The width that the pictures need, with the screen's gutters. */
+const FULL_WIDTH = 360;
 const PICTURES = [
   { source: violin, size: 60, x: -126, y: 10, rotate: '-10deg' },
   { source: mantelClock, size: 60, x: 126, y: 10, rotate: '10deg' },
@@ -25,9 +27,10 @@ export function PlansHeading({
   title: string;
   message: string;
 }): ReactElement {
+  const scale = Math.min(1, useWindowDimensions().width / FULL_WIDTH);
   return (
     <View style={styles.heading}>
-      <View aria-hidden style={styles.pictures}>
+      <View aria-hidden style={[styles.pictures, { transform: [{ scale }] }]}>
         {PICTURES.map(({ source, size, x, y, rotate }) => (
           <Image
             key={x}

@@ -60,7 +60,7 @@ export function DeletedThingRow({
       subtitle={`${formatCount(dayCount, 'day')} left`}
       subtitleColor={dayCount <= URGENT_DAY_COUNT ? 'danger' : 'textSecondary'}
       leading={
-        !isLargeText && <ThingPicture thing={{ ...thing, cover }} size={40} />
+        !isLargeText && <ThingPicture thing={{ ...thing, cover }} size={48} />
       }
       trailing={!isLargeText && actions}
     >
@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     marginRight: -SPACING.md,
-    paddingVertical: SPACING.sm,
+    paddingVertical: 10,
   },
   stackedActions: { justifyContent: 'space-between' },
 });

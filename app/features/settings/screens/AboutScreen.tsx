@@ -64,7 +64,7 @@ export function AboutScreen({
           renderWebRow(name, url, `${description} · ${license}`),
         )}
         <ListGroup.LinkRow
-          title="Open-source licences"
+          title="Open-source licenses"
           onPress={() => navigation.navigate('Licenses')}
         />
       </ListGroup>

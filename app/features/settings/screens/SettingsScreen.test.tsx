@@ -37,12 +37,12 @@ test('keeps the currency when the picker is cancelled', async () => {
   expect(store.getState().preferences.currency).toBe('EUR');
 });
 
-test('About leads to the text of a licence', async () => {
+test('About leads to the text of a license', async () => {
   await renderApp();
   await pressTab('Settings');
 
   await press('About');
-  await press('Open-source licences');
+  await press('Open-source licenses');
   await press('react, MIT');
 
   expect(screen.getByText(/Permission is hereby granted/)).toBeOnTheScreen();

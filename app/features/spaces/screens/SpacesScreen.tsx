@@ -64,10 +64,14 @@ export function SpacesScreen({
         ListHeaderComponent={
           <LargeTitle
             title="Spaces"
-            subtitle={joinPhrases([
-              formatCount(spaces.length, 'space'),
-              formatCount(containers.length, 'container'),
-            ])}
+            subtitle={
+              spaces.length + containers.length === 0
+                ? undefined
+                : joinPhrases([
+                    formatCount(spaces.length, 'space'),
+                    formatCount(containers.length, 'container'),
+                  ])
+            }
             action={
               <IconButton
                 icon="plus"

@@ -84,7 +84,9 @@ export function ThingRow({
           <>
             {!isNarrow && badge}
             {isCheckbox && <CheckMark isChecked={isChecked} />}
-            {!isCheckbox && onPress && <Icon name="chevron-right" />}
+            {!isCheckbox && !isLargeText && onPress && (
+              <Icon name="chevron-right" />
+            )}
           </>
         )}
       </View>

@@ -1,9 +1,10 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@app/components/IconButton';
+import { StatusBar } from '@app/components/StatusBar';
 import type { ScreenProps } from '@app/navigation/routes';
 import { MEDIA_COLORS, SPACING } from '@data/design/tokens';
 import { useCatalog } from '@data/hooks/useInventory';

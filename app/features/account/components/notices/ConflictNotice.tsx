@@ -43,7 +43,7 @@ export function ConflictNotice({
       tone="warning"
       icon="call-split"
       title={`${subject} on two devices`}
-      message={`A newer edit replaced this one (${editedAt}).`}
+      message="A newer edit replaced this one. Choose what to restore."
       actions={[
         {
           label: 'Restore',
@@ -53,7 +53,7 @@ export function ConflictNotice({
         { label: 'Dismiss', onPress: dismiss.run },
       ]}
     >
-      <ListGroup>
+      <ListGroup header={editedAt}>
         {conflict.differences.map(({ label, losingText, currentText }) => {
           const isChosen = !skippedLabels.includes(label);
           return (

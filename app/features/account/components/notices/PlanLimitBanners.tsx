@@ -9,7 +9,7 @@ import {
 import { useSession, useSyncState } from '@data/sync/useSync';
 import { useBlockedFiles } from '@data/sync/useSyncQueries';
 
-import { AttachmentThumbnail } from '../AttachmentThumbnail';
+import { BlockedThumbnail } from './BlockedThumbnail';
 
 /** Says what the plan keeps from the server. */
 export function PlanLimitBanners(): ReactElement | null {
@@ -36,7 +36,7 @@ export function PlanLimitBanners(): ReactElement | null {
         <Banner
           tone="warning"
           {...describeBlockedFiles(blockedFiles)}
-          leading={<AttachmentThumbnail attachment={firstFile} />}
+          leading={<BlockedThumbnail attachment={firstFile} />}
           actions={
             account.plan === 'free' ? [upgrade, freeUpSpace] : [freeUpSpace]
           }

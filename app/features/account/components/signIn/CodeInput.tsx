@@ -37,9 +37,13 @@ export function CodeInput({
               ],
             ]}
           >
-            <Text variant="title" maxFontSizeMultiplier={1.3}>
-              {code[index]}
-            </Text>
+            {index === code.length ? (
+              <View
+                style={[styles.caret, { backgroundColor: colors.accent }]}
+              />
+            ) : (
+              <Text variant="title">{code[index]}</Text>
+            )}
           </View>
         ))}
       </View>
@@ -72,6 +76,7 @@ const styles = StyleSheet.create({
     borderRadius: 14,
   },
   activeCell: { borderWidth: 2 },
+  caret: { width: 2, height: 26, borderRadius: 1 },
   // iOS sends no touches to a view whose opacity is 0.01 or less.
   input: { ...StyleSheet.absoluteFill, opacity: 0.02, color: 'transparent' },
 });

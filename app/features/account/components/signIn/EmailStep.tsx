@@ -44,8 +44,8 @@ export function EmailStep({
   return (
     <>
       <SignInHeading title="Back up and sync">
-        We’ll email you a code, so there’s no password. A new address gets a new
-        account.
+        We’ll email you a code to sign in or create your account. No password
+        needed.
       </SignInHeading>
       <FormGroup>
         <TextField

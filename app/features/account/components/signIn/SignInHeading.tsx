@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { Logomark } from '@app/components/Logomark';
 import { Text } from '@app/components/Text';
+import { useTheme } from '@app/theme/useTheme';
 import { SPACING } from '@data/design/tokens';
 
 export function SignInHeading({
@@ -12,13 +13,14 @@ export function SignInHeading({
   title: string;
   children: ReactNode;
 }): ReactElement {
+  const { isLargeText } = useTheme();
   return (
     <View style={styles.heading}>
-      <Logomark size={64} />
+      {!isLargeText && <Logomark size={64} />}
       <Text role="heading" variant="title" align="center" style={styles.title}>
         {title}
       </Text>
-      <Text color="textSecondary" align="center">
+      <Text color="textSecondary" align="center" style={styles.message}>
         {children}
       </Text>
     </View>
@@ -31,5 +33,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingVertical: SPACING.md,
   },
+  message: { alignSelf: 'stretch' },
   title: { marginTop: SPACING.md },
 });

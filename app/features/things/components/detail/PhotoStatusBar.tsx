@@ -1,8 +1,8 @@
-import { StatusBar } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
+import { StatusBar } from '@app/components/StatusBar';
 import { useServices } from '@app/services/useServices';
 import { useAttachmentUri } from '@data/hooks/useAttachmentUri';
 import type { AttachmentSource } from '@data/records/attachment';

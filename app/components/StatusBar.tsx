@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+
+import type { StatusBarProps } from '@app/services/NativeViews';
+import { useServices } from '@app/services/useServices';
+
+/** Sets the status bar's style while mounted. The one mounted last applies. */
+export function StatusBar(props: StatusBarProps): ReactElement {
+  const { views } = useServices();
+  return <views.StatusBar {...props} />;
+}
