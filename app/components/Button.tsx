@@ -47,7 +47,7 @@ export function Button({
   accessibilityLabel = label,
   style,
 }: ButtonProps): ReactElement {
-  const { colors, radii, minTouchSize } = useTheme();
+  const { colors, radii, minTouchSize, isLargeText } = useTheme();
   const { background, foreground } = VARIANTS[variant];
   const color = isDisabled ? 'textSecondary' : foreground;
   const isLarge = size === 'large';
@@ -68,7 +68,9 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isLoading && <Icon name={icon} size={20} color={color} />}
+      {icon && !isLoading && !isLargeText && (
+        <Icon name={icon} size={20} color={color} />
+      )}
       <Text
         variant={isLarge ? 'body' : 'cardName'}
         weight="600"

@@ -1,6 +1,6 @@
+import type { StatusBarProps } from 'react-native';
 import type { ReactElement } from 'react';
 
-import type { StatusBarProps } from '@app/services/NativeViews';
 import { useServices } from '@app/services/useServices';
 
 /** Sets the status bar's style while mounted. The one mounted last applies. */

@@ -41,7 +41,7 @@ async function showFailureOnIos(): Promise<void> {
   if (Platform.OS === 'ios') {
     // Rejects when the user or the system has already ended the session.
     await NfcManager.invalidateSessionWithErrorIOS(
-      "Couldn't use this tag",
+      'Couldn’t use this tag',
     ).catch(() => undefined);
   }
 }

@@ -1,5 +1,5 @@
 import type { ComponentType, ReactNode, Ref } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import type { StatusBarProps, StyleProp, ViewStyle } from 'react-native';
 
 import type { SourceFile } from '@data/files/FileStore';
 
@@ -60,11 +60,6 @@ export interface MenuProps {
   accessibilityLabel: string;
   actions: MenuAction[];
   children: ReactNode;
-}
-
-export interface StatusBarProps {
-  barStyle: 'light-content' | 'dark-content';
-  animated?: boolean;
 }
 
 export interface NativeViews {

@@ -11,7 +11,7 @@ const MAX_ATTEMPTS = 5;
 
 const MESSAGES = {
   invalidEmail: 'Enter a valid email address',
-  wrongCode: "That code isn't right. Check it and try again.",
+  wrongCode: 'That code isn’t right. Check it and try again.',
   expiredCode: 'That code has expired. Send a new one.',
   tooManyAttempts: 'Too many attempts. Send a new code.',
   rateLimited: 'Too many requests. Wait a while and try again.',

@@ -9,20 +9,20 @@ type ErrorCode = ApiSchemas['ErrorCode'];
 const MESSAGES: Partial<Record<ErrorCode, string>> = {
   unauthorized: 'Your session has ended. Sign in again.',
   rate_limited: 'Too many requests. Wait a while and try again.',
-  mail_failed: "We couldn't send the email. Check the address and try again.",
-  purchase_invalid: "The store didn't confirm this purchase.",
+  mail_failed: 'We couldn’t send the email. Check the address and try again.',
+  purchase_invalid: 'The store didn’t confirm this purchase.',
   purchase_pending: 'Your purchase is waiting for approval.',
   purchase_owned_by_other_account:
     'This subscription belongs to another Holdall account.',
   store_unavailable:
-    "We couldn't reach the store to confirm your purchase. We'll keep trying.",
-  store_not_configured: "Purchases aren't available right now.",
+    'We couldn’t reach the store to confirm your purchase. We’ll keep trying.',
+  store_not_configured: 'Purchases aren’t available right now.',
 };
 
 /** The request got no response: no network, an unreachable server or a timeout. */
 export class OfflineError extends UserError {
   constructor() {
-    super("Can't reach Holdall. Check your connection and try again.");
+    super('Can’t reach Holdall. Check your connection and try again.');
   }
 }
 

@@ -34,7 +34,7 @@ test('an unreadable image is refused by name', async () => {
   const { inventory, source } = await createSource('notes.jpg', 'text');
 
   await expect(importPhoto(inventory, source)).rejects.toThrow(
-    "“notes.jpg” isn't an image that Holdall can read.",
+    '“notes.jpg” isn’t an image that Holdall can read.',
   );
 });
 
@@ -62,8 +62,8 @@ test('a PDF is stored under its attachment id', async () => {
 
 test.each([
   ['is larger than 25 MB', '%PDF-'.padEnd(25 * 1024 * 1024 + 1)],
-  ["isn't a PDF", '%PDF.'],
-  ["isn't a PDF", ''],
+  ['isn’t a PDF', '%PDF.'],
+  ['isn’t a PDF', ''],
 ])('a file that %s is refused by name', async (problem, content) => {
   const { inventory, source } = await createSource('manual.pdf', content);
 

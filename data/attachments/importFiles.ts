@@ -75,7 +75,7 @@ export async function importPhoto(
     throw error instanceof StorageFullError
       ? error
       : new UserError(
-          `“${source.fileName}” isn't an image that Holdall can read.`,
+          `“${source.fileName}” isn’t an image that Holdall can read.`,
         );
   } finally {
     await inventory.files.removeTemporary(source.uri);
@@ -95,7 +95,7 @@ export async function importPdf(
     }
     const header = await files.readBase64(source.uri, PDF_SIGNATURE.byteCount);
     if (header !== PDF_SIGNATURE.base64) {
-      throw new UserError(`“${source.fileName}” isn't a PDF.`);
+      throw new UserError(`“${source.fileName}” isn’t a PDF.`);
     }
     return {
       ...file,

@@ -125,7 +125,7 @@ export async function parseManifest(
   if (!header.success || !body.success) {
     throw refuseBackup(
       fileName,
-      `is damaged: its ${MANIFEST_NAME} can't be read.`,
+      `is damaged: its ${MANIFEST_NAME} can’t be read.`,
     );
   }
   for (const collection of COLLECTIONS) {

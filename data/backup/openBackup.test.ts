@@ -44,9 +44,9 @@ const REFUSALS: [string, () => Buffer | Promise<Buffer>, string][] = [
   [
     'a truncated ZIP',
     () => zip.subarray(0, zip.length - 100),
-    "is incomplete or isn't a ZIP file",
+    'is incomplete or isn’t a ZIP file',
   ],
-  ['another ZIP', () => createZip({ 'a.txt': 'a' }), "isn't a Holdall backup"],
+  ['another ZIP', () => createZip({ 'a.txt': 'a' }), 'isn’t a Holdall backup'],
   [
     'a newer format',
     () => replaceInManifest('"version":1', '"version":2'),
@@ -55,12 +55,12 @@ const REFUSALS: [string, () => Buffer | Promise<Buffer>, string][] = [
   [
     'a parent path',
     () => createZip({ ...entries, '../a.jpg': 'a' }),
-    "isn't safe to open: “../a.jpg” points outside the archive",
+    'isn’t safe to open: “../a.jpg” points outside the archive',
   ],
   [
     'an absolute path',
     () => createZip({ ...entries, '/a.jpg': 'a' }),
-    "isn't safe to open: “/a.jpg” points outside the archive",
+    'isn’t safe to open: “/a.jpg” points outside the archive',
   ],
   [
     'an oversized entry',
@@ -76,7 +76,7 @@ const REFUSALS: [string, () => Buffer | Promise<Buffer>, string][] = [
   [
     'broken JSON',
     () => replaceInManifest('{', ''),
-    "is damaged: its holdall.json can't be read",
+    'is damaged: its holdall.json can’t be read',
   ],
   [
     'an invalid record',

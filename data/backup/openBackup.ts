@@ -35,7 +35,7 @@ export interface Backup {
 }
 
 const DAMAGED_REASON =
-  "is incomplete or isn't a ZIP file. Copy or download it again.";
+  'is incomplete or isn’t a ZIP file. Copy or download it again.';
 
 /** An absolute path, a drive letter or a ".." segment. */
 const OUTSIDE_PATH = /^[\\/]|^[a-z]:|(^|[\\/])\.\.([\\/]|$)/i;
@@ -55,7 +55,7 @@ function checkEntries(fileName: string, entries: ArchiveEntry[]): void {
     if (OUTSIDE_PATH.test(path)) {
       throw refuseBackup(
         fileName,
-        `isn't safe to open: “${path}” points outside the archive.`,
+        `isn’t safe to open: “${path}” points outside the archive.`,
       );
     }
     if (bytes > maxBytes) {
@@ -113,7 +113,7 @@ export async function openBackup(
   if (path === undefined) {
     throw refuseBackup(
       fileName,
-      `isn't a Holdall backup: it has no ${MANIFEST_NAME}.`,
+      `isn’t a Holdall backup: it has no ${MANIFEST_NAME}.`,
     );
   }
 

@@ -73,7 +73,7 @@ async function storeFiles(
       if (bytes !== attachment.bytes) {
         throw refuseBackup(
           source.fileName,
-          `is damaged: “${path}” doesn't have its stated size.`,
+          `is damaged: “${path}” doesn’t have its stated size.`,
         );
       }
       const hasThumbnail =

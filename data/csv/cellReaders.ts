@@ -100,7 +100,7 @@ function readPath(text: string, context: CellContext): void {
 function readKind(text: string, { row, format }: CellContext): void {
   const kind = text === '' ? null : format.readKind(text);
   if (kind === undefined) {
-    throw new UserError(`${quoteCell(text)} isn't Item, Container or Space.`);
+    throw new UserError(`${quoteCell(text)} isn’t Item, Container or Space.`);
   }
   row.kind = kind;
 }
@@ -125,7 +125,7 @@ function readDetail(
     row.details.push({ label, value });
   } else {
     row.overflowLines.push(`${label}: ${value}`);
-    addNotice("Doesn't fit in a detail, so it goes to the notes.");
+    addNotice('Doesn’t fit in a detail, so it goes to the notes.');
   }
 }
 

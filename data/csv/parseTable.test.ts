@@ -88,7 +88,7 @@ describe('readCsvFile', () => {
     const source = await createSourceFile(files, 'things.csv', content);
 
     await expect(readCsvFile(files, source)).rejects.toThrow(
-      /isn't UTF-8 text.*CSV UTF-8/,
+      /isn’t UTF-8 text.*CSV UTF-8/,
     );
   });
 

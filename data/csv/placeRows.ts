@@ -121,7 +121,7 @@ export function placeRows({
     }
     addNotice(
       row.rowNumber,
-      `Its parent ${quoteCell(parentReference)} isn't among the imported rows.`,
+      `Its parent ${quoteCell(parentReference)} isn’t among the imported rows.`,
     );
     return tree.resolvePath(path ?? []);
   }

@@ -17,7 +17,7 @@ export async function readCsvFile(
   const text = await readText(files, source.uri);
   if (text === null) {
     throw new UserError(
-      `“${source.fileName}” isn't UTF-8 text. Open it in your spreadsheet app and save it as “CSV UTF-8”.`,
+      `“${source.fileName}” isn’t UTF-8 text. Open it in your spreadsheet app and save it as “CSV UTF-8”.`,
     );
   }
   return parseTable(source.fileName, text);

@@ -83,13 +83,13 @@ describe('problems', () => {
   });
 
   it.each([
-    ['Price', 'about 40', "isn't an amount"],
+    ['Price', 'about 40', 'isn’t an amount'],
     ['Price', '-5', 'Must be 0 or more'],
     ['Price', '0.125', 'USD has at most 2 decimals'],
-    ['Qty', '2.5', "isn't a whole number"],
-    ['Qty', '0', "isn't a whole number"],
-    ['Purchased', '2023-02-30', "isn't a date"],
-    ['Currency', 'dollars', "isn't a currency code"],
+    ['Qty', '2.5', 'isn’t a whole number'],
+    ['Qty', '0', 'isn’t a whole number'],
+    ['Purchased', '2023-02-30', 'isn’t a date'],
+    ['Currency', 'dollars', 'isn’t a currency code'],
     ['Notes', 'Caf\ufffd', 'damaged or invisible character'],
     ['Brand', 'Acme\0', 'damaged or invisible character'],
     ['Room', 'x'.repeat(121), 'The limit is 120'],
@@ -106,7 +106,7 @@ describe('problems', () => {
     ['Name,Price\n,5', 'Every Thing needs a name'],
     ['Name,Price\nDrill,1,5', 'more cells than there are columns'],
     ['Name,Price\nTotal,5', 'row of totals'],
-    ['Name,Price,Currency\nDrill,€5,GBP', "The row's currency is GBP"],
+    ['Name,Price,Currency\nDrill,€5,GBP', 'The row’s currency is GBP'],
   ])('reports the row of %j', async (text, expectedMessage) => {
     const plan = await planCsv(text);
 

@@ -27,7 +27,7 @@ export function readQuantity(text: string, context: CellContext): void {
     row.fields.quantity = quantity;
   } else if (decimal === null || !format.hasLooserLimits) {
     throw new UserError(
-      `${quoteCell(text)} isn't a whole number from 1 to ${LIMITS.quantity.toLocaleString('en')}.`,
+      `${quoteCell(text)} isn’t a whole number from 1 to ${LIMITS.quantity.toLocaleString('en')}.`,
     );
   } else if (row.kind !== 'location') {
     row.details.push({ label: 'Quantity', value: decimal });
@@ -53,7 +53,7 @@ export function readCurrency(text: string, context: CellContext): void {
     text !== context.row.stored?.currency
   ) {
     throw new UserError(
-      `${quoteCell(text)} isn't a currency code, such as EUR.`,
+      `${quoteCell(text)} isn’t a currency code, such as EUR.`,
     );
   }
 }
@@ -71,15 +71,15 @@ export function readValue(text: string, context: CellContext): void {
   const amount = parseNumber(numberText, column.format as DecimalSeparator);
   if (amount === null) {
     throw new UserError(
-      `${quoteCell(text)} isn't an amount like 84${column.format}50.`,
+      `${quoteCell(text)} isn’t an amount like 84${column.format}50.`,
     );
   }
   const problem =
     currencyText && currency !== rowCurrency
-      ? `The row's currency is ${rowCurrency}`
+      ? `The row’s currency is ${rowCurrency}`
       : findAmountProblem(amount, currency);
   if (problem) {
-    throw new UserError(`${quoteCell(text)} can't be used. ${problem}.`);
+    throw new UserError(`${quoteCell(text)} can’t be used. ${problem}.`);
   }
   row.fields.currency = currency;
   if (format.name === 'Homebox' && amount === '0') {
@@ -112,7 +112,7 @@ export function readDate(text: string, context: CellContext): void {
   if (!date) {
     const example = column.format === 'dayFirst' ? '31/03/2024' : '03/31/2024';
     throw new UserError(
-      `${quoteCell(text)} isn't a date like 2024-03-31 or ${example}.`,
+      `${quoteCell(text)} isn’t a date like 2024-03-31 or ${example}.`,
     );
   }
   row.fields[field] = date;

@@ -43,7 +43,7 @@ export function checkNextDue(
     context.addIssue({
       code: 'custom',
       path: ['nextDue'],
-      message: "Must be on or after the entry's date",
+      message: 'Must be on or after the entry’s date',
     });
   }
 }

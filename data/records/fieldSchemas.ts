@@ -17,7 +17,7 @@ export function createTextSchema(maxLength: number): z.ZodString {
       error: () => `Use at most ${maxLength.toLocaleString('en')} characters`,
     })
     .refine(text => !UNSTORABLE_CHARACTER.test(text), {
-      error: "Contains a character that can't be saved",
+      error: 'Contains a character that can’t be saved',
     });
 }
 

@@ -33,7 +33,7 @@ function describeSuccess({ refusedCount }: SyncCounts): Outcome {
     ? { status: 'synced', errorMessage: null }
     : {
         status: 'error',
-        errorMessage: `${formatCount(refusedCount, 'change')} couldn't be backed up.`,
+        errorMessage: `${formatCount(refusedCount, 'change')} couldn’t be backed up.`,
       };
 }
 

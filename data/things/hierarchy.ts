@@ -10,7 +10,7 @@ import {
 
 export const HIERARCHY_MESSAGES = {
   cycle: "Can't put a Thing inside itself",
-  parentIsItem: "An item can't contain other Things",
+  parentIsItem: 'An item can’t contain other Things',
   spaceOutsideSpace: 'A space can only go in a space',
   parentMissing: 'That space or container was deleted',
   tooDeep: `Things can be nested at most ${LIMITS.nestingDepth} deep`,

@@ -27,7 +27,7 @@ test('a Thing selected with its container stays inside it', async () => {
 test.each([
   ['garage', 'box', "Can't put a Thing inside itself"],
   ['box', 'box', "Can't put a Thing inside itself"],
-  ['drill', 'bike', "An item can't contain other Things"],
+  ['drill', 'bike', 'An item can’t contain other Things'],
 ])('moving %s into %s is rejected', async (child, parent, message) => {
   const things = await createGarage();
 

@@ -27,8 +27,8 @@ test.each([
   [{ value: '1'.repeat(13) }, 'value', 'This amount is too large'],
   [{ name: '  ' }, 'name', 'Enter a name'],
   [{ name: 'a'.repeat(121) }, 'name', 'Use at most 120 characters'],
-  [{ notes: 'a\0b' }, 'notes', "Contains a character that can't be saved"],
-  [{ notes: 'a\ud800' }, 'notes', "Contains a character that can't be saved"],
+  [{ notes: 'a\0b' }, 'notes', 'Contains a character that can’t be saved'],
+  [{ notes: 'a\ud800' }, 'notes', 'Contains a character that can’t be saved'],
   [{ purchaseDate: '2023-02-30' }, 'purchaseDate', 'Enter a valid date'],
 ])('rejects %j', (values, field, message) => {
   expect(parseForm(values).error?.issues).toMatchObject([

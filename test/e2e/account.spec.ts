@@ -52,7 +52,7 @@ test('a wrong code is explained, and a new code signs in', async ({ page }) => {
   const code = await requestCode(page, email);
 
   await fillField(page, 'Code', code === '000000' ? '111111' : '000000');
-  await expect(getText(page, /^That code isn't right/)).toBeVisible();
+  await expect(getText(page, /^That code isn’t right/)).toBeVisible();
   await tap(page, 'Send a new code');
   await expect(getText(page, 'We sent a new code.')).toBeVisible();
   await fillField(page, 'Code', `Your code: ${await getSignInCode(email)}`);

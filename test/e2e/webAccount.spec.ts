@@ -48,7 +48,7 @@ test('a wrong code is refused beside its field', async ({ web }) => {
   await tap(web, 'Sign in');
 
   await expect(getControl(web, 'Code', 'textbox')).toHaveAccessibleDescription(
-    /That code isn't right/,
+    /That code isn’t right/,
   );
 });
 

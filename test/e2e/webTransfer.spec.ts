@@ -84,7 +84,7 @@ test('the web app refuses a file that is not a backup', async ({ web }) => {
   );
 
   await expect(web.getByRole('alert')).toContainText(
-    "“sortly.csv” is incomplete or isn't a ZIP file",
+    '“sortly.csv” is incomplete or isn’t a ZIP file',
   );
 });
 

@@ -69,6 +69,7 @@ export function DateField<Values extends FieldValues>({
       <ValueField
         label={label}
         valueText={date ? formatDate(date, locale) : 'None'}
+        isEmpty={!date}
         onPress={togglePicker}
         icons={{ android: 'calendar' }}
         hasError={fieldState.invalid}

@@ -43,7 +43,7 @@ export function MoneyField<Values extends FieldValues>({
       {...props}
       isInline
       inputMode="decimal"
-      placeholder="None"
+      placeholder="Amount"
       trailing={
         <Touchable
           aria-label={`Currency, ${field.value}`}

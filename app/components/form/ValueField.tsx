@@ -13,6 +13,8 @@ import { Touchable } from '../Touchable';
 interface ValueFieldProps {
   label: string;
   valueText: string;
+  /** On Android, an empty field shows its label in place of `valueText`. */
+  isEmpty?: boolean;
   /** Omit it when the field is a menu's anchor. */
   onPress?(): void;
   icons?: { ios?: IconName; android?: IconName };
@@ -25,6 +27,7 @@ interface ValueFieldProps {
 export function ValueField({
   label,
   valueText,
+  isEmpty = false,
   onPress,
   icons,
   accessory,
@@ -63,24 +66,27 @@ export function ValueField({
         },
       ]}
     >
-      <View style={styles.notch}>
-        <Text
-          variant="badge"
-          weight="400"
-          color={hasError ? 'danger' : 'textSecondary'}
-          numberOfLines={1}
-          style={[styles.label, { backgroundColor: colors.surface }]}
-        >
-          {label}
-        </Text>
-      </View>
+      {!isEmpty && (
+        <View style={styles.notch}>
+          <Text
+            variant="badge"
+            weight="400"
+            color={hasError ? 'danger' : 'textSecondary'}
+            numberOfLines={1}
+            style={[styles.label, { backgroundColor: colors.surface }]}
+          >
+            {label}
+          </Text>
+        </View>
+      )}
       <Text
+        color={isEmpty ? 'textSecondary' : 'text'}
         style={[
           styles.value,
           { paddingVertical: typography.badge.lineHeight / 2 },
         ]}
       >
-        {valueText}
+        {isEmpty ? label : valueText}
       </Text>
       {accessory ? <View style={styles.accessorySpace} /> : icon}
     </View>

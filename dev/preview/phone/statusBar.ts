@@ -1,6 +1,6 @@
 import { useId, useLayoutEffect, useSyncExternalStore } from 'react';
+import type { StatusBarProps } from 'react-native';
 
-import type { StatusBarProps } from '@app/services/NativeViews';
 import { Emitter } from '@dev/fakes/Emitter';
 
 type BarStyle = StatusBarProps['barStyle'];
@@ -29,7 +29,7 @@ export function StatusBar({ barStyle }: StatusBarProps): null {
   return null;
 }
 
-export function useBarStyle(): BarStyle | undefined {
+export function useBarStyle(): BarStyle {
   return useSyncExternalStore(changes.subscribe, () =>
     [...stylesById.values()].at(-1),
   );

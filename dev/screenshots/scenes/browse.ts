@@ -1,6 +1,3 @@
-import { createThingUrl } from '@data/tags/thingLinks';
-
-import { getSampleThingId } from '../../sample/addHousehold';
 import {
   goBack,
   launch,
@@ -72,10 +69,8 @@ export const BROWSE_FLOWS: Flow[] = [
       name: 'check-contents-stray',
       steps: [
         tap('Scan tags or labels'),
-        presentTag({
-          uid: '04B00000000001',
-          uris: [createThingUrl(getSampleThingId('Violin'), null)],
-        }),
+        presentTag({ uid: '04A1B2C3D4E583', uris: [] }),
+        waitForText(/^Film camera/),
       ],
     },
   ],

@@ -9,7 +9,7 @@ import {
   saveForm,
 } from '../phoneSteps';
 import type { Flow } from '../Scene';
-import { fill, pickFile,tap, tapText, waitForText } from '../steps';
+import { fill, pickFile, tap, tapText, waitForText } from '../steps';
 import { LONG_NAME, LONG_TEXT, PDF_FILE } from './inputs';
 
 export const EDITOR_FLOWS: Flow[] = [
@@ -84,6 +84,7 @@ export const EDITOR_FLOWS: Flow[] = [
         tap('Add Thing'),
         evaluate(() => (window.preview.disk.isFull = true)),
         pickFile('Library', getSamplePicturePath('violin.jpg')),
+        waitForText(/out of storage/),
       ],
     },
   ],

@@ -19,7 +19,7 @@ test('an invalid address is reported beside its field', async () => {
 test('an unreachable server is reported, and the address stays', async () => {
   await submitEmail('owner@example.com');
 
-  expect(await screen.findByText(/^Can't reach Holdall/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Can’t reach Holdall/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Email')).toHaveDisplayValue(
     'owner@example.com',
   );

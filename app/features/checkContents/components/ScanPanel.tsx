@@ -14,7 +14,7 @@ type Notice = Pick<ComponentProps<typeof Banner>, 'tone' | 'message'>;
 
 const UNLINKED_NOTICE: Notice = {
   tone: 'warning',
-  message: "This tag isn't linked.",
+  message: 'This tag isn’t linked. Tap its Thing in the list instead.',
 };
 
 function describeOutcome(

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import groupBy from 'lodash/groupBy';
 import type { ReactElement } from 'react';
 
@@ -21,6 +21,7 @@ export function IconPickerScreen({
   const { icon: selectedIcon, color } = route.params;
   const { palette } = useTheme();
   const returnResult = useReturnResult<'IconPicker'>();
+  const columnCount = useWindowDimensions().width < 375 ? 5 : 6;
   const [query, setQuery] = useState('');
   const categories = Object.entries(
     groupBy(searchThingIcons(query), 'category'),
@@ -43,7 +44,7 @@ export function IconPickerScreen({
                 aria-label={label}
                 aria-checked={name === selectedIcon}
                 onPress={() => returnResult(name)}
-                style={styles.cell}
+                style={[styles.cell, { width: `${100 / columnCount}%` }]}
               >
                 <View
                   style={[
@@ -79,7 +80,6 @@ export function IconPickerScreen({
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', padding: SPACING.sm },
   cell: {
-    width: '20%',
     height: 58,
     alignItems: 'center',
     justifyContent: 'center',

@@ -28,7 +28,7 @@ test('a file of the wrong type is refused by name, and the others are added', as
   await addFilesOnDetail({ 'notes.txt': 'text', 'receipt.pdf': PDF_CONTENT });
 
   expect(await screen.findByText('receipt.pdf')).toBeOnTheScreen();
-  expect(screen.getByText("“notes.txt” isn't a PDF.")).toBeOnTheScreen();
+  expect(screen.getByText('“notes.txt” isn’t a PDF.')).toBeOnTheScreen();
 });
 
 test('a PDF opens, and is shared under its own name', async () => {

@@ -120,7 +120,7 @@ test.each([
     '“manual.pdf” is larger than 25 MB.',
     () => Buffer.alloc(LIMITS.fileBytes + 1, PDF_CONTENT),
   ],
-  ["“manual.pdf” isn't a PDF.", () => 'plain text'],
+  ['“manual.pdf” isn’t a PDF.', () => 'plain text'],
 ])('the draft stays when %s', async (message, createContent) => {
   const { attachPdf } = await openNewEntry();
 

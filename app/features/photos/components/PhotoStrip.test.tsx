@@ -87,7 +87,7 @@ test('an unreadable image is reported, and the others are added', async () => {
   await pickFromLibrary('not an image', await createJpeg());
 
   expect(
-    screen.getByText("“1.jpg” isn't an image that Holdall can read."),
+    screen.getByText('“1.jpg” isn’t an image that Holdall can read.'),
   ).toBeOnTheScreen();
   expect(screen.getAllByRole('button', { name: /^Remove photo/ })).toHaveLength(
     1,

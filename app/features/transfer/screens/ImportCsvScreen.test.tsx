@@ -94,6 +94,6 @@ it('refuses a file that is not UTF-8', async () => {
   await chooseFile(Buffer.from('Name\nCafé', 'latin1'));
 
   expect(
-    await screen.findByText(/“things.csv” isn't UTF-8 text/),
+    await screen.findByText(/“things.csv” isn’t UTF-8 text/),
   ).toBeOnTheScreen();
 });

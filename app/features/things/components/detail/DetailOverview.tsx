@@ -17,6 +17,9 @@ import { FactsCard } from './FactsCard';
 /** A longer description gets a row of its own. */
 const MAX_SUBTITLE_DESCRIPTION_LENGTH = 80;
 
+/** A longer name gets a smaller heading, so that it does not fill the screen. */
+const MAX_TITLE_NAME_LENGTH = 48;
+
 /** The sections above the Contains list. */
 export function DetailOverview({ thing }: { thing: Thing }): ReactElement {
   const catalog = useCatalog();
@@ -28,7 +31,14 @@ export function DetailOverview({ thing }: { thing: Thing }): ReactElement {
   return (
     <View style={styles.sections}>
       <View style={styles.heading}>
-        <Text selectable role="heading" variant="title" style={styles.name}>
+        <Text
+          selectable
+          role="heading"
+          variant={
+            thing.name.length > MAX_TITLE_NAME_LENGTH ? 'section' : 'title'
+          }
+          style={styles.name}
+        >
           {thing.name}
         </Text>
         <Text variant="cardName" weight="400" color="textSecondary">
