@@ -26,7 +26,13 @@ const PHONE_FLOW: Flow = [
 ];
 
 const WEB_FLOW: Flow = [
-  { name: 'web', steps: [launchWeb(), tap('Violin', 'link')] },
+  {
+    name: 'web',
+    steps: [
+      launchWeb({ email: 'sam@example.com', hasHousehold: true }),
+      tap('Violin', 'link'),
+    ],
+  },
 ];
 
 /** Returns the flow's screenshots as data URLs. */

@@ -3,6 +3,8 @@ import axios, { type AxiosInstance } from 'axios';
 import type { Account, ApiSchemas } from '@data/api/types';
 
 export interface AccountSeed {
+  /** The default is a unique address. */
+  email?: string;
   plan?: Account['plan'];
   hasHousehold?: boolean;
   usedMegabytes?: number;
@@ -16,7 +18,7 @@ export class DevApi {
     this.http = axios.create({ baseURL: `${url}/dev` });
   }
 
-  /** Creates an account with a unique email address, and a session for it. */
+  /** Creates an account, and a session for it. */
   async createAccount(
     seed: AccountSeed = {},
   ): Promise<ApiSchemas['SignInResponse']> {

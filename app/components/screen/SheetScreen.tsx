@@ -4,12 +4,14 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@app/theme/useTheme';
 import { SPACING } from '@data/design/tokens';
 
+import { StatusBar } from '../StatusBar';
 import { Text } from '../Text';
 
 const MAX_HEIGHT_RATIO = 0.85;
@@ -27,6 +29,7 @@ export function SheetScreen({
   children,
 }: SheetScreenProps): ReactElement {
   const { colors } = useTheme();
+  const isFocused = useIsFocused();
   const { bottom } = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   return (
@@ -41,6 +44,8 @@ export function SheetScreen({
         { paddingBottom: bottom + SPACING.lg },
       ]}
     >
+      {/* The sheet's backdrop darkens what is behind the status bar. */}
+      {isFocused && <StatusBar barStyle="light-content" />}
       <View style={styles.heading}>
         <Text role="heading" variant="title" align="center">
           {title}

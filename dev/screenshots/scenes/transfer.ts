@@ -1,6 +1,6 @@
-import { goBack,launch, launchSample, openRoute } from '../phoneSteps';
+import { goBack, launch, launchSample, openRoute } from '../phoneSteps';
 import type { Flow } from '../Scene';
-import { getFixturePath,pickFile, tap, waitForText } from '../steps';
+import { getFixturePath, pickFile, tap, waitForText } from '../steps';
 import { AMBIGUOUS_CSV } from './inputs';
 
 export const TRANSFER_FLOWS: Flow[] = [
@@ -22,6 +22,7 @@ export const TRANSFER_FLOWS: Flow[] = [
       name: 'restore-summary',
       steps: [
         pickFile('Choose a backup', getFixturePath('version1/backup.zip')),
+        waitForText('In this backup'),
       ],
     },
     {

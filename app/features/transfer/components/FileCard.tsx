@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
 
 import { IconTile, type IconTileProps } from '@app/components/IconTile';
@@ -20,9 +21,11 @@ export function FileCard({
         title={fileName}
         titleWeight="600"
         subtitle={description}
-
+        style={styles.row}
         leading={<IconTile icon={icon} color={color} size={48} />}
       />
     </ListGroup>
   );
 }
+
+const styles = StyleSheet.create({ row: { minHeight: 72 } });
