@@ -36,7 +36,8 @@ async function writeOutput(
 
 /**
  * The library streams from file to file. On both platforms it verifies checksums,
- * skips symbolic links and refuses a path outside the output directory.
+ * creates no symbolic link and refuses a path outside the output directory. With its
+ * patch, it stops at an entry that outgrows its stated size.
  */
 export const archiver: Archiver = {
   async create(fileName, sources, options) {
