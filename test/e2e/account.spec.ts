@@ -16,10 +16,10 @@ import {
   tap,
   tapTab,
 } from './support/phone';
-import { createAccount, getSignInCode } from './support/server';
+import { devApi } from './support/server';
 
 async function createEmail() {
-  return (await createAccount()).account.email;
+  return (await devApi.createAccount()).account.email;
 }
 
 async function signInWithDrill(page: Page) {
@@ -55,7 +55,11 @@ test('a wrong code is explained, and a new code signs in', async ({ page }) => {
   await expect(getText(page, /^That code isn’t right/)).toBeVisible();
   await tap(page, 'Send a new code');
   await expect(getText(page, 'We sent a new code.')).toBeVisible();
-  await fillField(page, 'Code', `Your code: ${await getSignInCode(email)}`);
+  await fillField(
+    page,
+    'Code',
+    `Your code: ${await devApi.getSignInCode(email)}`,
+  );
 
   await expect(getText(page, 'Synced')).toBeVisible();
 });
@@ -117,7 +121,7 @@ test('removing data that has not synced asks first', async ({ page }) => {
 test('keeping data offers to download the cloud-only files', async ({
   page,
 }) => {
-  const { account } = await createAccount({ hasHousehold: true });
+  const { account } = await devApi.createAccount({ hasHousehold: true });
   await launchPhone(page);
   await signInPhone(page, account.email);
 

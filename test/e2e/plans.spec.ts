@@ -16,7 +16,7 @@ import {
   tap,
   tapTab,
 } from './support/phone';
-import { createAccount } from './support/server';
+import { devApi } from './support/server';
 
 const BUY_ANNUAL = 'Get Plus for $24.99 a year';
 
@@ -29,7 +29,7 @@ function createDetailedPhoto() {
 }
 
 async function launchSignedIn(page: Page, seed = {}) {
-  const { account } = await createAccount(seed);
+  const { account } = await devApi.createAccount(seed);
   await launchPhone(page);
   await signInPhone(page, account.email);
   return account;
@@ -130,7 +130,7 @@ test('a blocked photo uploads after a large file is deleted', async ({
 test("a guest's 51st Thing saves after signing in and buying", async ({
   page,
 }) => {
-  const { account } = await createAccount();
+  const { account } = await devApi.createAccount();
   await launchPhone(page);
   await addBooks(page, 50);
   await tap(page, 'Add Thing');

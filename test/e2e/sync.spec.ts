@@ -10,11 +10,11 @@ import {
   setAirplaneMode,
   tap,
 } from './support/phone';
-import { createAccount } from './support/server';
+import { devApi } from './support/server';
 
 /** Returns a second phone. Both phones show Home with the same drill. */
 async function shareDrill(page: Page, browser: Browser) {
-  const { account } = await createAccount();
+  const { account } = await devApi.createAccount();
   await launchPhone(page);
   await addThing(page, 'Drill');
   await tap(page, 'Back');
@@ -91,7 +91,7 @@ test('Home offers to restore an edited Thing that another device deleted', async
 });
 
 test('a new device shows the photos of the account', async ({ page }) => {
-  const { account } = await createAccount({ hasHousehold: true });
+  const { account } = await devApi.createAccount({ hasHousehold: true });
   await launchPhone(page);
 
   await signInPhone(page, account.email);

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { API_URL } from './support/addresses';
 import { fillField, getControl, getText, tap } from './support/phone';
-import { createAccount } from './support/server';
+import { devApi } from './support/server';
 import {
   editThing,
   getDetailPanel,
@@ -41,7 +41,7 @@ async function createViolinLink(web: Page) {
 
 test('a wrong code is refused beside its field', async ({ web }) => {
   await web.goto('/');
-  await fillField(web, 'Email', (await createAccount()).account.email);
+  await fillField(web, 'Email', (await devApi.createAccount()).account.email);
   await tap(web, 'Send code');
 
   await fillField(web, 'Code', '000000');
@@ -65,7 +65,7 @@ test("a Thing's link shows nothing to another owner", async ({ web }) => {
   const { path } = await createViolinLink(web);
 
   await web.goto(path);
-  await signInOnWeb(web, (await createAccount()).account.email);
+  await signInOnWeb(web, (await devApi.createAccount()).account.email);
 
   await expect(getDetailPanel(web)).toContainText('This Thing isn’t here');
   await expect(web.getByText('Violin')).toHaveCount(0);
@@ -137,7 +137,7 @@ test("another account cannot take an expired session's changes", async ({
   await fillField(web, 'Name', 'Cello');
   await endSession(web);
 
-  await submitSignIn(web, (await createAccount()).account.email);
+  await submitSignIn(web, (await devApi.createAccount()).account.email);
 
   await expect(
     web.getByText(`This tab holds changes for ${email}`),

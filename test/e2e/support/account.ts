@@ -1,14 +1,14 @@
 import { type Browser, expect, type Page } from '@playwright/test';
 
 import { fillField, getText, launchPhone, tap } from './phone';
-import { getSignInCode } from './server';
+import { devApi } from './server';
 
 /** Submits the email step of the open sign-in screen, and returns the mailed code. */
 export async function requestCode(page: Page, email: string) {
   await fillField(page, 'Email', email);
   await tap(page, 'Send code');
   await expect(getText(page, 'Check your email')).toBeVisible();
-  return getSignInCode(email);
+  return devApi.getSignInCode(email);
 }
 
 export async function enterSignIn(page: Page, email: string) {

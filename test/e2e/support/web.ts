@@ -5,11 +5,11 @@ import {
   test as base,
 } from '@playwright/test';
 
+import type { AccountSeed } from '@dev/sync/DevApi';
+
 import { API_URL } from './addresses';
 import { fillField, getControl, tap } from './phone';
-import { createAccount, getSignInCode } from './server';
-
-type AccountSeed = Parameters<typeof createAccount>[0];
+import { devApi } from './server';
 
 /**
  * `web` is a desktop page in a browser context of its own. An uncaught error or
@@ -44,7 +44,7 @@ export async function submitSignIn(page: Page, email: string) {
   await tap(page, 'Send code');
   const codeField = getControl(page, 'Code', 'textbox');
   await codeField.waitFor();
-  await codeField.fill(await getSignInCode(email));
+  await codeField.fill(await devApi.getSignInCode(email));
   await tap(page, 'Sign in');
 }
 
@@ -62,17 +62,15 @@ export async function launchWeb(
   page: Page,
   seed: AccountSeed = { hasHousehold: true },
 ) {
-  const { account, token } = await createAccount(seed);
-  await page
-    .context()
-    .addCookies([
-      {
-        name: 'holdall_session',
-        value: token as string,
-        url: API_URL,
-        httpOnly: true,
-      },
-    ]);
+  const { account, token } = await devApi.createAccount(seed);
+  await page.context().addCookies([
+    {
+      name: 'holdall_session',
+      value: token as string,
+      url: API_URL,
+      httpOnly: true,
+    },
+  ]);
   await page.goto(API_URL);
   await expect(getSyncStatus(page)).toHaveText('Synced');
   return account.email;
