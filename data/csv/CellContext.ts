@@ -15,8 +15,8 @@ export interface CellContext {
   addNotice(message: string): void;
 }
 
-/** What people type for "I don't know". */
-const PLACEHOLDER = /^(n\/a|none|unknown|tbd|[-–—?]+)$/i;
+/** What people type for "I don't know", and the accounting format's "$ -". */
+const PLACEHOLDER = /^(n\/a|none|unknown|tbd|[$€£]? *[-–—?]+ *€?)$/i;
 
 export function isBlank(text: string, { addNotice }: CellContext): boolean {
   if (PLACEHOLDER.test(text)) {

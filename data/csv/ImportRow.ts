@@ -14,7 +14,7 @@ export interface PathSegment {
   kind: 'location' | 'container';
 }
 
-/** One valid row, before it has a place in the tree. */
+/** One valid row, before it has an id and a parent. */
 export interface ImportRow {
   rowNumber: number;
   /** The Thing that the row's Holdall ID names. */

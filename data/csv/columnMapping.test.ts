@@ -4,7 +4,7 @@ import { assignField, suggestMapping } from './columnMapping';
 import { listOpenDecisions } from './columns';
 import { parseTable } from './parseTable';
 
-function suggest(text: string) {
+function suggestFields(text: string) {
   return suggestMapping(parseTable('things.csv', text), 'USD');
 }
 
@@ -35,15 +35,19 @@ describe('the suggested mapping', () => {
   ])('maps %s', (header, expectedFields) => {
     const row = expectedFields.map(() => 'x').join(',');
 
-    expect(suggest(`${header}\n${row}`).fields).toEqual(expectedFields);
+    expect(suggestFields(`${header}\n${row}`).fields).toEqual(expectedFields);
   });
 
   it('takes the currency from the header', () => {
-    expect(suggest('Name,Price (EUR)\nDrill,5').currency).toBe('EUR');
+    expect(suggestFields('Name,Price (EUR)\nDrill,5').currency).toBe('EUR');
   });
 
   it('turns the former column into a detail when a field is reassigned', () => {
-    const mapping = assignField(suggest('Name,Model\nDrill,X1'), 1, 'name');
+    const mapping = assignField(
+      suggestFields('Name,Model\nDrill,X1'),
+      1,
+      'name',
+    );
 
     expect(mapping.fields).toEqual(['detail', 'name']);
   });

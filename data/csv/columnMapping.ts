@@ -33,6 +33,10 @@ function suggestFields(table: CsvTable): ImportField[] {
     }
   }
 
+  // Without a price per unit, Sortly's total is the only record of the value.
+  if (format.name === 'Sortly' && !fields.includes('value')) {
+    return fields.map(field => (field === 'ignore' ? 'detail' : field));
+  }
   if (format.name !== 'Spreadsheet') {
     return fields;
   }

@@ -129,3 +129,15 @@ describe('an Inventory file', () => {
     });
   });
 });
+
+it("keeps Sortly's total as a detail when the file has no price", async () => {
+  const { getThing } = await importCsv('Entry Name,Quantity,Value\nSaw,2,20');
+
+  expect(getThing('Saw')?.details).toEqual([{ label: 'Value', value: '20' }]);
+});
+
+it('recognizes spreadsheet headers with a number sign', async () => {
+  const { getThing } = await importCsv('Name,Serial#,Box #\nSaw,007,A3');
+
+  expect(getThing('Saw')).toMatchObject({ serial: '007', path: 'A3' });
+});

@@ -32,6 +32,7 @@ export function toHeaderKey(header: string): string {
   return header
     .toLowerCase()
     .replace(/\([^()]*\)|\[[^[\]]*\]|[\s._:*/$€£-]/g, ' ')
+    .replace(/#/g, ' #')
     .replace(/ +/g, ' ')
     .trim();
 }
@@ -43,13 +44,17 @@ const KIND_BY_WORD = new Map<string, RowKind>([
   ['location', 'location'],
 ]);
 
+/** A slash that separates, or one in a fraction or in "w/", which does not. */
+const SLASH = /\d\/(?=\d)|(?:^| )w\/|\//gi;
+
+/** "›", " -> ", " > ", and ">" directly before a word, unlike in "Bolts >5 mm". */
+const ARROW = /›| -?> |>(?![ \d])/;
+
 /** A slash without a space before it is part of a name when the path has spaced ones. */
 function splitAtSlashes(text: string): string[] {
   return text.includes(' / ')
     ? text.split(' /')
-    : text
-        .replace(/\d\/(?=\d)|\//g, match => (match === '/' ? '\n' : match))
-        .split('\n');
+    : text.replace(SLASH, match => (match === '/' ? '\n' : match)).split('\n');
 }
 
 const SPREADSHEET: CsvFormat = {
@@ -78,11 +83,22 @@ const SPREADSHEET: CsvFormat = {
       'room area',
       'area',
       'location',
+      'storage location',
       'path',
       'folder',
       'where',
     ],
-    container: ['cabinet', 'shelf', 'drawer', 'container', 'box', 'bin'],
+    container: [
+      'cabinet',
+      'shelf',
+      'drawer',
+      'container',
+      'box',
+      'box #',
+      'box no',
+      'box number',
+      'bin',
+    ],
     quantity: ['quantity', 'qty', 'count', 'units', 'pcs'],
     value: [
       'unit price',
@@ -91,11 +107,15 @@ const SPREADSHEET: CsvFormat = {
       'purchase price',
       'cost',
       'value',
+      'purchase cost',
       'price paid',
+      'amount paid',
       'paid',
+      'item value',
       'estimated value',
       'current value',
       'replacement value',
+      'replacement cost',
     ],
     currency: ['currency'],
     purchaseDate: [
@@ -104,6 +124,7 @@ const SPREADSHEET: CsvFormat = {
       'date purchased',
       'date of purchase',
       'purchased on',
+      'purchased date',
       'bought',
       'date bought',
       'acquired',
@@ -128,7 +149,7 @@ const SPREADSHEET: CsvFormat = {
     parent: ['parent id', 'parent', 'inside'],
   },
   readKind: text => KIND_BY_WORD.get(text.toLowerCase()),
-  splitPath: text => text.split(/›| > /).flatMap(splitAtSlashes),
+  splitPath: text => text.split(ARROW).flatMap(splitAtSlashes),
   getDetailLabel: header => header,
   readDetail: (_header, text) => text,
   hasLooserLimits: false,

@@ -63,14 +63,14 @@ function listDetailColumns(things: ExportedThing[]): DetailColumn[] {
   things.forEach(({ details }, rowIndex) => {
     for (const detail of details.filter(({ value }) => value !== '')) {
       const label = getKey(detail.label);
-      const namesakes = columnsByKey.get(label) ?? [];
-      let column = namesakes.find(
+      const sameLabelColumns = columnsByKey.get(label) ?? [];
+      let column = sameLabelColumns.find(
         ({ detailsByRow }) => !detailsByRow.has(rowIndex),
       );
       if (!column) {
         column = { label, detailsByRow: new Map() };
         columns.push(column);
-        columnsByKey.set(label, [...namesakes, column]);
+        columnsByKey.set(label, [...sameLabelColumns, column]);
       }
       column.detailsByRow.set(rowIndex, detail);
     }

@@ -104,3 +104,12 @@ describe('readCsvFile', () => {
     );
   });
 });
+
+it('skips a header that repeats among the rows', () => {
+  const { rows } = parseTable(
+    'things.csv',
+    'Name,Room\nDrill,Garage\nName,Room\nSaw,Shed',
+  );
+
+  expect(rows.map(row => row.rowNumber)).toEqual([2, 4]);
+});

@@ -112,6 +112,14 @@ function listHeaderCandidates(
   });
 }
 
+/** With one column, a Thing can have the header's name. */
+function isRepeatedHeader({ cells }: CsvRow, headers: string[]): boolean {
+  return (
+    headers.every((header, index) => header === (cells[index] ?? '')) &&
+    headers.filter(Boolean).length > 1
+  );
+}
+
 /** Throws a UserError that names the file when it holds no table within the limits. */
 export function parseTable(fileName: string, fileText: string): CsvTable {
   const refuse = (reason: string): UserError =>
@@ -157,7 +165,8 @@ export function parseTable(fileName: string, fileText: string): CsvTable {
     headers: headers.map(
       (header, column) => header.replace(/\s+/g, ' ') || `Column ${column + 1}`,
     ),
-    rows: dataRows,
+    // Joined exports and printed lists repeat their header.
+    rows: dataRows.filter(row => !isRepeatedHeader(row, headers)),
     titleRows: rows.slice(0, index),
   };
 }

@@ -6,27 +6,39 @@ import {
 } from '@test/support/testInventory';
 
 describe('locations', () => {
-  it.each(['Garage / Box', 'Garage/Box', 'Garage > Box', 'Garage › Box'])(
-    'turns %s into a space and a container',
-    async path => {
-      const { outline } = await importCsv(`Name,Location\nDrill,${path}`);
+  it.each([
+    'Garage / Box',
+    'Garage/Box',
+    'Garage > Box',
+    'Garage>Box',
+    'Garage -> Box',
+    'Garage › Box',
+  ])('turns %s into a space and a container', async path => {
+    const { outline } = await importCsv(`Name,Location\nDrill,${path}`);
 
-      expect(outline).toEqual([
-        'Garage (space)',
-        'Garage › Box (container)',
-        'Garage › Box › Drill (item)',
-      ]);
-    },
-  );
+    expect(outline).toEqual([
+      'Garage (space)',
+      'Garage › Box (container)',
+      'Garage › Box › Drill (item)',
+    ]);
+  });
 
   it.each([
     ['1/2 inch bits', '1/2 inch bits'],
     ['Study / A/V shelf', 'Study › A/V shelf'],
+    ['Closet w/ mirror', 'Closet w/ mirror'],
+    ['Bolts >5 mm', 'Bolts >5 mm'],
     ['N/A', ''],
   ])('does not split the name in %s', async (path, expectedPath) => {
     const { getThing } = await importCsv(`Name,Location\nDrill,${path}`);
 
     expect(getThing('Drill')?.path).toBe(expectedPath);
+  });
+
+  it('finds a parent by name when the rows have IDs', async () => {
+    const { getThing } = await importCsv('ID,Name,Parent\n1,Box,\n2,Drill,Box');
+
+    expect(getThing('Drill')?.path).toBe('Box');
   });
 
   it('nests a box in a room whatever the order of their columns', async () => {

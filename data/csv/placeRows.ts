@@ -24,12 +24,12 @@ interface PlaceRowsOptions {
 function linkParentRows(rows: ImportRow[]): Map<ImportRow, ImportRow> {
   const children = rows.filter(row => row.parentReference !== '');
   const candidates = children.length > 0 ? [...rows].reverse() : [];
-  const rowsByReference = new Map(
-    candidates.map(row => [row.reference || row.fields.name, row]),
-  );
+  const rowsById = new Map(candidates.map(row => [row.reference, row]));
+  const rowsByName = new Map(candidates.map(row => [row.fields.name, row]));
   const parentRows = new Map<ImportRow, ImportRow>();
   for (const row of children) {
-    const parentRow = rowsByReference.get(row.parentReference);
+    const parentRow =
+      rowsById.get(row.parentReference) ?? rowsByName.get(row.parentReference);
     if (parentRow) {
       parentRows.set(row, parentRow);
     }
@@ -133,11 +133,11 @@ export function placeRows({
       row.kind === 'location'
         ? getLocationKind(parentId)
         : (row.kind ?? stored?.kind ?? 'item');
-    const namesake = stored
+    const sameNameThing = stored
       ? undefined
       : tree.findStored(parentId, fields.name);
     const isSameLocation =
-      namesake && namesake.kind !== 'item' && kind !== 'item';
+      sameNameThing && sameNameThing.kind !== 'item' && kind !== 'item';
     if (isSameLocation && !referencedRows.has(row) && !hasOwnId(row)) {
       addNotice(
         rowNumber,
@@ -145,7 +145,7 @@ export function placeRows({
       );
       return;
     }
-    if (namesake) {
+    if (sameNameThing) {
       addNotice(
         rowNumber,
         `You already have ${quoteCell(fields.name)} there. This adds another.`,

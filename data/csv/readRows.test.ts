@@ -106,6 +106,7 @@ describe('problems', () => {
     ['Name,Price\n,5', 'Every Thing needs a name'],
     ['Name,Price\nDrill,1,5', 'more cells than there are columns'],
     ['Name,Price\nTotal,5', 'row of totals'],
+    ['Name,Price\nSubtotal,5\nDrill,5', 'row of totals'],
     ['Name,Price,Currency\nDrill,€5,GBP', 'The row’s currency is GBP'],
   ])('reports the row of %j', async (text, expectedMessage) => {
     const plan = await planCsv(text);
@@ -114,6 +115,15 @@ describe('problems', () => {
       { row: 2, message: expect.stringContaining(expectedMessage) },
     ]);
   });
+
+  it.each(['$ -', '- €'])(
+    'reads the accounting format %s as no value',
+    async text => {
+      const { getThing } = await importCsv(`Name,Price\nDrill,${text}`);
+
+      expect(getThing('Drill')).toMatchObject({ value: null });
+    },
+  );
 
   it('creates no location for a row that is skipped', async () => {
     const { outline } = await importCsv(

@@ -33,7 +33,7 @@ export interface ReadRowsResult {
   notices: RowMessage[];
 }
 
-const TOTALS_LABEL = /^((grand|sub) ?)?(totals?|sum):?$/i;
+const TOTALS_LABEL = /^((grand|sub)[ -]?)?(totals?|sum):?$/i;
 
 /** Moves the details and the overflow into `row.fields`. Returns a problem or null. */
 function completeFields(
@@ -74,7 +74,6 @@ export async function readRows({
     columns.find(column => column.field === field);
   const idColumn = findColumn('id');
   const currencyIndex = findColumn('currency')?.index ?? -1;
-  const lastRow = table.rows.at(-1);
   const readingOrder = Object.keys(CELL_READERS);
   const orderedColumns = sortBy(columns, column =>
     readingOrder.indexOf(column.field),
@@ -88,10 +87,9 @@ export async function readRows({
   const rowNumberById = new Map<string, number>();
 
   function findRowProblem(
-    csvRow: CsvRow,
+    { cells }: CsvRow,
     reference: string,
   ): Omit<RowMessage, 'row'> | null {
-    const { cells } = csvRow;
     if (cells.slice(headers.length).some(Boolean)) {
       return {
         column: null,
@@ -99,11 +97,7 @@ export async function readRows({
           'Has more cells than there are columns. Put text that contains a separator in quotation marks.',
       };
     }
-    if (
-      csvRow === lastRow &&
-      !reference &&
-      TOTALS_LABEL.test(cells.find(Boolean) ?? '')
-    ) {
+    if (!reference && TOTALS_LABEL.test(cells.find(Boolean) ?? '')) {
       return {
         column: null,
         message: 'Looks like a row of totals, not a Thing.',
