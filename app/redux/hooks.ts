@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { type Preferences, updatePreferences } from './preferencesSlice';
 import type { AppStore, RootState } from './store';
 
-export const useAppSelector = useSelector.withTypes<RootState>();
+const useAppSelector = useSelector.withTypes<RootState>();
 
 export const useAppDispatch = useDispatch.withTypes<AppStore['dispatch']>();
 

@@ -39,7 +39,7 @@ function formatRecordCounts(counts: RecordCounts): string {
 }
 
 /** Each outcome's title, Material Design Icons name and palette colour. */
-export const OUTCOME_LOOKS = {
+export const OUTCOME_APPEARANCES = {
   new: { title: 'New', icon: 'plus', color: 'green' },
   updated: { title: 'Newer in the backup', icon: 'update', color: 'blue' },
   revived: {
@@ -55,9 +55,6 @@ export const OUTCOME_LOOKS = {
   unchanged: { title: 'Already here', icon: 'check', color: 'gray' },
 } as const satisfies Record<RestoreOutcome, object>;
 
-export const MERGE_NOTE =
-  'Restoring deletes nothing and keeps your newer edits.';
-
 const MAX_NAME_COUNT = 3;
 
 export interface OutcomeSummary {
@@ -69,7 +66,7 @@ export interface OutcomeSummary {
 
 /** Returns a summary of each outcome that has records. */
 export function summarizeRestore({ steps }: RestorePlan): OutcomeSummary[] {
-  return (Object.keys(OUTCOME_LOOKS) as RestoreOutcome[])
+  return (Object.keys(OUTCOME_APPEARANCES) as RestoreOutcome[])
     .map(outcome => {
       const hasOutcome = (step: Pick<RestoreStep, 'outcome'>): boolean =>
         step.outcome === outcome;

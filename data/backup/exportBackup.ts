@@ -39,7 +39,7 @@ export interface ExportOptions {
 
 /** Things in Recently deleted are included, with their entries and files. */
 function selectManifest(inventory: Inventory): Promise<Manifest> {
-  async function select<Name extends Collection>(
+  async function selectBackupRecords<Name extends Collection>(
     collection: Name,
   ): Promise<BackupRecord<Name>[]> {
     const condition = collection === 'things' ? '' : 'WHERE deletedAt IS NULL';
@@ -56,10 +56,10 @@ function selectManifest(inventory: Inventory): Promise<Manifest> {
   // No write runs between the reads.
   return inventory.write(async transaction => ({
     exportedAt: transaction.now,
-    things: await select('things'),
-    entries: await select('entries'),
-    attachments: await select('attachments'),
-    tagLinks: await select('tagLinks'),
+    things: await selectBackupRecords('things'),
+    entries: await selectBackupRecords('entries'),
+    attachments: await selectBackupRecords('attachments'),
+    tagLinks: await selectBackupRecords('tagLinks'),
   }));
 }
 

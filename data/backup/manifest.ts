@@ -17,7 +17,7 @@ export const MANIFEST_NAME = 'holdall.json';
 const FORMAT_NAME = 'holdall-backup';
 
 /** Raise it for a change that an older app would misread. See docs/formats.md. */
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 const stampsSchema = z.object({
   id: idSchema,
@@ -43,7 +43,7 @@ const bodySchema = z.object({
 export type BackupRecord<Name extends Collection = Collection> =
   FieldsByCollection[Name] & z.output<typeof stampsSchema>;
 
-export type BackupRecords = { [Name in Collection]: BackupRecord<Name>[] };
+type BackupRecords = { [Name in Collection]: BackupRecord<Name>[] };
 
 export interface Manifest extends BackupRecords {
   exportedAt: string;

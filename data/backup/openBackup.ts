@@ -21,7 +21,7 @@ import {
 } from './manifest';
 
 /** Uncompressed sizes. Any other entry has the limit of an attachment. */
-export const BACKUP_LIMITS = {
+const BACKUP_LIMITS = {
   manifestBytes: 150 * 1024 ** 2,
   totalBytes: 20 * 1024 ** 3,
 } as const;

@@ -29,7 +29,7 @@ export interface RestoreStep<Name extends Collection = Collection> {
   tombstone: Tombstone | undefined;
 }
 
-export type RestoreSteps = { [Name in Collection]: RestoreStep<Name>[] };
+type RestoreSteps = { [Name in Collection]: RestoreStep<Name>[] };
 
 export interface RestorePlan {
   steps: RestoreSteps;

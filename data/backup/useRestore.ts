@@ -11,7 +11,7 @@ import { type Backup, openBackup } from './openBackup';
 import { planRestore, type RestorePlan } from './planRestore';
 import { restoreBackup } from './restoreBackup';
 
-export interface RestorePreview {
+interface RestorePreview {
   backup: Backup;
   plan: RestorePlan;
   isRestored: boolean;

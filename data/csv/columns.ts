@@ -3,6 +3,7 @@ import { formatDate } from '@data/values/calendarDate';
 import { quoteCell } from './cellText';
 import { type ColumnMapping, listColumnIndexes } from './columnMapping';
 import { FIELD_LABELS, type ImportField } from './importFields';
+import { IMPORT_MESSAGES } from './importMessages';
 import type { CsvTable } from './parseTable';
 import {
   type Ambiguity,
@@ -105,8 +106,5 @@ export function listOpenDecisions(
     }));
   return columns.some(column => column.field === 'name')
     ? decisions
-    : [
-        { column: null, message: 'Choose the column that holds the names.' },
-        ...decisions,
-      ];
+    : [{ column: null, message: IMPORT_MESSAGES.nameMissing }, ...decisions];
 }

@@ -21,9 +21,6 @@ import {
 
 const EXAMPLE_LENGTH = 60;
 
-export const PROBLEMS_NOTE =
-  'These rows are skipped. Fix them in the file, or import the column as a custom detail.';
-
 /** Formats "From Homebox · 120 rows". */
 export function describeTable({ format, rows }: CsvTable): string {
   const source =

@@ -20,23 +20,22 @@ export interface ThingAppearance {
   color: ThingColor;
 }
 
-export const DEFAULT_APPEARANCES = {
+const DEFAULT_APPEARANCES = {
   item: { icon: 'cube-outline', color: 'blue' },
   container: { icon: 'package-variant-closed', color: 'yellow' },
   space: { icon: 'home', color: 'green' },
 } satisfies Record<ThingKind, ThingAppearance>;
 
-export const THING_ICONS: ThingIcon[] = Object.entries(
-  THING_ICON_CATALOG,
-).flatMap(([category, icons]) =>
-  Object.entries<readonly [string, ...string[]]>(icons).map(
-    ([name, keywords]) => ({
-      name: name as ThingIconName,
-      label: keywords[0],
-      category,
-      searchText: keywords.join(' ').toLowerCase(),
-    }),
-  ),
+const THING_ICONS: ThingIcon[] = Object.entries(THING_ICON_CATALOG).flatMap(
+  ([category, icons]) =>
+    Object.entries<readonly [string, ...string[]]>(icons).map(
+      ([name, keywords]) => ({
+        name: name as ThingIconName,
+        label: keywords[0],
+        category,
+        searchText: keywords.join(' ').toLowerCase(),
+      }),
+    ),
 );
 
 const ICONS_BY_NAME = new Map<string | null, ThingIcon>(

@@ -1,4 +1,5 @@
 import type { Catalog } from '@data/catalog/Catalog';
+import { getThings } from '@data/catalog/getThings';
 import type { ThingSummary } from '@data/catalog/ThingSummary';
 import { listSpacePaths } from '@data/things/spaceTree';
 
@@ -25,11 +26,6 @@ export function listScopeOptions(
 
 export function toScope(optionValue: string): DocumentScope {
   return optionValue === EVERYTHING ? {} : { spaceId: optionValue };
-}
-
-/** Returns the Things of `ids` that are not deleted. */
-export function getThings(catalog: Catalog, ids: string[]): ThingSummary[] {
-  return ids.flatMap(id => catalog.getThing(id) ?? []);
 }
 
 /** Lists `things` by name, each followed by its contents. */

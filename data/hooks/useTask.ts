@@ -7,7 +7,7 @@ export interface TaskProgress {
   fraction: number;
 }
 
-export interface TaskContext {
+interface TaskContext {
   reportProgress(label: string, fraction: number): void;
   /** Aborts on `cancel` and when the component unmounts. */
   signal: AbortSignal;

@@ -5,6 +5,7 @@ import { countDaysBetween } from '@data/values/calendarDate';
 import { formatCount } from '@data/values/formatCount';
 
 import { type DueEntry, isOverdue } from './dueEntries';
+import type { EntryDraft } from './entryDraft';
 import type { ScheduleSection } from './schedule';
 
 const IMMINENT_DAYS = 7;
@@ -78,4 +79,17 @@ export function describeAttachments(attachments: AttachmentDraft[]): string {
   ]
     .filter(Boolean)
     .join(', ');
+}
+
+export function describeEntryDeletion({ fields, attachments }: EntryDraft): {
+  title: string;
+  message: string;
+} {
+  return {
+    title: `Delete “${fields.title}”?`,
+    message:
+      attachments.length > 0
+        ? 'Its photos and files are deleted too. This can’t be undone.'
+        : 'This can’t be undone.',
+  };
 }

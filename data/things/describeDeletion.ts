@@ -60,3 +60,5 @@ export function describeDeletion(
     ],
   };
 }
+
+export const RETENTION_MESSAGE = `Deleted Things stay here for ${LIMITS.retentionDays} days, with their photos, files and maintenance.`;

@@ -16,7 +16,7 @@ import { addToDate, getToday } from '@data/values/calendarDate';
 import householdJson from './household.json';
 import type { Household, SampleThing } from './sampleTypes';
 
-export const HOUSEHOLD = householdJson as Household;
+const HOUSEHOLD = householdJson as Household;
 
 function toDate(dayOffset: number | undefined): string | null {
   return dayOffset === undefined

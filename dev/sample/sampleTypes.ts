@@ -30,7 +30,7 @@ export interface SampleThing {
   entries?: SampleEntry[];
 }
 
-export interface SampleEntry {
+interface SampleEntry {
   title: string;
   day: number;
   nextDueDay?: number;

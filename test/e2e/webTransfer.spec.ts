@@ -115,3 +115,15 @@ test('the web app undoes an import', async ({ web }) => {
 
   await expect(getText(web, 'No Things yet')).toBeVisible();
 });
+
+test('the web app offers no export until the whole inventory has loaded', async ({
+  web,
+}) => {
+  await launchWeb(web);
+  await web.route('**/sync/pull*', route => route.abort());
+
+  await web.goto('/settings');
+
+  await expect(getText(web, 'Your Things didn’t load')).toBeVisible();
+  await expect(getControl(web, 'Export ZIP')).toBeHidden();
+});

@@ -4,6 +4,7 @@ import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { Catalog } from '@data/catalog/Catalog';
+import { getThings } from '@data/catalog/getThings';
 import type { ThingSummary } from '@data/catalog/ThingSummary';
 import { useCatalog, useInventory } from '@data/hooks/useInventory';
 import { formatCount } from '@data/values/formatCount';
@@ -12,7 +13,6 @@ import { getDefaultPaper } from '../paper';
 import type { PrintDocument } from '../PrintDocument';
 import {
   EVERYTHING,
-  getThings,
   listScopeOptions,
   listScopeThings,
   toScope,

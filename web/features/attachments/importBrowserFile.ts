@@ -1,7 +1,7 @@
 import { importPdf, importPhoto } from '@data/attachments/importFiles';
-import type { SourceFile } from '@data/files/FileStore';
 import type { Inventory } from '@data/inventory/Inventory';
 import { type AttachmentDraft, MIME_BY_TYPE } from '@data/records/attachment';
+import { toSourceFile } from '@web/files/toSourceFile';
 
 export const PHOTO_TYPES = ['image/*'];
 export const PDF_TYPES = [MIME_BY_TYPE.file];
@@ -11,11 +11,7 @@ export function importBrowserFile(
   inventory: Inventory,
   file: File,
 ): Promise<AttachmentDraft> {
-  const source: SourceFile = {
-    uri: URL.createObjectURL(file),
-    fileName: file.name,
-    bytes: file.size,
-  };
+  const source = toSourceFile(file);
   return file.type === MIME_BY_TYPE.file
     ? importPdf(inventory, source)
     : importPhoto(inventory, source);

@@ -1,3 +1,4 @@
+import { getThings } from '@data/catalog/getThings';
 import type { Inventory } from '@data/inventory/Inventory';
 import { undoChanges } from '@data/inventory/undoChanges';
 import { moveThings } from '@data/things/moveThings';
@@ -14,7 +15,7 @@ export async function moveWithUndo(
     return;
   }
   const { catalog } = inventory;
-  const things = thingIds.flatMap(id => catalog.getThing(id) ?? []);
+  const things = getThings(catalog, thingIds);
   showToast({
     message: describeMove(catalog, things, parentId),
     action: { label: 'Undo', onPress: () => undoChanges(inventory, changes) },

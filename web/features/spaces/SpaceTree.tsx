@@ -1,13 +1,14 @@
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { mdiPlus } from '@mdi/js';
 
-import { useCatalog, useMetadata } from '@data/hooks/useInventory';
+import { useCatalog } from '@data/hooks/useInventory';
 import {
   flattenTree,
   listBranches,
   type TreeRow,
 } from '@data/things/spaceTree';
 import { Button } from '@web/components/Button';
+import { useIsInventoryLoaded } from '@web/features/account/hooks/useIsInventoryLoaded';
 import { useOpenThingEditor } from '@web/features/editor/hooks/useOpenThingEditor';
 import { useListParams } from '@web/features/things/hooks/useListParams';
 import { parseListParams } from '@web/features/things/listParams';
@@ -21,7 +22,7 @@ const MAX_EXPANDED_ROW_COUNT = 24;
 
 export function SpaceTree(): ReactElement {
   const catalog = useCatalog();
-  const isLoaded = useMetadata('lastSyncAt') !== null;
+  const isLoaded = useIsInventoryLoaded();
   const { addThing } = useOpenThingEditor();
   const [{ in: currentId, view, sort, order }] = useListParams();
   const listParams = useMemo(

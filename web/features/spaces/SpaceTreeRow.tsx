@@ -13,7 +13,7 @@ import {
   formatListParams,
   type ListParams,
 } from '@web/features/things/listParams';
-import { useHasRoomForPanel } from '@web/hooks/useHasRoomForPanel';
+import { useIsPanelDocked } from '@web/hooks/useIsPanelDocked';
 import textStyles from '@web/theme/text.module.css';
 
 import styles from './SpaceTree.module.css';
@@ -39,7 +39,7 @@ function Row({
   onExpandedChange,
 }: SpaceTreeRowProps): ReactElement {
   const inventory = useInventory();
-  const pathname = useHasRoomForPanel() ? `/thing/${thing.id}` : '/';
+  const pathname = useIsPanelDocked() ? `/thing/${thing.id}` : '/';
   const dropProps = useThingDrop(thingIds =>
     moveWithUndo(inventory, thingIds, thing.id).catch(showErrorToast),
   );

@@ -25,9 +25,11 @@ export function useThingDrop(
     },
     onDragLeave: () => setIsDropTarget(false),
     onDrop(event) {
-      event.preventDefault();
-      setIsDropTarget(false);
-      onDrop(event.dataTransfer.getData(THINGS_TYPE).split(','));
+      if (event.dataTransfer.types.includes(THINGS_TYPE)) {
+        event.preventDefault();
+        setIsDropTarget(false);
+        onDrop(event.dataTransfer.getData(THINGS_TYPE).split(','));
+      }
     },
   };
 }

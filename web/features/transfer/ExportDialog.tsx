@@ -1,6 +1,7 @@
 import { mdiCheck } from '@mdi/js';
 import type { ReactElement } from 'react';
 
+import { BACKUP_MESSAGES } from '@data/backup/backupMessages';
 import { listContentRows } from '@data/backup/describeBackup';
 import type { BackupExport } from '@data/backup/exportBackup';
 import {
@@ -37,9 +38,9 @@ export function ExportDialog(): ReactElement {
         task={flow}
         confirm={{ label: 'Export backup', onPress: start }}
       >
-        <p>One ZIP file with everything. You can restore it on any device.</p>
+        <p>{BACKUP_MESSAGES.exportIntroduction}</p>
         <RowGroup
-          footer="Includes Recently deleted."
+          footer={BACKUP_MESSAGES.contents}
           items={contents ? listContentRows(contents) : []}
           getRowProps={({ title, value }) => ({ title, children: value })}
         />

@@ -4,6 +4,7 @@ import { Button, FileTrigger } from 'react-aria-components';
 import type { SourceFile } from '@data/files/FileStore';
 import { Icon } from '@web/components/Icon';
 import { useIncomingFiles } from '@web/features/attachments/useIncomingFiles';
+import { toSourceFile } from '@web/files/toSourceFile';
 
 import styles from './Transfer.module.css';
 
@@ -23,11 +24,7 @@ export function FileDropZone({
   function chooseFirst(files: Iterable<File> | null): void {
     const [file] = files ?? [];
     if (file) {
-      onChoose({
-        uri: URL.createObjectURL(file),
-        fileName: file.name,
-        bytes: file.size,
-      });
+      onChoose(toSourceFile(file));
     }
   }
   const isDragging = useIncomingFiles(chooseFirst);

@@ -8,6 +8,7 @@ import {
 } from '@mdi/js';
 import type { ReactElement } from 'react';
 
+import { IMPORT_MESSAGES } from '@data/csv/importMessages';
 import { IMPORT_SOURCES } from '@data/csv/importSources';
 import type { CsvTable } from '@data/csv/parseTable';
 import { useCsvFile, useCsvImport } from '@data/csv/useCsvImport';
@@ -59,7 +60,7 @@ function ImportSteps({
         <EmptyState
           icon={isUndone ? mdiUndo : mdiCheck}
           title={isUndone ? 'Import undone' : 'Import complete'}
-          message={isUndone ? 'Your Things are as they were.' : summary}
+          message={isUndone ? IMPORT_MESSAGES.undone : summary}
         />
       </TransferDialog>
     );
@@ -105,7 +106,7 @@ export function ImportDialog(): ReactElement {
   }
   return (
     <TransferDialog title={TITLE} task={file}>
-      <p>You check the columns and see a preview before anything is added.</p>
+      <p>{IMPORT_MESSAGES.introduction}</p>
       <FileDropZone
         label="Choose a CSV file"
         icon={mdiFileDelimitedOutline}

@@ -11,9 +11,9 @@ import {
   formatCellAddress,
   type ImportPreview,
   listImportCounts,
-  PROBLEMS_NOTE,
 } from '@data/csv/describeImport';
 import type { Draft } from '@data/csv/DraftTree';
+import { IMPORT_MESSAGES } from '@data/csv/importMessages';
 import { Banner } from '@web/components/Banner';
 import { ThingPicture } from '@web/components/Picture';
 import textStyles from '@web/theme/text.module.css';
@@ -58,7 +58,7 @@ export function ImportPreviewLists({
       <RowGroup
         isPaged
         title="Problems"
-        footer={PROBLEMS_NOTE}
+        footer={IMPORT_MESSAGES.problems}
         items={preview.problems}
         getRowProps={problem => ({
           icon: <ColorTile icon={mdiAlertCircleOutline} color="orange" />,

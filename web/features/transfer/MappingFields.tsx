@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { FormatQuestion } from '@data/csv/columns';
 import { describeTable } from '@data/csv/describeImport';
+import { IMPORT_MESSAGES } from '@data/csv/importMessages';
 import type { ColumnMappingState } from '@data/csv/useColumnMapping';
 import type { ValueFormat } from '@data/csv/valueFormats';
 import { Banner } from '@web/components/Banner';
@@ -50,7 +51,7 @@ export function MappingFields({
         {mapping.table.fileName} · {describeTable(mapping.table)}
       </p>
       {!mapping.hasName && (
-        <Banner tone="warning">Choose the column that holds the names.</Banner>
+        <Banner tone="warning">{IMPORT_MESSAGES.nameMissing}</Banner>
       )}
       {mapping.questions.map(question => (
         <QuestionField
@@ -61,7 +62,7 @@ export function MappingFields({
       ))}
       <RowGroup
         title="Import each column as"
-        footer="Locations become spaces and containers. Those you already have are reused."
+        footer={IMPORT_MESSAGES.locations}
         items={mapping.choices}
         getRowProps={({ index, header, example, field, options }) => ({
           title: header,
@@ -82,7 +83,7 @@ export function MappingFields({
       {mapping.usesCurrency && (
         <Select
           label="Currency"
-          description="For amounts that don’t name a currency."
+          description={IMPORT_MESSAGES.currency}
           options={CURRENCY_OPTIONS}
           value={mapping.currency}
           onChange={mapping.setCurrency}

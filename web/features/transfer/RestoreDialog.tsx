@@ -9,10 +9,10 @@ import {
 } from '@mdi/js';
 import type { ReactElement } from 'react';
 
+import { BACKUP_MESSAGES } from '@data/backup/backupMessages';
 import {
   describeBackup,
-  MERGE_NOTE,
-  OUTCOME_LOOKS,
+  OUTCOME_APPEARANCES,
   summarizeRestore,
 } from '@data/backup/describeBackup';
 import {
@@ -58,10 +58,10 @@ function RestoreSummary({
           icon: (
             <ColorTile
               icon={OUTCOME_ICONS[outcome]}
-              color={OUTCOME_LOOKS[outcome].color}
+              color={OUTCOME_APPEARANCES[outcome].color}
             />
           ),
-          title: OUTCOME_LOOKS[outcome].title,
+          title: OUTCOME_APPEARANCES[outcome].title,
           description: (
             <>
               <div>{counts}</div>
@@ -83,17 +83,14 @@ export function RestoreDialog(): ReactElement {
   if (!preview) {
     return (
       <TransferDialog title={TITLE} task={flow}>
-        <p>
-          Choose a ZIP file that Holdall exported. You see what it holds before
-          anything changes.
-        </p>
+        <p>{BACKUP_MESSAGES.restoreIntroduction}</p>
         <FileDropZone
           label="Choose a backup"
           icon={mdiFolderZipOutline}
           extensions={['.zip']}
           onChoose={flow.open}
         />
-        <p className={textStyles.caption}>{MERGE_NOTE}</p>
+        <p className={textStyles.caption}>{BACKUP_MESSAGES.merge}</p>
       </TransferDialog>
     );
   }
@@ -127,12 +124,12 @@ export function RestoreDialog(): ReactElement {
         >
           {isRestored
             ? 'Keep this tab open until it shows Synced.'
-            : 'You already have everything in this backup.'}
+            : BACKUP_MESSAGES.unchanged}
         </Banner>
       )}
       <RestoreSummary
         plan={plan}
-        footer={canRestore ? MERGE_NOTE : undefined}
+        footer={canRestore ? BACKUP_MESSAGES.merge : undefined}
       />
     </TransferDialog>
   );

@@ -4,7 +4,7 @@ import { useServices } from '@app/services/useServices';
 import { findAddress } from '@data/api/geocode';
 import type { GeoPoint } from '@data/records/thing';
 
-export type CaptureStatus = 'idle' | 'locating' | 'denied' | 'failed';
+type CaptureStatus = 'idle' | 'locating' | 'denied' | 'failed';
 
 interface PositionCapture {
   status: CaptureStatus;

@@ -12,6 +12,7 @@ import {
   useAttachmentDrafts,
 } from '@data/hooks/useAttachmentDrafts';
 import { useInventory } from '@data/hooks/useInventory';
+import { describeEntryDeletion } from '@data/maintenance/describeMaintenance';
 import type { EntryDraft } from '@data/maintenance/entryDraft';
 import { deleteEntry, saveEntry } from '@data/maintenance/entryRepository';
 import { type EntryForm, useEntryForm } from '@data/maintenance/useEntryForm';
@@ -68,11 +69,7 @@ export function useEntryEditor(draft: EntryDraft): EntryEditor {
 
   const remove = useAction(async () => {
     const choice = await dialogs.showActionSheet({
-      title: `Delete “${initialFields.title}”?`,
-      message:
-        draft.attachments.length > 0
-          ? 'Its photos and files are deleted too. This can’t be undone.'
-          : 'This can’t be undone.',
+      ...describeEntryDeletion(draft),
       actions: [{ id: 'delete', label: 'Delete', isDestructive: true }],
     });
     if (choice === 'delete') {

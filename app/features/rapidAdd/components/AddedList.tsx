@@ -6,6 +6,7 @@ import { Text } from '@app/components/Text';
 import { ThingPicture } from '@app/components/ThingPicture';
 import { useAnnouncement } from '@app/hooks/useAnnouncement';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
+import { getThings } from '@data/catalog/getThings';
 import { SPACING } from '@data/design/tokens';
 import { useCatalog } from '@data/hooks/useInventory';
 
@@ -13,7 +14,7 @@ import { useCatalog } from '@data/hooks/useInventory';
 export function AddedList({ thingIds }: { thingIds: string[] }): ReactElement {
   const catalog = useCatalog();
   const navigation = useAppNavigation();
-  const things = thingIds.flatMap(id => catalog.getThing(id) ?? []);
+  const things = getThings(catalog, thingIds);
   useAnnouncement(
     things[0] && `Added ${things[0].name}. ${things.length} so far.`,
   );

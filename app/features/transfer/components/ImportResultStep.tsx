@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '@app/components/EmptyState';
 import { useAnnouncement } from '@app/hooks/useAnnouncement';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
+import { IMPORT_MESSAGES } from '@data/csv/importMessages';
 import type { CsvImportFlow, ImportResult } from '@data/csv/useCsvImport';
 
 import { TransferScreen } from './TransferScreen';
@@ -34,7 +35,7 @@ export function ImportResultStep({
       <EmptyState
         icon={isUndone ? 'undo' : 'check'}
         title={title}
-        message={isUndone ? 'Your Things are as they were.' : summary}
+        message={isUndone ? IMPORT_MESSAGES.undone : summary}
       />
     </TransferScreen>
   );

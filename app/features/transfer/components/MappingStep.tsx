@@ -4,6 +4,7 @@ import { Banner } from '@app/components/Banner';
 import { ListGroup } from '@app/components/list/ListGroup';
 import { useOpenForResult } from '@app/navigation/results';
 import { describeTable } from '@data/csv/describeImport';
+import { IMPORT_MESSAGES } from '@data/csv/importMessages';
 import type { CsvImportFlow } from '@data/csv/useCsvImport';
 
 import { ColumnRow } from './ColumnRow';
@@ -52,7 +53,7 @@ export function MappingStep({
           isAlert
           tone="warning"
           icon="alert-outline"
-          message="Choose the column that holds the names."
+          message={IMPORT_MESSAGES.nameMissing}
         />
       )}
       {mapping.questions.map(question => (
@@ -64,7 +65,7 @@ export function MappingStep({
       ))}
       <ListGroup
         header="Import each column as"
-        footer="Locations become spaces and containers. Those you already have are reused."
+        footer={IMPORT_MESSAGES.locations}
       >
         {mapping.choices.map(choice => (
           <ColumnRow
@@ -74,7 +75,7 @@ export function MappingStep({
           />
         ))}
       </ListGroup>
-      <ListGroup footer="For amounts that don’t name a currency.">
+      <ListGroup footer={IMPORT_MESSAGES.currency}>
         {mapping.usesCurrency && (
           <ListGroup.LinkRow
             title="Currency"

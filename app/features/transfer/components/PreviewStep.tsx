@@ -8,9 +8,9 @@ import {
   describeUnchanged,
   formatCellAddress,
   type ImportPreview,
-  PROBLEMS_NOTE,
 } from '@data/csv/describeImport';
 import type { Draft } from '@data/csv/DraftTree';
+import { IMPORT_MESSAGES } from '@data/csv/importMessages';
 import type { CsvImportFlow } from '@data/csv/useCsvImport';
 import { getThingAppearance } from '@data/design/thingIcons';
 
@@ -61,7 +61,7 @@ export function PreviewStep({ flow, preview }: PreviewStepProps): ReactElement {
       )}
       <PagedGroup
         header="Problems"
-        footer={PROBLEMS_NOTE}
+        footer={IMPORT_MESSAGES.problems}
         items={preview.problems}
         getRowProps={problem => ({
           overline: formatCellAddress(problem),

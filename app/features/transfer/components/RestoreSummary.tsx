@@ -3,7 +3,10 @@ import type { ReactElement } from 'react';
 import { IconTile } from '@app/components/IconTile';
 import { ListGroup, type ListGroupProps } from '@app/components/list/ListGroup';
 import { Text } from '@app/components/Text';
-import { OUTCOME_LOOKS, summarizeRestore } from '@data/backup/describeBackup';
+import {
+  OUTCOME_APPEARANCES,
+  summarizeRestore,
+} from '@data/backup/describeBackup';
 import type { RestorePlan } from '@data/backup/planRestore';
 
 import { MissingFilesGroup } from './MissingFilesGroup';
@@ -19,7 +22,7 @@ export function RestoreSummary({
     <>
       <ListGroup {...groupProps}>
         {summarizeRestore(plan).map(({ outcome, counts, thingNames }) => {
-          const { title, icon, color } = OUTCOME_LOOKS[outcome];
+          const { title, icon, color } = OUTCOME_APPEARANCES[outcome];
           return (
             <ListGroup.Row
               key={outcome}

@@ -5,6 +5,7 @@ import { ListGroup } from '@app/components/list/ListGroup';
 import { useAction } from '@app/hooks/useAction';
 import { useUpdatePreferences } from '@app/redux/hooks';
 import { useServices } from '@app/services/useServices';
+import { BACKUP_MESSAGES } from '@data/backup/backupMessages';
 import { listContentRows } from '@data/backup/describeBackup';
 import type { BackupExport } from '@data/backup/exportBackup';
 import {
@@ -30,7 +31,7 @@ function ExportOverview(): ReactElement {
         icon="tray-arrow-up"
         color="purple"
         title="Keep a backup"
-        message="One ZIP file with everything. You can restore it on any device."
+        message={BACKUP_MESSAGES.exportIntroduction}
       />
       {isGuest && (
         <Banner
@@ -40,7 +41,7 @@ function ExportOverview(): ReactElement {
           message="Save the backup somewhere else, such as a computer or a cloud drive."
         />
       )}
-      <ListGroup header="In the backup" footer="Includes Recently deleted.">
+      <ListGroup header="In the backup" footer={BACKUP_MESSAGES.contents}>
         {contents &&
           listContentRows(contents).map(row => (
             <ListGroup.Row key={row.title} {...row} />

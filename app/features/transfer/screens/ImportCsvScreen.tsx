@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { IconTile } from '@app/components/IconTile';
 import { ListGroup } from '@app/components/list/ListGroup';
 import { usePreferences } from '@app/redux/hooks';
+import { IMPORT_MESSAGES } from '@data/csv/importMessages';
 import { IMPORT_SOURCES } from '@data/csv/importSources';
 import type { CsvTable } from '@data/csv/parseTable';
 import { useCsvFile, useCsvImport } from '@data/csv/useCsvImport';
@@ -53,7 +54,7 @@ export function ImportCsvScreen(): ReactElement {
         icon="table-arrow-left"
         color="green"
         title="Bring your list"
-        message="You check the columns and see a preview before anything is added."
+        message={IMPORT_MESSAGES.introduction}
       />
       <ListGroup header="Works with">
         {IMPORT_SOURCES.map(({ title, hint, icon, color }) => (

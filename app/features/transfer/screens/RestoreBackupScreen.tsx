@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { Banner } from '@app/components/Banner';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useServices } from '@app/services/useServices';
-import { describeBackup, MERGE_NOTE } from '@data/backup/describeBackup';
+import { BACKUP_MESSAGES } from '@data/backup/backupMessages';
+import { describeBackup } from '@data/backup/describeBackup';
 import { hasChanges } from '@data/backup/planRestore';
 import { useRestore } from '@data/backup/useRestore';
 
@@ -40,12 +41,12 @@ export function RestoreBackupScreen({
           icon="backup-restore"
           color="teal"
           title="Bring your Things back"
-          message="Choose a ZIP file that Holdall exported. You see what it holds before anything changes."
+          message={BACKUP_MESSAGES.restoreIntroduction}
         />
         <Banner
           tone="accent"
           icon="shield-check-outline"
-          message={MERGE_NOTE}
+          message={BACKUP_MESSAGES.merge}
         />
       </TransferScreen>
     );
@@ -97,13 +98,13 @@ export function RestoreBackupScreen({
           tone="accent"
           icon="check-circle-outline"
           title="Nothing to restore"
-          message="You already have everything in this backup."
+          message={BACKUP_MESSAGES.unchanged}
         />
       )}
       <RestoreSummary
         plan={preview.plan}
         header="In this backup"
-        footer={MERGE_NOTE}
+        footer={BACKUP_MESSAGES.merge}
       />
     </TransferScreen>
   );

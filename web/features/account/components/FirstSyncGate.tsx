@@ -5,7 +5,9 @@ import { useSyncClient, useSyncState } from '@data/sync/useSync';
 import { ErrorState } from '@web/components/ErrorState';
 import { LoadingState } from '@web/components/LoadingState';
 
-/** Wraps a state that says a record is absent, which is only known once every record has arrived. */
+import { useIsInventoryLoaded } from '../hooks/useIsInventoryLoaded';
+
+/** Wraps what is only right once every record has arrived, such as an empty state or an export. */
 export function FirstSyncGate({
   children,
 }: {
@@ -13,8 +15,8 @@ export function FirstSyncGate({
 }): ReactNode {
   const client = useSyncClient();
   const { status, errorMessage } = useSyncState(state => state);
-  const isComplete = useSyncState(state => state.lastSyncAt !== null);
-  if (isComplete) {
+  const isLoaded = useIsInventoryLoaded();
+  if (isLoaded) {
     return children;
   }
   return status === 'offline' || status === 'error' ? (

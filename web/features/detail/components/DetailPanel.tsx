@@ -9,7 +9,7 @@ import { Button } from '@web/components/Button';
 import { Drawer } from '@web/components/dialog/Drawer';
 import { ErrorState } from '@web/components/ErrorState';
 import { FirstSyncGate } from '@web/features/account/components/FirstSyncGate';
-import { useHasRoomForPanel } from '@web/hooks/useHasRoomForPanel';
+import { useIsPanelDocked } from '@web/hooks/useIsPanelDocked';
 import { useThingPath } from '@web/hooks/useThingPath';
 
 import styles from './DetailPanel.module.css';
@@ -53,12 +53,12 @@ export function DetailPanel(): ReactElement | null {
   const thingId = useParams().thingId?.toLowerCase();
   const navigate = useNavigate();
   const getThingPath = useThingPath();
-  const hasRoom = useHasRoomForPanel();
+  const isDocked = useIsPanelDocked();
   if (!thingId) {
     return null;
   }
 
-  function close(): void {
+  function closePanel(): void {
     // The focus returns to the Thing's row, rather than to the top of the page.
     document.querySelector<HTMLElement>(`main a[aria-current=true]`)?.focus();
     void navigate(getThingPath(null));
@@ -70,12 +70,12 @@ export function DetailPanel(): ReactElement | null {
         icon={mdiClose}
         aria-label="Close details"
         className={styles.close}
-        onPress={close}
+        onPress={closePanel}
       />
-      <PanelContent thingId={thingId} onClose={close} />
+      <PanelContent thingId={thingId} onClose={closePanel} />
     </div>
   );
-  return hasRoom ? (
+  return isDocked ? (
     <section
       aria-label={LABEL}
       className={styles.panel}
@@ -84,14 +84,14 @@ export function DetailPanel(): ReactElement | null {
           event.key === 'Escape' &&
           event.currentTarget.contains(event.target as Node)
         ) {
-          close();
+          closePanel();
         }
       }}
     >
       {content}
     </section>
   ) : (
-    <Drawer label={LABEL} edge="right" onClose={close}>
+    <Drawer label={LABEL} edge="right" onClose={closePanel}>
       {content}
     </Drawer>
   );

@@ -11,6 +11,8 @@ import { useInventory } from '@data/hooks/useInventory';
 import { formatCount } from '@data/values/formatCount';
 import { Dialog } from '@web/components/dialog/Dialog';
 import { Select } from '@web/components/form/Select';
+import { FirstSyncGate } from '@web/features/account/components/FirstSyncGate';
+import { useIsInventoryLoaded } from '@web/features/account/hooks/useIsInventoryLoaded';
 
 import { LINK_DOMAIN } from '../linkDomain';
 import { printDocument } from '../printDocument';
@@ -23,6 +25,7 @@ export function ContentsSheetDialog({
 }): ReactElement {
   const { locale } = useInventory();
   const [paper, setPaper] = useState(getDefaultPaper(locale));
+  const isLoaded = useIsInventoryLoaded();
   const sheet = useContentsSheet(thingId, paper, LINK_DOMAIN);
   const { mutate, isPending, error } = useMutation({
     mutationFn: printDocument,
@@ -35,12 +38,17 @@ export function ContentsSheetDialog({
       error={error}
       confirm={
         sheet
-          ? { label: 'Print', onPress: () => mutate(sheet), isPending }
+          ? {
+              label: 'Print',
+              onPress: () => mutate(sheet),
+              isPending,
+              isDisabled: !isLoaded,
+            }
           : undefined
       }
     >
       {sheet ? (
-        <>
+        <FirstSyncGate>
           <Select<PaperName>
             label="Paper"
             options={PAPER_OPTIONS}
@@ -51,7 +59,7 @@ export function ContentsSheetDialog({
             document={sheet}
             caption={formatCount(sheet.pages.length, 'page')}
           />
-        </>
+        </FirstSyncGate>
       ) : (
         <p>This Thing was deleted.</p>
       )}

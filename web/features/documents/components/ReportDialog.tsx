@@ -13,6 +13,8 @@ import { FieldRow } from '@web/components/form/Field';
 import { TextField } from '@web/components/form/TextField';
 import { LoadingState } from '@web/components/LoadingState';
 import { Meter } from '@web/components/Meter';
+import { FirstSyncGate } from '@web/features/account/components/FirstSyncGate';
+import { useIsInventoryLoaded } from '@web/features/account/hooks/useIsInventoryLoaded';
 
 import { printDocument } from '../printDocument';
 import { ReportSummary } from './ReportSummary';
@@ -22,6 +24,7 @@ export function ReportDialog(initialScope: DocumentScope): ReactElement {
   const openDialog = useOpenDialog();
   const { form, scopeOptions, report, progress, build } =
     useReportForm(initialScope);
+  const isLoaded = useIsInventoryLoaded();
   const hasItems = Boolean(report.data?.items.length);
 
   async function printReport(): Promise<void> {
@@ -52,40 +55,50 @@ export function ReportDialog(initialScope: DocumentScope): ReactElement {
           label: 'Print or save PDF',
           onPress: () => mutate(),
           isPending,
-          isDisabled: !hasItems,
+          isDisabled: !isLoaded || !hasItems,
         }}
       >
-        {progress !== null && (
-          <Meter label="Adding photos…" value={progress} maxValue={1} />
-        )}
-        {scopeOptions.length > 1 && (
-          <SelectField name="scope" label="Report on" options={scopeOptions} />
-        )}
-        {report.isPending && <LoadingState message="Reading your Things" />}
-        {report.data && !hasItems && (
-          <p>
-            Nothing to report. Add Things with their photos and values first.
-          </p>
-        )}
-        {report.data && hasItems && (
-          <>
-            <ReportSummary report={report.data} />
-            <FieldRow>
-              <TextField
-                name="ownerName"
-                label="Policyholder"
-                placeholder="Optional"
-                autoComplete="name"
-              />
-              <TextField
-                name="reference"
-                label="Policy or claim number"
-                placeholder="Optional"
-              />
-              <SelectField name="paper" label="Paper" options={PAPER_OPTIONS} />
-            </FieldRow>
-          </>
-        )}
+        <FirstSyncGate>
+          {progress !== null && (
+            <Meter label="Adding photos…" value={progress} maxValue={1} />
+          )}
+          {scopeOptions.length > 1 && (
+            <SelectField
+              name="scope"
+              label="Report on"
+              options={scopeOptions}
+            />
+          )}
+          {report.isPending && <LoadingState message="Reading your Things" />}
+          {report.data && !hasItems && (
+            <p>
+              Nothing to report. Add Things with their photos and values first.
+            </p>
+          )}
+          {report.data && hasItems && (
+            <>
+              <ReportSummary report={report.data} />
+              <FieldRow>
+                <TextField
+                  name="ownerName"
+                  label="Policyholder"
+                  placeholder="Optional"
+                  autoComplete="name"
+                />
+                <TextField
+                  name="reference"
+                  label="Policy or claim number"
+                  placeholder="Optional"
+                />
+                <SelectField
+                  name="paper"
+                  label="Paper"
+                  options={PAPER_OPTIONS}
+                />
+              </FieldRow>
+            </>
+          )}
+        </FirstSyncGate>
       </Dialog>
     </FormProvider>
   );

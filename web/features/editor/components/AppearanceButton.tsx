@@ -43,7 +43,7 @@ function AppearanceDialog({
   const [color, setColor] = useState(initialAppearance.color);
   const [query, setQuery] = useState('');
 
-  function confirm(): void {
+  function confirmAppearance(): void {
     onDone({ icon, color });
     close();
   }
@@ -51,7 +51,7 @@ function AppearanceDialog({
   return (
     <Dialog
       title="Icon and color"
-      confirm={{ label: 'Done', onPress: confirm }}
+      confirm={{ label: 'Done', onPress: confirmAppearance }}
     >
       <RadioGroup
         aria-label="Color"

@@ -3,7 +3,7 @@ import { Controller, FormProvider, useWatch } from 'react-hook-form';
 
 import { ThingLimitError } from '@data/errors';
 import { useAvailableThingCount } from '@data/hooks/useAvailableThingCount';
-import { KIND_LABELS, THING_KINDS } from '@data/records/thing';
+import { KIND_OPTIONS } from '@data/things/kindOptions';
 import type { ThingDraft } from '@data/things/thingDraft';
 import { Button } from '@web/components/Button';
 import { Dialog } from '@web/components/dialog/Dialog';
@@ -27,11 +27,6 @@ import { ParentField } from './ParentField';
 import { PositionField } from './PositionField';
 import styles from './ThingEditor.module.css';
 import { ThingLimitBanner } from './ThingLimitBanner';
-
-const KIND_OPTIONS = THING_KINDS.map(kind => ({
-  value: kind,
-  label: KIND_LABELS[kind],
-}));
 
 export function ThingEditorDialog({
   title,

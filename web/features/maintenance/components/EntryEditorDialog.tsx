@@ -5,6 +5,7 @@ import { v4 as createUuid } from 'uuid';
 
 import { useAttachmentDrafts } from '@data/hooks/useAttachmentDrafts';
 import { useInventory } from '@data/hooks/useInventory';
+import { describeEntryDeletion } from '@data/maintenance/describeMaintenance';
 import type { EntryDraft } from '@data/maintenance/entryDraft';
 import { deleteEntry, saveEntry } from '@data/maintenance/entryRepository';
 import { useEntryForm } from '@data/maintenance/useEntryForm';
@@ -59,8 +60,7 @@ export function EntryEditorDialog({
   function askToDelete(): void {
     openDialog(
       <ConfirmDialog
-        title={`Delete “${draft.fields.title}”?`}
-        message="Its photos and files are deleted too. This can’t be undone."
+        {...describeEntryDeletion(draft)}
         confirmLabel="Delete"
         onConfirm={() => deleteEntry(inventory, id).then(close)}
       />,

@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { useInventory } from '@data/hooks/useInventory';
 import { usePagedItems } from '@data/hooks/usePagedItems';
 import { useDeletedThings } from '@data/hooks/useThingQueries';
-import { LIMITS } from '@data/records/limits';
 import type { Thing } from '@data/records/thing';
 import {
   countDaysUntilPurge,
   purgeThings,
   restoreThing,
 } from '@data/things/deletedThings';
+import { RETENTION_MESSAGE } from '@data/things/describeDeletion';
 import { describeThings } from '@data/things/describeThing';
 import { describePurge } from '@data/things/thingNotices';
 import { formatCount } from '@data/values/formatCount';
@@ -24,15 +24,13 @@ import { MoreRow, Section, SectionRow } from '@web/components/Section';
 import { showErrorToast, showToast } from '@web/components/toast/showToast';
 import { FirstSyncGate } from '@web/features/account/components/FirstSyncGate';
 
-const RETENTION_MESSAGE = `Deleted Things stay here for ${LIMITS.retentionDays} days, with their photos and history.`;
-
 export function DeletedThingsPage(): ReactElement {
   const inventory = useInventory();
   const openDialog = useOpenDialog();
   const { data: things = [], isSuccess } = useDeletedThings();
   const page = usePagedItems(things);
 
-  async function restore(thing: Thing): Promise<void> {
+  async function restoreWithToast(thing: Thing): Promise<void> {
     await restoreThing(inventory, thing.id);
     showToast({ message: `Restored ${describeThings([thing])}` });
   }
@@ -90,7 +88,7 @@ export function DeletedThingsPage(): ReactElement {
               <Button
                 variant="tonal"
                 aria-label={`Restore ${thing.name}`}
-                onPress={() => restore(thing).catch(showErrorToast)}
+                onPress={() => restoreWithToast(thing).catch(showErrorToast)}
               >
                 Restore
               </Button>

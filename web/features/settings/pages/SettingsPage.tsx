@@ -15,6 +15,7 @@ import { Page } from '@web/components/page/Page';
 import { Section, SectionRow } from '@web/components/Section';
 import { AccountSection } from '@web/features/account/components/AccountSection';
 import { DeleteAccountDialog } from '@web/features/account/components/DeleteAccountDialog';
+import { FirstSyncGate } from '@web/features/account/components/FirstSyncGate';
 import { DocumentsSection } from '@web/features/documents/components/DocumentsSection';
 import { TransferSettings } from '@web/features/transfer/TransferSettings';
 
@@ -28,8 +29,10 @@ export function SettingsPage(): ReactElement {
   return (
     <Page title="Settings">
       <AccountSection />
-      <TransferSettings />
-      <DocumentsSection />
+      <FirstSyncGate>
+        <TransferSettings />
+        <DocumentsSection />
+      </FirstSyncGate>
       <Section title="Storage">
         <SectionRow
           icon={mdiTrashCanOutline}

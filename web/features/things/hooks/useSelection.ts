@@ -1,5 +1,6 @@
 import { useMemo, useRef, useState } from 'react';
 
+import { getThings } from '@data/catalog/getThings';
 import type { ThingSummary } from '@data/catalog/ThingSummary';
 import { useCatalog } from '@data/hooks/useInventory';
 
@@ -17,10 +18,7 @@ export function useSelection(listedThings: readonly ThingSummary[]): Selection {
   const catalog = useCatalog();
   const [ids, setIds] = useState<ReadonlySet<string>>(new Set());
   const anchorId = useRef<string>(null);
-  const things = useMemo(
-    () => [...ids].flatMap(id => catalog.getThing(id) ?? []),
-    [ids, catalog],
-  );
+  const things = useMemo(() => getThings(catalog, ids), [ids, catalog]);
 
   function setSelected(
     changedThings: readonly ThingSummary[],
