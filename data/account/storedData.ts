@@ -9,7 +9,7 @@ const LARGEST_FILE_COUNT = 50;
 const IS_CLOUD_ONLY =
   'hasFile = 0 AND remoteKey IS NOT NULL AND deletedAt IS NULL';
 
-export interface FileTotal {
+interface FileTotal {
   count: number;
   bytes: number;
 }

@@ -5,7 +5,7 @@ import type { UploadPart } from '@data/files/FileStore';
 import { convertRequestError, OfflineError } from './ApiError';
 import type { Account, ApiSchemas } from './types';
 
-export const REQUEST_TIMEOUT_MS = 30_000;
+const REQUEST_TIMEOUT_MS = 30_000;
 
 export interface ApiOptions {
   /** The server's absolute address, without a trailing slash. */

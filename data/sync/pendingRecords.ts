@@ -43,7 +43,7 @@ export function countBlockedThings({ database }: Inventory): Promise<number> {
   );
 }
 
-async function hasRoomForThings(inventory: Inventory): Promise<boolean> {
+async function isBelowThingLimit(inventory: Inventory): Promise<boolean> {
   const { catalog, database, metadata } = inventory;
   if (metadata.thingLimit === null) {
     return true;
@@ -61,7 +61,7 @@ export async function listSendableRecords(
   inventory: Inventory,
 ): Promise<RecordKey[]> {
   const { catalog, database } = inventory;
-  const hasRoom = await hasRoomForThings(inventory);
+  const isBelowLimit = await isBelowThingLimit(inventory);
   const selects = RECORD_TABLES.map(
     tableName => `
       SELECT '${tableName}' AS tableName, id,
@@ -69,7 +69,7 @@ export async function listSendableRecords(
       FROM ${tableName} AS pending
       WHERE isPending = 1 AND (
         syncProblem IS NULL OR syncProblem = 'deleted'
-        OR (syncProblem = 'thingLimit' AND ${Number(hasRoom)})
+        OR (syncProblem = 'thingLimit' AND ${Number(isBelowLimit)})
         OR (syncProblem = 'parentUnknown' AND ${HAS_ACKNOWLEDGED_PARENTS[tableName]}))`,
   );
   const rows = await database.query<RecordKey & { collection: Collection }>(

@@ -1,3 +1,5 @@
+import keyBy from 'lodash/keyBy';
+
 import type { ApiSchemas } from '@data/api/types';
 import { isUnsyncedEdit } from '@data/sync/pendingRecords';
 
@@ -37,6 +39,9 @@ export class EditLedger {
   /** The ids of the record, the entry and the Thing that a stored marker belongs to. */
   private readonly ownerIdsByStoredMarker = new Map<string, unknown[]>();
 
+  /** The writes that were acknowledged before the last restore and not pushed since. */
+  private unsentWriteIds = new Set<string>();
+
   createMarker() {
     this.markerCount += 1;
     return `marker-${String(this.markerCount).padStart(3, '0')}`;
@@ -65,6 +70,7 @@ export class EditLedger {
   ) {
     const { things = [], entries = [], attachments = [] } = request;
     for (const record of [...things, ...entries, ...attachments]) {
+      this.unsentWriteIds.delete(record.writeId);
       const result = results.find(({ id }) => id === record.id);
       if (result?.version && !result.tombstone) {
         const { id, thingId, maintenanceId } = record as Record<
@@ -101,28 +107,17 @@ export class EditLedger {
     );
   }
 
-  /**
-   * A restore takes what only the server had, such as a conflict that no device pulled.
-   * A second restore before an acknowledged edit was sent again leaves it to the later stamp.
-   */
+  /** A restore takes what only the server had, such as a conflict that no device pulled. */
   recordRestore(devices: DeviceSnapshot[], server: ServerSnapshot) {
-    const records = devices.flatMap(device => [
-      ...device.things,
-      ...device.entries,
-    ]);
     const deviceMarkers = findMarkers(devices);
     const pulledMarkers = findMarkers(devices.map(device => device.conflicts));
     const conflictMarkers = findMarkers(server.conflicts);
-    const acknowledgedMarkers = findMarkers(
-      records.filter(record => !isUnsyncedEdit(record)),
-    );
-    const serverMarkers = findMarkers(server);
     this.release(
       marker =>
         !deviceMarkers.has(marker) ||
-        (conflictMarkers.has(marker) && !pulledMarkers.has(marker)) ||
-        (acknowledgedMarkers.has(marker) && !serverMarkers.has(marker)),
+        (conflictMarkers.has(marker) && !pulledMarkers.has(marker)),
     );
+    this.recordRepeatedRestore(devices, server);
   }
 
   listLostMarkers(devices: DeviceSnapshot[]) {
@@ -133,6 +128,31 @@ export class EditLedger {
       })),
     );
     return [...this.expectedMarkers].filter(marker => !keptMarkers.has(marker));
+  }
+
+  /**
+   * An acknowledged write that was not sent again since the previous restore, and the
+   * server's other write of that record, are left to the later stamp.
+   */
+  private recordRepeatedRestore(
+    devices: DeviceSnapshot[],
+    server: ServerSnapshot,
+  ) {
+    const acknowledged = devices
+      .flatMap(device => [...device.things, ...device.entries])
+      .filter(record => !isUnsyncedEdit(record));
+    const storedById = keyBy([...server.things, ...server.entries], 'id');
+    const rivalMarkers = findMarkers(
+      acknowledged
+        .filter(
+          ({ id, writeId }) =>
+            this.unsentWriteIds.has(writeId) &&
+            storedById[id]?.writeId !== writeId,
+        )
+        .map(record => [record, storedById[record.id]]),
+    );
+    this.release(marker => rivalMarkers.has(marker));
+    this.unsentWriteIds = new Set(acknowledged.map(record => record.writeId));
   }
 
   private release(isReleased: (marker: string) => boolean) {
