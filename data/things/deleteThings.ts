@@ -7,7 +7,7 @@ import { canContain } from './hierarchy';
 /** Where the children of a deleted Thing go. */
 export type ChildDestination = 'parent' | 'topLevel';
 
-export async function stageThingDeletions(
+async function stageThingDeletions(
   { catalog, database }: Inventory,
   transaction: Transaction,
   ids: string[],

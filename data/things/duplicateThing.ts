@@ -1,6 +1,8 @@
 import { v4 as createUuid } from 'uuid';
 
 import { discardDrafts } from '@data/attachments/importFiles';
+import { StorageFullError, UserError } from '@data/errors';
+import type { DownloadAttachment } from '@data/hooks/useAttachmentUri';
 import type { Inventory } from '@data/inventory/Inventory';
 import type { AttachmentDraft } from '@data/records/attachment';
 import { getStoredName, getThumbnailName } from '@data/records/attachment';
@@ -19,23 +21,31 @@ export function createDuplicateFields(thing: ThingFields): ThingFields {
   };
 }
 
-/** Returns the photos whose files are on this device, with the cover first. */
-export function listCopyablePhotos(
-  photos: AttachmentDraft[],
-  coverPhotoId: string | null,
-): AttachmentDraft[] {
-  const storedPhotos = photos.filter(photo => photo.hasFile);
-  return [
-    ...storedPhotos.filter(photo => photo.id === coverPhotoId),
-    ...storedPhotos.filter(photo => photo.id !== coverPhotoId),
-  ];
+/** Rejects with a UserError when `photo` cannot be downloaded now. */
+async function downloadPhoto(
+  photo: AttachmentDraft,
+  download: DownloadAttachment | null,
+): Promise<void> {
+  const error = new UserError(
+    'Some photos aren’t on this device and couldn’t be downloaded, so the copy won’t have them.',
+  );
+  if (!download || !photo.remoteKey) {
+    throw error;
+  }
+  await download(photo, 'original').catch((cause: unknown) => {
+    throw cause instanceof StorageFullError ? cause : error;
+  });
 }
 
 /** Copies a photo's files under a new id. The draft is saved with its editor. */
 export async function copyPhoto(
   inventory: Inventory,
   photo: AttachmentDraft,
+  download: DownloadAttachment | null,
 ): Promise<AttachmentDraft> {
+  if (!photo.hasFile) {
+    await downloadPhoto(photo, download);
+  }
   const { type, bytes, fileName, hasThumbnail } = photo;
   const copy = {
     id: createUuid(),

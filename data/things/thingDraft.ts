@@ -4,7 +4,8 @@ import type { AttachmentDraft } from '@data/records/attachment';
 import type { ThingFields } from '@data/records/thing';
 
 import { lookUpThing } from './deletedThings';
-import { createDuplicateFields, listCopyablePhotos } from './duplicateThing';
+import { createDuplicateFields } from './duplicateThing';
+import { selectPhotos } from './thingPhotos';
 
 /** What an editor starts from. */
 export interface ThingDraft {
@@ -33,7 +34,11 @@ export async function readThingDraft(
   return isDuplicate
     ? {
         fields: createDuplicateFields(thing),
-        photosToCopy: listCopyablePhotos(photos, thing.coverPhotoId),
+        photosToCopy: selectPhotos(
+          photos,
+          null,
+          thing.coverPhotoId ?? undefined,
+        ),
       }
     : {
         fields: thing,

@@ -17,10 +17,11 @@ import { useCloseDialog } from '@web/components/dialog/useDialog';
 import { EmptyState } from '@web/components/EmptyState';
 import { useDefaultCurrency } from '@web/hooks/useDefaultCurrency';
 
+import { ColorTile } from './ColorTile';
 import { FileDropZone } from './FileDropZone';
 import { ImportPreviewLists } from './ImportPreviewLists';
 import { MappingFields } from './MappingFields';
-import { ColorTile, RowGroup } from './RowGroup';
+import { RowGroup } from './RowGroup';
 import { TransferDialog } from './TransferDialog';
 
 const TITLE = 'Import a spreadsheet';

@@ -18,8 +18,9 @@ import { Banner } from '@web/components/Banner';
 import { ThingPicture } from '@web/components/Picture';
 import textStyles from '@web/theme/text.module.css';
 
+import { ColorTile } from './ColorTile';
 import { LimitBanner } from './LimitBanner';
-import { ColorTile, RowGroup, type RowProps } from './RowGroup';
+import { RowGroup, type RowProps } from './RowGroup';
 import styles from './Transfer.module.css';
 
 export function ImportPreviewLists({

@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import type { MissingFile } from '@data/backup/exportBackup';
 import { formatCount } from '@data/values/formatCount';
 
-import { ColorTile, RowGroup } from './RowGroup';
+import { ColorTile } from './ColorTile';
+import { RowGroup } from './RowGroup';
 
 export function MissingFiles({
   files,

@@ -25,10 +25,11 @@ import { useInventory } from '@data/hooks/useInventory';
 import { Banner } from '@web/components/Banner';
 import textStyles from '@web/theme/text.module.css';
 
+import { ColorTile } from './ColorTile';
 import { FileDropZone } from './FileDropZone';
 import { LimitBanner } from './LimitBanner';
 import { MissingFiles } from './MissingFiles';
-import { ColorTile, RowGroup } from './RowGroup';
+import { RowGroup } from './RowGroup';
 import { TransferDialog } from './TransferDialog';
 import { useArchiver } from './useArchiver';
 

@@ -1,8 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 
 import { usePagedItems } from '@data/hooks/usePagedItems';
-import type { ThingColor } from '@data/records/thing';
-import { Icon } from '@web/components/Icon';
 import { MoreRow, SectionRow } from '@web/components/Section';
 
 import styles from './Transfer.module.css';
@@ -41,25 +39,5 @@ export function RowGroup<Item>({
       </div>
       {footer && <p className={styles.note}>{footer}</p>}
     </section>
-  );
-}
-
-export function ColorTile({
-  icon,
-  color,
-}: {
-  icon: string;
-  color: ThingColor;
-}): ReactElement {
-  return (
-    <span
-      className={styles.tile}
-      style={{
-        background: `var(--${color}-tile)`,
-        color: `var(--${color}-glyph)`,
-      }}
-    >
-      <Icon path={icon} size={20} />
-    </span>
   );
 }

@@ -10,7 +10,7 @@ import type { ContentsCheck } from './useContentsCheck';
 
 const MAX_LISTED_NAMES = 8;
 
-function formatNames(things: ThingSummary[]): string {
+function formatNameLines(things: ThingSummary[]): string {
   const names = things.slice(0, MAX_LISTED_NAMES).map(({ name }) => name);
   const unlistedCount = things.length - names.length;
   return [
@@ -35,7 +35,7 @@ export function useFinishCheck({
     } else {
       const choice = await dialogs.showAlert({
         title: `${formatCount(missing.length, 'Thing is', 'Things are')} missing`,
-        message: formatNames(missing),
+        message: formatNameLines(missing),
         actions: [{ id: 'finish', label: 'Finish' }],
         dismissLabel: 'Keep checking',
       });

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { UseFormReturn } from 'react-hook-form';
@@ -8,14 +8,12 @@ import { v4 as createUuid } from 'uuid';
 import type { Action } from '@app/hooks/useAction';
 import { useAction } from '@app/hooks/useAction';
 import { useDiscardConfirmation } from '@app/hooks/useDiscardConfirmation';
-import { useLatestCallback } from '@app/hooks/useLatestCallback';
 import type { ThingLimitError } from '@data/errors';
 import { ValidationError } from '@data/errors';
 import type { AttachmentDrafts } from '@data/hooks/useAttachmentDrafts';
 import { useAttachmentDrafts } from '@data/hooks/useAttachmentDrafts';
 import { useInventory } from '@data/hooks/useInventory';
 import type { ThingFields } from '@data/records/thing';
-import { copyPhoto } from '@data/things/duplicateThing';
 import { saveThing } from '@data/things/saveThing';
 import type { ThingDraft } from '@data/things/thingDraft';
 import type { ThingFormValues } from '@data/things/thingForm';
@@ -23,6 +21,7 @@ import {
   createThingFormSchema,
   toThingFormValues,
 } from '@data/things/thingForm';
+import { useCopyPhotos } from '@data/things/useCopyPhotos';
 
 import { useThingLimitGuard } from './useThingLimitGuard';
 
@@ -61,12 +60,7 @@ export function useThingEditor({
     form.formState.isDirty || attachments.hasChanges,
   );
 
-  const importSources = useLatestCallback(attachments.importSources);
-  useEffect(() => {
-    if (photosToCopy) {
-      void importSources(photosToCopy, copyPhoto);
-    }
-  }, [photosToCopy, importSources]);
+  useCopyPhotos(photosToCopy, attachments);
 
   async function saveFields(fields: ThingFields): Promise<void> {
     Keyboard.dismiss();

@@ -13,6 +13,7 @@ import { useAction } from '@app/hooks/useAction';
 import { useDiscardConfirmation } from '@app/hooks/useDiscardConfirmation';
 import type { ScreenProps } from '@app/navigation/routes';
 import { usePreferences } from '@app/redux/hooks';
+import { useAvailableThingCount } from '@data/hooks/useAvailableThingCount';
 import { useInventory, useThingUsage } from '@data/hooks/useInventory';
 import { createThingFields } from '@data/records/thing';
 import { nameListSchema, parseNameList } from '@data/things/nameList';
@@ -29,7 +30,7 @@ export function AddFromListScreen({
   const { parentId } = route.params;
   const inventory = useInventory();
   const { currency } = usePreferences();
-  const { thingCount, thingLimit } = useThingUsage();
+  const { thingLimit } = useThingUsage();
   const showToast = useToast();
   const form = useForm({
     resolver: zodResolver(formSchema),
@@ -40,7 +41,7 @@ export function AddFromListScreen({
   ).length;
   const { writeWithinLimit } = useThingLimitGuard();
   const { allowRemoval } = useDiscardConfirmation(nameCount > 0);
-  const availableCount = (thingLimit ?? Infinity) - thingCount;
+  const availableCount = useAvailableThingCount();
   const path = inventory.catalog.formatPath(parentId);
 
   async function addNames(names: string[], addedCount: number): Promise<void> {
@@ -71,7 +72,7 @@ export function AddFromListScreen({
   };
 
   const limitBanner = form.formState.isSubmitted &&
-    nameCount > Math.max(availableCount, 0) && (
+    nameCount > availableCount && (
       <Banner
         isAlert
         tone="warning"

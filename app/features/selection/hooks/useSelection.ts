@@ -4,6 +4,7 @@ import { useFocusEffect } from '@react-navigation/native';
 
 import { useServices } from '@app/services/useServices';
 import { useTheme } from '@app/theme/useTheme';
+import { getThings } from '@data/catalog/getThings';
 import type { ThingSummary } from '@data/catalog/ThingSummary';
 import { useCatalog } from '@data/hooks/useInventory';
 
@@ -44,9 +45,7 @@ export function useSelection(): Selection {
   return useMemo(
     () => ({
       isActive,
-      things: [...(selectedIds ?? [])].flatMap(
-        id => catalog.getThing(id) ?? [],
-      ),
+      things: getThings(catalog, selectedIds ?? []),
       hasThing: id => selectedIds?.has(id) ?? false,
       select: ids => setSelectedIds(new Set(ids)),
       toggle(id) {

@@ -12,10 +12,10 @@ import { Screen } from '@app/components/screen/Screen';
 import { SPACING } from '@data/design/tokens';
 import { useDeletedThings } from '@data/hooks/useThingQueries';
 import { LIMITS } from '@data/records/limits';
+import { useDeletedThingPhotos } from '@data/things/useDeletedThingPhotos';
 
 import { DeletedThingRow } from '../components/DeletedThingRow';
 import { useDeletedThingActions } from '../hooks/useDeletedThingActions';
-import { useDeletedThingPhotos } from '../hooks/useDeletedThingPhotos';
 
 const EXPLANATION = `Deleted Things stay here for ${LIMITS.retentionDays} days, with their photos, files and maintenance.`;
 

@@ -11,7 +11,7 @@ import { Banner } from '@web/components/Banner';
 import { Dialog } from '@web/components/dialog/Dialog';
 import { Checkbox } from '@web/components/form/Checkbox';
 
-import { useRestart } from '../hooks/useSignOut';
+import { useRestart } from '../hooks/useRestart';
 
 export function DeleteAccountDialog(): ReactElement {
   const client = useSyncClient();

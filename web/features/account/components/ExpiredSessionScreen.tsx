@@ -8,7 +8,7 @@ import { useHasOpenDialog } from '@web/components/dialog/useDialog';
 import { StandalonePage } from '@web/components/page/StandalonePage';
 import { showErrorToast } from '@web/components/toast/showToast';
 
-import { useRestart } from '../hooks/useSignOut';
+import { useRestart } from '../hooks/useRestart';
 import { useUnsavedCount } from '../hooks/useUnsavedCount';
 import styles from './SignIn.module.css';
 import { SignInForm } from './SignInForm';

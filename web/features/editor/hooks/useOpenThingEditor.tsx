@@ -1,12 +1,9 @@
-import { listAttachments } from '@data/attachments/attachmentRepository';
 import { UserError } from '@data/errors';
 import { useInventory } from '@data/hooks/useInventory';
 import { createThingFields, type ThingKind } from '@data/records/thing';
-import { useSyncClient } from '@data/sync/useSync';
 import { readThingDraft } from '@data/things/thingDraft';
-import { selectPhotos } from '@data/things/thingPhotos';
 import { useOpenDialog } from '@web/components/dialog/useDialog';
-import { showErrorToast, showToast } from '@web/components/toast/showToast';
+import { showErrorToast } from '@web/components/toast/showToast';
 import { useDefaultCurrency } from '@web/hooks/useDefaultCurrency';
 
 import { ThingEditorDialog } from '../components/ThingEditorDialog';
@@ -20,7 +17,6 @@ interface ThingEditorOpeners {
 /** An editor gets a snapshot, so a change that syncs later cannot replace what the user has typed. */
 export function useOpenThingEditor(): ThingEditorOpeners {
   const inventory = useInventory();
-  const client = useSyncClient();
   const currency = useDefaultCurrency();
   const openDialog = useOpenDialog();
 
@@ -40,25 +36,6 @@ export function useOpenThingEditor(): ThingEditorOpeners {
     openDialog(<ThingEditorDialog title={title} draft={draft} />);
   }
 
-  /** Only a photo whose file is in this tab can be copied. */
-  async function downloadPhotos(thingId: string): Promise<void> {
-    const photos = selectPhotos(
-      await listAttachments(inventory.database, thingId),
-      null,
-    );
-    const results = await Promise.allSettled(
-      photos
-        .filter(photo => !photo.hasFile)
-        .map(photo => client.downloadFile(photo, 'original')),
-    );
-    if (results.some(({ status }) => status === 'rejected')) {
-      showToast({
-        message:
-          'Some photos couldn’t be downloaded, so the copy won’t have them.',
-      });
-    }
-  }
-
   return {
     addThing({ kind = 'item', parentId }) {
       const parent = parentId
@@ -74,8 +51,6 @@ export function useOpenThingEditor(): ThingEditorOpeners {
     editThing: thingId =>
       openStoredThing('Edit Thing', thingId, false).catch(showErrorToast),
     duplicateThing: thingId =>
-      downloadPhotos(thingId)
-        .then(() => openStoredThing('Duplicate Thing', thingId, true))
-        .catch(showErrorToast),
+      openStoredThing('Duplicate Thing', thingId, true).catch(showErrorToast),
   };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useForm, type UseFormReturn } from 'react-hook-form';
@@ -11,7 +11,6 @@ import {
 } from '@data/hooks/useAttachmentDrafts';
 import { useInventory } from '@data/hooks/useInventory';
 import type { ThingFields } from '@data/records/thing';
-import { copyPhoto } from '@data/things/duplicateThing';
 import { saveThing } from '@data/things/saveThing';
 import type { ThingDraft } from '@data/things/thingDraft';
 import {
@@ -19,6 +18,7 @@ import {
   type ThingFormValues,
   toThingFormValues,
 } from '@data/things/thingForm';
+import { useCopyPhotos } from '@data/things/useCopyPhotos';
 import { useCloseDialog } from '@web/components/dialog/useDialog';
 import { useThingPath } from '@web/hooks/useThingPath';
 
@@ -36,7 +36,7 @@ interface ThingEditor {
 export function useThingEditor({
   fields: initialFields,
   stored,
-  photosToCopy = [],
+  photosToCopy,
 }: ThingDraft): ThingEditor {
   const inventory = useInventory();
   const navigate = useNavigate();
@@ -51,12 +51,7 @@ export function useThingEditor({
   });
   const attachments = useAttachmentDrafts(stored?.photos ?? []);
 
-  const copyPhotos = useEffectEvent(() =>
-    attachments.importSources(photosToCopy, copyPhoto),
-  );
-  useEffect(() => {
-    void copyPhotos();
-  }, []);
+  useCopyPhotos(photosToCopy, attachments);
 
   const { mutate, isPending, error } = useMutation({
     mutationFn: (fields: ThingFields) =>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useInventory } from '@data/hooks/useInventory';
 import { usePagedItems } from '@data/hooks/usePagedItems';
 import { useDeletedThings } from '@data/hooks/useThingQueries';
+import type { Attachment } from '@data/records/attachment';
 import type { Thing } from '@data/records/thing';
 import {
   countDaysUntilPurge,
@@ -13,6 +14,8 @@ import {
 import { RETENTION_MESSAGE } from '@data/things/describeDeletion';
 import { describeThings } from '@data/things/describeThing';
 import { describePurge } from '@data/things/thingNotices';
+import { selectPhotos } from '@data/things/thingPhotos';
+import { useDeletedThingPhotos } from '@data/things/useDeletedThingPhotos';
 import { formatCount } from '@data/values/formatCount';
 import { Button } from '@web/components/Button';
 import { ConfirmDialog } from '@web/components/dialog/ConfirmDialog';
@@ -28,7 +31,18 @@ export function DeletedThingsPage(): ReactElement {
   const inventory = useInventory();
   const openDialog = useOpenDialog();
   const { data: things = [], isSuccess } = useDeletedThings();
+  const photosByThingId = useDeletedThingPhotos();
   const page = usePagedItems(things);
+
+  function findCover({ id, coverPhotoId }: Thing): Attachment | null {
+    return (
+      selectPhotos(
+        photosByThingId?.[id] ?? [],
+        null,
+        coverPhotoId ?? undefined,
+      )[0] ?? null
+    );
+  }
 
   async function restoreWithToast(thing: Thing): Promise<void> {
     await restoreThing(inventory, thing.id);
@@ -80,7 +94,10 @@ export function DeletedThingsPage(): ReactElement {
             <SectionRow
               key={thing.id}
               icon={
-                <ThingPicture thing={{ ...thing, cover: null }} size={40} />
+                <ThingPicture
+                  thing={{ ...thing, cover: findCover(thing) }}
+                  size={40}
+                />
               }
               title={thing.name}
               description={`${formatCount(countDaysUntilPurge(thing.deletedAt ?? thing.updatedAt), 'day')} left`}
