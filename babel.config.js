@@ -1,3 +1,10 @@
+/** Only the photo viewer uses these packages, which have hundreds of modules. */
+const LAZY_PACKAGES_IN_TESTS = [
+  'react-native-gesture-handler',
+  'react-native-reanimated',
+  'react-native-worklets',
+];
+
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
@@ -18,6 +25,17 @@ module.exports = {
     // Must be last.
     'react-native-worklets/plugin',
   ],
-  // Jest runs CommonJS, which has no import().
-  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+  env: {
+    test: {
+      presets: [
+        [
+          'module:@react-native/babel-preset',
+          // Loads them on first use, as Metro's inline requires do on a phone.
+          { lazyImportExportTransform: LAZY_PACKAGES_IN_TESTS },
+        ],
+      ],
+      // Jest runs CommonJS, which has no import().
+      plugins: ['@babel/plugin-transform-dynamic-import'],
+    },
+  },
 };

@@ -1,6 +1,10 @@
+/** Published with Flow types or JSX that only React Native's Babel preset compiles. */
+const BABEL_PACKAGES = ['react-native', '@react-native'];
+
+/** Published as ES modules, which Jest cannot load. */
 const ES_MODULE_PACKAGES = [
-  '(jest-)?react-native[^/]*',
-  '@react-native[^/]*',
+  'react-native-[^/]+',
+  '@react-native-[^/]+',
   '@react-navigation',
   '@exodus',
   '@reduxjs',
@@ -12,9 +16,18 @@ const ES_MODULE_PACKAGES = [
 
 const common = {
   modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/.local/'],
+  // Reading a global through Jest's sandbox is slow, and React reads these for every element.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
   transformIgnorePatterns: [
-    `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
+    `node_modules/(?!(${[...BABEL_PACKAGES, ...ES_MODULE_PACKAGES].join('|')})/)`,
   ],
+};
+
+/** The first matching pattern applies. */
+const transform = {
+  [`node_modules/(${ES_MODULE_PACKAGES.join('|')})/.+\\.js$`]:
+    '<rootDir>/test/support/esbuildTransformer.js',
+  '\\.(js|ts|tsx)$': 'babel-jest',
 };
 
 /** Runs the app's screen tests with one platform's React Native modules. */
@@ -23,6 +36,7 @@ function createScreenProject(platform) {
     ...common,
     displayName: platform,
     preset: '@react-native/jest-preset',
+    transform,
     haste: {
       defaultPlatform: platform,
       platforms: ['android', 'ios', 'native'],
@@ -43,11 +57,14 @@ function createScreenProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   projects: [
     {
       ...common,
       displayName: 'data',
       testEnvironment: 'node',
+      transform,
       testMatch: ['<rootDir>/{data,dev,scripts,test,web}/**/*.test.{ts,tsx}'],
     },
     {

@@ -12,3 +12,6 @@ Dimensions.set({ window: display, screen: display });
 beforeEach(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
+
+// React's development build captures a stack for every element. Jest raises the limit to 100.
+Error.stackTraceLimit = 10;
