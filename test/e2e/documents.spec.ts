@@ -101,6 +101,8 @@ test('workflow 4: a contents sheet lists a box and carries its code', async ({
 test('workflow 5: the report shows what is missing, then prints totals, photos and receipts', async ({
   page,
 }) => {
+  // The sample's purchase dates are offsets from today.
+  await page.clock.install({ time: new Date('2027-01-10T12:00') });
   await launchPhone(page, { sample: true });
   await tapTab(page, 'Settings');
   await tap(page, /^Insurance report/);
