@@ -6,16 +6,17 @@ import { type DeviceOptions, TestDevice } from './TestDevice';
 
 /** Starts one server for the calling test file, and closes each test's devices after it. */
 export function setUpServer() {
-  let server: RunningServer;
+  let startup: Promise<RunningServer>;
   let devApi: DevApi;
   const devices: TestDevice[] = [];
 
   beforeAll(async () => {
-    server = await startServer();
-    devApi = new DevApi(server.url);
+    startup = startServer();
+    devApi = new DevApi((await startup).url);
   });
   afterEach(() => Promise.all(devices.splice(0).map(device => device.close())));
-  afterAll(() => server.stop());
+  // Also stops a server that outlasted the timeout of beforeAll, which would keep Jest alive.
+  afterAll(async () => (await startup).stop());
 
   async function createDevice(options?: DeviceOptions) {
     const device = await TestDevice.create(devApi, options);
