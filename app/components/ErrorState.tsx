@@ -23,7 +23,7 @@ export function ErrorState({
       iconColor="danger"
       title={title}
       message={getErrorMessage(error)}
-      action={{ label: 'Retry', onPress: onRetry }}
+      action={{ label: 'Try again', onPress: onRetry }}
     />
   );
 }

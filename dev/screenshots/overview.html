@@ -27,8 +27,8 @@
   }
   .window {
     top: 68px;
-    right: 68px;
-    width: 1180px;
+    left: 68px;
+    width: 1080px;
     padding-top: 34px;
     border-radius: 16px;
     background: #e2e1db;
@@ -55,6 +55,6 @@
   }
 </style>
 <div class="window"><img alt="Web app" /></div>
-<div class="phone" style="left: 68px"><img alt="Things" /></div>
-<div class="phone" style="left: 374px"><img alt="Detail" /></div>
-<div class="phone" style="left: 680px"><img alt="Maintenance" /></div>
+<div class="phone" style="left: 890px"><img alt="Things" /></div>
+<div class="phone" style="left: 1192px"><img alt="Detail" /></div>
+<div class="phone" style="left: 1494px"><img alt="Maintenance" /></div>

@@ -3,23 +3,22 @@ import path from 'node:path';
 import type { Browser } from '@playwright/test';
 import sharp from 'sharp';
 
-import { getSampleThingId } from '../sample/addHousehold';
 import { captureFlow, getScreenshotPath } from './captureFlow';
-import { goBack, launchSample, openRoute, signIn, tapTab } from './phoneSteps';
+import { goBack, launchSample, openThing, signIn, tapTab } from './phoneSteps';
 import type { Flow, Platform } from './Scene';
 import { createAccount, tap } from './steps';
 import { getBaseVariant } from './variants';
 import { launchWeb } from './webSteps';
 
 const OVERVIEW_PATH = path.join(__dirname, '../../docs/images/overview.jpg');
-const VIEWPORT = { width: 1800, height: 1060 };
+const VIEWPORT = { width: 1848, height: 900 };
 
 const PHONE_FLOW: Flow = [
   { name: 'things', steps: [launchSample, createAccount(), signIn] },
   {
     name: 'detail',
     steps: [
-      openRoute('ThingDetail', { thingId: getSampleThingId('Film camera') }),
+      openThing('Film camera'),
     ],
   },
   { name: 'maintenance', steps: [goBack, tapTab('Maintenance')] },
@@ -30,7 +29,7 @@ const WEB_FLOW: Flow = [
     name: 'web',
     steps: [
       launchWeb({ email: 'sam@example.com', hasHousehold: true }),
-      tap('Violin', 'link'),
+      tap('Cards', 'radio'),
     ],
   },
 ];

@@ -43,7 +43,7 @@ export function Phone({
         platform={platform}
         colorScheme={colorScheme}
       />
-      <SystemBars platform={platform} />
+      <SystemBars platform={platform} colorScheme={colorScheme} />
     </SafeAreaInsetsContext>
   );
 }

@@ -1,6 +1,8 @@
 import { mdiBattery80, mdiSignalCellular3, mdiWifiStrength4 } from '@mdi/js';
 import type { ReactElement } from 'react';
 
+import { COLORS, type ColorScheme } from '@data/design/tokens';
+
 import { SAFE_AREA_INSETS } from './insets';
 import { useBarStyle } from './statusBar';
 
@@ -9,8 +11,10 @@ const ICON_PATHS = [mdiSignalCellular3, mdiWifiStrength4, mdiBattery80];
 /** The status bar, in the style that the app asks for, and the home indicator. */
 export function SystemBars({
   platform,
+  colorScheme,
 }: {
   platform: 'ios' | 'android';
+  colorScheme: ColorScheme;
 }): ReactElement {
   const color = useBarStyle() === 'light-content' ? 'white' : 'black';
   return (
@@ -26,7 +30,7 @@ export function SystemBars({
           </svg>
         ))}
       </div>
-      <div className="home-indicator" />
+      <div className="home-indicator" style={{ background: COLORS[colorScheme].text }} />
     </div>
   );
 }

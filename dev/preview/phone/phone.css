@@ -80,9 +80,6 @@ div:has(+ input[role='switch']) {
   width: 134px;
   height: 5px;
   border-radius: 3px;
-  /* Black over light content and white over dark content. */
-  backdrop-filter: blur(24px) grayscale(1) brightness(0.9) invert(1)
-    contrast(100);
 }
 
 .scene,

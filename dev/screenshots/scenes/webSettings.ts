@@ -1,6 +1,6 @@
 import { getSampleThingId } from '../../sample/addHousehold';
 import type { Flow } from '../Scene';
-import { chooseMenuItem, getFixturePath,pickFile, tap } from '../steps';
+import { chooseMenuItem, getFixturePath,pickFile, tap, waitForText } from '../steps';
 import { launchWeb, pressEscape,visitSignedIn } from '../webSteps';
 import { AMBIGUOUS_CSV } from './inputs';
 
@@ -14,7 +14,7 @@ export const WEB_SETTINGS_FLOWS: Flow[] = [
       steps: [
         pressEscape,
         tap('Restore ZIP'),
-        pickFile('Choose a backup', getFixturePath('version1/backup.zip')),
+        pickFile('Choose a backup', getFixturePath('version1/backup.zip')), waitForText('New'),
       ],
     },
     {

@@ -1,10 +1,13 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { ListGroup } from '@app/components/list/ListGroup';
 import { useAction } from '@app/hooks/useAction';
+import { useAnnouncement } from '@app/hooks/useAnnouncement';
 import { useServices } from '@app/services/useServices';
 import { useToday } from '@data/hooks/useToday';
 import { describeInstant } from '@data/sync/describeSync';
+import { SYNC_STATUS_LABELS } from '@data/sync/syncSlice';
 import { useSyncClient, useSyncState } from '@data/sync/useSync';
 import { formatCount } from '@data/values/formatCount';
 
@@ -18,6 +21,7 @@ export function SyncGroup(): ReactElement {
     state => state,
   );
   const syncNow = useAction(() => client.syncNow());
+  useAnnouncement(useIsFocused() ? SYNC_STATUS_LABELS[status] : null);
   const offlineMessage =
     unsyncedCount > 0
       ? `${formatCount(unsyncedCount, 'change')} will sync when you’re back online.`

@@ -7,6 +7,7 @@ import { IconButton } from '@app/components/IconButton';
 import { ListGroup } from '@app/components/list/ListGroup';
 import { LoadingState } from '@app/components/LoadingState';
 import { Screen } from '@app/components/screen/Screen';
+import { useTheme } from '@app/theme/useTheme';
 import { useCatalog } from '@data/hooks/useInventory';
 import { useSession } from '@data/sync/useSync';
 import { useLargestFiles, useStoredData } from '@data/sync/useSyncQueries';
@@ -18,6 +19,7 @@ import { useFreeUpSpace } from '../hooks/useFreeUpSpace';
 
 export function FreeUpSpaceScreen(): ReactElement {
   const { account } = useSession();
+  const { isLargeText } = useTheme();
   const catalog = useCatalog();
   const { data: files, error, refetch } = useLargestFiles();
   const deletedBytes = useStoredData().data?.recentlyDeletedFiles.bytes ?? 0;
@@ -56,7 +58,7 @@ export function FreeUpSpaceScreen(): ReactElement {
             subtitle={`${formatBytes(file.bytes)} · ${file.fileName}`}
             numberOfLines={1}
             style={styles.fileRow}
-            leading={<AttachmentThumbnail attachment={file} />}
+            leading={!isLargeText && <AttachmentThumbnail attachment={file} />}
             trailing={
               <IconButton
                 icon="trash-can-outline"

@@ -27,7 +27,7 @@ export function PdfViewerScreen({
           iconColor="gray"
           title="Not on this device"
           message="Holdall downloads this file when you’re online and signed in, once the device that added it has synced."
-          action={{ label: 'Retry', onPress: retry }}
+          action={{ label: 'Try again', onPress: retry }}
         />
       )}
     </ModalScreen>

@@ -76,7 +76,7 @@ export function MaintenanceSection({
         )}
         {isError && (
           <ListGroup.ActionRow
-            title="Couldn’t load the log. Retry"
+            title="Couldn’t load the log. Try again"
             icon="refresh"
             onPress={refetch}
           />

@@ -63,7 +63,7 @@ export function Viewfinder({
       {hasFailed && (
         <CameraNotice
           message="The camera stopped working."
-          action={{ label: 'Retry', onPress: () => setHasFailed(false) }}
+          action={{ label: 'Try again', onPress: () => setHasFailed(false) }}
         />
       )}
       {access === 'granted' && !hasFailed && (
