@@ -1,5 +1,5 @@
-import type { StatusBarProps } from 'react-native';
 import type { ReactElement } from 'react';
+import type { StatusBarProps } from 'react-native';
 
 import { useServices } from '@app/services/useServices';
 

@@ -17,9 +17,7 @@ const PHONE_FLOW: Flow = [
   { name: 'things', steps: [launchSample, createAccount(), signIn] },
   {
     name: 'detail',
-    steps: [
-      openThing('Film camera'),
-    ],
+    steps: [openThing('Film camera')],
   },
   { name: 'maintenance', steps: [goBack, tapTab('Maintenance')] },
 ];

@@ -102,7 +102,7 @@ export function StackHeader({
             role="heading"
             variant="navigation"
             numberOfLines={1}
-            style={options.headerTitleStyle}
+            style={[styles.titleText, options.headerTitleStyle]}
           >
             {headerTitle ?? title}
           </Text>
@@ -132,6 +132,7 @@ const styles = StyleSheet.create({
   side: { flexDirection: 'row', alignItems: 'center' },
   iosSide: { flexGrow: 1, flexBasis: 0, minWidth: 'auto' },
   right: { justifyContent: 'flex-end' },
+  titleText: { lineHeight: 30 },
   iosTitle: { flexShrink: 1 },
   androidTitle: { flex: 1 },
   iosBack: {

@@ -30,7 +30,10 @@ export function SystemBars({
           </svg>
         ))}
       </div>
-      <div className="home-indicator" style={{ background: COLORS[colorScheme].text }} />
+      <div
+        className="home-indicator"
+        style={{ background: COLORS[colorScheme].text }}
+      />
     </div>
   );
 }

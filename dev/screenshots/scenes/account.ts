@@ -142,7 +142,7 @@ export const ACCOUNT_FLOWS: Flow[] = [
         openRoute('SignIn'),
         requestCode,
         enterCode,
-        waitForText('Syncing'),
+        waitForText('Loading your Things…'),
       ],
     },
     {

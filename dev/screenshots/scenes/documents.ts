@@ -1,7 +1,7 @@
 import { getSampleThingId } from '../../sample/addHousehold';
-import { goBack,launch, launchSample, openRoute } from '../phoneSteps';
+import { goBack, launch, launchSample, openRoute } from '../phoneSteps';
 import type { Flow } from '../Scene';
-import { tap,waitForText } from '../steps';
+import { tap, waitForText } from '../steps';
 
 export const DOCUMENT_FLOWS: Flow[] = [
   [

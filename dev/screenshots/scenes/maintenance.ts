@@ -1,6 +1,6 @@
-import { launch, launchSample, openThing,tapTab } from '../phoneSteps';
+import { launch, launchSample, openThing, tapTab } from '../phoneSteps';
 import type { Flow } from '../Scene';
-import { fill, pickFile,tap, tapText } from '../steps';
+import { fill, pickFile, tap, tapText } from '../steps';
 import { PDF_FILE } from './inputs';
 
 export const MAINTENANCE_FLOWS: Flow[] = [

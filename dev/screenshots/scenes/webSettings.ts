@@ -1,7 +1,13 @@
 import { getSampleThingId } from '../../sample/addHousehold';
 import type { Flow } from '../Scene';
-import { chooseMenuItem, getFixturePath,pickFile, tap, waitForText } from '../steps';
-import { launchWeb, pressEscape,visitSignedIn } from '../webSteps';
+import {
+  chooseMenuItem,
+  getFixturePath,
+  pickFile,
+  tap,
+  waitForText,
+} from '../steps';
+import { launchWeb, pressEscape, visitSignedIn } from '../webSteps';
 import { AMBIGUOUS_CSV } from './inputs';
 
 export const WEB_SETTINGS_FLOWS: Flow[] = [
@@ -14,7 +20,8 @@ export const WEB_SETTINGS_FLOWS: Flow[] = [
       steps: [
         pressEscape,
         tap('Restore ZIP'),
-        pickFile('Choose a backup', getFixturePath('version1/backup.zip')), waitForText('New'),
+        pickFile('Choose a backup', getFixturePath('version1/backup.zip')),
+        waitForText('New'),
       ],
     },
     {

@@ -1,7 +1,7 @@
 import { getSampleThingId } from '../../sample/addHousehold';
 import type { Flow } from '../Scene';
 import { chooseMenuItem, fill, search, tap, waitForText } from '../steps';
-import { launchWeb, pressEscape,visitSignedIn } from '../webSteps';
+import { launchWeb, pressEscape, visitSignedIn } from '../webSteps';
 
 export const WEB_THING_FLOWS: Flow[] = [
   [

@@ -4,6 +4,7 @@ import { ListGroup } from '@app/components/list/ListGroup';
 import { TextLink } from '@app/components/TextLink';
 import { useAction } from '@app/hooks/useAction';
 import { useServices } from '@app/services/useServices';
+import { useTheme } from '@app/theme/useTheme';
 import { useSyncClient } from '@data/sync/useSync';
 
 import { useLocalDataCheck } from '../hooks/useLocalDataCheck';
@@ -11,6 +12,7 @@ import { DownloadProgress } from './DownloadProgress';
 
 export function SignOutGroup({ email }: { email: string }): ReactElement {
   const { dialogs } = useServices();
+  const { isLargeText } = useTheme();
   const client = useSyncClient();
   const { confirmKeep, confirmWipe, download } = useLocalDataCheck();
 
@@ -30,6 +32,18 @@ export function SignOutGroup({ email }: { email: string }): ReactElement {
 
   if (download) {
     return <DownloadProgress download={download} />;
+  }
+  if (isLargeText) {
+    return (
+      <ListGroup>
+        <ListGroup.Row title={email} />
+        <ListGroup.Row
+          title="Sign out"
+          titleColor="danger"
+          onPress={signOut.run}
+        />
+      </ListGroup>
+    );
   }
   return (
     <ListGroup>

@@ -47,6 +47,8 @@ export function ThingRow({
   );
   const isNarrow = useIsNarrow();
   const isCheckbox = isChecked !== undefined;
+  // Large text leaves room for either the picture or a trailing control.
+  const hasPicture = !isLargeText || !(isCheckbox || trailing);
   const lineCount = isLargeText ? 2 : 1;
   const badge = hasOverdueEntry ? (
     <Badge label="Overdue" tone="danger" />
@@ -56,7 +58,7 @@ export function ThingRow({
 
   const content = (
     <>
-      <ThingPicture thing={thing} size={48} />
+      {hasPicture && <ThingPicture thing={thing} size={48} />}
       <View style={styles.body}>
         <Separator inset={0} />
         <View style={styles.text}>

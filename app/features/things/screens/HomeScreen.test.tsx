@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { updateSyncState } from '@data/sync/syncSlice';
 import { deleteThings } from '@data/things/deleteThings';
 import { addToDate, getToday } from '@data/values/calendarDate';
 import { createGarage } from '@test/support/garage';
@@ -29,6 +30,17 @@ test('an empty inventory offers to add a Thing', async () => {
   await press('Add a Thing');
 
   expect(navigation.getCurrentRoute()?.name).toBe('ThingEditor');
+});
+
+test('an account is not called empty during its first sync', async () => {
+  const { store } = await renderApp();
+
+  act(() => {
+    store.dispatch(updateSyncState({ status: 'syncing', lastSyncAt: null }));
+  });
+
+  expect(screen.getByText('Loading your Things…')).toBeOnTheScreen();
+  expect(screen.queryByText('No Things yet')).toBeNull();
 });
 
 test('shows the plan usage only while the plan has a limit', async () => {

@@ -21,9 +21,10 @@ export function FilterMenu<Value extends string>({
 }: FilterMenuProps<Value>): ReactElement {
   const { Menu } = useServices().views;
   const selected = options.find(option => option.value === value);
+  const chipLabel = selected ? `${label}: ${selected.label}` : label;
   return (
     <Menu
-      accessibilityLabel={selected ? `${label}: ${selected.label}` : label}
+      accessibilityLabel={chipLabel}
       actions={[{ value: null, label: anyLabel }, ...options].map(option => ({
         id: option.value ?? 'any',
         label: option.label,
@@ -31,11 +32,7 @@ export function FilterMenu<Value extends string>({
         onSelect: () => onChange(option.value),
       }))}
     >
-      <Chip
-        hasDropdown
-        label={selected?.label ?? label}
-        isSelected={selected !== undefined}
-      />
+      <Chip hasDropdown label={chipLabel} isSelected={selected !== undefined} />
     </Menu>
   );
 }

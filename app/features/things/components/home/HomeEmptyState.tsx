@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@app/components/EmptyState';
+import { LoadingState } from '@app/components/LoadingState';
 import { Logomark } from '@app/components/Logomark';
 import { useThingUsage } from '@data/hooks/useInventory';
+import { useSyncState } from '@data/sync/useSync';
 
 import type { HomeFilterState } from '../../hooks/useHomeFilter';
 import { EmptyIllustration } from '../EmptyIllustration';
@@ -18,6 +20,12 @@ export function HomeEmptyState({
   onAdd,
 }: HomeEmptyStateProps): ReactElement {
   const { thingCount } = useThingUsage();
+  const isFirstSyncRunning = useSyncState(
+    state => state.status === 'syncing' && state.lastSyncAt === null,
+  );
+  if (thingCount === 0 && isFirstSyncRunning) {
+    return <LoadingState message="Loading your Things…" />;
+  }
   if (thingCount === 0) {
     return (
       <EmptyState

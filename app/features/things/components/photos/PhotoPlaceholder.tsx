@@ -25,11 +25,12 @@ export function PhotoPlaceholder({
           <Text
             color="textSecondary"
             align="center"
-            maxFontSizeMultiplier={1.4}
+            variant="navigation"
+            weight="400"
           >
             This photo isn’t on this device yet.
           </Text>
-          <Text variant="cardName" color="accent">
+          <Text variant="navigation" color="accent">
             Try again
           </Text>
         </Touchable>
