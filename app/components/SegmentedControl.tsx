@@ -10,7 +10,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface Segment<Value> {
+interface Segment<Value> {
   value: Value;
   label: string;
   /** Replaces the visible label. */

@@ -3,14 +3,9 @@ import { useController } from 'react-hook-form';
 
 import { FieldError } from '@app/components/form/FieldError';
 import { SegmentedControl } from '@app/components/SegmentedControl';
-import { KIND_LABELS, THING_KINDS } from '@data/records/thing';
+import { KIND_OPTIONS } from '@data/things/kindOptions';
 
 import type { SectionProps } from '../SectionProps';
-
-const SEGMENTS = THING_KINDS.map(kind => ({
-  value: kind,
-  label: KIND_LABELS[kind],
-}));
 
 export function KindField({ control }: SectionProps): ReactElement {
   const { field, fieldState } = useController({ control, name: 'kind' });
@@ -18,7 +13,7 @@ export function KindField({ control }: SectionProps): ReactElement {
     <>
       <SegmentedControl
         label="Kind"
-        segments={SEGMENTS}
+        segments={KIND_OPTIONS}
         value={field.value}
         onChange={field.onChange}
       />

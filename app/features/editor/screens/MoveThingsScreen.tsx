@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useToast } from '@app/components/toast/useToast';
 import { useReturnResult } from '@app/navigation/results';
 import type { ScreenProps } from '@app/navigation/routes';
+import { getThings } from '@data/catalog/getThings';
 import { useInventory } from '@data/hooks/useInventory';
 import { undoChanges } from '@data/inventory/undoChanges';
 import { describeThings } from '@data/things/describeThing';
@@ -19,9 +20,7 @@ export function MoveThingsScreen({
   const inventory = useInventory();
   const showToast = useToast();
   const returnResult = useReturnResult<'MoveThings'>();
-  const [things] = useState(() =>
-    thingIds.flatMap(id => inventory.catalog.getThing(id) ?? []),
-  );
+  const [things] = useState(() => getThings(inventory.catalog, thingIds));
   const onlyThing = things.length === 1 ? things[0] : undefined;
   const subject = describeThings(things);
   const hasContents = things.some(

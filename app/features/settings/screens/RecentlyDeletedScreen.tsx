@@ -11,13 +11,15 @@ import { LoadingState } from '@app/components/LoadingState';
 import { Screen } from '@app/components/screen/Screen';
 import { SPACING } from '@data/design/tokens';
 import { useDeletedThings } from '@data/hooks/useThingQueries';
+<<<<<<< ours
 import { LIMITS } from '@data/records/limits';
 import { useDeletedThingPhotos } from '@data/things/useDeletedThingPhotos';
+=======
+import { RETENTION_MESSAGE } from '@data/things/describeDeletion';
+>>>>>>> theirs
 
 import { DeletedThingRow } from '../components/DeletedThingRow';
 import { useDeletedThingActions } from '../hooks/useDeletedThingActions';
-
-const EXPLANATION = `Deleted Things stay here for ${LIMITS.retentionDays} days, with their photos, files and maintenance.`;
 
 export function RecentlyDeletedScreen(): ReactElement {
   const { data: things, error, refetch } = useDeletedThings();
@@ -42,7 +44,7 @@ export function RecentlyDeletedScreen(): ReactElement {
           icon="trash-can-outline"
           iconColor="gray"
           title="Nothing deleted"
-          message={EXPLANATION}
+          message={RETENTION_MESSAGE}
         />
       </Screen>
     );
@@ -65,7 +67,7 @@ export function RecentlyDeletedScreen(): ReactElement {
         )}
         ListFooterComponent={
           <>
-            <GroupCaption position="footer">{EXPLANATION}</GroupCaption>
+            <GroupCaption position="footer">{RETENTION_MESSAGE}</GroupCaption>
             <Button
               variant="danger"
               label="Delete all permanently"

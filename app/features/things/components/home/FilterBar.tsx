@@ -5,17 +5,12 @@ import { Chip } from '@app/components/Chip';
 import type { ThingFilter } from '@data/catalog/listThings';
 import { SPACING } from '@data/design/tokens';
 import { useCatalog } from '@data/hooks/useInventory';
-import { KIND_LABELS, THING_KINDS } from '@data/records/thing';
+import { KIND_OPTIONS } from '@data/things/kindOptions';
 import { listSpacePaths } from '@data/things/spaceTree';
 
 import type { HomeFilter } from '../../hooks/useHomeFilter';
 import { FilterMenu } from './FilterMenu';
 import { SortMenu } from './SortMenu';
-
-const KIND_OPTIONS = THING_KINDS.map(kind => ({
-  value: kind,
-  label: KIND_LABELS[kind],
-}));
 
 interface FilterBarProps {
   filter: HomeFilter;
