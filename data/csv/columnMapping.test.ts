@@ -61,6 +61,10 @@ describe('open decisions', () => {
       'What does “03/04/2024” mean in “Purchased”? Choose April 3, 2024 or March 4, 2024.',
     ],
     [
+      'Name,Purchased\nDrill,24-03-01',
+      'What does “24-03-01” mean in “Purchased”? Choose March 24, 2001 or March 1, 2024.',
+    ],
+    [
       'Name,Price\nDrill,"1,850"',
       'What does “1,850” mean in “Price”? Choose 1850 or 1 point 85.',
     ],

@@ -54,6 +54,7 @@ export interface FormatQuestion {
 const FORMAT_HINTS: Record<ValueFormat, string> = {
   dayFirst: 'Day first',
   monthFirst: 'Month first',
+  yearFirst: 'Year first',
   '.': 'A point marks decimals',
   ',': 'A comma marks decimals',
 };

@@ -44,8 +44,8 @@ const KIND_BY_WORD = new Map<string, RowKind>([
   ['location', 'location'],
 ]);
 
-/** A slash that separates, or one in a fraction or in "w/", which does not. */
-const SLASH = /\d\/(?=\d)|(?:^| )w\/|\//gi;
+/** A slash that separates, or one in a fraction, in "w/" or in "A/V", which does not. */
+const SLASH = /\d\/(?=\d)|(?:^| )w\/|(?:^| )[a-z]\/[a-z](?= |$)|\//gi;
 
 /** "›", " -> ", " > ", and ">" directly before a word, unlike in "Bolts >5 mm". */
 const ARROW = /›| -?> |>(?![ \d])/;

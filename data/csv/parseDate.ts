@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 
 import { addToDate, toCalendarDate } from '@data/values/calendarDate';
 
-export type DateOrder = 'dayFirst' | 'monthFirst';
+export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
 
 const MONTH_NAMES = [
   'january',
@@ -22,6 +22,7 @@ const MONTH_NAMES = [
 const TIME_SUFFIX = /(?:t|,? )\d{1,2}:\d\d.*$/s;
 const WEEKDAY_PREFIX = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[., ]+/;
 const YEAR_FIRST = /^(\d{4})(?:[-/.](\d\d?)[-/.](\d\d?)|(\d\d)(\d\d))$/;
+const SHORT_YEAR_FIRST = /^(\d\d)-(\d\d)-(\d\d)$/;
 const YEAR_LAST = /^(\d\d?) ?[-/. ] ?(\d\d?) ?[-/. ] ?(\d{4}|\d\d)$/;
 const DAY_THEN_MONTH_NAME =
   /^(\d\d?)(?:st|nd|rd|th)?[-/. ]*([a-z]{3,})[-/., ]*(\d{4}|\d\d)$/;
@@ -61,11 +62,13 @@ export function parseDate(cell: string, order: DateOrder): string | null {
     .toLowerCase()
     .replace(TIME_SUFFIX, '')
     .replace(WEEKDAY_PREFIX, '');
-  let match = YEAR_FIRST.exec(text);
+  let match =
+    YEAR_FIRST.exec(text) ??
+    (order === 'yearFirst' ? SHORT_YEAR_FIRST.exec(text) : null);
   if (match) {
     return buildDate(match[1], match[2] ?? match[4], match[3] ?? match[5]);
   }
-  const numericMatch = YEAR_LAST.exec(text);
+  const numericMatch = order === 'yearFirst' ? null : YEAR_LAST.exec(text);
   match =
     DAY_THEN_MONTH_NAME.exec(text) ??
     (order === 'dayFirst' ? numericMatch : null);

@@ -26,6 +26,7 @@ describe('locations', () => {
   it.each([
     ['1/2 inch bits', '1/2 inch bits'],
     ['Study / A/V shelf', 'Study › A/V shelf'],
+    ['A/V cabinet', 'A/V cabinet'],
     ['Closet w/ mirror', 'Closet w/ mirror'],
     ['Bolts >5 mm', 'Bolts >5 mm'],
     ['N/A', ''],

@@ -1,3 +1,4 @@
+import maxBy from 'lodash/maxBy';
 import uniqBy from 'lodash/uniqBy';
 
 import type { DecimalSeparator } from '@data/values/amountInput';
@@ -9,7 +10,7 @@ import { type CsvTable, listColumnValues } from './parseTable';
 
 export type ValueFormat = DecimalSeparator | DateOrder;
 
-/** A column that reads differently in two formats. */
+/** A column that reads differently in several formats. */
 export interface Ambiguity {
   example: string;
   /** `reading` is the example as a decimal string or as YYYY-MM-DD. */
@@ -23,7 +24,7 @@ export interface ColumnFormat {
 }
 
 interface ValueType {
-  formats: [ValueFormat, ValueFormat];
+  formats: ValueFormat[];
   /** Returns the values that can tell the formats apart. */
   selectEvidence(values: string[]): string[];
   parse(text: string, format: ValueFormat): string | null;
@@ -38,7 +39,7 @@ const NUMBER: ValueType = {
 };
 
 const DATE: ValueType = {
-  formats: ['dayFirst', 'monthFirst'],
+  formats: ['dayFirst', 'monthFirst', 'yearFirst'],
   selectEvidence: values => values.filter(text => !/^\d{4}/.test(text)),
   parse: (text, format) => parseDate(text, format as DateOrder),
 };
@@ -49,6 +50,41 @@ const VALUE_TYPES: Partial<Record<ImportField, ValueType>> = {
   purchaseDate: DATE,
   warrantyEndDate: DATE,
 };
+
+/** A column's values in one format. A null reading is a value that the format rejects. */
+interface Interpretation {
+  format: ValueFormat;
+  readings: (string | null)[];
+}
+
+function countReadings({ readings }: Interpretation): number {
+  return readings.filter(reading => reading !== null).length;
+}
+
+/** Whether `a` reads every value that `b` reads, and at least one other. */
+function readsMore(a: Interpretation, b: Interpretation): boolean {
+  return (
+    countReadings(a) > countReadings(b) &&
+    b.readings.every((reading, index) => reading === null || a.readings[index])
+  );
+}
+
+/** Returns the first of `values` that the candidates read differently. */
+function findAmbiguity(
+  values: string[],
+  candidates: Interpretation[],
+): Ambiguity | null {
+  for (const [index, example] of values.entries()) {
+    const options = candidates.flatMap(({ format, readings }) => {
+      const reading = readings[index];
+      return reading ? { format, reading } : [];
+    });
+    if (options.some(({ reading }) => reading !== options[0]?.reading)) {
+      return { example, options };
+    }
+  }
+  return null;
+}
 
 /** Every listed app but Sortly writes a decimal point, whatever the user's region. */
 function findNativeFormat(
@@ -77,33 +113,19 @@ export function detectColumnFormat(
   if (!type) {
     return null;
   }
-  const [first, second] = type.formats;
-  let firstOnlyCount = 0;
-  let secondOnlyCount = 0;
-  let ambiguity: Ambiguity | null = null;
-  for (const text of type.selectEvidence(
-    listColumnValues(table, columnIndex),
-  )) {
-    const firstReading = type.parse(text, first);
-    const secondReading = type.parse(text, second);
-    firstOnlyCount += Number(firstReading !== null && secondReading === null);
-    secondOnlyCount += Number(firstReading === null && secondReading !== null);
-    if (firstReading && secondReading && firstReading !== secondReading) {
-      ambiguity ??= {
-        example: text,
-        options: [
-          { format: first, reading: firstReading },
-          { format: second, reading: secondReading },
-        ],
-      };
-    }
-  }
+  const values = type.selectEvidence(listColumnValues(table, columnIndex));
+  const interpretations = type.formats.map(format => ({
+    format,
+    readings: values.map(text => type.parse(text, format)),
+  }));
+  const candidates = interpretations.filter(
+    candidate => !interpretations.some(other => readsMore(other, candidate)),
+  );
 
-  const isEvidenceOneSided = firstOnlyCount > 0 !== secondOnlyCount > 0;
-  return ambiguity && !isEvidenceOneSided
-    ? { format: findNativeFormat(table, ambiguity), ambiguity }
-    : {
-        format: secondOnlyCount > firstOnlyCount ? second : first,
-        ambiguity: null,
-      };
+  const ambiguity = findAmbiguity(values, candidates);
+  if (ambiguity) {
+    return { format: findNativeFormat(table, ambiguity), ambiguity };
+  }
+  const best = maxBy(candidates, countReadings) as Interpretation;
+  return { format: best.format, ambiguity: null };
 }

@@ -13,6 +13,12 @@ import {
 } from './parseAmount';
 import { type DateOrder, parseDate, parseEpochDate } from './parseDate';
 
+const DATE_EXAMPLES: Record<DateOrder, string> = {
+  dayFirst: '31/03/2024',
+  monthFirst: '03/31/2024',
+  yearFirst: '24-03-31',
+};
+
 export function readQuantity(text: string, context: CellContext): void {
   const { row, column, format } = context;
   const decimal = isBlank(text, context)
@@ -110,7 +116,7 @@ export function readDate(text: string, context: CellContext): void {
     (format.name === 'Inventory' && parseEpochDate(text)) ||
     parseDate(text, column.format as DateOrder);
   if (!date) {
-    const example = column.format === 'dayFirst' ? '31/03/2024' : '03/31/2024';
+    const example = DATE_EXAMPLES[column.format as DateOrder];
     throw new UserError(
       `${quoteCell(text)} isn’t a date like 2024-03-31 or ${example}.`,
     );
