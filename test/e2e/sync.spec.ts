@@ -1,6 +1,11 @@
 import { type Browser, expect, type Page, test } from '@playwright/test';
 
-import { launchSecondPhone, signInPhone } from './support/account';
+import {
+  enterSignIn,
+  launchSecondPhone,
+  openSignIn,
+  signInPhone,
+} from './support/account';
 import { addThing, saveEditor } from './support/editor';
 import {
   fillField,
@@ -9,6 +14,7 @@ import {
   launchPhone,
   setAirplaneMode,
   tap,
+  tapTab,
 } from './support/phone';
 import { devApi } from './support/server';
 
@@ -99,4 +105,21 @@ test('a new device shows the photos of the account', async ({ page }) => {
   await expect(
     getControl(page, /^Film camera/).locator('img'),
   ).not.toHaveJSProperty('naturalWidth', 0);
+});
+
+test('a backup cannot start until the first sync has arrived', async ({
+  page,
+}) => {
+  const { account } = await devApi.createAccount({ hasHousehold: true });
+  await launchPhone(page);
+  // The request is never answered.
+  await page.route('**/sync/pull*', () => {});
+  await openSignIn(page);
+  await enterSignIn(page, account.email);
+  await expect(getText(page, 'Syncing')).toBeVisible();
+
+  await tapTab(page, 'Settings');
+  await tap(page, /^Export, /);
+
+  await expect(getControl(page, 'Export backup')).toBeDisabled();
 });

@@ -13,6 +13,7 @@ import {
   useBackupExport,
 } from '@data/backup/useBackupExport';
 import { useMetadata } from '@data/hooks/useInventory';
+import { useSyncState } from '@data/sync/useSync';
 import { formatBytes } from '@data/values/formatCount';
 
 import { FileCard } from '../components/FileCard';
@@ -23,6 +24,9 @@ import { useLastExportLabel } from '../hooks/useLastExportLabel';
 
 function ExportOverview(): ReactElement {
   const isGuest = useMetadata('ownerId') === null;
+  const isIncomplete = useSyncState(
+    ({ status, lastSyncAt }) => status !== 'localOnly' && lastSyncAt === null,
+  );
   const contents = useBackupContents().data;
   const lastExportLabel = useLastExportLabel();
   return (
@@ -39,6 +43,14 @@ function ExportOverview(): ReactElement {
           icon="cellphone"
           title="This device holds the only copy"
           message="Save the backup somewhere else, such as a computer or a cloud drive."
+        />
+      )}
+      {isIncomplete && (
+        <Banner
+          tone="warning"
+          icon="cloud-sync-outline"
+          title="Your Things are still arriving"
+          message="Export once they have synced. Without a connection, a backup holds only what this device has."
         />
       )}
       <ListGroup header="In the backup" footer={BACKUP_MESSAGES.contents}>
@@ -92,6 +104,9 @@ export function ExportScreen(): ReactElement {
       updatePreferences({ lastExportAt: new Date().toISOString() });
     }
   }, 'Couldn’t share the backup');
+  const isReceiving = useSyncState(
+    ({ status, lastSyncAt }) => status === 'syncing' && lastSyncAt === null,
+  );
   const { result } = flow;
   const start = (): Promise<void> => flow.start(share.run);
 
@@ -102,7 +117,7 @@ export function ExportScreen(): ReactElement {
       primaryAction={
         result
           ? { label: 'Save or share', onPress: () => share.run(result) }
-          : { label: 'Export backup', onPress: start }
+          : { label: 'Export backup', onPress: start, isDisabled: isReceiving }
       }
       secondaryAction={
         result?.missingFiles.length
