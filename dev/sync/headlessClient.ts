@@ -3,6 +3,7 @@ import WebSocket from 'ws';
 
 import { sessionSlice } from '@data/account/sessionSlice';
 import type { Inventory } from '@data/inventory/Inventory';
+import { MIDDLEWARE_OPTIONS } from '@data/middlewareOptions';
 import {
   type SignInResult,
   SyncClient,
@@ -27,7 +28,11 @@ export async function startHeadlessClient(
   apiUrl: string,
   options: Partial<SyncClientOptions> = {},
 ): Promise<HeadlessClient> {
-  const store = configureStore({ reducer });
+  const store = configureStore({
+    reducer,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware(MIDDLEWARE_OPTIONS),
+  });
   const client = new SyncClient({
     inventory,
     apiUrl,
