@@ -1,4 +1,6 @@
-/** Published with Flow types or JSX that only React Native's Babel preset compiles. */
+const { availableParallelism } = require('node:os');
+
+/** Published with Flow types, which esbuild cannot parse. */
 const BABEL_PACKAGES = ['react-native', '@react-native'];
 
 /** Published as ES modules, which Jest cannot load. */
@@ -57,8 +59,8 @@ function createScreenProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
-  // The default leaves one core idle, which is half of a two-core machine.
-  maxWorkers: '100%',
+  // The default leaves one core idle. A worker needs up to 1.5 GB, hence the cap.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     {
       ...common,
