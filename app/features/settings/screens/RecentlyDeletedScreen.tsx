@@ -11,8 +11,8 @@ import { LoadingState } from '@app/components/LoadingState';
 import { Screen } from '@app/components/screen/Screen';
 import { SPACING } from '@data/design/tokens';
 import { useDeletedThings } from '@data/hooks/useThingQueries';
-import { useDeletedThingPhotos } from '@data/things/useDeletedThingPhotos';
 import { RETENTION_MESSAGE } from '@data/things/describeDeletion';
+import { useDeletedThingPhotos } from '@data/things/useDeletedThingPhotos';
 
 import { DeletedThingRow } from '../components/DeletedThingRow';
 import { useDeletedThingActions } from '../hooks/useDeletedThingActions';
