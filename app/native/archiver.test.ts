@@ -60,17 +60,15 @@ test('deletes a partial archive', async () => {
 });
 
 test('lists each entry with its uncompressed size', async () => {
-  jest
-    .mocked(listContents)
-    .mockResolvedValue([
-      {
-        path: '../a.jpg',
-        size: 900,
-        compressedSize: 9,
-        isDirectory: false,
-        isEncrypted: false,
-      },
-    ]);
+  jest.mocked(listContents).mockResolvedValue([
+    {
+      path: '../a.jpg',
+      size: 900,
+      compressedSize: 9,
+      isDirectory: false,
+      isEncrypted: false,
+    },
+  ]);
 
   expect(await archiver.listEntries('file:///backup.zip')).toEqual([
     { path: '../a.jpg', bytes: 900, isEncrypted: false },

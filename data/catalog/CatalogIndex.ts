@@ -1,5 +1,4 @@
-import { findLowerBound } from '@data/values/findLowerBound';
-
+import { SortedList } from './SortedList';
 import {
   type Comparator,
   createComparators,
@@ -7,39 +6,27 @@ import {
 } from './sortOrders';
 import type { ThingSummary } from './ThingSummary';
 
-/** Above this many changed Things, sorting again is cheaper than inserting each. */
-const MAX_INCREMENTAL_CHANGES = 100;
-
 /** The in-memory index of every Thing that is not deleted. Each write updates it. */
 export class CatalogIndex {
   readonly thingsById = new Map<string, ThingSummary>();
   readonly childrenByParentId = new Map<string | null, Set<ThingSummary>>();
   readonly comparators: Record<SortOrder, Comparator>;
-  private readonly sortedLists = new Map<SortOrder, ThingSummary[]>();
+  private readonly sortedLists = new Map<SortOrder, SortedList<ThingSummary>>();
 
   constructor(locale: string) {
     this.comparators = createComparators(locale);
   }
 
-  /** The result is never mutated: a change replaces it. */
   getSorted(order: SortOrder): readonly ThingSummary[] {
     const list =
       this.sortedLists.get(order) ??
-      [...this.thingsById.values()].sort(this.comparators[order]);
+      new SortedList(this.thingsById.values(), this.comparators[order]);
     this.sortedLists.set(order, list);
-    return list;
+    return list.getItems();
   }
 
   /** Removes the Things in `changedIds`, then adds `summaries`. */
   update(changedIds: string[], summaries: ThingSummary[]): void {
-    if (
-      Math.max(changedIds.length, summaries.length) > MAX_INCREMENTAL_CHANGES
-    ) {
-      this.sortedLists.clear();
-    }
-    for (const [order, list] of this.sortedLists) {
-      this.sortedLists.set(order, list.slice());
-    }
     for (const id of changedIds) {
       const thing = this.thingsById.get(id);
       if (thing) {
@@ -55,28 +42,12 @@ export class CatalogIndex {
     const siblings = this.childrenByParentId.get(thing.parentId) ?? new Set();
     this.childrenByParentId.set(thing.parentId, siblings.add(thing));
     this.thingsById.set(thing.id, thing);
-    this.sortedLists.forEach((list, order) =>
-      list.splice(this.findIndex(list, order, thing), 0, thing),
-    );
+    this.sortedLists.forEach(list => list.add(thing));
   }
 
   private remove(thing: ThingSummary): void {
     this.childrenByParentId.get(thing.parentId)?.delete(thing);
     this.thingsById.delete(thing.id);
-    this.sortedLists.forEach((list, order) =>
-      list.splice(this.findIndex(list, order, thing), 1),
-    );
-  }
-
-  private findIndex(
-    list: ThingSummary[],
-    order: SortOrder,
-    thing: ThingSummary,
-  ): number {
-    const compare = this.comparators[order];
-    return findLowerBound(
-      list.length,
-      index => compare(list[index] as ThingSummary, thing) >= 0,
-    );
+    this.sortedLists.forEach(list => list.remove(thing));
   }
 }

@@ -29,7 +29,13 @@ export function startServer({
   const command = ['python', '-m', 'dev.server', `--port=${port}`];
   const child = spawn(
     'poetry',
-    ['-C', 'server', 'run', ...command, ...(isTemporary ? ['--temporary'] : [])],
+    [
+      '-C',
+      'server',
+      'run',
+      ...command,
+      ...(isTemporary ? ['--temporary'] : []),
+    ],
     {
       cwd: ROOT,
       env: { ...process.env, ...environment, PYTHONPATH: ROOT },
