@@ -65,7 +65,8 @@ module.exports = {
       {
         groups: [
           ['^\\u0000'],
-          ['^node:', '^react$', '^react-native$', '^@?\\w'],
+          // The plugin appends \u0000 to the source of a type import.
+          ['^node:', '^react\\u0000?$', '^react-native\\u0000?$', '^@?\\w'],
           ['^@(data|app|web|dev|test)/'],
           ['^\\.'],
         ],

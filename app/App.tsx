@@ -1,5 +1,5 @@
-import { SafeAreaProviderCompat } from '@react-navigation/elements';
 import type { ReactElement } from 'react';
+import { SafeAreaProviderCompat } from '@react-navigation/elements';
 
 import { StatusBar } from './components/StatusBar';
 import { ToastProvider } from './components/toast/ToastProvider';

@@ -1,6 +1,6 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useTheme } from '@app/theme/useTheme';
 import type { ColorName } from '@data/design/tokens';

@@ -1,6 +1,6 @@
+import type { ReactElement } from 'react';
 import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
-import type { ReactElement } from 'react';
 
 import { useTheme } from '@app/theme/useTheme';
 import { SPACING } from '@data/design/tokens';

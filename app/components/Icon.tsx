@@ -1,6 +1,6 @@
+import type { ReactElement } from 'react';
 import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons';
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
-import type { ReactElement } from 'react';
 
 import { useTheme } from '@app/theme/useTheme';
 import type { ColorName } from '@data/design/tokens';

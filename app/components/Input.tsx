@@ -1,6 +1,6 @@
-import { StyleSheet, TextInput } from 'react-native';
 import type { ReactElement, Ref } from 'react';
 import type { TextInputProps } from 'react-native';
+import { StyleSheet, TextInput } from 'react-native';
 
 import { useTheme } from '@app/theme/useTheme';
 

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { useTheme } from '@app/theme/useTheme';

@@ -1,6 +1,6 @@
+import type { ReactElement } from 'react';
 import { useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
-import type { ReactElement } from 'react';
 
 import { useTheme } from '@app/theme/useTheme';
 import { DURATIONS_MS } from '@data/design/tokens';

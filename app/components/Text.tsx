@@ -1,6 +1,6 @@
-import { Text as NativeText } from 'react-native';
 import type { ReactElement } from 'react';
 import type { TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText } from 'react-native';
 
 import { MAX_FONT_SCALES } from '@app/theme/createTheme';
 import { useTheme } from '@app/theme/useTheme';

@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '@data/design/tokens';
 import { SPACING } from '@data/design/tokens';

@@ -1,7 +1,7 @@
-import { useState } from 'react';
-import { Animated, Pressable } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
+import { useState } from 'react';
 import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
+import { Animated, Pressable } from 'react-native';
 
 import { useReduceMotion } from '@app/hooks/useReduceMotion';
 import { useTheme } from '@app/theme/useTheme';

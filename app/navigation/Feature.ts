@@ -1,5 +1,5 @@
-import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ComponentType, PropsWithChildren } from 'react';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 
 import type { RouteName, ScreenProps } from './routes';
 

@@ -1,8 +1,8 @@
+import type { ComponentType, ReactElement } from 'react';
 import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
-import type { ComponentType, ReactElement } from 'react';
 
 import type { Theme } from '@app/theme/createTheme';
 

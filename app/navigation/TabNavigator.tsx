@@ -1,5 +1,5 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';

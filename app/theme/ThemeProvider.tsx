@@ -1,8 +1,8 @@
+import type { ReactElement, ReactNode } from 'react';
 import { createContext, useContext, useMemo } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons';
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
-import type { ReactElement, ReactNode } from 'react';
 import { PaperProvider } from 'react-native-paper';
 
 import { useServices } from '@app/services/useServices';

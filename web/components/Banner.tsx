@@ -1,6 +1,6 @@
+import type { ReactElement, ReactNode } from 'react';
 import { mdiAlertCircleOutline } from '@mdi/js';
 import clsx from 'clsx';
-import type { ReactElement, ReactNode } from 'react';
 
 import badgeStyles from './Badge.module.css';
 import styles from './Banner.module.css';

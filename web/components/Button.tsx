@@ -1,5 +1,5 @@
-import clsx from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
+import clsx from 'clsx';
 import {
   Button as AriaButton,
   type ButtonProps as AriaButtonProps,

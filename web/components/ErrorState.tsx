@@ -1,5 +1,5 @@
-import { mdiCloudAlertOutline } from '@mdi/js';
 import type { ReactElement } from 'react';
+import { mdiCloudAlertOutline } from '@mdi/js';
 
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';

@@ -1,6 +1,6 @@
+import type { ReactElement, ReactNode } from 'react';
 import { mdiCheck } from '@mdi/js';
 import clsx from 'clsx';
-import type { ReactElement, ReactNode } from 'react';
 import {
   Menu as AriaMenu,
   MenuItem as AriaMenuItem,

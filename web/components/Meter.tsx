@@ -1,5 +1,5 @@
-import clsx from 'clsx';
 import type { ReactElement } from 'react';
+import clsx from 'clsx';
 import { Label, ProgressBar } from 'react-aria-components';
 
 import styles from './Meter.module.css';

@@ -1,5 +1,5 @@
-import { mdiClose, mdiMagnify } from '@mdi/js';
 import type { ReactElement } from 'react';
+import { mdiClose, mdiMagnify } from '@mdi/js';
 import {
   Input,
   SearchField as AriaSearchField,

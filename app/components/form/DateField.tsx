@@ -1,6 +1,6 @@
+import type { ReactElement } from 'react';
 import { useContext, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
-import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useController } from 'react-hook-form';
 

@@ -1,9 +1,9 @@
-import { StyleSheet, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 import type {
   TextInput as NativeTextInput,
   TextInputProps,
 } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
 import { useTheme } from '@app/theme/useTheme';

@@ -1,7 +1,7 @@
-import { useRef } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
+import { useRef } from 'react';
 import type { TextInput } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@app/theme/useTheme';
 import { SPACING } from '@data/design/tokens';

@@ -1,7 +1,7 @@
-import { Children } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
+import { Children } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@app/theme/useTheme';
 

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@app/theme/useTheme';
 import { SPACING } from '@data/design/tokens';

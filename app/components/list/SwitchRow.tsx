@@ -1,5 +1,5 @@
-import { StyleSheet, Switch } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet, Switch } from 'react-native';
 
 import { useTheme } from '@app/theme/useTheme';
 import { MEDIA_COLORS } from '@data/design/tokens';

@@ -1,9 +1,9 @@
+import type { ReactElement } from 'react';
 import { useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ParamListBase } from '@react-navigation/native';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
 
 import { useLatestCallback } from '@app/hooks/useLatestCallback';
 import { useTheme } from '@app/theme/useTheme';

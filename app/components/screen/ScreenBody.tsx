@@ -1,8 +1,8 @@
+import type { ReactElement, ReactNode, RefObject } from 'react';
 import { useCallback, useContext, useRef } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import type { ReactElement, ReactNode, RefObject } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useKeyboardInset } from '@app/hooks/useKeyboardInset';

@@ -1,3 +1,4 @@
+import type { ReactElement, ReactNode } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -5,7 +6,6 @@ import {
   View,
 } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@app/theme/useTheme';

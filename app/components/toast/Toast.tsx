@@ -1,6 +1,6 @@
+import type { ReactElement } from 'react';
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Animated, StyleSheet } from 'react-native';
-import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAction } from '@app/hooks/useAction';

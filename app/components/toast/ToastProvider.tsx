@@ -1,5 +1,5 @@
-import { useCallback, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
+import { useCallback, useState } from 'react';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { useTheme } from '@app/theme/useTheme';

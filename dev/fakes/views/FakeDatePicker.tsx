@@ -1,5 +1,5 @@
-import { Modal, StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
 
 import { Button } from '@app/components/Button';
 import type { DatePickerProps } from '@app/services/NativeViews';

@@ -1,4 +1,5 @@
 import { type ReactElement, useRef, useState } from 'react';
+import type { View } from 'react-native';
 import {
   Modal,
   Pressable,
@@ -6,7 +7,6 @@ import {
   StyleSheet,
   useWindowDimensions,
 } from 'react-native';
-import type { View } from 'react-native';
 
 import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';

@@ -1,6 +1,6 @@
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
 
 import { Icon } from '@app/components/Icon';
 import { IconButton } from '@app/components/IconButton';

@@ -1,10 +1,10 @@
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { HeaderHeightContext } from '@react-navigation/elements';
 import {
   NavigationContext,
   NavigationRouteContext,
 } from '@react-navigation/native';
-import type { ReactElement } from 'react';
 import {
   SafeAreaInsetsContext,
   useSafeAreaInsets,

@@ -1,5 +1,5 @@
-import { mdiBattery80, mdiSignalCellular3, mdiWifiStrength4 } from '@mdi/js';
 import type { ReactElement } from 'react';
+import { mdiBattery80, mdiSignalCellular3, mdiWifiStrength4 } from '@mdi/js';
 
 import { COLORS, type ColorScheme } from '@data/design/tokens';
 

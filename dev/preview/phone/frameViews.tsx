@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import type { CSSProperties, ReactElement } from 'react';
+import { View } from 'react-native';
 
 import type { HtmlViewProps, PdfViewProps } from '@app/services/NativeViews';
 

@@ -1,5 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { useMutation } from '@tanstack/react-query';
 
 import { Dialog } from './Dialog';
 import { useCloseDialog } from './useDialog';

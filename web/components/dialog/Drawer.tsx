@@ -1,5 +1,5 @@
-import clsx from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
+import clsx from 'clsx';
 import { Dialog, Modal, ModalOverlay } from 'react-aria-components';
 
 import styles from './Drawer.module.css';

@@ -1,9 +1,9 @@
+import type { ReactElement, ReactNode } from 'react';
 import {
   mdiCheckboxBlankOutline,
   mdiCheckboxMarked,
   mdiMinusBox,
 } from '@mdi/js';
-import type { ReactElement, ReactNode } from 'react';
 import {
   Checkbox as AriaCheckbox,
   type CheckboxProps as AriaCheckboxProps,

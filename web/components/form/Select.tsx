@@ -1,5 +1,5 @@
-import { mdiChevronDown } from '@mdi/js';
 import type { ReactElement } from 'react';
+import { mdiChevronDown } from '@mdi/js';
 
 import { Icon } from '../Icon';
 import { Field, type FieldProps } from './Field';

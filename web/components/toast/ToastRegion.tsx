@@ -1,5 +1,5 @@
-import { mdiClose } from '@mdi/js';
 import type { ReactElement } from 'react';
+import { mdiClose } from '@mdi/js';
 import {
   type QueuedToast,
   Text,

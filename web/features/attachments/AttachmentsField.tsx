@@ -1,5 +1,5 @@
-import { mdiClose, mdiFilePdfBox, mdiImagePlusOutline } from '@mdi/js';
 import type { ReactElement } from 'react';
+import { mdiClose, mdiFilePdfBox, mdiImagePlusOutline } from '@mdi/js';
 import { Button as AriaButton, FileTrigger } from 'react-aria-components';
 
 import type { AttachmentDrafts } from '@data/hooks/useAttachmentDrafts';

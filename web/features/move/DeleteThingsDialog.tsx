@@ -1,5 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { useMutation } from '@tanstack/react-query';
 
 import type { ThingSummary } from '@data/catalog/ThingSummary';
 import { useCatalog, useInventory } from '@data/hooks/useInventory';

@@ -1,5 +1,5 @@
-import { mdiMapMarkerQuestionOutline } from '@mdi/js';
 import type { ReactElement } from 'react';
+import { mdiMapMarkerQuestionOutline } from '@mdi/js';
 import { useNavigate } from 'react-router';
 
 import { Button } from '@web/components/Button';

@@ -1,5 +1,5 @@
-import { mdiCheck } from '@mdi/js';
 import type { ReactElement } from 'react';
+import { mdiCheck } from '@mdi/js';
 
 import { BACKUP_MESSAGES } from '@data/backup/backupMessages';
 import { listContentRows } from '@data/backup/describeBackup';

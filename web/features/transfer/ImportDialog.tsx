@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import {
   mdiCheck,
   mdiFileDelimitedOutline,
@@ -6,7 +7,6 @@ import {
   mdiTableLarge,
   mdiUndo,
 } from '@mdi/js';
-import type { ReactElement } from 'react';
 
 import { IMPORT_MESSAGES } from '@data/csv/importMessages';
 import { IMPORT_SOURCES } from '@data/csv/importSources';

@@ -1,10 +1,10 @@
+import type { ReactElement } from 'react';
 import {
   mdiAlertCircleOutline,
   mdiCheckCircleOutline,
   mdiInformationOutline,
 } from '@mdi/js';
 import kebabCase from 'lodash/kebabCase';
-import type { ReactElement } from 'react';
 
 import {
   describeUnchanged,

@@ -1,5 +1,5 @@
-import { mdiLockOutline } from '@mdi/js';
 import type { ReactElement } from 'react';
+import { mdiLockOutline } from '@mdi/js';
 
 import { Banner } from '@web/components/Banner';
 import { Button } from '@web/components/Button';

@@ -1,5 +1,5 @@
-import { mdiCloudOffOutline } from '@mdi/js';
 import type { ReactElement } from 'react';
+import { mdiCloudOffOutline } from '@mdi/js';
 
 import type { MissingFile } from '@data/backup/exportBackup';
 import { formatCount } from '@data/values/formatCount';

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import {
   mdiCheck,
   mdiCheckCircleOutline,
@@ -7,7 +8,6 @@ import {
   mdiShieldCheckOutline,
   mdiUpdate,
 } from '@mdi/js';
-import type { ReactElement } from 'react';
 
 import { BACKUP_MESSAGES } from '@data/backup/backupMessages';
 import {

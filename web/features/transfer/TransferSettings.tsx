@@ -1,10 +1,10 @@
+import type { ReactElement } from 'react';
 import {
   mdiBackupRestore,
   mdiTableArrowLeft,
   mdiTableArrowRight,
   mdiTrayArrowDown,
 } from '@mdi/js';
-import type { ReactElement } from 'react';
 
 import { exportCsv } from '@data/csv/exportCsv';
 import { useInventory, useThingUsage } from '@data/hooks/useInventory';

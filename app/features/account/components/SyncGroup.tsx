@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
 
 import { ListGroup } from '@app/components/list/ListGroup';
 import { useAction } from '@app/hooks/useAction';

@@ -1,5 +1,5 @@
-import { RefreshControl, type RefreshControlProps } from 'react-native';
 import type { ReactElement } from 'react';
+import { RefreshControl, type RefreshControlProps } from 'react-native';
 
 import { useAction } from '@app/hooks/useAction';
 import { useTheme } from '@app/theme/useTheme';

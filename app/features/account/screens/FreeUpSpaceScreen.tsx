@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '@app/components/EmptyState';
 import { ErrorState } from '@app/components/ErrorState';

@@ -1,6 +1,6 @@
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import capitalize from 'lodash/capitalize';
-import type { ReactElement } from 'react';
 
 import { Touchable } from '@app/components/Touchable';
 import { useTheme } from '@app/theme/useTheme';

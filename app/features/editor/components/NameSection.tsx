@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useController, useWatch } from 'react-hook-form';
 
 import { FormGroup } from '@app/components/form/FormGroup';

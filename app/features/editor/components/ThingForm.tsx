@@ -1,7 +1,7 @@
-import { useRef } from 'react';
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useRef } from 'react';
 import type { ScrollView } from 'react-native';
+import { useController } from 'react-hook-form';
 
 import { ModalScreen } from '@app/components/screen/ModalScreen';
 import { PhotoStrip } from '@app/features/photos/components/PhotoStrip';

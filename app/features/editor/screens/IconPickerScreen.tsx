@@ -1,7 +1,7 @@
+import type { ReactElement } from 'react';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import groupBy from 'lodash/groupBy';
-import type { ReactElement } from 'react';
 
 import { EmptyState } from '@app/components/EmptyState';
 import { IconTile } from '@app/components/IconTile';

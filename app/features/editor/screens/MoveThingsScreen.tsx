@@ -1,5 +1,5 @@
-import { useState } from 'react';
 import type { ReactElement } from 'react';
+import { useState } from 'react';
 
 import { useToast } from '@app/components/toast/useToast';
 import { useReturnResult } from '@app/navigation/results';

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { IconTile } from '@app/components/IconTile';
 import { ListRow } from '@app/components/list/ListRow';

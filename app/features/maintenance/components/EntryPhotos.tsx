@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Picture } from '@app/components/Picture';
 import { Touchable } from '@app/components/Touchable';

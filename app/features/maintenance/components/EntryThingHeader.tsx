@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@app/components/Text';
 import { ThingPicture } from '@app/components/ThingPicture';

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@app/components/Badge';
 import { Icon } from '@app/components/Icon';

@@ -1,6 +1,6 @@
-import { Image, StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 import type { ImageSourcePropType, StyleProp, ViewStyle } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@app/components/Icon';
 import { COLORS, SPACING } from '@data/design/tokens';

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { createTheme } from '@app/theme/createTheme';
 import { ThemeContext, useTheme } from '@app/theme/useTheme';

@@ -1,6 +1,6 @@
+import type { ReactElement } from 'react';
 import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import type { ReactElement } from 'react';
 
 import { Text } from '@app/components/Text';
 import { useReduceMotion } from '@app/hooks/useReduceMotion';

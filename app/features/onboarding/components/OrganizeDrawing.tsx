@@ -1,5 +1,5 @@
-import { Image, StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
 
 import box from '@app/assets/pictures/box.jpg';
 import clawHammer from '@app/assets/pictures/claw-hammer.jpg';

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@app/components/Touchable';
 import { useTheme } from '@app/theme/useTheme';

@@ -1,5 +1,5 @@
-import { Image, StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
+import { Image, StyleSheet } from 'react-native';
 
 import cityBike from '@app/assets/pictures/city-bike.jpg';
 import filmCamera from '@app/assets/pictures/film-camera.jpg';

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import toolbox from '@app/assets/pictures/toolbox.jpg';
 import { Icon } from '@app/components/Icon';

@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { IconName } from '@app/components/Icon';
 import { Icon } from '@app/components/Icon';

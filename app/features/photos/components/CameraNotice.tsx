@@ -1,5 +1,5 @@
-import { ScrollView, StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import type { ButtonProps } from '@app/components/Button';
 import { Button } from '@app/components/Button';

@@ -1,6 +1,6 @@
+import type { ReactElement } from 'react';
 import { useRef } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
-import type { ReactElement } from 'react';
 
 import { Banner } from '@app/components/Banner';
 import { Text } from '@app/components/Text';

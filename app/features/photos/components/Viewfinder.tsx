@@ -1,8 +1,8 @@
+import type { ReactElement, ReactNode } from 'react';
 import { useRef, useState } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { StyleSheet, View } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Icon } from '@app/components/Icon';
 import { Touchable } from '@app/components/Touchable';

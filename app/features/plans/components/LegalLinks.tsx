@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { TextLink } from '@app/components/TextLink';
 import { useAction } from '@app/hooks/useAction';

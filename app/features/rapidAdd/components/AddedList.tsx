@@ -1,5 +1,5 @@
-import { FlatList, StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { Chip } from '@app/components/Chip';
 import { Text } from '@app/components/Text';

@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '@app/components/Badge';
 import { Touchable } from '@app/components/Touchable';

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@app/components/Banner';
 import { Button } from '@app/components/Button';

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Separator } from '@app/components/list/Separator';
 import { HeaderButton } from '@app/components/screen/HeaderButton';

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@app/components/Button';
 import { IconButton } from '@app/components/IconButton';

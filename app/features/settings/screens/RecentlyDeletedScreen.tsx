@@ -1,6 +1,6 @@
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
 
 import { Button } from '@app/components/Button';
 import { EmptyState } from '@app/components/EmptyState';

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ListCell } from '@app/components/list/ListCell';
 import { ThingPicture } from '@app/components/ThingPicture';

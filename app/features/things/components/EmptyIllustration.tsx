@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@app/components/Icon';
 import { IconTile } from '@app/components/IconTile';

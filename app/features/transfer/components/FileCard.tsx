@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { IconTile, type IconTileProps } from '@app/components/IconTile';
 import { ListGroup } from '@app/components/list/ListGroup';

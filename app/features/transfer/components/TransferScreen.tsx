@@ -1,6 +1,6 @@
+import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { usePreventRemove } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
 
 import { Banner } from '@app/components/Banner';
 import { Button, type ButtonProps } from '@app/components/Button';

@@ -1,9 +1,9 @@
+import type { ReactElement } from 'react';
 import {
   mdiAccountOutline,
   mdiCloudSyncOutline,
   mdiStarOutline,
 } from '@mdi/js';
-import type { ReactElement } from 'react';
 
 import { describeRenewal, PLAN_LABELS } from '@data/account/describePlan';
 import { useInventory, useMetadata } from '@data/hooks/useInventory';

@@ -1,10 +1,10 @@
+import type { ReactElement } from 'react';
 import {
   mdiCloudAlertOutline,
   mdiCloudCheckOutline,
   mdiCloudOffOutline,
   mdiCloudSyncOutline,
 } from '@mdi/js';
-import type { ReactElement } from 'react';
 
 import { PLAN_LABELS } from '@data/account/describePlan';
 import { useMetadata } from '@data/hooks/useInventory';

@@ -1,5 +1,5 @@
-import { mdiCellphone, mdiCheck } from '@mdi/js';
 import type { ReactElement } from 'react';
+import { mdiCellphone, mdiCheck } from '@mdi/js';
 
 import { PLAN_FEATURES, PLAN_LABELS } from '@data/account/describePlan';
 import { useMetadata } from '@data/hooks/useInventory';

@@ -1,5 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
+import { useQuery } from '@tanstack/react-query';
 
 import { getErrorMessage } from '@data/errors';
 import { useMetadata } from '@data/hooks/useInventory';

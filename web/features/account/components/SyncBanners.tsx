@@ -1,9 +1,9 @@
+import type { ReactElement } from 'react';
 import {
   mdiCloudOffOutline,
   mdiLockOutline,
   mdiTrashCanOutline,
 } from '@mdi/js';
-import type { ReactElement } from 'react';
 import { useNavigate } from 'react-router';
 
 import { useInventory, useInventoryState } from '@data/hooks/useInventory';

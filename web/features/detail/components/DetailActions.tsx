@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import {
   mdiArrowRightTop,
   mdiContentDuplicate,
@@ -6,7 +7,6 @@ import {
   mdiPencilOutline,
   mdiTrashCanOutline,
 } from '@mdi/js';
-import type { ReactElement } from 'react';
 
 import type { ThingSummary } from '@data/catalog/ThingSummary';
 import { Button } from '@web/components/Button';

@@ -1,5 +1,5 @@
-import { mdiClose } from '@mdi/js';
 import type { ReactElement } from 'react';
+import { mdiClose } from '@mdi/js';
 import { useNavigate, useParams } from 'react-router';
 
 import { getErrorMessage } from '@data/errors';

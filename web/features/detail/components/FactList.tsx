@@ -1,5 +1,5 @@
-import { mdiTagOutline } from '@mdi/js';
 import type { ReactElement } from 'react';
+import { mdiTagOutline } from '@mdi/js';
 
 import { useInventory } from '@data/hooks/useInventory';
 import { useToday } from '@data/hooks/useToday';

@@ -1,5 +1,5 @@
-import { mdiFileDocumentOutline, mdiPlus, mdiTrashCanOutline } from '@mdi/js';
 import type { ReactElement } from 'react';
+import { mdiFileDocumentOutline, mdiPlus, mdiTrashCanOutline } from '@mdi/js';
 import { FileTrigger } from 'react-aria-components';
 
 import type { Attachment } from '@data/records/attachment';

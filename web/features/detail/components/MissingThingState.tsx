@@ -1,5 +1,5 @@
-import { mdiHelp, mdiTrashCanOutline } from '@mdi/js';
 import type { ReactElement } from 'react';
+import { mdiHelp, mdiTrashCanOutline } from '@mdi/js';
 
 import { useInventory } from '@data/hooks/useInventory';
 import { restoreThing, type ThingLookup } from '@data/things/deletedThings';

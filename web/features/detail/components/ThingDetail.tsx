@@ -1,5 +1,5 @@
-import { mdiChevronRight } from '@mdi/js';
 import type { ReactElement } from 'react';
+import { mdiChevronRight } from '@mdi/js';
 import { Link } from 'react-router';
 
 import type { ThingSummary } from '@data/catalog/ThingSummary';

@@ -1,5 +1,5 @@
-import { mdiFormatListChecks, mdiQrcode, mdiShieldHomeOutline } from '@mdi/js';
 import type { ReactElement } from 'react';
+import { mdiFormatListChecks, mdiQrcode, mdiShieldHomeOutline } from '@mdi/js';
 
 import type { ThingSummary } from '@data/catalog/ThingSummary';
 import { useOpenDialog } from '@web/components/dialog/useDialog';

@@ -1,5 +1,5 @@
-import { mdiQrcode, mdiShieldHomeOutline } from '@mdi/js';
 import type { ReactElement } from 'react';
+import { mdiQrcode, mdiShieldHomeOutline } from '@mdi/js';
 
 import { Button } from '@web/components/Button';
 import { useOpenDialog } from '@web/components/dialog/useDialog';

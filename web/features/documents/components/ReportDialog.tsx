@@ -1,5 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { useMutation } from '@tanstack/react-query';
 import { FormProvider } from 'react-hook-form';
 
 import { PAPER_OPTIONS } from '@data/documents/paper';

@@ -1,5 +1,5 @@
-import { mdiClose, mdiPlus } from '@mdi/js';
 import type { ReactElement } from 'react';
+import { mdiClose, mdiPlus } from '@mdi/js';
 import { useFieldArray } from 'react-hook-form';
 
 import { LIMITS } from '@data/records/limits';

@@ -1,6 +1,6 @@
+import type { ReactElement } from 'react';
 import { mdiChevronRight } from '@mdi/js';
 import clsx from 'clsx';
-import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 
 import { useCatalog } from '@data/hooks/useInventory';

@@ -1,5 +1,5 @@
-import { mdiLockOutline } from '@mdi/js';
 import type { ReactElement, ReactNode } from 'react';
+import { mdiLockOutline } from '@mdi/js';
 
 import { useThingUsage } from '@data/hooks/useInventory';
 import { Banner } from '@web/components/Banner';

@@ -1,5 +1,5 @@
-import { mdiImageOutline, mdiPaperclip } from '@mdi/js';
 import type { ReactElement } from 'react';
+import { mdiImageOutline, mdiPaperclip } from '@mdi/js';
 
 import { useInventory } from '@data/hooks/useInventory';
 import { useToday } from '@data/hooks/useToday';

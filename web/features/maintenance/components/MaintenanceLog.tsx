@@ -1,5 +1,5 @@
-import { mdiPlus } from '@mdi/js';
 import type { ReactElement } from 'react';
+import { mdiPlus } from '@mdi/js';
 
 import {
   useDueEntriesOfThing,

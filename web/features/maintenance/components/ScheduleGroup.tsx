@@ -1,6 +1,6 @@
+import type { ReactElement } from 'react';
 import { mdiCheck } from '@mdi/js';
 import upperFirst from 'lodash/upperFirst';
-import type { ReactElement } from 'react';
 import { Link } from 'react-router';
 
 import { useInventory } from '@data/hooks/useInventory';

@@ -1,5 +1,5 @@
-import { mdiWrenchOutline } from '@mdi/js';
 import type { ReactElement } from 'react';
+import { mdiWrenchOutline } from '@mdi/js';
 
 import { getErrorMessage } from '@data/errors';
 import { describeSchedule } from '@data/maintenance/describeMaintenance';

@@ -1,9 +1,9 @@
+import type { ReactElement } from 'react';
 import {
   mdiFileDocumentOutline,
   mdiKeyboardOutline,
   mdiShieldLockOutline,
 } from '@mdi/js';
-import type { ReactElement } from 'react';
 
 import { MAP_CREDITS } from '@data/map/credits';
 import { Section, SectionRow } from '@web/components/Section';

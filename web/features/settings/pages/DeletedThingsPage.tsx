@@ -1,5 +1,5 @@
-import { mdiTrashCanOutline } from '@mdi/js';
 import type { ReactElement } from 'react';
+import { mdiTrashCanOutline } from '@mdi/js';
 
 import { useInventory } from '@data/hooks/useInventory';
 import { usePagedItems } from '@data/hooks/usePagedItems';

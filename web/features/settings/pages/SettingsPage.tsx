@@ -1,9 +1,9 @@
+import type { ReactElement } from 'react';
 import {
   mdiAccountRemoveOutline,
   mdiHarddisk,
   mdiTrashCanOutline,
 } from '@mdi/js';
-import type { ReactElement } from 'react';
 import { useNavigate } from 'react-router';
 
 import { useDeletedThings } from '@data/hooks/useThingQueries';

@@ -1,9 +1,9 @@
+import type { ReactElement } from 'react';
 import {
   mdiFileDocumentOutline,
   mdiHarddisk,
   mdiTrashCanOutline,
 } from '@mdi/js';
-import type { ReactElement } from 'react';
 import { Link, useNavigate } from 'react-router';
 
 import { useCatalog } from '@data/hooks/useInventory';

@@ -1,10 +1,10 @@
+import type { ReactElement } from 'react';
 import {
   mdiFilterVariant,
   mdiMagnify,
   mdiPlus,
   mdiShapeOutline,
 } from '@mdi/js';
-import type { ReactElement } from 'react';
 
 import { useThingUsage } from '@data/hooks/useInventory';
 import { describeNoMatches } from '@data/things/thingNotices';

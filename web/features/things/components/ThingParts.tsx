@@ -1,10 +1,10 @@
+import type { HTMLAttributes, ReactElement } from 'react';
 import {
   mdiAlertOutline,
   mdiCheckboxBlankOutline,
   mdiCheckboxMarked,
   mdiTagOutline,
 } from '@mdi/js';
-import type { HTMLAttributes, ReactElement } from 'react';
 import { Link } from 'react-router';
 
 import type { MatchSnippet } from '@data/search/matchSnippet';

@@ -1,5 +1,5 @@
-import { mdiPlus } from '@mdi/js';
 import type { KeyboardEvent, ReactElement } from 'react';
+import { mdiPlus } from '@mdi/js';
 
 import { Button } from '@web/components/Button';
 import { Page } from '@web/components/page/Page';

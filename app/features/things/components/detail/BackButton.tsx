@@ -1,6 +1,6 @@
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNavigationState, useRoute } from '@react-navigation/native';
-import type { ReactElement } from 'react';
 
 import { Icon } from '@app/components/Icon';
 import { IconButton } from '@app/components/IconButton';

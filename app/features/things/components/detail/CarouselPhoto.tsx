@@ -1,5 +1,5 @@
-import { Pressable, StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
 
 import { Picture } from '@app/components/Picture';
 import { useAttachmentUri } from '@data/hooks/useAttachmentUri';

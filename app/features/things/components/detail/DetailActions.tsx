@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { IconCircle } from '@app/components/IconButton';
 import { Text } from '@app/components/Text';

@@ -1,6 +1,6 @@
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import chunk from 'lodash/chunk';
-import type { ReactElement } from 'react';
 
 import { ListGroup } from '@app/components/list/ListGroup';
 import { Text } from '@app/components/Text';

@@ -1,6 +1,6 @@
+import type { ReactElement } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
 
 import { StatusBar } from '@app/components/StatusBar';
 import { useServices } from '@app/services/useServices';

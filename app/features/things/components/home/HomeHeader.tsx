@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { LargeTitle } from '@app/components/screen/LargeTitle';
 import { HomeNotices } from '@app/features/account/components/notices/HomeNotices';

@@ -1,6 +1,6 @@
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import range from 'lodash/range';
-import type { ReactElement } from 'react';
 
 import { Text } from '@app/components/Text';
 import { useTheme } from '@app/theme/useTheme';

@@ -1,6 +1,6 @@
+import type { ReactElement } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import clamp from 'lodash/clamp';
-import type { ReactElement } from 'react';
 
 import type { AttachmentSource } from '@data/records/attachment';
 

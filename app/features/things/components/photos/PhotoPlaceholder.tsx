@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@app/components/Icon';
 import { LoadingState } from '@app/components/LoadingState';
