@@ -39,6 +39,10 @@ export function SpaceTree(): ReactElement {
   );
 
   const rows = useMemo(() => {
+    // The rows walk the whole catalog, which each page of the first sync changes.
+    if (!isLoaded) {
+      return [];
+    }
     const branchCount = catalog
       .getAll('updated')
       .filter(({ kind }) => kind !== 'item').length;
@@ -51,7 +55,7 @@ export function SpaceTree(): ReactElement {
         isExpanded: isExpanded(row),
         thingCount: catalog.getDescendants(row.thing.id).length,
       }));
-  }, [catalog, expansionById]);
+  }, [catalog, expansionById, isLoaded]);
 
   return (
     <div className={styles.tree}>

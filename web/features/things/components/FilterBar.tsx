@@ -20,6 +20,7 @@ import { Button } from '@web/components/Button';
 import { Icon } from '@web/components/Icon';
 import { Menu, MenuItem } from '@web/components/Menu';
 import { SegmentedControl } from '@web/components/SegmentedControl';
+import { useIsInventoryLoaded } from '@web/features/account/hooks/useIsInventoryLoaded';
 import { useDebouncedValue } from '@web/hooks/useDebouncedValue';
 
 import { useListParams } from '../hooks/useListParams';
@@ -108,7 +109,11 @@ export function FilterBar({
 }): ReactElement {
   const catalog = useCatalog();
   const [params, updateParams] = useListParams();
-  const spaces = useMemo(() => listSpacePaths(catalog), [catalog]);
+  const isLoaded = useIsInventoryLoaded();
+  const spaces = useMemo(
+    () => (isLoaded ? listSpacePaths(catalog) : []),
+    [catalog, isLoaded],
+  );
   const ancestor = params.in === null ? undefined : catalog.getThing(params.in);
 
   return (
