@@ -8,7 +8,7 @@ import { SPACING } from '@data/design/tokens';
 
 import { Illustration } from './Illustration';
 import { OrganizeDrawing } from './OrganizeDrawing';
-import { PageDots } from './PageDots';
+import { PageControl } from './PageControl';
 import { RecordDrawing } from './RecordDrawing';
 import { TagDrawing } from './TagDrawing';
 
@@ -79,7 +79,7 @@ export function OnboardingPager({
           </View>
         ))}
       </ScrollView>
-      <PageDots
+      <PageControl
         pageCount={PANELS.length}
         pageIndex={pageIndex}
         onSelect={index =>

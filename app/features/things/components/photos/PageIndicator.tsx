@@ -1,22 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import range from 'lodash/range';
 
+import { PageDots, type PagePosition } from '@app/components/PageDots';
 import { Text } from '@app/components/Text';
 import { useTheme } from '@app/theme/useTheme';
 import { SPACING } from '@data/design/tokens';
 
 const MAX_DOT_COUNT = 8;
 
-interface PageIndicatorProps {
-  pageIndex: number;
-  pageCount: number;
-}
-
 export function PageIndicator({
   pageIndex,
   pageCount,
-}: PageIndicatorProps): ReactElement {
+}: PagePosition): ReactElement {
   const { colors } = useTheme();
   return (
     <View
@@ -28,19 +23,13 @@ export function PageIndicator({
           {pageIndex + 1} / {pageCount}
         </Text>
       ) : (
-        range(pageCount).map(index => (
-          <View
-            key={index}
-            style={[
-              styles.dot,
-              index === pageIndex && styles.currentDot,
-              {
-                backgroundColor:
-                  index === pageIndex ? colors.text : colors.outline,
-              },
-            ]}
-          />
-        ))
+        <PageDots
+          pageIndex={pageIndex}
+          pageCount={pageCount}
+          dotSize={6}
+          currentWidth={14}
+          currentColor="text"
+        />
       )}
     </View>
   );
@@ -50,11 +39,8 @@ const styles = StyleSheet.create({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 5,
     minHeight: 20,
     paddingHorizontal: SPACING.sm,
     borderRadius: 999,
   },
-  dot: { width: 6, height: 6, borderRadius: 3 },
-  currentDot: { width: 14 },
 });
