@@ -22,7 +22,10 @@ def build_household() -> dict[str, list[Document]]:
     household = json.loads((SAMPLE_DIRECTORY / "household.json").read_bytes())
     currency = household["currency"]
     records: defaultdict[str, list[Document]] = defaultdict(list)
-    for sample in household["things"]:
+    samples = household["things"]
+    for sample_index, sample in enumerate(samples):
+        # A minute apart, so that the Things are always listed in the same order.
+        timestamp = get_timestamp(minutes=sample_index - len(samples))
         photos = [
             build_photo(
                 sample, (PICTURE_DIRECTORY / name).stat().st_size, fileName=name, sortIndex=index
@@ -32,6 +35,8 @@ def build_household() -> dict[str, list[Document]]:
         position = sample.get("position")
         thing = build_thing(
             **sample,
+            createdAt=timestamp,
+            updatedAt=timestamp,
             currency=currency,
             purchaseDate=_get_date(sample.get("purchaseDay")),
             warrantyEndDate=_get_date(sample.get("warrantyEndDay")),
