@@ -1,11 +1,6 @@
-import { type Browser, expect, type Page, test } from '@playwright/test';
+import { expect, type Page, test as baseTest } from '@playwright/test';
 
-import {
-  enterSignIn,
-  launchSecondPhone,
-  openSignIn,
-  signInPhone,
-} from './support/account';
+import { enterSignIn, openSignIn, signInPhone } from './support/account';
 import { addThing, saveEditor } from './support/editor';
 import {
   fillField,
@@ -18,14 +13,24 @@ import {
 } from './support/phone';
 import { devApi } from './support/server';
 
-/** Returns a second phone. Both phones show Home with the same drill. */
-async function shareDrill(page: Page, browser: Browser) {
+const test = baseTest.extend<{ secondPage: Page }>({
+  /** Another device, with its own storage. */
+  async secondPage({ browser }, provide) {
+    const page = await browser.newPage();
+    await provide(page);
+    await page.close();
+  },
+});
+
+/** Leaves both phones on Home with the same drill. */
+async function shareDrill(page: Page, secondPage: Page) {
   const { account } = await devApi.createAccount();
   await launchPhone(page);
   await addThing(page, 'Drill');
   await tap(page, 'Back');
   await signInPhone(page, account.email);
-  return launchSecondPhone(browser, account.email);
+  await launchPhone(secondPage);
+  await signInPhone(secondPage, account.email);
 }
 
 async function editNotes(page: Page, notes: string) {
@@ -38,9 +43,9 @@ async function editNotes(page: Page, notes: string) {
 
 test("an offline edit reaches another device's open Detail screen", async ({
   page,
-  browser,
+  secondPage,
 }) => {
-  const secondPage = await shareDrill(page, browser);
+  await shareDrill(page, secondPage);
   await tap(secondPage, /^Drill/);
   await setAirplaneMode(page, true);
   await editNotes(page, 'Charge monthly');
@@ -59,9 +64,9 @@ test("an offline edit reaches another device's open Detail screen", async ({
 
 test('the edit that loses a conflict can be restored', async ({
   page,
-  browser,
+  secondPage,
 }) => {
-  const secondPage = await shareDrill(page, browser);
+  await shareDrill(page, secondPage);
   await setAirplaneMode(page, true);
   await editNotes(page, 'Older edit');
   await editNotes(secondPage, 'Newer edit');
@@ -80,9 +85,9 @@ test('the edit that loses a conflict can be restored', async ({
 
 test('Home offers to restore an edited Thing that another device deleted', async ({
   page,
-  browser,
+  secondPage,
 }) => {
-  const secondPage = await shareDrill(page, browser);
+  await shareDrill(page, secondPage);
   await setAirplaneMode(page, true);
   await editNotes(page, 'Still have it');
   await tap(secondPage, /^Drill/);

@@ -1,6 +1,6 @@
-import { type Browser, expect, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
-import { fillField, getText, launchPhone, tap } from './phone';
+import { fillField, getText, tap } from './phone';
 import { devApi } from './server';
 
 /** Submits the email step of the open sign-in screen, and returns the mailed code. */
@@ -25,12 +25,4 @@ export async function signInPhone(page: Page, email: string) {
   await enterSignIn(page, email);
   await expect(getText(page, 'Check your email')).toBeHidden();
   await expect(getText(page, 'Synced')).toBeVisible();
-}
-
-/** Launches the app on another device, with its own storage, and signs in. */
-export async function launchSecondPhone(browser: Browser, email: string) {
-  const page = await browser.newPage();
-  await launchPhone(page);
-  await signInPhone(page, email);
-  return page;
 }
