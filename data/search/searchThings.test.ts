@@ -57,6 +57,19 @@ test('does not match across two fields', () => {
   expect(isFound('red box', { name: 'Red', notes: 'box' })).toBe(false);
 });
 
+test('finds only the matching Things of a long list, in order', () => {
+  const things = Array.from({ length: 450 }, (_, index) => ({
+    searchText: [0, 99, 100, 449].includes(index) ? `drill ${index}` : 'saw',
+  }));
+
+  expect(searchThings(things, 'drill').map(thing => thing.searchText)).toEqual([
+    'drill 0',
+    'drill 99',
+    'drill 100',
+    'drill 449',
+  ]);
+});
+
 test('a snippet shows the match as the user wrote it', () => {
   const thing = createFields({ notes: 'Für Fußball im Park' });
 

@@ -1,4 +1,5 @@
 import Fuse from 'fuse.js';
+import chunk from 'lodash/chunk';
 
 import { normalizeText } from './normalizeText';
 
@@ -25,15 +26,23 @@ class SubstringSearcher {
 // eslint-disable-next-line react-hooks/rules-of-hooks -- Fuse.use is not a React hook.
 Fuse.use(SubstringSearcher);
 
+/**
+ * Fuse allocates several objects for each hit, and a first letter hits nearly every
+ * Thing. So one Fuse document is the text of this many consecutive Things.
+ */
+const THINGS_PER_DOCUMENT = 100;
+
 const indexByList = new WeakMap<readonly Searchable[], Fuse<string>>();
 
 function createIndex(things: readonly Searchable[]): Fuse<string> {
-  const texts = things.map(thing => thing.searchText);
+  const documents = chunk(things, THINGS_PER_DOCUMENT).map(group =>
+    group.map(thing => thing.searchText).join('\n'),
+  );
   // Results are not ranked, so every record gets the same field norm. Computing
   // the norms would read every character of every Thing.
-  const records = texts.map((text, index) => ({ v: text, i: index, n: 1 }));
+  const records = documents.map((text, index) => ({ v: text, i: index, n: 1 }));
   return new Fuse(
-    texts,
+    documents,
     { shouldSort: false, ignoreFieldNorm: true },
     Fuse.parseIndex({ keys: [], records }),
   );
@@ -50,5 +59,10 @@ export function searchThings<Item extends Searchable>(
   }
   const index = indexByList.get(things) ?? createIndex(things);
   indexByList.set(things, index);
-  return index.search(pattern).map(result => things[result.refIndex] as Item);
+  return index.search(pattern).flatMap(({ refIndex }) => {
+    const start = refIndex * THINGS_PER_DOCUMENT;
+    return things
+      .slice(start, start + THINGS_PER_DOCUMENT)
+      .filter(thing => thing.searchText.includes(pattern));
+  });
 }
