@@ -26,3 +26,10 @@ export function useSyncState<Value>(
 ): Value {
   return useSelector((state: { sync: SyncState }) => select(state.sync));
 }
+
+/** Whether the account's records are still arriving on this device for the first time. */
+export function useIsFirstSyncRunning(): boolean {
+  return useSyncState(
+    ({ status, lastSyncAt }) => status === 'syncing' && lastSyncAt === null,
+  );
+}

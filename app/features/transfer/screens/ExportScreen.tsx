@@ -13,7 +13,7 @@ import {
   useBackupExport,
 } from '@data/backup/useBackupExport';
 import { useMetadata } from '@data/hooks/useInventory';
-import { useSyncState } from '@data/sync/useSync';
+import { useIsFirstSyncRunning, useSyncState } from '@data/sync/useSync';
 import { formatBytes } from '@data/values/formatCount';
 
 import { FileCard } from '../components/FileCard';
@@ -104,9 +104,7 @@ export function ExportScreen(): ReactElement {
       updatePreferences({ lastExportAt: new Date().toISOString() });
     }
   }, 'Couldn’t share the backup');
-  const isReceiving = useSyncState(
-    ({ status, lastSyncAt }) => status === 'syncing' && lastSyncAt === null,
-  );
+  const isReceiving = useIsFirstSyncRunning();
   const { result } = flow;
   const start = (): Promise<void> => flow.start(share.run);
 

@@ -4,7 +4,7 @@ import { EmptyState } from '@app/components/EmptyState';
 import { LoadingState } from '@app/components/LoadingState';
 import { Logomark } from '@app/components/Logomark';
 import { useThingUsage } from '@data/hooks/useInventory';
-import { useSyncState } from '@data/sync/useSync';
+import { useIsFirstSyncRunning } from '@data/sync/useSync';
 
 import type { HomeFilterState } from '../../hooks/useHomeFilter';
 import { EmptyIllustration } from '../EmptyIllustration';
@@ -20,9 +20,7 @@ export function HomeEmptyState({
   onAdd,
 }: HomeEmptyStateProps): ReactElement {
   const { thingCount } = useThingUsage();
-  const isFirstSyncRunning = useSyncState(
-    state => state.status === 'syncing' && state.lastSyncAt === null,
-  );
+  const isFirstSyncRunning = useIsFirstSyncRunning();
   if (thingCount === 0 && isFirstSyncRunning) {
     return <LoadingState message="Loading your Things…" />;
   }
