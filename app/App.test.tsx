@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 
 import { createTestServices } from '@test/support/createTestServices';
-import { press } from '@test/support/renderApp';
+import { pressControl } from '@test/support/renderApp';
 import { addThing, createTestInventory } from '@test/support/testInventory';
 
 import { App } from './App';
@@ -35,7 +35,7 @@ test('a database that fails to open keeps its Things for the next attempt', asyn
   render(<App services={services} />);
   await screen.findByText('Couldn’t open your inventory');
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(await findDrill()).toBeOnTheScreen();
 });
@@ -58,7 +58,7 @@ test('a screen that throws can be tried again', async () => {
   await screen.findByText('Something went wrong');
   menuSpy.mockRestore();
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(await findDrill()).toBeOnTheScreen();
 });

@@ -32,7 +32,7 @@ export function App({
       <SafeAreaProviderCompat>
         <ThemeProvider>
           <ThemedStatusBar />
-          <Launcher launch={launch}>
+          <Launcher launchApp={launch}>
             <ErrorBoundary>
               <ToastProvider>
                 <Navigation navigationRef={navigationRef} />

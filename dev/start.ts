@@ -69,7 +69,7 @@ async function startApiServer(): Promise<RunningServer | null> {
   }
 }
 
-async function startAll(): Promise<void> {
+async function startPrograms(): Promise<void> {
   process.env.VITE_API_URL = `http://${HOST}:${PORTS.api}`;
   const pendingServer = startApiServer();
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
@@ -98,4 +98,4 @@ async function startAll(): Promise<void> {
   console.log('\nPress Ctrl-C to stop.\n');
 }
 
-void startAll();
+void startPrograms();

@@ -61,7 +61,7 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             hitSlop={{ top: 3, bottom: 3 }}
             onPress={() => {
-              haptics.play('selection');
+              haptics.playFeedback('selection');
               onChange(segment.value);
             }}
             style={[

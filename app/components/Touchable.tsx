@@ -27,7 +27,7 @@ function ScalingPressable({
   const isMotionReduced = useReduceMotion();
   const [progress] = useState(() => new Animated.Value(0));
 
-  function animateTo(toValue: number): void {
+  function animatePress(toValue: number): void {
     Animated.timing(progress, {
       toValue,
       duration: DURATIONS_MS.press,
@@ -48,8 +48,8 @@ function ScalingPressable({
     <AnimatedPressable
       role="button"
       {...props}
-      onPressIn={() => animateTo(1)}
-      onPressOut={() => animateTo(0)}
+      onPressIn={() => animatePress(1)}
+      onPressOut={() => animatePress(0)}
       style={[
         style,
         {

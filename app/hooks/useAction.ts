@@ -5,7 +5,7 @@ import { getErrorMessage, UserError } from '@data/errors';
 
 export interface Action<Args extends unknown[]> {
   /** Never rejects. Does nothing while an earlier call is pending. */
-  run(...args: Args): Promise<void>;
+  runAction(...args: Args): Promise<void>;
   isRunning: boolean;
 }
 
@@ -19,7 +19,7 @@ export function useAction<Args extends unknown[]>(
   // A second tap can arrive before the state above has rendered.
   const isRunningRef = useRef(false);
 
-  async function run(...args: Args): Promise<void> {
+  async function runAction(...args: Args): Promise<void> {
     if (isRunningRef.current) {
       return;
     }
@@ -41,5 +41,5 @@ export function useAction<Args extends unknown[]>(
     }
   }
 
-  return { run, isRunning };
+  return { runAction, isRunning };
 }

@@ -12,7 +12,7 @@ import { FailureScreen } from './FailureScreen';
 import type { Launch } from './launchApp';
 
 interface LauncherProps {
-  launch(services: Services): Promise<Launch>;
+  launchApp(services: Services): Promise<Launch>;
   children: ReactNode;
 }
 
@@ -22,14 +22,14 @@ type LaunchState =
   | ({ status: 'open' } & Launch);
 
 /** Renders `children` inside the store and inventory providers, once both are open. */
-export function Launcher({ launch, children }: LauncherProps): ReactElement {
+export function Launcher({ launchApp, children }: LauncherProps): ReactElement {
   const services = useServices();
   const { colors } = useTheme();
   const [state, setState] = useState<LaunchState>({ status: 'opening' });
 
   useEffect(() => {
     if (state.status === 'opening') {
-      launch(services).then(
+      launchApp(services).then(
         result => setState({ status: 'open', ...result }),
         error => {
           console.warn('Failed to open the inventory', error);
@@ -37,7 +37,7 @@ export function Launcher({ launch, children }: LauncherProps): ReactElement {
         },
       );
     }
-  }, [state.status, launch, services]);
+  }, [state.status, launchApp, services]);
 
   switch (state.status) {
     case 'opening':

@@ -26,7 +26,7 @@ function mockZip(afterWrite: () => void = () => {}): void {
 test('hands the library plain paths, so that it streams from the files', async () => {
   mockZip();
 
-  const file = await archiver.create('Holdall backup.zip', SOURCES, {});
+  const file = await archiver.createArchive('Holdall backup.zip', SOURCES, {});
 
   expect(zip).toHaveBeenCalledWith(
     ['/My files/a.jpg'],
@@ -42,7 +42,7 @@ test('forwards progress events', async () => {
     jest.mocked(subscribe).mock.lastCall?.[0]({ progress: 0.5, filePath: '' }),
   );
 
-  await archiver.create('backup.zip', SOURCES, { onProgress });
+  await archiver.createArchive('backup.zip', SOURCES, { onProgress });
 
   expect(onProgress).toHaveBeenCalledWith(0.5);
 });
@@ -52,9 +52,9 @@ test('deletes a partial archive', async () => {
     throw new Error('unable to zip');
   });
 
-  await expect(archiver.create('backup.zip', SOURCES, {})).rejects.toThrow(
-    'unable to zip',
-  );
+  await expect(
+    archiver.createArchive('backup.zip', SOURCES, {}),
+  ).rejects.toThrow('unable to zip');
 
   expect(existsSync(jest.mocked(zip).mock.lastCall?.[1] ?? '/')).toBe(false);
 });
@@ -76,7 +76,7 @@ test('lists each entry with its uncompressed size', async () => {
 });
 
 test('extracts only the requested entry', async () => {
-  const extraction = await archiver.extract('file:///backup.zip', {
+  const extraction = await archiver.extractArchive('file:///backup.zip', {
     path: 'holdall.json',
   });
 

@@ -40,7 +40,7 @@ async function writeOutput(
  * patch, it stops at an entry that outgrows its stated size.
  */
 export const archiver: Archiver = {
-  async create(fileName, sources, options) {
+  async createArchive(fileName, sources, options) {
     const path = await createTemporaryPath(fileName);
     await writeOutput(path, options, () =>
       zip(
@@ -61,7 +61,7 @@ export const archiver: Archiver = {
     }));
   },
 
-  async extract(uri, options) {
+  async extractArchive(uri, options) {
     const directory = await createTemporaryPath('extracted');
     const entries = options.path === undefined ? undefined : [options.path];
     await writeOutput(directory, options, () =>
@@ -69,7 +69,7 @@ export const archiver: Archiver = {
     );
     return {
       getUri: path => toFileUri(`${directory}/${path}`),
-      dispose: () => removePath(directory),
+      removeFiles: () => removePath(directory),
     };
   },
 };

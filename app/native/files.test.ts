@@ -16,7 +16,7 @@ const DISK_FULL = new Error('ENOSPC (No space left on device)');
 const MEDIA_URL = 'https://example.com/media/1';
 
 async function storeText(name: string, text: string): Promise<number> {
-  return files.moveIn(await files.writeTemporaryText('source', text), name);
+  return files.importFile(await files.writeTemporaryText('source', text), name);
 }
 
 function readStoredText(name: string): string {
@@ -49,7 +49,7 @@ test('moveIn stores the file, returns its size and leaves no temporary file', as
 test('copy keeps the source', async () => {
   await storeText('a.jpg', 'photo');
 
-  await files.copy('a.jpg', 'b.jpg');
+  await files.copyFile('a.jpg', 'b.jpg');
 
   expect(['a.jpg', 'b.jpg'].map(readStoredText)).toEqual(['photo', 'photo']);
 });
@@ -61,7 +61,7 @@ test('a copy that fills the disk leaves no partial file', async () => {
     throw DISK_FULL;
   });
 
-  await expect(files.copy('a.jpg', 'b.jpg')).rejects.toBeInstanceOf(
+  await expect(files.copyFile('a.jpg', 'b.jpg')).rejects.toBeInstanceOf(
     StorageFullError,
   );
 
@@ -78,13 +78,13 @@ test('writing text to a full disk rejects with StorageFullError', async () => {
 });
 
 test('removing a missing file is not an error', async () => {
-  await expect(files.remove('missing.jpg')).resolves.toBeUndefined();
+  await expect(files.removeFile('missing.jpg')).resolves.toBeUndefined();
 });
 
 test('removeTemporary never deletes a stored file', async () => {
   await storeText('a.jpg', 'photo');
 
-  await files.removeTemporary(files.getUri('a.jpg'));
+  await files.removeTemporaryFile(files.getUri('a.jpg'));
 
   expect(await files.listNames()).toEqual(['a.jpg']);
 });
@@ -93,7 +93,7 @@ test('clearTemporary deletes temporary files only', async () => {
   await storeText('a.jpg', 'photo');
   const uri = await files.writeTemporaryText('a.csv', 'name');
 
-  await files.clearTemporary();
+  await files.clearTemporaryFiles();
 
   expect(await RNFS.exists(toPath(uri))).toBe(false);
   expect(await files.listNames()).toEqual(['a.jpg']);
@@ -114,7 +114,7 @@ test('download sends the headers with a 30 s timeout and stores the body', async
   respondWith(() => 200);
   const headers = { Authorization: 'Bearer token' };
 
-  expect(await files.download(MEDIA_URL, headers, 'a.jpg')).toBe(200);
+  expect(await files.downloadFile(MEDIA_URL, headers, 'a.jpg')).toBe(200);
 
   expect(readStoredText('a.jpg')).toBe('body');
   expect(RNFS.downloadFile).toHaveBeenCalledWith(
@@ -125,7 +125,7 @@ test('download sends the headers with a 30 s timeout and stores the body', async
 test('download stores nothing for a status other than 200', async () => {
   respondWith(() => 404);
 
-  expect(await files.download(MEDIA_URL, {}, 'a.jpg')).toBe(404);
+  expect(await files.downloadFile(MEDIA_URL, {}, 'a.jpg')).toBe(404);
 
   expect(await files.listNames()).toEqual([]);
 });
@@ -135,7 +135,7 @@ test('a failed download stores nothing', async () => {
     throw new Error('unexpected end of stream');
   });
 
-  await expect(files.download(MEDIA_URL, {}, 'a.jpg')).rejects.toThrow(
+  await expect(files.downloadFile(MEDIA_URL, {}, 'a.jpg')).rejects.toThrow(
     'end of stream',
   );
 
@@ -148,7 +148,7 @@ test('a download that iOS reports as resumable rejects', async () => {
     return { jobId: 1, promise: new Promise(() => {}) };
   });
 
-  await expect(files.download(MEDIA_URL, {}, 'a.jpg')).rejects.toThrow(
+  await expect(files.downloadFile(MEDIA_URL, {}, 'a.jpg')).rejects.toThrow(
     'interrupted',
   );
 });

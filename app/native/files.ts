@@ -84,20 +84,20 @@ export const files: FileStore = {
       : [];
   },
 
-  async moveIn(sourceUri, name) {
+  async importFile(sourceUri, name) {
     await withStorageErrors(() => moveToStore(toPath(sourceUri), name));
     await removeTemporaryPath(toPath(sourceUri));
     return getFileSize(getStorePath(name));
   },
 
-  copy(sourceName, targetName) {
+  copyFile(sourceName, targetName) {
     return withScratchFile(async path => {
       await RNFS.copyFile(getStorePath(sourceName), path);
       await moveToStore(path, targetName);
     });
   },
 
-  remove(name) {
+  removeFile(name) {
     return removePath(getStorePath(name));
   },
 
@@ -123,11 +123,11 @@ export const files: FileStore = {
     return toFileUri(path);
   },
 
-  removeTemporary(uri) {
+  removeTemporaryFile(uri) {
     return removeTemporaryPath(toPath(uri));
   },
 
-  clearTemporary() {
+  clearTemporaryFiles() {
     return removePath(TEMPORARY_DIRECTORY);
   },
 
@@ -137,7 +137,7 @@ export const files: FileStore = {
     return { uri: files.getUri(name), name, type: mime };
   },
 
-  download(url, headers, name) {
+  downloadFile(url, headers, name) {
     return withScratchFile(async path => {
       const status = await downloadToPath(url, headers, path);
       if (status === 200) {

@@ -11,7 +11,7 @@ test.each([
 ] as const)(
   'plays %s as %s, subject to the system setting',
   (feedback, type) => {
-    haptics.play(feedback);
+    haptics.playFeedback(feedback);
 
     expect(trigger).toHaveBeenCalledWith(type, {
       ignoreAndroidSystemSettings: false,

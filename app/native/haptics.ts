@@ -9,7 +9,7 @@ const FEEDBACK_TYPES = {
 } as const;
 
 export const haptics: Haptics = {
-  play(feedback) {
+  playFeedback(feedback) {
     trigger(FEEDBACK_TYPES[feedback], { ignoreAndroidSystemSettings: false });
   },
 };

@@ -20,7 +20,7 @@ test('writes a temporary JPEG at quality 80, without EXIF data or upscaling', as
     name: 'out.jpg',
   });
 
-  const uri = await imageResizer.resize('file:///in.heic', OPTIONS);
+  const uri = await imageResizer.resizeImage('file:///in.heic', OPTIONS);
 
   expect(uri).toContain(TEMPORARY_DIRECTORY);
   expect(createResizedImage).toHaveBeenCalledWith(
@@ -40,7 +40,7 @@ test('a full disk rejects with StorageFullError', async () => {
   createResizedImage.mockRejectedValue(new Error('write failed: ENOSPC'));
 
   await expect(
-    imageResizer.resize('file:///in.jpg', OPTIONS),
+    imageResizer.resizeImage('file:///in.jpg', OPTIONS),
   ).rejects.toBeInstanceOf(StorageFullError);
 });
 
@@ -49,7 +49,7 @@ test('an unreadable image keeps its own error', async () => {
     new Error('Unable to load source image'),
   );
 
-  await expect(imageResizer.resize('file:///in.jpg', OPTIONS)).rejects.toThrow(
-    'Unable to load',
-  );
+  await expect(
+    imageResizer.resizeImage('file:///in.jpg', OPTIONS),
+  ).rejects.toThrow('Unable to load');
 });

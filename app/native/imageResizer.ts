@@ -10,7 +10,7 @@ const DEFAULT_OUTPUT_DIRECTORY = null;
 const KEEPS_EXIF = false;
 
 export const imageResizer: ImageResizer = {
-  async resize(sourceUri, { maxEdge, quality }) {
+  async resizeImage(sourceUri, { maxEdge, quality }) {
     const image = await withStorageErrors(() =>
       Resizer.createResizedImage(
         sourceUri,

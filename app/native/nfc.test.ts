@@ -162,7 +162,7 @@ test('cancelling before the session opens rejects without opening it', async () 
   const nfc = createNfc();
   const result = nfc.withTag('', async tag => tag);
 
-  await nfc.cancel();
+  await nfc.cancelSession();
 
   await expect(result).rejects.toMatchObject({ code: 'cancelled' });
   expect(requestTechnology).not.toHaveBeenCalled();

@@ -76,7 +76,7 @@ export function createNfc(): Nfc {
       }
     },
 
-    async cancel() {
+    async cancelSession() {
       cancelCount += 1;
       if (sessionMutex.isLocked()) {
         await NfcManager.cancelTechnologyRequest();

@@ -40,7 +40,7 @@ test.each([
 );
 
 test('schedules an inexact alarm that carries the URL', async () => {
-  await notifications.replaceScheduled([REMINDER]);
+  await notifications.replaceNotifications([REMINDER]);
 
   expect(schedule.mock.lastCall).toMatchObject([
     { id: REMINDER.id, data: { url: REMINDER.url } },
@@ -52,13 +52,13 @@ test('schedules an inexact alarm that carries the URL', async () => {
 });
 
 test('an empty list cancels what is scheduled', async () => {
-  await notifications.replaceScheduled([]);
+  await notifications.replaceNotifications([]);
 
   expect(notifee.cancelTriggerNotifications).toHaveBeenCalledWith();
 });
 
 test('skips a date in the past and schedules the rest', async () => {
-  await notifications.replaceScheduled([
+  await notifications.replaceNotifications([
     { ...REMINDER, id: 'past', date: new Date(0) },
     REMINDER,
   ]);
@@ -74,7 +74,7 @@ test.each([
   async (platform, title, body) => {
     setPlatform(platform);
 
-    await notifications.replaceScheduled([REMINDER]);
+    await notifications.replaceNotifications([REMINDER]);
 
     expect(schedule.mock.lastCall?.[0]).toMatchObject({ title, body });
   },

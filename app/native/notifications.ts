@@ -70,7 +70,7 @@ export const notifications: Notifications = {
     return PERMISSIONS[(await notifee.requestPermission()).authorizationStatus];
   },
 
-  async replaceScheduled(scheduledNotifications) {
+  async replaceNotifications(scheduledNotifications) {
     await notifee.cancelTriggerNotifications();
     await notifee.createChannel(CHANNEL);
     for (const notification of scheduledNotifications) {

@@ -25,7 +25,7 @@ export interface Sharing {
 }
 
 export interface Haptics {
-  play(feedback: 'selection' | 'success' | 'error'): void;
+  playFeedback(feedback: 'selection' | 'success' | 'error'): void;
 }
 
 export interface ImageAnalyzer {

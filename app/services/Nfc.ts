@@ -29,6 +29,6 @@ export interface Nfc {
     handleTag: (tag: NfcTag) => Promise<Result>,
   ): Promise<Result>;
   /** Makes a waiting `withTag` reject with code `cancelled`. */
-  cancel(): Promise<void>;
+  cancelSession(): Promise<void>;
   openSettings(): Promise<void>;
 }

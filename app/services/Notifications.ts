@@ -13,5 +13,5 @@ export interface Notifications {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   /** Cancels every scheduled notification, then schedules these. */
-  replaceScheduled(notifications: ScheduledNotification[]): Promise<void>;
+  replaceNotifications(notifications: ScheduledNotification[]): Promise<void>;
 }

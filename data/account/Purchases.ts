@@ -21,7 +21,7 @@ export class Purchases {
     private readonly getCurrentPurchase?: () => Promise<Purchase | null>,
   ) {}
 
-  async credit(purchase: Purchase): Promise<Account> {
+  async creditPurchase(purchase: Purchase): Promise<Account> {
     const { store, productId, proof } = purchase;
     try {
       const account = await this.context.api.verifyPurchase({
@@ -42,7 +42,7 @@ export class Purchases {
   }
 
   /** Returns whether it credited a purchase. A failed replay stays due. */
-  async replayIfDue(): Promise<boolean> {
+  async replayPurchaseIfDue(): Promise<boolean> {
     if (!this.isReplayDue) {
       return false;
     }
@@ -54,7 +54,7 @@ export class Purchases {
     if (!purchase?.isUnfinished) {
       return false;
     }
-    return this.credit(purchase).then(
+    return this.creditPurchase(purchase).then(
       () => true,
       () => false,
     );

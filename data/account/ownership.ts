@@ -17,7 +17,7 @@ async function stageDetachment(
 ): Promise<void> {
   stageFullUpload(inventory, transaction);
   for (const tableName of RECORD_TABLES) {
-    transaction.execute(tableName, [
+    transaction.queueStatements(tableName, [
       {
         sql: `UPDATE ${tableName}
               SET baseWriteId = NULL, baseUpdatedAt = NULL, syncProblem = NULL`,
@@ -53,7 +53,7 @@ export function claimInventory(
   inventory: Inventory,
   account: Account,
 ): Promise<void> {
-  return inventory.write(async transaction => {
+  return inventory.runTransaction(async transaction => {
     const { ownerId } = inventory.metadata;
     if (ownerId !== null && ownerId !== account.userId) {
       await stageDetachment(inventory, transaction);
@@ -71,7 +71,7 @@ export function claimInventory(
 /** Keeps the records and their owner after a session, under a guest's Thing limit. */
 export function retainInventory(inventory: Inventory): Promise<void> {
   const { thingLimit, deviceId } = DEFAULT_METADATA;
-  return inventory.write(
+  return inventory.runTransaction(
     transaction => transaction.setMetadata({ thingLimit, deviceId }),
     'sync',
   );
@@ -79,7 +79,7 @@ export function retainInventory(inventory: Inventory): Promise<void> {
 
 /** Makes the records of a deleted account a guest's. */
 export function releaseInventory(inventory: Inventory): Promise<void> {
-  return inventory.write(
+  return inventory.runTransaction(
     transaction => stageDetachment(inventory, transaction),
     'sync',
   );
@@ -87,15 +87,17 @@ export function releaseInventory(inventory: Inventory): Promise<void> {
 
 /** Deletes every record and file on the device. */
 export async function wipeInventory(inventory: Inventory): Promise<void> {
-  await inventory.write(async transaction => {
-    const thingIds = inventory.catalog.getAll('created').map(({ id }) => id);
+  await inventory.runTransaction(async transaction => {
+    const thingIds = inventory.catalog
+      .getAllThings('created')
+      .map(({ id }) => id);
     for (const tableName of Object.keys(TABLES)) {
       const statement = { sql: `DELETE FROM ${tableName}` };
-      transaction.execute(tableName, [statement], thingIds);
+      transaction.queueStatements(tableName, [statement], thingIds);
     }
     transaction.setMetadata(DEFAULT_METADATA);
     const fileNames = await inventory.files.listNames();
     fileNames.forEach(name => transaction.obsoleteFileNames.push(name));
   }, 'sync');
-  await inventory.files.clearTemporary();
+  await inventory.files.clearTemporaryFiles();
 }

@@ -22,7 +22,7 @@ async function startUpload() {
       }),
   });
   const onFailure = jest.fn();
-  api.upload('id', new Blob(['content'])).catch(onFailure);
+  api.uploadFile('id', new Blob(['content'])).catch(onFailure);
   await jest.advanceTimersByTimeAsync(0);
   return { request, onFailure };
 }

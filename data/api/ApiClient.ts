@@ -30,41 +30,47 @@ export class ApiClient {
   }
 
   requestCode(data: ApiSchemas['CodeRequest']): Promise<void> {
-    return this.send({ method: 'POST', url: '/auth/code', data });
+    return this.sendRequest({ method: 'POST', url: '/auth/code', data });
   }
 
   signIn(
     data: ApiSchemas['SignInRequest'],
   ): Promise<ApiSchemas['SignInResponse']> {
-    return this.send({ method: 'POST', url: '/auth/session', data });
+    return this.sendRequest({ method: 'POST', url: '/auth/session', data });
   }
 
   signOut(): Promise<void> {
-    return this.send({ method: 'DELETE', url: '/auth/session' });
+    return this.sendRequest({ method: 'DELETE', url: '/auth/session' });
   }
 
   getAccount(): Promise<Account> {
-    return this.send({ url: '/account' });
+    return this.sendRequest({ url: '/account' });
   }
 
   deleteAccount(): Promise<void> {
-    return this.send({ method: 'DELETE', url: '/account' });
+    return this.sendRequest({ method: 'DELETE', url: '/account' });
   }
 
   verifyPurchase(data: ApiSchemas['PurchaseRequest']): Promise<Account> {
-    return this.send({ method: 'POST', url: '/billing/purchases', data });
+    return this.sendRequest({
+      method: 'POST',
+      url: '/billing/purchases',
+      data,
+    });
   }
 
-  push(data: ApiSchemas['PushRequest']): Promise<ApiSchemas['PushResponse']> {
-    return this.send({ method: 'POST', url: '/sync/push', data });
+  pushChanges(
+    data: ApiSchemas['PushRequest'],
+  ): Promise<ApiSchemas['PushResponse']> {
+    return this.sendRequest({ method: 'POST', url: '/sync/push', data });
   }
 
-  pull(since: string | null): Promise<ApiSchemas['PullResponse']> {
-    return this.send({ url: '/sync/pull', params: { since } });
+  pullChanges(since: string | null): Promise<ApiSchemas['PullResponse']> {
+    return this.sendRequest({ url: '/sync/pull', params: { since } });
   }
 
   /** Times out on inactivity only, because a large file can take minutes. */
-  async upload(
+  async uploadFile(
     attachmentId: string,
     file: UploadPart,
   ): Promise<ApiSchemas['UploadResponse']> {
@@ -80,7 +86,7 @@ export class ApiClient {
     }
     try {
       restartTimeout();
-      return await this.send(
+      return await this.sendRequest(
         {
           method: 'POST',
           url: '/media',
@@ -104,7 +110,7 @@ export class ApiClient {
     this.controllers.forEach(controller => controller.abort());
   }
 
-  private async send<Body>(
+  private async sendRequest<Body>(
     config: AxiosRequestConfig,
     controller = new AbortController(),
   ): Promise<Body> {

@@ -54,7 +54,7 @@ export function deleteAttachment(
   transaction: Transaction,
   attachment: Attachment,
 ): void {
-  transaction.update(
+  transaction.updateRecord(
     'attachments',
     { ...attachment, hasFile: false, hasThumbnail: false },
     { deletedAt: transaction.now },
@@ -66,7 +66,7 @@ export function deleteAttachments(
   inventory: Inventory,
   ids: string[],
 ): Promise<void> {
-  return inventory.write(async transaction => {
+  return inventory.runTransaction(async transaction => {
     const attachments = await selectRecordsIn(
       inventory.database,
       'attachments',
@@ -107,7 +107,7 @@ export async function applyAttachmentEdit(
   removed.forEach(attachment => deleteAttachment(transaction, attachment));
   const firstSortIndex = (stored.at(-1)?.sortIndex ?? -1) + 1;
   added.forEach((draft, index) =>
-    transaction.create('attachments', {
+    transaction.createRecord('attachments', {
       ...draft,
       ...parent,
       mime: MIME_BY_TYPE[draft.type],
@@ -123,7 +123,7 @@ export function addAttachments(
   thingId: string,
   added: AttachmentDraft[],
 ): Promise<void> {
-  return inventory.write(transaction => {
+  return inventory.runTransaction(transaction => {
     checkThingIsLive(inventory.catalog, thingId);
     return applyAttachmentEdit(
       inventory.database,

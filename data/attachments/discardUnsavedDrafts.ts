@@ -9,7 +9,7 @@ export function discardUnsavedDrafts(
   inventory: Inventory,
   drafts: AttachmentDraft[],
 ): Promise<void> {
-  return inventory.write(async () => {
+  return inventory.runTransaction(async () => {
     const saved = await selectRecordsIn(
       inventory.database,
       'attachments',

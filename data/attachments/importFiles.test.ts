@@ -40,10 +40,10 @@ test('an unreadable image is refused by name', async () => {
 
 test('a disk that fills up before the thumbnail leaves no file', async () => {
   const { inventory, source } = await createSource('a.jpg', await createJpeg());
-  const { moveIn } = inventory.files;
+  const { importFile } = inventory.files;
   jest
-    .spyOn(inventory.files, 'moveIn')
-    .mockImplementationOnce(moveIn)
+    .spyOn(inventory.files, 'importFile')
+    .mockImplementationOnce(importFile)
     .mockRejectedValueOnce(new StorageFullError());
 
   await expect(importPhoto(inventory, source)).rejects.toThrow(

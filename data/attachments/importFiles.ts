@@ -23,13 +23,16 @@ function limitFileName(fileName: string): string {
   return [...fileName.trim()].slice(-LIMITS.fileNameLength).join('') || 'File';
 }
 
-async function storeResized(
+async function storeResizedImage(
   { files, imageResizer }: Inventory,
   sourceUri: string,
   name: string,
   options: ResizeOptions,
 ): Promise<number> {
-  return files.moveIn(await imageResizer.resize(sourceUri, options), name);
+  return files.importFile(
+    await imageResizer.resizeImage(sourceUri, options),
+    name,
+  );
 }
 
 /** Deletes the files of drafts that were imported and will not be saved. */
@@ -38,7 +41,9 @@ export async function discardDrafts(
   drafts: Pick<AttachmentDraft, 'id' | 'type'>[],
 ): Promise<void> {
   await Promise.all(
-    drafts.flatMap(getStoredNames).map(name => inventory.files.remove(name)),
+    drafts
+      .flatMap(getStoredNames)
+      .map(name => inventory.files.removeFile(name)),
   );
 }
 
@@ -50,13 +55,13 @@ export async function importPhoto(
   const photo = { id: createUuid(), type: 'photo' } as const;
   const name = getStoredName(photo);
   try {
-    const bytes = await storeResized(
+    const bytes = await storeResizedImage(
       inventory,
       source.uri,
       name,
       PHOTO_OPTIONS,
     );
-    await storeResized(
+    await storeResizedImage(
       inventory,
       inventory.files.getUri(name),
       getThumbnailName(photo),
@@ -78,7 +83,7 @@ export async function importPhoto(
           `“${source.fileName}” isn’t an image that Holdall can read.`,
         );
   } finally {
-    await inventory.files.removeTemporary(source.uri);
+    await inventory.files.removeTemporaryFile(source.uri);
   }
 }
 
@@ -99,13 +104,13 @@ export async function importPdf(
     }
     return {
       ...file,
-      bytes: await files.moveIn(source.uri, getStoredName(file)),
+      bytes: await files.importFile(source.uri, getStoredName(file)),
       fileName: limitFileName(source.fileName),
       hasFile: true,
       hasThumbnail: false,
       remoteKey: null,
     };
   } finally {
-    await files.removeTemporary(source.uri);
+    await files.removeTemporaryFile(source.uri);
   }
 }

@@ -42,7 +42,7 @@ function formatRecordCounts(counts: RecordCounts): string {
 export const OUTCOME_APPEARANCES = {
   new: { title: 'New', icon: 'plus', color: 'green' },
   updated: { title: 'Newer in the backup', icon: 'update', color: 'blue' },
-  revived: {
+  undeleted: {
     title: 'Brought back from deletion',
     icon: 'delete-restore',
     color: 'orange',

@@ -60,15 +60,15 @@ it('holds Recently deleted, but no removed attachment', async () => {
 it('downloads cloud-only files first and names those that it could not get', async () => {
   const { inventory, photo, pdf } = await createWorkshop();
   const { files } = inventory;
-  await files.remove(getStoredName(photo));
-  await files.remove(getStoredName(pdf));
+  await files.removeFile(getStoredName(photo));
+  await files.removeFile(getStoredName(pdf));
   async function downloadCloudOnlyFiles() {
     const download = await createSourceFile(
       files,
       'download',
       '%PDF-1.4 manual',
     );
-    await files.moveIn(download.uri, getStoredName(pdf));
+    await files.importFile(download.uri, getStoredName(pdf));
     return [];
   }
 

@@ -54,7 +54,7 @@ function selectManifest(inventory: Inventory): Promise<Manifest> {
   }
 
   // No write runs between the reads.
-  return inventory.write(async transaction => ({
+  return inventory.runTransaction(async transaction => ({
     exportedAt: transaction.now,
     things: await selectBackupRecords('things'),
     entries: await selectBackupRecords('entries'),
@@ -105,7 +105,7 @@ export async function exportBackup(
     serializeManifest(manifest),
   );
   try {
-    const file = await archiver.create(
+    const file = await archiver.createArchive(
       `Holdall backup ${toCalendarDate(inventory.getTime())}.zip`,
       [
         { name: MANIFEST_NAME, uri: manifestUri },
@@ -117,6 +117,6 @@ export async function exportBackup(
     );
     return { file, missingFiles: describeMissingFiles(manifest, missing) };
   } finally {
-    await files.removeTemporary(manifestUri);
+    await files.removeTemporaryFile(manifestUri);
   }
 }

@@ -90,7 +90,7 @@ export async function extractBackup(
   options: ArchiveOptions & { path?: string },
 ): Promise<Extraction> {
   try {
-    return await archiver.extract(source.uri, options);
+    return await archiver.extractArchive(source.uri, options);
   } catch (error) {
     throw error instanceof StorageFullError
       ? error
@@ -119,7 +119,7 @@ export async function openBackup(
 
   const extraction = await extractBackup(archiver, source, { path });
   const text = await readText(files, extraction.getUri(path)).finally(
-    extraction.dispose,
+    extraction.removeFiles,
   );
   const manifest = await parseManifest(fileName, text ?? '');
 

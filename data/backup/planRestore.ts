@@ -6,7 +6,7 @@ import type { Inventory } from '@data/inventory/Inventory';
 import { getChangedFields } from '@data/records/changedFields';
 import type { RecordByCollection } from '@data/records/collections';
 import type { Collection, Tombstone } from '@data/records/RecordStamps';
-import { repairPlacements } from '@data/things/repairPlacements';
+import { repairHierarchy } from '@data/things/repairHierarchy';
 
 import { describeMissingFiles, type MissingFile } from './exportBackup';
 import { type BackupRecord, toBackupRecord } from './manifest';
@@ -15,11 +15,11 @@ import type { Backup } from './openBackup';
 /**
  * - `new`: not in the inventory.
  * - `updated`: the backup's copy is newer.
- * - `revived`: deleted here, but not in the backup.
+ * - `undeleted`: deleted here, but not in the backup.
  * - `newerHere`, `unchanged`: left as it is.
  */
 export type RestoreOutcome =
-  'new' | 'updated' | 'revived' | 'newerHere' | 'unchanged';
+  'new' | 'updated' | 'undeleted' | 'newerHere' | 'unchanged';
 
 export interface RestoreStep<Name extends Collection = Collection> {
   collection: Name;
@@ -57,7 +57,7 @@ function decideOutcome<Name extends Collection>({
     return 'unchanged';
   }
   if (!stored || stored.deletedAt !== null) {
-    return 'revived';
+    return 'undeleted';
   }
   const changedFields = getChangedFields<Collection>(
     collection,
@@ -96,7 +96,7 @@ async function compareRecords<Name extends Collection>(
     const outcome = decideOutcome(step);
     // A copy in Recently deleted can hold edits made after the backup.
     if (
-      outcome === 'revived' &&
+      outcome === 'undeleted' &&
       stored &&
       stored.updatedAt > record.updatedAt
     ) {
@@ -137,7 +137,7 @@ export function needsContent(step: RestoreStep<'attachments'>): boolean {
   const { outcome, stored } = step;
   return (
     outcome === 'new' ||
-    outcome === 'revived' ||
+    outcome === 'undeleted' ||
     (stored?.deletedAt === null && !stored.hasFile && stored.remoteKey === null)
   );
 }
@@ -151,7 +151,7 @@ export async function planRestore(
   const liveSteps = things.filter(
     step => isWrite(step) && step.record.deletedAt === null,
   );
-  repairPlacements(
+  repairHierarchy(
     inventory.catalog,
     new Map(liveSteps.map(({ record }) => [record.id, record])),
   );

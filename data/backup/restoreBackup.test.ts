@@ -106,7 +106,7 @@ describe('into an empty inventory', () => {
 
   it('names a file that the backup lacks and restores the rest', async () => {
     const { inventory, photo, pdf } = await createWorkshop();
-    await inventory.files.remove(getStoredName(pdf));
+    await inventory.files.removeFile(getStoredName(pdf));
     const target = await createTestInventory();
 
     const plan = await restoreZip(target, await exportZip(inventory));
@@ -138,7 +138,7 @@ describe('into an inventory with Things', () => {
     expect(summarizeRestore(plan)).toEqual([
       { outcome: 'new', counts: '1 Thing', thingNames: 'Tent' },
       { outcome: 'updated', counts: '1 Thing', thingNames: 'Garage' },
-      { outcome: 'revived', counts: '1 Thing', thingNames: 'Saw' },
+      { outcome: 'undeleted', counts: '1 Thing', thingNames: 'Saw' },
       { outcome: 'newerHere', counts: '1 Thing', thingNames: 'Drill' },
       {
         outcome: 'unchanged',
@@ -156,10 +156,9 @@ describe('into an inventory with Things', () => {
 
     await restoreZip(target, await exportZip(inventory));
 
-    expect(target.catalog.getAll('name').map(thing => thing.name)).toEqual([
-      'Power drill',
-      'Workshop',
-    ]);
+    expect(
+      target.catalog.getAllThings('name').map(thing => thing.name),
+    ).toEqual(['Power drill', 'Workshop']);
   });
 
   it('deletes nothing that the backup has in Recently deleted', async () => {
@@ -247,7 +246,7 @@ describe('a failed restore', () => {
   it('leaves no file when the Things exceed the limit', async () => {
     const zip = await exportZip((await createWorkshop()).inventory);
     const target = await createTestInventory();
-    await target.write(transaction =>
+    await target.runTransaction(transaction =>
       transaction.setMetadata({ thingLimit: 1 }),
     );
 
@@ -263,7 +262,7 @@ describe('a failed restore', () => {
     const zip = await exportZip((await createWorkshop()).inventory);
     const target = await createTestInventory();
     jest
-      .spyOn(target.imageResizer, 'resize')
+      .spyOn(target.imageResizer, 'resizeImage')
       .mockRejectedValue(new StorageFullError());
 
     await expect(restoreZip(target, zip)).rejects.toThrow(StorageFullError);

@@ -33,11 +33,11 @@ async function storeThumbnail(
   photo: BackupRecord<'attachments'>,
 ): Promise<boolean> {
   try {
-    const uri = await imageResizer.resize(
+    const uri = await imageResizer.resizeImage(
       files.getUri(getStoredName(photo)),
       THUMBNAIL_OPTIONS,
     );
-    await files.moveIn(uri, getThumbnailName(photo));
+    await files.importFile(uri, getThumbnailName(photo));
     return true;
   } catch (error) {
     if (error instanceof StorageFullError) {
@@ -66,7 +66,7 @@ async function storeFiles(
     for (const [index, attachment] of attachments.entries()) {
       reportProgress('Restoring photos and files', index / attachments.length);
       const path = entriesById.get(attachment.id)?.path ?? '';
-      const bytes = await inventory.files.moveIn(
+      const bytes = await inventory.files.importFile(
         extraction.getUri(path),
         getStoredName(attachment),
       );
@@ -87,7 +87,7 @@ async function storeFiles(
       });
     }
   } finally {
-    await extraction.dispose();
+    await extraction.removeFiles();
   }
   return storageById;
 }
@@ -101,23 +101,23 @@ function stageStep(
   const stored = step.stored && ({ ...step.stored, ...storage } as AnyRecord);
   if (!isWrite(step)) {
     if (stored && storage) {
-      transaction.put<Collection>(collection, stored);
+      transaction.putRecord<Collection>(collection, stored);
     }
     return;
   }
   const saved = stored
-    ? transaction.update<Collection>(collection, stored, record)
-    : transaction.create<Collection>(
+    ? transaction.updateRecord<Collection>(collection, stored, record)
+    : transaction.createRecord<Collection>(
         collection,
         { ...record, ...storage } as NewRecord<Collection>,
         tombstone,
       );
   // A revival keeps its new stamp, which must be later than the deletion's.
   const keepsBackupStamp =
-    outcome !== 'revived' &&
+    outcome !== 'undeleted' &&
     saved !== stored &&
     record.updatedAt < saved.updatedAt;
-  transaction.put<Collection>(collection, {
+  transaction.putRecord<Collection>(collection, {
     ...saved,
     createdAt: record.createdAt,
     updatedAt: keepsBackupStamp ? record.updatedAt : saved.updatedAt,
@@ -133,7 +133,7 @@ export async function restoreBackup(
 ): Promise<RestorePlan> {
   let attachments: BackupRecord<'attachments'>[] = [];
   try {
-    return await inventory.write(async transaction => {
+    return await inventory.runTransaction(async transaction => {
       const plan = await planRestore(inventory, backup);
       attachments = plan.steps.attachments
         .filter(needsContent)

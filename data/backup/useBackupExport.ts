@@ -21,40 +21,45 @@ export function useBackupContents(): UseQueryResult<BackupContents> {
   return useInventoryQuery({
     key: ['backupContents'],
     tableNames: ['things', 'entries', 'attachments'],
-    read: async database =>
+    readData: async database =>
       (await database.query<BackupContents>(CONTENTS_SQL))[0] as BackupContents,
   });
 }
 
-export interface BackupExportFlow extends Omit<Task, 'run'> {
+export interface BackupExportFlow extends Omit<Task, 'runTask'> {
   result: BackupExport | null;
   /** Calls `onComplete` unless files are missing: the user sees those first. */
-  start(onComplete: (result: BackupExport) => void): Promise<void>;
+  startExport(onComplete: (result: BackupExport) => void): Promise<void>;
 }
 
 export function useBackupExport(archiver: Archiver): BackupExportFlow {
   const inventory = useInventory();
   const syncClient = useSyncClient();
-  const { run, ...task } = useTask();
+  const { runTask, ...task } = useTask();
   const [result, setResult] = useState<BackupExport | null>(null);
 
-  function start(onComplete: (created: BackupExport) => void): Promise<void> {
-    return run('Preparing your backup', async ({ reportProgress, signal }) => {
-      setResult(null);
-      if (result) {
-        await inventory.files.removeTemporary(result.file.uri);
-      }
-      const created = await exportBackup(inventory, archiver, {
-        syncClient,
-        onProgress: reportProgress,
-        signal,
-      });
-      setResult(created);
-      if (created.missingFiles.length === 0 && !signal.aborted) {
-        onComplete(created);
-      }
-    });
+  function startExport(
+    onComplete: (created: BackupExport) => void,
+  ): Promise<void> {
+    return runTask(
+      'Preparing your backup',
+      async ({ reportProgress, signal }) => {
+        setResult(null);
+        if (result) {
+          await inventory.files.removeTemporaryFile(result.file.uri);
+        }
+        const created = await exportBackup(inventory, archiver, {
+          syncClient,
+          onProgress: reportProgress,
+          signal,
+        });
+        setResult(created);
+        if (created.missingFiles.length === 0 && !signal.aborted) {
+          onComplete(created);
+        }
+      },
+    );
   }
 
-  return { ...task, result, start };
+  return { ...task, result, startExport };
 }

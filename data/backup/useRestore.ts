@@ -23,14 +23,14 @@ export interface RestoreFlow extends Pick<Task, 'progress' | 'errorMessage'> {
   /** Set when the plan has no room for the backup's Things. */
   limitMessage: string | null;
   /** Takes ownership of `source`, a temporary file. */
-  open(source: SourceFile): Promise<void>;
-  restore(): Promise<void>;
+  openFile(source: SourceFile): Promise<void>;
+  startRestore(): Promise<void>;
 }
 
 export function useRestore(archiver: Archiver): RestoreFlow {
   const inventory = useInventory();
   const availableCount = useAvailableThingCount();
-  const { run, progress, errorMessage } = useTask();
+  const { runTask, progress, errorMessage } = useTask();
   const [sourceUri, setSourceUri] = useState<string | null>(null);
   const [preview, setPreview] = useState<RestorePreview | null>(null);
 
@@ -38,14 +38,14 @@ export function useRestore(archiver: Archiver): RestoreFlow {
     () => () => {
       // The next launch deletes the file if this fails.
       if (sourceUri) {
-        inventory.files.removeTemporary(sourceUri).catch(() => {});
+        inventory.files.removeTemporaryFile(sourceUri).catch(() => {});
       }
     },
     [inventory, sourceUri],
   );
 
-  function open(source: SourceFile): Promise<void> {
-    return run('Checking your backup', async () => {
+  function openFile(source: SourceFile): Promise<void> {
+    return runTask('Checking your backup', async () => {
       setSourceUri(source.uri);
       setPreview(null);
       const backup = await openBackup(inventory.files, archiver, source);
@@ -57,8 +57,8 @@ export function useRestore(archiver: Archiver): RestoreFlow {
     });
   }
 
-  function restore(): Promise<void> {
-    return run('Restoring your Things', async ({ reportProgress }) => {
+  function startRestore(): Promise<void> {
+    return runTask('Restoring your Things', async ({ reportProgress }) => {
       if (preview) {
         const plan = await restoreBackup(
           inventory,
@@ -77,5 +77,12 @@ export function useRestore(archiver: Archiver): RestoreFlow {
     additionCount > availableCount
       ? `This backup adds ${formatCount(additionCount, 'Thing')}, and the Free plan has room for ${availableCount} more.`
       : null;
-  return { preview, limitMessage, progress, errorMessage, open, restore };
+  return {
+    preview,
+    limitMessage,
+    progress,
+    errorMessage,
+    openFile,
+    startRestore,
+  };
 }

@@ -105,8 +105,9 @@ test('a search combines with a filter', async () => {
 test('tree walks end on a cycle that sync has not repaired yet', async () => {
   const { inventory, house, garage, getPath } = await createGarage();
 
-  await inventory.write(
-    transaction => transaction.put('things', { ...house, parentId: garage.id }),
+  await inventory.runTransaction(
+    transaction =>
+      transaction.putRecord('things', { ...house, parentId: garage.id }),
     'sync',
   );
 

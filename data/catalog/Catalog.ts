@@ -22,8 +22,8 @@ export class Catalog {
     return this.index.thingsById.get(id);
   }
 
-  getAll(order: SortOrder): readonly ThingSummary[] {
-    return this.index.getSorted(order);
+  getAllThings(order: SortOrder): readonly ThingSummary[] {
+    return this.index.getSortedThings(order);
   }
 
   /** Returns the direct children in no particular order. */

@@ -17,7 +17,7 @@ export class CatalogIndex {
     this.comparators = createComparators(locale);
   }
 
-  getSorted(order: SortOrder): readonly ThingSummary[] {
+  getSortedThings(order: SortOrder): readonly ThingSummary[] {
     const list =
       this.sortedLists.get(order) ??
       new SortedList(this.thingsById.values(), this.comparators[order]);
@@ -26,26 +26,26 @@ export class CatalogIndex {
   }
 
   /** Removes the Things in `changedIds`, then adds `summaries`. */
-  update(changedIds: string[], summaries: ThingSummary[]): void {
+  updateSummaries(changedIds: string[], summaries: ThingSummary[]): void {
     for (const id of changedIds) {
       const thing = this.thingsById.get(id);
       if (thing) {
-        this.remove(thing);
+        this.removeThing(thing);
       }
     }
     for (const thing of summaries) {
-      this.add(thing);
+      this.addThing(thing);
     }
   }
 
-  private add(thing: ThingSummary): void {
+  private addThing(thing: ThingSummary): void {
     const siblings = this.childrenByParentId.get(thing.parentId) ?? new Set();
     this.childrenByParentId.set(thing.parentId, siblings.add(thing));
     this.thingsById.set(thing.id, thing);
     this.sortedLists.forEach(list => list.add(thing));
   }
 
-  private remove(thing: ThingSummary): void {
+  private removeThing(thing: ThingSummary): void {
     this.childrenByParentId.get(thing.parentId)?.delete(thing);
     this.thingsById.delete(thing.id);
     this.sortedLists.forEach(list => list.remove(thing));

@@ -18,7 +18,7 @@ export function listThings(
   order: SortOrder,
   { query = '', kind, ancestorId, isTagLinked }: ThingFilter = {},
 ): readonly ThingSummary[] {
-  const matches = searchThings(catalog.getAll(order), query);
+  const matches = searchThings(catalog.getAllThings(order), query);
   if (!kind && !ancestorId && !isTagLinked) {
     return matches;
   }

@@ -40,7 +40,7 @@ export class DraftTree {
     catalog: Catalog,
     private readonly currency: string,
   ) {
-    for (const thing of catalog.getAll('created')) {
+    for (const thing of catalog.getAllThings('created')) {
       const key = toKey(thing.parentId, thing.name);
       if (thing.kind !== 'item' || !this.storedByKey.has(key)) {
         this.storedByKey.set(key, thing);
@@ -49,14 +49,14 @@ export class DraftTree {
   }
 
   /** A space or container is preferred to an item of the same name. */
-  findStored(parentId: string | null, name: string): TreeNode | undefined {
+  findStoredThing(parentId: string | null, name: string): TreeNode | undefined {
     return this.storedByKey.size > 0
       ? this.storedByKey.get(toKey(parentId, name))
       : undefined;
   }
 
   /** `isPathTarget` lets a later path lead through the draft. */
-  add(draft: Draft, isPathTarget: boolean): void {
+  addDraft(draft: Draft, isPathTarget: boolean): void {
     this.drafts.set(draft.id, draft);
     if (isPathTarget) {
       const key = toKey(draft.parentId, draft.name);
@@ -106,7 +106,7 @@ export class DraftTree {
       stored: undefined,
       rowNumber: null,
     };
-    this.add(draft, true);
+    this.addDraft(draft, true);
     return draft.id;
   }
 }

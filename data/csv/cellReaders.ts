@@ -13,7 +13,12 @@ import { HIERARCHY_MESSAGES } from '@data/things/hierarchy';
 import { formatCount } from '@data/values/formatCount';
 
 import { type CellContext, isBlank } from './CellContext';
-import { isGarbled, isSameText, quoteCell, truncateText } from './cellText';
+import {
+  hasInvalidCharacter,
+  isSameText,
+  quoteCell,
+  truncateText,
+} from './cellText';
 import type { ImportField } from './importFields';
 import type { PathSegment } from './ImportRow';
 import {
@@ -27,7 +32,7 @@ import {
 type CellReader = (text: string, context: CellContext) => void;
 
 function checkText(text: string, maxLength = Infinity): string {
-  if (isGarbled(text)) {
+  if (hasInvalidCharacter(text)) {
     throw new UserError(
       'Has a damaged or invisible character. Retype it in the file.',
     );

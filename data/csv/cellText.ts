@@ -28,10 +28,10 @@ export function isSameText(storedText: string, cell: string): boolean {
 
 /** Control characters other than tab and line feed, and the replacement character. */
 // eslint-disable-next-line no-control-regex -- finding them is the purpose
-const GARBLED_CHARACTER = /[\0-\x08\x0b-\x1f\x7f-\x9f\ufffd]/;
+const INVALID_CHARACTER = /[\0-\x08\x0b-\x1f\x7f-\x9f\ufffd]/;
 
-export function isGarbled(text: string): boolean {
-  return GARBLED_CHARACTER.test(text);
+export function hasInvalidCharacter(text: string): boolean {
+  return INVALID_CHARACTER.test(text);
 }
 
 export function truncateText(text: string, maxLength: number): string {

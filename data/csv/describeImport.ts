@@ -122,7 +122,7 @@ export function buildImportPreview(
 }
 
 /** Formats "12 Things added · 2 updated". */
-export function describeImported(drafts: Draft[]): string {
+export function describeImportedDrafts(drafts: Draft[]): string {
   const additionCount = drafts.filter(isAddition).length;
   const updateCount = drafts.length - additionCount;
   return [
@@ -157,7 +157,7 @@ export function listImportCounts({
 }
 
 /** Says how many rows match their Things, or returns null when none does. */
-export function describeUnchanged({
+export function describeUnchangedRows({
   unchangedCount,
 }: ImportPlan): string | null {
   return unchangedCount > 0

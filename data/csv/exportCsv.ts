@@ -145,7 +145,7 @@ export async function buildThingsCsv(
   );
   const rowsById = new Map(pages.flat().map(row => [row.id, row]));
   const things: ExportedThing[] = [];
-  for (const summary of catalog.getAll('name')) {
+  for (const summary of catalog.getAllThings('name')) {
     const row = rowsById.get(summary.id);
     if (row) {
       things.push({ summary, row, details: JSON.parse(row.details) });

@@ -51,9 +51,9 @@ function buildDate(yearText = '', monthText = '', dayText = ''): string | null {
   if (year < 1 || month < 1 || month > 12 || day < 1 || day > dayCount) {
     return null;
   }
-  const pad = (value: number, length: number): string =>
+  const padNumber = (value: number, length: number): string =>
     String(value).padStart(length, '0');
-  return `${pad(year, 4)}-${pad(month, 2)}-${pad(day, 2)}`;
+  return `${padNumber(year, 4)}-${padNumber(month, 2)}-${padNumber(day, 2)}`;
 }
 
 /** Returns the date as written, as YYYY-MM-DD, or null. A time and its zone are ignored. */

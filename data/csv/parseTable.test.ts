@@ -13,7 +13,7 @@ describe('parseTable', () => {
     ['tabs', 'Name\tNotes\nCafé\ta, b\nSaw\tc'],
     ['a byte order mark', '\ufeff"Name","Notes"\nCafé,"a, b"\nSaw,c'],
     ['mixed line endings', 'Name,Notes\r\nCafé,"a, b"\rSaw,c\n'],
-    ['stray spaces', ' Name , Notes \n Café , "a, b"\nSaw,\u00a0c'],
+    ['extra spaces', ' Name , Notes \n Café , "a, b"\nSaw,\u00a0c'],
     ['a title', 'My things, 2024;;\n\nName;Notes\nCafé;a, b\nSaw;c'],
     ['a separator hint', 'sep=;\nName;Notes\nCafé;a, b\nSaw;c'],
     ['group names', 'What,More\nName,Notes\nCafé,"a, b"\nSaw,c'],

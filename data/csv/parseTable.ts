@@ -122,7 +122,7 @@ function isRepeatedHeader({ cells }: CsvRow, headers: string[]): boolean {
 
 /** Throws a UserError that names the file when it holds no table within the limits. */
 export function parseTable(fileName: string, fileText: string): CsvTable {
-  const refuse = (reason: string): UserError =>
+  const createRowError = (reason: string): UserError =>
     new UserError(`“${fileName}” ${reason}`);
   const text = normalizeCsvText(fileText.replace(/^\ufeff/, ''));
   const { delimiter = ',', index = 0 } =
@@ -139,23 +139,23 @@ export function parseTable(fileName: string, fileText: string): CsvTable {
   const headers = rows[index]?.cells;
   const dataRows = rows.slice(index + 1);
   if (malformedRowNumber) {
-    throw refuse(
+    throw createRowError(
       `has a quotation mark without its pair in row ${malformedRowNumber}. Remove it, or save the file from a spreadsheet again.`,
     );
   }
   if (!headers) {
-    throw refuse('is empty.');
+    throw createRowError('is empty.');
   }
   if (dataRows.length === 0) {
-    throw refuse('has no rows below its column names.');
+    throw createRowError('has no rows below its column names.');
   }
   if (dataRows.length > CSV_LIMITS.rowCount) {
-    throw refuse(
+    throw createRowError(
       `has more than ${formatCount(CSV_LIMITS.rowCount, 'row')}. Split it into smaller files.`,
     );
   }
   if (headers.length > CSV_LIMITS.columnCount) {
-    throw refuse(
+    throw createRowError(
       `has more than ${formatCount(CSV_LIMITS.columnCount, 'column')}.`,
     );
   }

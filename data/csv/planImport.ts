@@ -8,12 +8,12 @@ import type { Thing } from '@data/records/thing';
 import { listAncestors } from '@data/things/tree';
 import type { ProgressListener } from '@data/values/forEachInBatches';
 
+import { buildDrafts } from './buildDrafts';
 import { quoteCell } from './cellText';
 import type { Column } from './columns';
 import type { Draft } from './DraftTree';
 import type { RowMessage } from './ImportRow';
 import { type CsvTable, listColumnValues } from './parseTable';
-import { placeRows } from './placeRows';
 import { readRows } from './readRows';
 
 /** What an import would write. Planning writes nothing. */
@@ -73,13 +73,13 @@ export async function planImport(
     storedById,
     onProgress,
   });
-  const placed = placeRows({
+  const built = buildDrafts({
     catalog: inventory.catalog,
     format: table.format,
     currency,
     rows,
   });
-  const drafts = placed.drafts.filter(isChanged);
+  const drafts = built.drafts.filter(isChanged);
   const titleNotices = table.titleRows.map(({ rowNumber, cells }) => ({
     row: rowNumber,
     column: null,
@@ -91,7 +91,7 @@ export async function planImport(
       rows.length - drafts.filter(draft => draft.rowNumber !== null).length,
     problems,
     problemRowCount: new Set(problems.map(problem => problem.row)).size,
-    notices: sortBy([...titleNotices, ...notices, ...placed.notices], 'row'),
+    notices: sortBy([...titleNotices, ...notices, ...built.notices], 'row'),
   };
 }
 

@@ -10,7 +10,7 @@ import { undoChanges } from '@data/inventory/undoChanges';
 import { applyImport } from './applyImport';
 import {
   buildImportPreview,
-  describeImported,
+  describeImportedDrafts,
   type ImportPreview,
 } from './describeImport';
 import type { CsvTable } from './parseTable';
@@ -23,27 +23,33 @@ type TaskState = Pick<Task, 'progress' | 'errorMessage'>;
 export interface CsvFileState extends TaskState {
   table: CsvTable | null;
   /** Takes ownership of `source`, a temporary file. */
-  open(source: SourceFile): Promise<void>;
-  close(): void;
+  openFile(source: SourceFile): Promise<void>;
+  closeFile(): void;
 }
 
 /** The first step of an import: reading the chosen file. */
 export function useCsvFile(): CsvFileState {
   const { files } = useInventory();
-  const { run, progress, errorMessage } = useTask();
+  const { runTask, progress, errorMessage } = useTask();
   const [table, setTable] = useState<CsvTable | null>(null);
 
-  function open(source: SourceFile): Promise<void> {
-    return run('Reading your file', async () => {
+  function openFile(source: SourceFile): Promise<void> {
+    return runTask('Reading your file', async () => {
       setTable(
         await readCsvFile(files, source).finally(() =>
-          files.removeTemporary(source.uri),
+          files.removeTemporaryFile(source.uri),
         ),
       );
     });
   }
 
-  return { table, progress, errorMessage, open, close: () => setTable(null) };
+  return {
+    table,
+    progress,
+    errorMessage,
+    openFile,
+    closeFile: () => setTable(null),
+  };
 }
 
 export interface ImportResult {
@@ -59,8 +65,8 @@ export interface CsvImportFlow extends TaskState {
   result: ImportResult | null;
   showPreview(): Promise<void>;
   showMapping(): void;
-  confirm(): Promise<void>;
-  undo(): Promise<void>;
+  confirmImport(): Promise<void>;
+  undoImport(): Promise<void>;
 }
 
 /** The steps of an import after its file is read. */
@@ -71,7 +77,7 @@ export function useCsvImport(
   const inventory = useInventory();
   const availableCount = useAvailableThingCount();
   const mapping = useColumnMapping(table, defaultCurrency);
-  const { run, progress, errorMessage } = useTask();
+  const { runTask, progress, errorMessage } = useTask();
   const [plan, setPlan] = useState<ImportPlan | null>(null);
   const [result, setResult] = useState<ImportResult | null>(null);
   const preview = useMemo(
@@ -88,7 +94,7 @@ export function useCsvImport(
 
   function showPreview(): Promise<void> {
     const label = 'Checking each row';
-    return run(label, async ({ reportProgress }) => {
+    return runTask(label, async ({ reportProgress }) => {
       setPlan(
         await planImport(inventory, mapping, fraction =>
           reportProgress(label, fraction),
@@ -97,15 +103,15 @@ export function useCsvImport(
     });
   }
 
-  function confirm(): Promise<void> {
+  function confirmImport(): Promise<void> {
     const label = 'Importing your Things';
     const drafts = preview?.fittingDrafts ?? [];
-    return run(label, async ({ reportProgress }) => {
+    return runTask(label, async ({ reportProgress }) => {
       const changes = await applyImport(inventory, drafts, fraction =>
         reportProgress(label, fraction),
       );
       setResult({
-        summary: describeImported(drafts),
+        summary: describeImportedDrafts(drafts),
         changes,
         isUndone: false,
       });
@@ -113,8 +119,8 @@ export function useCsvImport(
     });
   }
 
-  function undo(): Promise<void> {
-    return run('Undoing the import', async () => {
+  function undoImport(): Promise<void> {
+    return runTask('Undoing the import', async () => {
       if (result) {
         await undoChanges(inventory, result.changes);
         setResult({ ...result, isUndone: true });
@@ -135,7 +141,7 @@ export function useCsvImport(
     errorMessage,
     showPreview,
     showMapping,
-    confirm,
-    undo,
+    confirmImport,
+    undoImport,
   };
 }

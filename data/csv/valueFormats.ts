@@ -27,21 +27,21 @@ interface ValueType {
   formats: ValueFormat[];
   /** Returns the values that can tell the formats apart. */
   selectEvidence(values: string[]): string[];
-  parse(text: string, format: ValueFormat): string | null;
+  parseValue(text: string, format: ValueFormat): string | null;
 }
 
 const NUMBER: ValueType = {
   formats: ['.', ','],
   // One number stands for all that differ from it only in their nonzero digits.
   selectEvidence: values => uniqBy(values, text => text.replace(/[2-9]/g, '1')),
-  parse: (text, format) =>
+  parseValue: (text, format) =>
     parseNumber(splitAmount(text).numberText, format as DecimalSeparator),
 };
 
 const DATE: ValueType = {
   formats: ['dayFirst', 'monthFirst', 'yearFirst'],
   selectEvidence: values => values.filter(text => !/^\d{4}/.test(text)),
-  parse: (text, format) => parseDate(text, format as DateOrder),
+  parseValue: (text, format) => parseDate(text, format as DateOrder),
 };
 
 const VALUE_TYPES: Partial<Record<ImportField, ValueType>> = {
@@ -62,7 +62,7 @@ function countReadings({ readings }: Interpretation): number {
 }
 
 /** Whether `a` reads every value that `b` reads, and at least one other. */
-function readsMore(a: Interpretation, b: Interpretation): boolean {
+function hasMoreReadings(a: Interpretation, b: Interpretation): boolean {
   return (
     countReadings(a) > countReadings(b) &&
     b.readings.every((reading, index) => reading === null || a.readings[index])
@@ -116,10 +116,11 @@ export function detectColumnFormat(
   const values = type.selectEvidence(listColumnValues(table, columnIndex));
   const interpretations = type.formats.map(format => ({
     format,
-    readings: values.map(text => type.parse(text, format)),
+    readings: values.map(text => type.parseValue(text, format)),
   }));
   const candidates = interpretations.filter(
-    candidate => !interpretations.some(other => readsMore(other, candidate)),
+    candidate =>
+      !interpretations.some(other => hasMoreReadings(other, candidate)),
   );
 
   const ambiguity = findAmbiguity(values, candidates);

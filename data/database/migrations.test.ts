@@ -12,7 +12,9 @@ test('opening a database again keeps its records', async () => {
 
   const second = await createTestInventory({ database: first.database });
 
-  expect(second.catalog.getAll('name')).toMatchObject([{ name: 'Drill' }]);
+  expect(second.catalog.getAllThings('name')).toMatchObject([
+    { name: 'Drill' },
+  ]);
 });
 
 test('a database from a newer version is refused', async () => {

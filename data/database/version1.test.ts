@@ -62,11 +62,9 @@ it('opens a version 1 phone database with every record', async () => {
   expect((await readContent(inventory)).records).toMatchObject(
     (await readExpectedContent()).records,
   );
-  expect(inventory.catalog.getAll('name').map(thing => thing.name)).toEqual([
-    'Café chairs',
-    'Drill',
-    'Garage',
-  ]);
+  expect(
+    inventory.catalog.getAllThings('name').map(thing => thing.name),
+  ).toEqual(['Café chairs', 'Drill', 'Garage']);
 });
 
 it('migrates a version 1 phone database to the schema of a new one', async () => {

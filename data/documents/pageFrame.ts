@@ -1,7 +1,7 @@
 import { COLORS } from '@data/design/tokens';
 
 import { type Html, html } from './html';
-import type { Block } from './paginate';
+import type { Block } from './paginateBlocks';
 import { MM_PER_POINT, type PaperName, PAPERS } from './paper';
 
 const MARGIN_MM = 15;

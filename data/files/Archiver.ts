@@ -19,7 +19,7 @@ export interface Extraction {
   /** Returns the URI of an extracted entry, a temporary file. */
   getUri(path: string): string;
   /** Deletes the extracted files that were not moved elsewhere. */
-  dispose(): Promise<void>;
+  removeFiles(): Promise<void>;
 }
 
 /** Reads and writes ZIP files. A write that fails leaves no partial file. */
@@ -28,7 +28,7 @@ export interface Archiver {
    * Writes a temporary ZIP without directories. Each `name` must be the last
    * segment of its `uri`'s path, because the phone's library cannot rename.
    */
-  create(
+  createArchive(
     fileName: string,
     sources: { name: string; uri: string }[],
     options: ArchiveOptions,
@@ -36,7 +36,7 @@ export interface Archiver {
   /** Lists the entries without extracting. Rejects when the file is not a complete ZIP. */
   listEntries(uri: string): Promise<ArchiveEntry[]>;
   /** Extracts the entry at `path`, or all entries. Rejects on a wrong checksum or size. */
-  extract(
+  extractArchive(
     uri: string,
     options: ArchiveOptions & { path?: string },
   ): Promise<Extraction>;

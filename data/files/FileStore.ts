@@ -18,25 +18,25 @@ export interface FileStore {
   getUri(name: string): string;
   listNames(): Promise<string[]>;
   /** Moves a temporary file into the store and returns its size in bytes. */
-  moveIn(sourceUri: string, name: string): Promise<number>;
-  copy(sourceName: string, targetName: string): Promise<void>;
+  importFile(sourceUri: string, name: string): Promise<number>;
+  copyFile(sourceName: string, targetName: string): Promise<void>;
   /** Deletes a stored file. A missing file is not an error. */
-  remove(name: string): Promise<void>;
+  removeFile(name: string): Promise<void>;
   /** Reads a stored or source file, or only its first `byteCount` bytes. */
   readBase64(uri: string, byteCount?: number): Promise<string>;
   /** Writes UTF-8 text to a temporary file for sharing and returns its URI. */
   writeTemporaryText(fileName: string, text: string): Promise<string>;
   /** Deletes a temporary or source file that the app owns, if it exists. */
-  removeTemporary(uri: string): Promise<void>;
+  removeTemporaryFile(uri: string): Promise<void>;
   /** Deletes every temporary file. */
-  clearTemporary(): Promise<void>;
+  clearTemporaryFiles(): Promise<void>;
   getUploadPart(name: string, mime: string): Promise<UploadPart>;
   /**
    * Returns the HTTP status, and stores the body under `name` only when it is
    * complete and the status is 200. Rejects on a network failure or after 30 s
    * without data.
    */
-  download(
+  downloadFile(
     url: string,
     headers: Record<string, string>,
     name: string,

@@ -11,5 +11,5 @@ export interface ImageResizer {
    * its URI. Rejects with StorageFullError when the disk is full, and with any
    * other error when the source is not a readable image.
    */
-  resize(sourceUri: string, options: ResizeOptions): Promise<string>;
+  resizeImage(sourceUri: string, options: ResizeOptions): Promise<string>;
 }

@@ -25,7 +25,7 @@ export interface AttachmentUri {
   uri: string | null;
   /** `unavailable`: offline, signed out, failed, or not uploaded by its device yet. */
   status: 'ready' | 'downloading' | 'unavailable';
-  retry(): void;
+  retryDownload(): void;
 }
 
 /** Returns an attachment's local URI, and downloads the file when it is cloud-only. */
@@ -64,6 +64,6 @@ export function useAttachmentUri(
   return {
     uri,
     status: isStored || isSuccess ? 'ready' : pendingStatus,
-    retry: () => refetch(),
+    retryDownload: () => refetch(),
   };
 }

@@ -14,7 +14,7 @@ interface InventoryQuery<Data> {
   key: [string, ...unknown[]];
   /** A write to any of these tables refreshes the query. */
   tableNames: string[];
-  read(database: Database): Promise<Data>;
+  readData(database: Database): Promise<Data>;
   /** Shows the previous key's data while the next loads. */
   keepsPreviousData?: boolean;
 }
@@ -26,13 +26,13 @@ export function getTableNames(query: Query): string[] {
 export function useInventoryQuery<Data>({
   key,
   tableNames,
-  read,
+  readData,
   keepsPreviousData,
 }: InventoryQuery<Data>): UseQueryResult<Data> {
   const { database } = useInventory();
   return useQuery({
     queryKey: key,
-    queryFn: () => read(database),
+    queryFn: () => readData(database),
     meta: { tableNames },
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });

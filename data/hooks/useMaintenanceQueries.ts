@@ -18,7 +18,7 @@ export function useEntries(
   return useInventoryQuery({
     key: ['entries', thingId],
     tableNames: ['entries'],
-    read: database => listEntries(database, thingId),
+    readData: database => listEntries(database, thingId),
   });
 }
 
@@ -28,7 +28,7 @@ export function useDueEntriesOfThing(
   return useInventoryQuery({
     key: ['dueEntries', thingId],
     tableNames: ['entries'],
-    read: database => listDueEntriesOfThing(database, thingId),
+    readData: database => listDueEntriesOfThing(database, thingId),
   });
 }
 
@@ -41,7 +41,7 @@ export function useDueEntries(): Pick<
   const { data, error, refetch } = useInventoryQuery({
     key: ['dueEntries'],
     tableNames: ['entries'],
-    read: listDueEntries,
+    readData: listDueEntries,
   });
   const entries = useMemo(
     () => data?.filter(entry => catalog.getThing(entry.thingId)),

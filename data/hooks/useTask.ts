@@ -9,17 +9,17 @@ export interface TaskProgress {
 
 interface TaskContext {
   reportProgress(label: string, fraction: number): void;
-  /** Aborts on `cancel` and when the component unmounts. */
+  /** Aborts on `cancelTask` and when the component unmounts. */
   signal: AbortSignal;
 }
 
 export interface Task {
   /** Never rejects. Does nothing while an earlier call is pending. */
-  run(
+  runTask(
     label: string,
     perform: (context: TaskContext) => Promise<void>,
   ): Promise<void>;
-  cancel(): void;
+  cancelTask(): void;
   /** Null while nothing runs. */
   progress: TaskProgress | null;
   /** The last run's failure, in the user's words. */
@@ -43,7 +43,7 @@ export function useTask(): Task {
     );
   }
 
-  async function run(
+  async function runTask(
     label: string,
     perform: (context: TaskContext) => Promise<void>,
   ): Promise<void> {
@@ -70,8 +70,8 @@ export function useTask(): Task {
   }
 
   return {
-    run,
-    cancel: () => controllerRef.current?.abort(),
+    runTask,
+    cancelTask: () => controllerRef.current?.abort(),
     progress,
     errorMessage,
   };

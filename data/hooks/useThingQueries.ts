@@ -33,7 +33,7 @@ export function useThing(id: string): UseQueryResult<ThingLookup> {
   return useInventoryQuery({
     key: ['thing', id],
     tableNames: ['things', 'tombstones'],
-    read: database => lookUpThing(database, id),
+    readData: database => lookUpThing(database, id),
   });
 }
 
@@ -42,7 +42,7 @@ export function useAttachments(thingId: string): UseQueryResult<Attachment[]> {
   return useInventoryQuery({
     key: ['attachments', thingId],
     tableNames: ['attachments'],
-    read: database => listAttachments(database, thingId),
+    readData: database => listAttachments(database, thingId),
   });
 }
 
@@ -50,7 +50,7 @@ export function useDeletedThings(): UseQueryResult<Thing[]> {
   return useInventoryQuery({
     key: ['deletedThings'],
     tableNames: ['things'],
-    read: listDeletedThings,
+    readData: listDeletedThings,
   });
 }
 
@@ -63,7 +63,7 @@ export function useMatchSnippets(
   const { data: things } = useInventoryQuery({
     key: ['thingsById', ids],
     tableNames: ['things'],
-    read: database => selectRecordsIn(database, 'things', 'id', ids),
+    readData: database => selectRecordsIn(database, 'things', 'id', ids),
     keepsPreviousData: true,
   });
   return useMemo(

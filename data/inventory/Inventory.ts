@@ -33,7 +33,7 @@ export interface InventoryChange {
 
 type ChangeListener = (change: InventoryChange) => void;
 
-/** One owner's records and files. Every write goes through `write`. */
+/** One owner's records and files. Every write goes through `runTransaction`. */
 export class Inventory {
   readonly database: Database;
   readonly files: FileStore;
@@ -70,7 +70,7 @@ export class Inventory {
    * Runs `prepare` while no other write runs, then commits what it buffered in
    * one transaction. If `prepare` or a rule throws, nothing is written.
    */
-  write<Result>(
+  runTransaction<Result>(
     prepare: (transaction: Transaction) => Promise<Result> | Result,
     origin: InventoryChange['origin'] = 'local',
   ): Promise<Result> {
@@ -79,7 +79,7 @@ export class Inventory {
       const transaction = new Transaction(now.toISOString());
       const result = await prepare(transaction);
       if (transaction.tableNames.size > 0) {
-        await this.commit(transaction);
+        await this.commitTransaction(transaction);
         const { tableNames, thingIds } = transaction;
         this.listeners.forEach(notify =>
           notify({ origin, tableNames, thingIds }),
@@ -89,7 +89,7 @@ export class Inventory {
     });
   }
 
-  private async commit(transaction: Transaction): Promise<void> {
+  private async commitTransaction(transaction: Transaction): Promise<void> {
     checkThingChanges(
       this.catalog,
       transaction.changes,
@@ -102,13 +102,13 @@ export class Inventory {
 
     // The next launch removes any file whose deletion fails here.
     await Promise.allSettled(
-      transaction.obsoleteFileNames.map(name => this.files.remove(name)),
+      transaction.obsoleteFileNames.map(name => this.files.removeFile(name)),
     );
 
     const thingIds = [...transaction.thingIds];
     if (thingIds.length > 0) {
       const summaries = await selectSummaries(this.database, thingIds);
-      this.index.update(thingIds, summaries);
+      this.index.updateSummaries(thingIds, summaries);
       this.catalog = new Catalog(this.index);
     }
   }
@@ -124,6 +124,6 @@ export async function openInventory(
     selectAllSummaries(options.database),
   ]);
   const index = new CatalogIndex(options.locale);
-  index.update([], summaries);
+  index.updateSummaries([], summaries);
   return new Inventory(options, index, metadata, storedVersion === 0);
 }

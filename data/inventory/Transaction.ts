@@ -48,7 +48,7 @@ function parseFields<Name extends Collection>(
 
 /**
  * The one save path for the user's edits: it normalizes, validates, skips an
- * unchanged record and stamps. Inventory.write then checks the hierarchy and the
+ * unchanged record and stamps. Inventory.runTransaction then checks the hierarchy and the
  * Thing limit over `changes` and commits. Reads do not see buffered writes.
  */
 export class Transaction extends WriteSet {
@@ -59,7 +59,7 @@ export class Transaction extends WriteSet {
   }
 
   /** Pass the `tombstone` of a purged record to bring that record back. */
-  create<Name extends Collection>(
+  createRecord<Name extends Collection>(
     collection: Name,
     values: NewRecord<Name>,
     tombstone?: Tombstone,
@@ -73,12 +73,12 @@ export class Transaction extends WriteSet {
       createdAt ? { createdAt } : {},
     ) as unknown as RecordByCollection[Name];
     if (tombstone) {
-      this.remove('tombstones', tombstone);
+      this.removeRecord('tombstones', tombstone);
     }
-    return this.save({ collection, before: undefined, after: record });
+    return this.saveChange({ collection, before: undefined, after: record });
   }
 
-  update<Name extends Collection>(
+  updateRecord<Name extends Collection>(
     collection: Name,
     before: RecordByCollection[Name],
     update: RecordUpdate<Name>,
@@ -97,16 +97,16 @@ export class Transaction extends WriteSet {
     }
     const stamps = createStamps(before.id, before, this.now, merged.deletedAt);
     const after = { ...before, ...fields, ...stamps };
-    return this.save({ collection, before, after });
+    return this.saveChange({ collection, before, after });
   }
 
   /** Replaces a record with its tombstone and deletes its stored files. */
-  purge<Name extends Collection>(
+  purgeRecord<Name extends Collection>(
     collection: Name,
     record: RecordByCollection[Name],
   ): void {
-    this.remove<Collection>(collection, record);
-    this.put('tombstones', {
+    this.removeRecord<Collection>(collection, record);
+    this.putRecord('tombstones', {
       ...createStamps(
         record.id,
         record,
@@ -122,10 +122,10 @@ export class Transaction extends WriteSet {
     }
   }
 
-  private save<Name extends Collection>(
+  private saveChange<Name extends Collection>(
     change: RecordChange<Name>,
   ): RecordByCollection[Name] {
-    this.put<Collection>(change.collection, change.after);
+    this.putRecord<Collection>(change.collection, change.after);
     this.changes.push(change);
     return change.after;
   }

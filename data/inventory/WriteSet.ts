@@ -25,22 +25,22 @@ export class WriteSet {
     Map<string, RecordByTable[TableName] | null>
   >();
 
-  put<Name extends TableName>(
+  putRecord<Name extends TableName>(
     tableName: Name,
     record: RecordByTable[Name],
   ): void {
-    this.stage(tableName, record).set(record.id, record);
+    this.stageRecord(tableName, record).set(record.id, record);
   }
 
-  remove<Name extends TableName>(
+  removeRecord<Name extends TableName>(
     tableName: Name,
     record: RecordByTable[Name],
   ): void {
-    this.stage(tableName, record).set(record.id, null);
+    this.stageRecord(tableName, record).set(record.id, null);
   }
 
   /** Queues SQL that runs before the buffered records are written. */
-  execute(
+  queueStatements(
     tableName: string,
     statements: SqlStatement[],
     thingIds: string[] = [],
@@ -75,7 +75,7 @@ export class WriteSet {
     ];
   }
 
-  private stage(
+  private stageRecord(
     tableName: TableName,
     record: RecordByTable[TableName],
   ): Map<string, RecordByTable[TableName] | null> {

@@ -39,7 +39,7 @@ test.each([
 
 test("an account's deleted Thing waits for the server's purge", async () => {
   const { inventory, id } = await createThingDeletedDaysAgo(31);
-  await inventory.write(transaction =>
+  await inventory.runTransaction(transaction =>
     transaction.setMetadata({ ownerId: 'owner' }),
   );
 

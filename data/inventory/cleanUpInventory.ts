@@ -10,7 +10,7 @@ import type { Inventory } from './Inventory';
 /** An account's records follow the server: another device may restore them. */
 function purgeExpiredGuestRecords(inventory: Inventory): Promise<void> {
   const { database } = inventory;
-  return inventory.write(async transaction => {
+  return inventory.runTransaction(async transaction => {
     if (inventory.metadata.ownerId !== null) {
       return;
     }
@@ -22,7 +22,7 @@ function purgeExpiredGuestRecords(inventory: Inventory): Promise<void> {
     ];
     for (const collection of ['entries', 'attachments', 'tagLinks'] as const) {
       const records = await selectRecords(database, collection, clause, cutoff);
-      records.forEach(record => transaction.purge(collection, record));
+      records.forEach(record => transaction.purgeRecord(collection, record));
     }
     const things = await selectRecords(database, 'things', clause, cutoff);
     await stageThingPurges(database, transaction, things);
@@ -42,13 +42,13 @@ async function removeUnreferencedFiles({
   await Promise.all(
     names
       .filter(name => !referencedNames.has(name))
-      .map(name => files.remove(name)),
+      .map(name => files.removeFile(name)),
   );
 }
 
 /** Call once at launch, before an editor can import a file. */
 export async function cleanUpInventory(inventory: Inventory): Promise<void> {
   await removeUnreferencedFiles(inventory);
-  await inventory.files.clearTemporary();
+  await inventory.files.clearTemporaryFiles();
   await purgeExpiredGuestRecords(inventory);
 }

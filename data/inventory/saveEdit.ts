@@ -31,7 +31,7 @@ export async function saveEdit<Name extends EditableCollection>(
 ): Promise<RecordByCollection[Name]> {
   const stored = await selectRecord(database, collection, id);
   if (!stored) {
-    return transaction.create(
+    return transaction.createRecord(
       collection,
       { ...fields, id } as unknown as NewRecord<Name>,
       await selectRecord(database, 'tombstones', id),
@@ -40,7 +40,7 @@ export async function saveEdit<Name extends EditableCollection>(
   const changedFields = initialFields
     ? getChangedFields(collection, initialFields, fields)
     : fields;
-  return transaction.update(
+  return transaction.updateRecord(
     collection,
     stored as RecordByCollection[Name],
     { ...changedFields, deletedAt: null } as RecordUpdate<Name>,

@@ -10,8 +10,8 @@ import { createGarage } from '@test/support/garage';
 import { undoChanges } from './undoChanges';
 
 async function createCrate(inventory) {
-  return inventory.write(transaction => {
-    const crate = transaction.create('things', {
+  return inventory.runTransaction(transaction => {
+    const crate = transaction.createRecord('things', {
       ...createThingFields({ currency: 'USD', name: 'Crate' }),
       kind: 'container',
       id: createUuid(),

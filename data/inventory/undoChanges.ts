@@ -41,7 +41,7 @@ export function undoChanges(
       .map(change => [change.after.id, change]),
   );
 
-  return inventory.write(async transaction => {
+  return inventory.runTransaction(async transaction => {
     const things = await selectRecordsIn(database, 'things', 'id', [
       ...changesById.keys(),
     ]);
@@ -50,7 +50,7 @@ export function undoChanges(
       const { before, after } = changesById.get(current.id) as ThingChange;
       if (before) {
         const reversal = getReversal(before, after, current);
-        transaction.update('things', current, reversal);
+        transaction.updateRecord('things', current, reversal);
       } else if (current.writeId === after.writeId) {
         unchangedNewThings.set(current.id, current);
       }

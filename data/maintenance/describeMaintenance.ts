@@ -8,7 +8,7 @@ import { type DueEntry, isOverdue } from './dueEntries';
 import type { EntryDraft } from './entryDraft';
 import type { ScheduleSection } from './schedule';
 
-const IMMINENT_DAYS = 7;
+const DUE_SOON_DAYS = 7;
 
 /** Each unit applies from `minDays`, longest first. */
 const DURATION_UNITS = [
@@ -34,8 +34,8 @@ export function describeDueDate(date: string, today: string): string {
 }
 
 /** Whether a date is near enough to be highlighted. */
-export function isImminent(date: string, today: string): boolean {
-  return countDaysBetween(today, date) <= IMMINENT_DAYS;
+export function isDueSoon(date: string, today: string): boolean {
+  return countDaysBetween(today, date) <= DUE_SOON_DAYS;
 }
 
 /** Formats "2 overdue · 5 upcoming". */

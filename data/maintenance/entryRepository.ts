@@ -35,7 +35,7 @@ export function saveEntry(
   edit: EntryEdit,
 ): Promise<MaintenanceEntry> {
   const { database } = inventory;
-  return inventory.write(async transaction => {
+  return inventory.runTransaction(async transaction => {
     checkThingIsLive(inventory.catalog, edit.fields.thingId);
     const entry = await saveEdit(database, transaction, 'entries', edit);
     await applyAttachmentEdit(
@@ -51,12 +51,12 @@ export function saveEntry(
 /** Deletes an entry and its attachments. */
 export function deleteEntry(inventory: Inventory, id: string): Promise<void> {
   const { database } = inventory;
-  return inventory.write(async transaction => {
+  return inventory.runTransaction(async transaction => {
     const entry = await selectRecord(database, 'entries', id);
     if (!entry) {
       return;
     }
-    transaction.update('entries', entry, { deletedAt: transaction.now });
+    transaction.updateRecord('entries', entry, { deletedAt: transaction.now });
     for (const attachment of await listAttachments(database, entry.thingId)) {
       if (attachment.maintenanceId === id) {
         deleteAttachment(transaction, attachment);

@@ -46,7 +46,7 @@ export function listWarrantyItems(
   catalog: Catalog,
   today: string,
 ): ScheduleItem[] {
-  const items = catalog.getAll('updated').flatMap(thing => {
+  const items = catalog.getAllThings('updated').flatMap(thing => {
     const date = thing.warrantyEndDate;
     return date !== null && date >= today
       ? { id: thing.id, thing, date, entry: null }

@@ -10,14 +10,14 @@ const viewport = createViewport(
 );
 
 /** Lays out `towns`, whose coordinates are relative to the pin. */
-function layoutTowns(towns: Town[]) {
+function layOutTowns(towns: Town[]) {
   const tiles = [{ tile: { towns }, corner: convertToGridPoint(0, 0) }];
   return layoutLabels(tiles, viewport, getPinBox(viewport), []);
 }
 
 describe('layoutLabels', () => {
   it('keeps the larger of two towns whose labels would collide', () => {
-    const labels = layoutTowns([
+    const labels = layOutTowns([
       ['Small', 100, 2, 30],
       ['Large', 104, 0, 50],
     ]);
@@ -29,12 +29,12 @@ describe('layoutLabels', () => {
     ['the pin', -50],
     ['the right edge', 290],
   ])('moves a label to the left of its dot to avoid %s', (_, x) => {
-    const [label] = layoutTowns([['Springfield', x, 0, 50]]);
+    const [label] = layOutTowns([['Springfield', x, 0, 50]]);
 
     expect(label?.textAnchor).toBe('end');
   });
 
   it('omits a town outside the viewport', () => {
-    expect(layoutTowns([['Distant', 0, 500, 50]])).toEqual([]);
+    expect(layOutTowns([['Distant', 0, 500, 50]])).toEqual([]);
   });
 });

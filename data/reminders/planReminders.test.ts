@@ -9,7 +9,10 @@ import {
 
 import { planReminders, SCHEDULE_URL } from './planReminders';
 
-async function planAt(inventory: Inventory, localTime = '2026-06-01T08:00') {
+async function planRemindersAt(
+  inventory: Inventory,
+  localTime = '2026-06-01T08:00',
+) {
   const entries = await listDueEntries(inventory.database);
   return planReminders(
     inventory.catalog,
@@ -32,7 +35,7 @@ test('a job is announced at 9:00 local time on its due date, with a link to its 
     'Oil change': '2026-06-10',
   });
 
-  expect(await planAt(inventory)).toMatchObject([
+  expect(await planRemindersAt(inventory)).toMatchObject([
     {
       title: 'Mower',
       body: 'Due today: Oil change',
@@ -49,14 +52,14 @@ test.each([
 ])('at %s, a job due 1 June has %d reminders', async (time, expectedCount) => {
   const { inventory } = await createMower({ 'Oil change': '2026-06-01' });
 
-  expect(await planAt(inventory, time)).toHaveLength(expectedCount);
+  expect(await planRemindersAt(inventory, time)).toHaveLength(expectedCount);
 });
 
 test('a warranty is announced 30 and 7 days before it ends', async () => {
   const inventory = await createTestInventory();
   await addThing(inventory, 'Drill', { warrantyEndDate: '2026-08-31' });
 
-  expect(await planAt(inventory)).toMatchObject([
+  expect(await planRemindersAt(inventory)).toMatchObject([
     { body: 'Warranty ends in 30 days', date: new Date('2026-08-01T09:00') },
     { body: 'Warranty ends in 7 days', date: new Date('2026-08-24T09:00') },
   ]);
@@ -68,7 +71,7 @@ test('the jobs of one Thing on one day share a reminder', async () => {
     Sharpen: '2026-06-10',
   });
 
-  expect(await planAt(inventory)).toMatchObject([
+  expect(await planRemindersAt(inventory)).toMatchObject([
     { body: 'Due today: Oil change\nDue today: Sharpen' },
   ]);
 });
@@ -83,7 +86,7 @@ test('four Things on one day share a summary that opens the schedule', async () 
     });
   }
 
-  expect(await planAt(inventory)).toMatchObject([
+  expect(await planRemindersAt(inventory)).toMatchObject([
     {
       title: '4 Things need attention',
       body: 'Bike, Boiler, Car and 1 more',
@@ -100,7 +103,7 @@ test('only the earliest 60 reminders are planned', async () => {
     Object.fromEntries(dueDates.map(date => [`Job ${date}`, date])),
   );
 
-  const reminders = await planAt(inventory);
+  const reminders = await planRemindersAt(inventory);
 
   expect(reminders).toHaveLength(60);
   expect(reminders.at(-1)?.date).toEqual(new Date('2026-07-30T09:00'));

@@ -21,28 +21,33 @@ export function findMatchSnippet(
   query: string,
 ): MatchSnippet | null {
   const pattern = normalizeText(query);
-  const matches = (text: string): boolean =>
+  const containsQuery = (text: string): boolean =>
     normalizeText(text).includes(pattern);
-  const field = getSearchableFields(thing).find(({ text }) => matches(text));
-  if (!field || matches(thing.name)) {
+  const field = getSearchableFields(thing).find(({ text }) =>
+    containsQuery(text),
+  );
+  if (!field || containsQuery(thing.name)) {
     return null;
   }
 
   // Normalizing changes lengths, so offsets are searched in the original text.
   const characters = [...field.text.replace(/\s+/g, ' ')];
-  const slice = (from: number, to: number): string =>
+  const sliceText = (from: number, to: number): string =>
     characters.slice(Math.max(from, 0), to).join('');
-  const end = findLowerBound(characters.length, to => matches(slice(0, to)));
-  const start = findLowerBound(end, from => !matches(slice(from, end))) - 1;
+  const end = findLowerBound(characters.length, to =>
+    containsQuery(sliceText(0, to)),
+  );
+  const start =
+    findLowerBound(end, from => !containsQuery(sliceText(from, end))) - 1;
 
-  const leadingText = slice(start - LEADING_LENGTH, start);
+  const leadingText = sliceText(start - LEADING_LENGTH, start);
   return {
     label: field.label,
     before:
       start > LEADING_LENGTH
         ? `…${leadingText.replace(/^\S* /, '')}`
         : leadingText,
-    match: slice(start, end),
-    after: slice(end, end + TRAILING_LENGTH),
+    match: sliceText(start, end),
+    after: sliceText(end, end + TRAILING_LENGTH),
   };
 }

@@ -11,7 +11,7 @@ afterEach(() => {
 
 function measureDelay(backoff: Backoff, minDelayMs?: number) {
   const scheduledAt = Date.now();
-  backoff.schedule(() => {}, minDelayMs);
+  backoff.scheduleRetry(() => {}, minDelayMs);
   jest.runAllTimers();
   return Date.now() - scheduledAt;
 }

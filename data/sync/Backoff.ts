@@ -7,7 +7,7 @@ export class Backoff {
 
   constructor(private readonly maxDelayMs: number) {}
 
-  schedule(retry: () => void, minDelayMs = 0): void {
+  scheduleRetry(retry: () => void, minDelayMs = 0): void {
     const delayMs = Math.min(
       FIRST_DELAY_MS * 2 ** this.attemptCount,
       this.maxDelayMs,

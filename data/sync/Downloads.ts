@@ -29,7 +29,7 @@ export class Downloads {
   constructor(private readonly context: SyncContext) {}
 
   /** Concurrent calls for one file share its download. */
-  download(
+  downloadAttachment(
     attachment: AttachmentSource,
     variant: AttachmentVariant,
   ): Promise<void> {
@@ -37,17 +37,17 @@ export class Downloads {
       variant === 'original'
         ? getStoredName(attachment)
         : getThumbnailName(attachment);
-    const download =
+    const downloadAttachment =
       this.downloadsByName.get(name) ??
       this.semaphore
         .runExclusive(() => this.storeFile(attachment, variant, name))
         .finally(() => this.downloadsByName.delete(name));
-    this.downloadsByName.set(name, download);
-    return download;
+    this.downloadsByName.set(name, downloadAttachment);
+    return downloadAttachment;
   }
 
   /** Downloads the originals of `attachments`, and returns those that failed. */
-  async downloadAll(
+  async downloadAttachments(
     attachments: Attachment[],
     { onProgress, signal }: DownloadAllOptions,
   ): Promise<Attachment[]> {
@@ -58,19 +58,19 @@ export class Downloads {
 
     // A queue of its own leaves a slot for the photos that a screen shows meanwhile.
     const queue = new Semaphore(MAX_CONCURRENT_DOWNLOADS - 1);
-    const downloadOne = async (attachment: Attachment): Promise<void> => {
+    const downloadAndCount = async (attachment: Attachment): Promise<void> => {
       if (signal?.aborted) {
         failures.push(attachment);
         return;
       }
-      await this.download(attachment, 'original').catch(() =>
+      await this.downloadAttachment(attachment, 'original').catch(() =>
         failures.push(attachment),
       );
       completedCount += 1;
       onProgress?.({ completedCount, totalCount });
     };
     await Promise.all(
-      attachments.map(file => queue.runExclusive(() => downloadOne(file))),
+      attachments.map(file => queue.runExclusive(() => downloadAndCount(file))),
     );
     return failures;
   }
@@ -87,7 +87,7 @@ export class Downloads {
     }
     const url = api.getMediaUrl(remoteKey as string, variant);
     const status = await inventory.files
-      .download(url, api.headers, name)
+      .downloadFile(url, api.headers, name)
       .catch(error => {
         throw error instanceof StorageFullError ? error : new OfflineError();
       });
@@ -95,14 +95,14 @@ export class Downloads {
       throw new ApiError(status);
     }
 
-    await inventory.write(async transaction => {
+    await inventory.runTransaction(async transaction => {
       const stored = await selectRecord(inventory.database, 'attachments', id);
       if (stored?.deletedAt === null) {
         const column = variant === 'original' ? 'hasFile' : 'hasThumbnail';
-        transaction.put('attachments', { ...stored, [column]: true });
+        transaction.putRecord('attachments', { ...stored, [column]: true });
       } else {
         // The attachment was deleted, or the device wiped, during the download.
-        await inventory.files.remove(name);
+        await inventory.files.removeFile(name);
       }
     }, 'sync');
   }

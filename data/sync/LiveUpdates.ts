@@ -32,7 +32,7 @@ export class LiveUpdates {
   /** Replaces the socket, because the former one can be dead without notice. */
   connect(): void {
     this.disconnect();
-    this.open();
+    this.openConnection();
   }
 
   disconnect(): void {
@@ -42,7 +42,7 @@ export class LiveUpdates {
     socket?.close();
   }
 
-  private open(): void {
+  private openConnection(): void {
     const { api, deviceId } = this.context;
     const { apiUrl, token } = api.options;
     const socket = this.openSocket(
@@ -71,7 +71,7 @@ export class LiveUpdates {
       if (this.socket !== socket) {
         return;
       }
-      this.backoff.schedule(() => this.open());
+      this.backoff.scheduleRetry(() => this.openConnection());
       if ('code' in event && event.code === UNAUTHORIZED_CLOSE_CODE) {
         // The pull gets the 401 that ends the session.
         this.onChange();

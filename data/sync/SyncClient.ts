@@ -41,10 +41,10 @@ export interface SyncClientOptions extends SessionOptions {
 export type SignInResult =
   | { status: 'signedIn' }
   | {
-      /** The device holds another account's records. Nothing changes until `resolve`. */
+      /** The device holds another account's records. Nothing changes until `resolveOwnership`. */
       status: 'otherOwner';
       ownerEmail: string;
-      resolve(choice: 'merge' | 'wipe' | 'cancel'): Promise<void>;
+      resolveOwnership(choice: 'merge' | 'wipe' | 'cancel'): Promise<void>;
     };
 
 /** What happens to the records on the device when a session ends. */
@@ -76,7 +76,7 @@ export class SyncClient {
     this.unsubscribeFromNetwork = network.subscribe(isConnected => {
       if (isConnected !== this.isConnected) {
         this.isConnected = isConnected;
-        void this.refresh();
+        void this.resumeSync();
       }
     });
     if (!keychain) {
@@ -120,7 +120,7 @@ export class SyncClient {
     return {
       status: 'otherOwner',
       ownerEmail: inventory.metadata.account?.email ?? '',
-      resolve: async choice => {
+      resolveOwnership: async choice => {
         if (choice === 'cancel') {
           return this.revokeSession(this.createApi(token));
         }
@@ -158,8 +158,8 @@ export class SyncClient {
   }
 
   /** Syncs and reconnects the socket. Call it on a return to the foreground. */
-  async refresh(): Promise<void> {
-    await this.session?.resume(SyncScope.Pull);
+  async resumeSync(): Promise<void> {
+    await this.session?.resumeSync(SyncScope.Pull);
   }
 
   /** Also retries refused records and files. A failure shows in the sync status. */
@@ -182,21 +182,21 @@ export class SyncClient {
   async creditPurchase(purchase: Purchase): Promise<Account> {
     const { purchases, runner } = this.requireSession();
     try {
-      return await purchases.credit(purchase);
+      return await purchases.creditPurchase(purchase);
     } finally {
       void runner.requestSync(SyncScope.Pull);
     }
   }
 
   readonly downloadFile: DownloadAttachment = async (attachment, variant) =>
-    this.requireSession().downloads.download(attachment, variant);
+    this.requireSession().downloads.downloadAttachment(attachment, variant);
 
   /** Returns the files that it could not get: all of them when signed out or offline. */
   async downloadCloudOnlyFiles(
     options: DownloadAllOptions = {},
   ): Promise<Attachment[]> {
     const files = await listCloudOnlyFiles(this.options.inventory.database);
-    return this.session?.downloads.downloadAll(files, options) ?? files;
+    return this.session?.downloads.downloadAttachments(files, options) ?? files;
   }
 
   private createApi(token: string | null): ApiClient {
@@ -244,7 +244,7 @@ export class SyncClient {
       // If this fails, the next launch gets the 401 again.
       this.closeSession('expired', retainInventory).catch(() => {});
     });
-    void this.session.resume(SyncScope.Retry);
+    void this.session.resumeSync(SyncScope.Retry);
   }
 
   /** Only the server can clear a cookie, whereas the phone can forget its token. */

@@ -50,8 +50,8 @@ export class SyncContext {
     }
   }
 
-  write(prepare: Prepare): Promise<void> {
-    return this.inventory.write(transaction => {
+  runTransaction(prepare: Prepare): Promise<void> {
+    return this.inventory.runTransaction(transaction => {
       this.checkIsOpen();
       return prepare(transaction);
     }, 'sync');
@@ -59,7 +59,7 @@ export class SyncContext {
 
   /** Commits `prepare` together with the plan and usage that a response carried. */
   writeWithAccount(account: Account, prepare?: Prepare): Promise<void> {
-    return this.write(transaction => {
+    return this.runTransaction(transaction => {
       this.checkOwner(account);
       if (!isEqual(account, this.inventory.metadata.account)) {
         transaction.setMetadata({ account, thingLimit: account.thingLimit });

@@ -74,13 +74,13 @@ export class SyncRunner {
   private async runUntilIdle(): Promise<void> {
     let state: Partial<SyncState>;
     do {
-      state = await this.runOnce();
+      state = await this.runSyncPass();
     } while (this.requestedScope !== SyncScope.None && !this.context.isClosed);
     this.run = null;
     this.listener.onState({ ...state, progress: null });
   }
 
-  private async runOnce(): Promise<Partial<SyncState>> {
+  private async runSyncPass(): Promise<Partial<SyncState>> {
     const { api, inventory } = this.context;
     try {
       if (!api.options.isConnected()) {
@@ -112,7 +112,7 @@ export class SyncRunner {
       this.listener.onUnauthorized();
       return;
     }
-    this.backoff.schedule(
+    this.backoff.scheduleRetry(
       () => this.requestSync(SyncScope.Pull),
       error instanceof ApiError ? error.retryAfterMs : 0,
     );
@@ -126,7 +126,7 @@ export class SyncRunner {
     while (true) {
       const scope = this.takeScope();
       if (scope === SyncScope.Retry) {
-        await context.write(stageRetries);
+        await context.runTransaction(stageRetries);
       }
       if (scope !== SyncScope.None) {
         await syncRecords(context, scope >= SyncScope.Pull || this.isBehind);

@@ -53,9 +53,10 @@ export class SyncSession {
     this.downloads = new Downloads(this.context);
     this.purchases = new Purchases(this.context, getCurrentPurchase);
 
-    const pull = (): Promise<void> => this.runner.requestSync(SyncScope.Pull);
-    this.liveUpdates = new LiveUpdates(this.context, pull, openSocket);
-    this.interval = setInterval(pull, SYNC_INTERVAL_MS);
+    const requestPull = (): Promise<void> =>
+      this.runner.requestSync(SyncScope.Pull);
+    this.liveUpdates = new LiveUpdates(this.context, requestPull, openSocket);
+    this.interval = setInterval(requestPull, SYNC_INTERVAL_MS);
     this.unsubscribe = inventory.subscribe(({ origin, tableNames }) => {
       if (tableNames.has('metadata')) {
         this.publishMetadata();
@@ -68,7 +69,7 @@ export class SyncSession {
   }
 
   /** Catches up after a launch, a change of network or a return to the foreground. */
-  resume(scope: SyncScope): Promise<void> {
+  resumeSync(scope: SyncScope): Promise<void> {
     this.purchases.isReplayDue = true;
     if (this.context.api.options.isConnected()) {
       this.liveUpdates.connect();
@@ -87,7 +88,7 @@ export class SyncSession {
   }
 
   private async replayPurchase(): Promise<void> {
-    if (await this.purchases.replayIfDue()) {
+    if (await this.purchases.replayPurchaseIfDue()) {
       await this.runner.requestSync(SyncScope.Pull);
     }
   }

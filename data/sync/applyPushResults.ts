@@ -104,7 +104,7 @@ export async function applyPushResults(
     const sent = sentById.get(result.id) as SentRecord;
     const { tableName, record } = sent;
     const isRestamped = result.status === 'clockAhead';
-    transaction.execute(
+    transaction.queueStatements(
       tableName,
       buildStatements(sent, result, serverTime),
       // A Thing's summary holds its timestamps.

@@ -40,7 +40,7 @@ function storeTombstone(
   const { collection } = tombstone;
   if (local && isUnsyncedEdit(local) && isRestorable(local)) {
     // An edit that is based on the tombstone replaces it on the server.
-    transaction.put(collection, {
+    transaction.putRecord(collection, {
       ...local,
       ...createStamps(local.id, tombstone, transaction.now, null),
     });
@@ -49,7 +49,7 @@ function storeTombstone(
   if (local) {
     removeRecord(transaction, collection, local);
   }
-  transaction.put('tombstones', tombstone);
+  transaction.putRecord('tombstones', tombstone);
 }
 
 function storeRecord(
@@ -62,7 +62,7 @@ function storeRecord(
   } else if ('mime' in received) {
     storeAttachment(transaction, received, local as Attachment | undefined);
   } else {
-    transaction.put(collection, received);
+    transaction.putRecord(collection, received);
   }
 }
 
@@ -97,7 +97,7 @@ export async function applyServerRecords(
       }
       const isTombstone = stored !== undefined && 'purgedAt' in stored;
       if (isTombstone) {
-        transaction.remove('tombstones', stored);
+        transaction.removeRecord('tombstones', stored);
       }
       const local = isTombstone ? undefined : stored;
       replacements.push({ local, received: markAcknowledged(record) });

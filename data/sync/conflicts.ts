@@ -99,14 +99,14 @@ export async function restoreConflict(
     differences.flatMap(difference => difference.fieldNames),
   );
   if (!update.deletedAt) {
-    await inventory.write(async transaction => {
+    await inventory.runTransaction(async transaction => {
       const current = await selectRecord(
         inventory.database,
         collection,
         recordId,
       );
       if (current) {
-        transaction.update(collection, current, update);
+        transaction.updateRecord(collection, current, update);
       }
     });
   } else if (collection === 'things') {
@@ -122,14 +122,14 @@ export function dismissConflict(
   inventory: Inventory,
   conflictId: string,
 ): Promise<void> {
-  return inventory.write(async transaction => {
+  return inventory.runTransaction(async transaction => {
     const stored = await selectRecord(
       inventory.database,
       'conflicts',
       conflictId,
     );
     if (stored) {
-      transaction.put('conflicts', { ...stored, isDismissed: true });
+      transaction.putRecord('conflicts', { ...stored, isDismissed: true });
     }
   });
 }

@@ -22,12 +22,12 @@ export function discardDeletedThing(
   thingId: string,
 ): Promise<void> {
   const { database } = inventory;
-  return inventory.write(async transaction => {
+  return inventory.runTransaction(async transaction => {
     const thing = await selectRecord(database, 'things', thingId);
     if (thing?.syncProblem === 'purged') {
       await stageThingPurges(database, transaction, [thing]);
     } else if (thing?.syncProblem === 'deleted') {
-      transaction.put('things', { ...thing, syncProblem: null });
+      transaction.putRecord('things', { ...thing, syncProblem: null });
     }
   });
 }

@@ -26,7 +26,7 @@ interface FieldDisplay<Name extends EditedCollection> {
   label: string;
   fieldNames: (keyof Version<Name> & string)[];
   /** Defaults to the value of the first field. */
-  format?(record: Version<Name>, inventory: Inventory): string | null;
+  formatValue?(record: Version<Name>, inventory: Inventory): string | null;
 }
 
 function formatOptionalDate(
@@ -63,12 +63,12 @@ const DISPLAYS: { [Name in EditedCollection]: FieldDisplay<Name>[] } = {
     {
       label: 'Kind',
       fieldNames: ['kind'],
-      format: ({ kind }) => KIND_LABELS[kind],
+      formatValue: ({ kind }) => KIND_LABELS[kind],
     },
     {
       label: 'Inside',
       fieldNames: ['parentId'],
-      format: ({ parentId }, { catalog }) =>
+      formatValue: ({ parentId }, { catalog }) =>
         parentId === null
           ? 'Top level'
           : catalog.formatPath(parentId) || 'A deleted Thing',
@@ -78,26 +78,26 @@ const DISPLAYS: { [Name in EditedCollection]: FieldDisplay<Name>[] } = {
     {
       label: 'Details',
       fieldNames: ['details'],
-      format: ({ details }) =>
+      formatValue: ({ details }) =>
         details.map(({ label, value }) => `${label}: ${value}`).join('\n'),
     },
     { label: 'Quantity', fieldNames: ['quantity'] },
     {
       label: 'Value',
       fieldNames: ['value', 'currency'],
-      format: ({ value, currency }, { locale }) =>
+      formatValue: ({ value, currency }, { locale }) =>
         formatAmount(value, currency, locale),
     },
     {
       label: 'Purchase date',
       fieldNames: ['purchaseDate'],
-      format: ({ purchaseDate }, { locale }) =>
+      formatValue: ({ purchaseDate }, { locale }) =>
         formatOptionalDate(purchaseDate, locale),
     },
     {
       label: 'Warranty ends',
       fieldNames: ['warrantyEndDate'],
-      format: ({ warrantyEndDate }, { locale }) =>
+      formatValue: ({ warrantyEndDate }, { locale }) =>
         formatOptionalDate(warrantyEndDate, locale),
     },
     { label: 'Serial', fieldNames: ['serial'] },
@@ -105,23 +105,24 @@ const DISPLAYS: { [Name in EditedCollection]: FieldDisplay<Name>[] } = {
     {
       label: 'Position',
       fieldNames: ['geoPoint'],
-      format: ({ geoPoint }) =>
+      formatValue: ({ geoPoint }) =>
         geoPoint && `${geoPoint.lat.toFixed(5)}, ${geoPoint.lng.toFixed(5)}`,
     },
     {
       label: 'Icon',
       fieldNames: ['icon'],
-      format: ({ icon }) => capitalize(icon?.replace(/-/g, ' ') ?? 'default'),
+      formatValue: ({ icon }) =>
+        capitalize(icon?.replace(/-/g, ' ') ?? 'default'),
     },
     {
       label: 'Color',
       fieldNames: ['color'],
-      format: ({ color }) => capitalize(color ?? 'default'),
+      formatValue: ({ color }) => capitalize(color ?? 'default'),
     },
     {
       label: 'Cover photo',
       fieldNames: ['coverPhotoId'],
-      format: formatCover,
+      formatValue: formatCover,
     },
   ],
   entries: [
@@ -129,7 +130,7 @@ const DISPLAYS: { [Name in EditedCollection]: FieldDisplay<Name>[] } = {
     {
       label: 'Date',
       fieldNames: ['date', 'nextDue'],
-      format: ({ date, nextDue }, { locale }) =>
+      formatValue: ({ date, nextDue }, { locale }) =>
         formatDate(date, locale) +
         (nextDue ? `, next due ${formatDate(nextDue, locale)}` : ''),
     },
@@ -137,13 +138,13 @@ const DISPLAYS: { [Name in EditedCollection]: FieldDisplay<Name>[] } = {
     {
       label: 'Cost',
       fieldNames: ['cost', 'currency'],
-      format: ({ cost, currency }, { locale }) =>
+      formatValue: ({ cost, currency }, { locale }) =>
         formatAmount(cost, currency, locale),
     },
     {
       label: 'Repeat',
       fieldNames: ['repeatInterval'],
-      format: ({ repeatInterval }) =>
+      formatValue: ({ repeatInterval }) =>
         repeatInterval &&
         `Every ${formatCount(repeatInterval.count, repeatInterval.unit)}`,
     },
@@ -160,18 +161,18 @@ export function describeDifferences<Name extends EditedCollection>(
   const changedFields = getChangedFields<Name>(collection, current, losing);
   const differences = DISPLAYS[collection]
     .filter(({ fieldNames }) => fieldNames.some(name => name in changedFields))
-    .map(({ label, fieldNames, format }) => {
-      const describe = (record: Version<Name>): string => {
-        const value = format
-          ? format(record, inventory)
+    .map(({ label, fieldNames, formatValue }) => {
+      const describeVersion = (record: Version<Name>): string => {
+        const value = formatValue
+          ? formatValue(record, inventory)
           : record[fieldNames[0] as keyof Version<Name>];
         return String(value || 'None');
       };
       return {
         label,
         fieldNames,
-        currentText: describe(current),
-        losingText: describe(losing),
+        currentText: describeVersion(current),
+        losingText: describeVersion(losing),
       };
     });
   if ((current.deletedAt === null) === (losing.deletedAt === null)) {

@@ -12,14 +12,14 @@ export function stageFullUpload(
   transaction: Transaction,
 ): void {
   for (const tableName of RECORD_TABLES) {
-    transaction.execute(tableName, [
+    transaction.queueStatements(tableName, [
       { sql: `UPDATE ${tableName} SET isPending = 1, version = NULL` },
     ]);
   }
-  transaction.execute(
+  transaction.queueStatements(
     'attachments',
     [{ sql: `UPDATE attachments SET remoteKey = NULL, uploadState = 'local'` }],
-    catalog.getAll('created').map(thing => thing.id),
+    catalog.getAllThings('created').map(thing => thing.id),
   );
   transaction.setMetadata({ cursor: null });
 }

@@ -40,7 +40,7 @@ async function applyConflicts(
   conflicts
     .filter(conflict => !knownIds.has(conflict.id))
     .forEach(conflict =>
-      transaction.put('conflicts', { ...conflict, isDismissed: false }),
+      transaction.putRecord('conflicts', { ...conflict, isDismissed: false }),
     );
 
   const dismissed = await selectRecordsIn(
@@ -58,7 +58,7 @@ async function applyConflicts(
     const keptIds = new Set([...keptThingIds, ...purgedIds]);
     dismissed
       .filter(conflict => !keptIds.has(conflict.thingId))
-      .forEach(conflict => transaction.remove('conflicts', conflict));
+      .forEach(conflict => transaction.removeRecord('conflicts', conflict));
   }
 }
 
@@ -89,11 +89,13 @@ async function applyPage(
 export async function pullChanges(context: SyncContext): Promise<void> {
   const { api, inventory } = context;
   let completedCount = 0;
-  let request: Promise<Page> | null = api.pull(inventory.metadata.cursor);
+  let request: Promise<Page> | null = api.pullChanges(
+    inventory.metadata.cursor,
+  );
   while (request) {
     const page: Page = await request;
     // The next page downloads while this one is written.
-    request = page.hasMore ? api.pull(page.cursor) : null;
+    request = page.hasMore ? api.pullChanges(page.cursor) : null;
     // If the write fails, nothing awaits the request.
     request?.catch(() => {});
 

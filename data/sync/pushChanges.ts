@@ -37,8 +37,10 @@ async function sendInHalves(
   const outcomes: PushOutcome[] = [];
   if (batch.length === 1) {
     const sent = batch[0] as SentRecord;
-    await context.write(transaction =>
-      transaction.execute(sent.tableName, [buildRefusal(sent, 'invalid')]),
+    await context.runTransaction(transaction =>
+      transaction.queueStatements(sent.tableName, [
+        buildRefusal(sent, 'invalid'),
+      ]),
     );
   } else {
     for (const half of chunk(batch, Math.ceil(batch.length / 2))) {
@@ -62,7 +64,7 @@ async function sendBatch(
   let response: ApiSchemas['PushResponse'];
   try {
     context.checkIsOpen();
-    response = await api.push({
+    response = await api.pushChanges({
       deviceId,
       since: inventory.metadata.cursor,
       ...lists,
@@ -77,7 +79,7 @@ async function sendBatch(
 
   await context.writeResponse(response, transaction => {
     dismissedConflicts.forEach(conflict =>
-      transaction.remove('conflicts', conflict),
+      transaction.removeRecord('conflicts', conflict),
     );
     return applyPushResults(inventory.database, transaction, batch, response);
   });

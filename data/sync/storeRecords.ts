@@ -29,7 +29,7 @@ export function removeRecord(
   tableName: RecordTable,
   record: StoredRecord,
 ): void {
-  transaction.remove(tableName, record);
+  transaction.removeRecord(tableName, record);
   if ('mime' in record) {
     transaction.obsoleteFileNames.push(...getStoredNames(record));
   }
@@ -44,7 +44,7 @@ export function storeAttachment(
   const isLive = attachment.deletedAt === null;
   const waitingState =
     local && local.uploadState !== 'uploaded' ? local.uploadState : 'local';
-  transaction.put('attachments', {
+  transaction.putRecord('attachments', {
     ...attachment,
     hasFile: isLive && Boolean(local?.hasFile),
     hasThumbnail: isLive && Boolean(local?.hasThumbnail),

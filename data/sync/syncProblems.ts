@@ -61,11 +61,11 @@ export async function listRefusedRecords(
 /** Lets the next sync send the refused records and the failed and blocked files again. */
 export function stageRetries(transaction: Transaction): void {
   for (const tableName of RECORD_TABLES) {
-    transaction.execute(tableName, [
+    transaction.queueStatements(tableName, [
       { sql: `UPDATE ${tableName} SET syncProblem = NULL WHERE ${IS_REFUSED}` },
     ]);
   }
-  transaction.execute('attachments', [
+  transaction.queueStatements('attachments', [
     {
       sql: `UPDATE attachments SET uploadState = 'local' WHERE ${IS_NOT_UPLOADED}`,
     },

@@ -81,14 +81,14 @@ function keepPurgedThing(
   dependents: Dependent[],
 ): void {
   const { now } = transaction;
-  transaction.put('things', {
+  transaction.putRecord('things', {
     ...local,
     ...createStamps(local.id, received, now, now),
     syncProblem: 'purged',
   });
   for (const { collection, record } of dependents) {
     if (isRestorable(record)) {
-      transaction.put<Collection>(collection, {
+      transaction.putRecord<Collection>(collection, {
         ...record,
         ...createStamps(record.id, record, now, null),
         ...('mime' in record && { remoteKey: null, uploadState: 'local' }),
@@ -121,14 +121,14 @@ export async function applyThingDeletions(
     const isOffered = hasUnseenChange(deletion, dependents);
     if (!('purgedAt' in received)) {
       const syncProblem = isOffered ? 'deleted' : null;
-      transaction.put('things', { ...received, syncProblem });
+      transaction.putRecord('things', { ...received, syncProblem });
     } else if (isOffered) {
       keepPurgedThing(transaction, deletion, dependents);
       keptIds.add(local.id);
     } else {
       removedIds.add(local.id);
-      transaction.remove('things', local);
-      transaction.put('tombstones', received);
+      transaction.removeRecord('things', local);
+      transaction.putRecord('tombstones', received);
       dependents.forEach(({ collection, record }) =>
         removeRecord(transaction, collection, record),
       );

@@ -16,7 +16,7 @@ function stageUploadState(
   uploadState: UploadState,
   remoteKey: string | null = null,
 ): void {
-  transaction.execute(
+  transaction.queueStatements(
     'attachments',
     [
       {
@@ -43,7 +43,7 @@ export async function uploadFile(
 ): Promise<UploadState> {
   const { api, inventory } = context;
   async function setState(state: UploadState): Promise<UploadState> {
-    await context.write(transaction =>
+    await context.runTransaction(transaction =>
       stageUploadState(transaction, attachment, state),
     );
     return state;
@@ -51,7 +51,7 @@ export async function uploadFile(
 
   const cachedAccount = inventory.metadata.account as Account;
   if (attachment.bytes > getFreeBytes(cachedAccount)) {
-    await context.write(transaction =>
+    await context.runTransaction(transaction =>
       stageUploadBlock(transaction, cachedAccount),
     );
     return 'blockedQuota';
@@ -66,7 +66,7 @@ export async function uploadFile(
 
   await setState('uploading');
   try {
-    const { account, remoteKey } = await api.upload(attachment.id, file);
+    const { account, remoteKey } = await api.uploadFile(attachment.id, file);
     await context.writeWithAccount(account, transaction =>
       stageUploadState(transaction, attachment, 'uploaded', remoteKey),
     );

@@ -45,7 +45,7 @@ export function stageUploadBlock(
   transaction: Transaction,
   account: Account,
 ): void {
-  transaction.execute('attachments', [
+  transaction.queueStatements('attachments', [
     {
       sql: `UPDATE attachments SET uploadState = 'blockedQuota'
             WHERE ${IS_QUEUED} AND bytes > ?`,
@@ -59,7 +59,7 @@ export function stageUploadRetry(
   transaction: Transaction,
   account: Account,
 ): void {
-  transaction.execute('attachments', [
+  transaction.queueStatements('attachments', [
     {
       sql: `UPDATE attachments SET uploadState = 'local'
             WHERE ${IS_NOT_UPLOADED} AND uploadState = 'blockedQuota' AND bytes <= ?`,

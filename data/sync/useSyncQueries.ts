@@ -22,7 +22,7 @@ export function useConflicts(): UseQueryResult<Conflict[]> {
   return useInventoryQuery({
     key: ['conflicts'],
     tableNames: ['conflicts', 'things', 'entries'],
-    read: () => listConflicts(inventory),
+    readData: () => listConflicts(inventory),
   });
 }
 
@@ -30,7 +30,7 @@ export function useDeletionOffers(): UseQueryResult<Thing[]> {
   return useInventoryQuery({
     key: ['deletionOffers'],
     tableNames: ['things'],
-    read: listDeletionOffers,
+    readData: listDeletionOffers,
   });
 }
 
@@ -38,7 +38,7 @@ export function useRefusedRecords(): UseQueryResult<RefusedRecord[]> {
   return useInventoryQuery({
     key: ['refusedRecords'],
     tableNames: COLLECTIONS,
-    read: listRefusedRecords,
+    readData: listRefusedRecords,
   });
 }
 
@@ -46,7 +46,7 @@ export function useBlockedFiles(): UseQueryResult<Attachment[]> {
   return useInventoryQuery({
     key: ['blockedFiles'],
     tableNames: ['attachments'],
-    read: listBlockedFiles,
+    readData: listBlockedFiles,
   });
 }
 
@@ -54,7 +54,7 @@ export function useLargestFiles(): UseQueryResult<Attachment[]> {
   return useInventoryQuery({
     key: ['largestFiles'],
     tableNames: ['attachments', 'things'],
-    read: listLargestFiles,
+    readData: listLargestFiles,
   });
 }
 
@@ -62,6 +62,6 @@ export function useStoredData(): UseQueryResult<StoredData> {
   return useInventoryQuery({
     key: ['storedData'],
     tableNames: COLLECTIONS,
-    read: measureStoredData,
+    readData: measureStoredData,
   });
 }

@@ -94,7 +94,7 @@ export function saveTagLink(
   inventory: Inventory,
   { tagUid, thingId, replacedLinkId = '' }: NewLink,
 ): Promise<void> {
-  return inventory.write(async transaction => {
+  return inventory.runTransaction(async transaction => {
     checkThingIsLive(inventory.catalog, thingId);
     const earlierLinks = await selectRecords(
       inventory.database,
@@ -103,9 +103,11 @@ export function saveTagLink(
       [tagUid, thingId, replacedLinkId],
     );
     for (const link of earlierLinks) {
-      transaction.update('tagLinks', link, { deletedAt: transaction.now });
+      transaction.updateRecord('tagLinks', link, {
+        deletedAt: transaction.now,
+      });
     }
-    transaction.create('tagLinks', {
+    transaction.createRecord('tagLinks', {
       id: createUuid(),
       tagUid,
       thingId,
@@ -118,13 +120,15 @@ export function unlinkTag(
   inventory: Inventory,
   thingId: string,
 ): Promise<void> {
-  return inventory.write(async transaction => {
+  return inventory.runTransaction(async transaction => {
     for (const link of await listLiveLinks(
       inventory.database,
       'thingId',
       thingId,
     )) {
-      transaction.update('tagLinks', link, { deletedAt: transaction.now });
+      transaction.updateRecord('tagLinks', link, {
+        deletedAt: transaction.now,
+      });
     }
   });
 }

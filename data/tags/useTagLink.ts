@@ -9,6 +9,6 @@ export function useTagLink(thingId: string): UseQueryResult<TagLink | null> {
   return useInventoryQuery({
     key: ['tagLink', thingId],
     tableNames: ['tagLinks'],
-    read: database => findLinkOfThing(database, thingId),
+    readData: database => findLinkOfThing(database, thingId),
   });
 }

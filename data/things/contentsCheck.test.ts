@@ -5,7 +5,7 @@ import { classifyScan } from './contentsCheck';
 test.each([
   ['box', 'drill', 'child'],
   ['garage', 'drill', 'nested'],
-  ['box', 'bike', 'stray'],
+  ['box', 'bike', 'mislocated'],
   ['box', 'box', 'unfit'],
   ['box', 'garage', 'unfit'],
 ] as const)(

@@ -10,10 +10,10 @@ export type ScanOutcome =
       /**
        * - `child`: on the list.
        * - `nested`: recorded inside one of the children.
-       * - `stray`: recorded elsewhere, and can be moved in.
+       * - `mislocated`: recorded elsewhere, and can be moved in.
        * - `unfit`: the parent itself, or a Thing that it cannot hold.
        */
-      status: 'child' | 'nested' | 'stray' | 'unfit';
+      status: 'child' | 'nested' | 'mislocated' | 'unfit';
       thing: ThingSummary;
     };
 
@@ -34,5 +34,5 @@ export function classifyScan(
     return { status: 'nested', thing };
   }
   const problem = findParentProblem(catalog, { ...thing, parentId });
-  return { status: problem ? 'unfit' : 'stray', thing };
+  return { status: problem ? 'unfit' : 'mislocated', thing };
 }

@@ -75,7 +75,7 @@ describe('restoring', () => {
   test('is subject to the Thing limit', async () => {
     const { inventory, drill } = await createGarage();
     await deleteThings(inventory, [drill.id], 'parent');
-    await inventory.write(transaction =>
+    await inventory.runTransaction(transaction =>
       transaction.setMetadata({ thingLimit: 4 }),
     );
 

@@ -23,7 +23,7 @@ async function stageThingDeletions(
 
   for (const thing of things) {
     if (deletedIds.has(thing.id)) {
-      transaction.update('things', thing, { deletedAt: transaction.now });
+      transaction.updateRecord('things', thing, { deletedAt: transaction.now });
     } else {
       const candidates =
         destination === 'parent' ? catalog.getAncestors(thing.id) : [];
@@ -32,7 +32,9 @@ async function stageThingDeletions(
           ({ id, kind }) => !deletedIds.has(id) && canContain(kind, thing.kind),
         )
         .at(-1);
-      transaction.update('things', thing, { parentId: parent?.id ?? null });
+      transaction.updateRecord('things', thing, {
+        parentId: parent?.id ?? null,
+      });
     }
   }
 }
@@ -46,7 +48,7 @@ export function deleteThings(
   ids: string[],
   destination: ChildDestination,
 ): Promise<RecordChange[]> {
-  return inventory.write(async transaction => {
+  return inventory.runTransaction(async transaction => {
     await stageThingDeletions(inventory, transaction, ids, destination);
     return transaction.changes;
   });

@@ -55,12 +55,12 @@ export function countDaysUntilPurge(deletedAt: string): number {
 
 /** Restores to the top level when the former parent is gone or cannot hold it. */
 export function restoreThing(inventory: Inventory, id: string): Promise<Thing> {
-  return inventory.write(async transaction => {
+  return inventory.runTransaction(async transaction => {
     const thing = await selectRecord(inventory.database, 'things', id);
     if (!thing) {
       throw new UserError('This Thing was deleted permanently.');
     }
-    return transaction.update('things', thing, {
+    return transaction.updateRecord('things', thing, {
       deletedAt: null,
       parentId: findParentProblem(inventory.catalog, thing)
         ? null
@@ -76,10 +76,10 @@ export async function stageThingPurges(
   things: Thing[],
 ): Promise<void> {
   const ids = things.map(thing => thing.id);
-  things.forEach(thing => transaction.purge('things', thing));
+  things.forEach(thing => transaction.purgeRecord('things', thing));
   for (const collection of ['entries', 'attachments', 'tagLinks'] as const) {
     const records = await selectRecordsIn(database, collection, 'thingId', ids);
-    records.forEach(record => transaction.purge(collection, record));
+    records.forEach(record => transaction.purgeRecord(collection, record));
   }
 }
 
@@ -89,7 +89,7 @@ export function purgeThings(
   ids: string[],
 ): Promise<void> {
   const { database } = inventory;
-  return inventory.write(async transaction => {
+  return inventory.runTransaction(async transaction => {
     const things = await selectRecordsIn(database, 'things', 'id', ids);
     await stageThingPurges(
       database,

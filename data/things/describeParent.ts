@@ -1,6 +1,6 @@
 import type { Catalog } from '@data/catalog/Catalog';
 
-import { describePlacement } from './describeThing';
+import { formatThingSubtitle } from './describeThing';
 import type { HierarchyProblem } from './hierarchy';
 import { findParentProblem, HIERARCHY_MESSAGES } from './hierarchy';
 import type { ParentRow } from './parentRows';
@@ -35,5 +35,5 @@ export function describeParent(
   if (problem) {
     return problem === 'cycle' ? `Inside ${path}` : HIERARCHY_MESSAGES[problem];
   }
-  return describePlacement(catalog, thing);
+  return formatThingSubtitle(catalog, thing);
 }

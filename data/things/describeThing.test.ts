@@ -5,7 +5,7 @@ import { addThing } from '@test/support/testInventory';
 import {
   describeChild,
   describeContents,
-  describePlacement,
+  formatThingSubtitle,
 } from './describeThing';
 
 test.each([
@@ -16,9 +16,9 @@ test.each([
   const fixture = await createGarage();
   const { catalog } = fixture.inventory;
 
-  expect(describePlacement(catalog, catalog.getThing(fixture[name].id)!)).toBe(
-    expected,
-  );
+  expect(
+    formatThingSubtitle(catalog, catalog.getThing(fixture[name].id)!),
+  ).toBe(expected);
 });
 
 test('totals the contents at any depth, per currency', async () => {

@@ -29,7 +29,7 @@ export function describeContents(
 }
 
 /** Formats "Garage › Toolbox", "Garage · 2 Things" or "Space · 2 Things". */
-export function describePlacement(
+export function formatThingSubtitle(
   catalog: Catalog,
   thing: ThingSummary,
 ): string {

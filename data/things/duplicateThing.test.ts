@@ -28,7 +28,7 @@ it('downloads a cloud-only photo before it copies it', async () => {
   const photo = { ...remote, ...CLOUD_ONLY, id: 'cloud-only' };
 
   const copy = await copyPhoto(inventory, photo, () =>
-    inventory.files.copy(getStoredName(remote), getStoredName(photo)),
+    inventory.files.copyFile(getStoredName(remote), getStoredName(photo)),
   );
 
   expect(await inventory.files.listNames()).toContain(getStoredName(copy));

@@ -57,9 +57,9 @@ export async function copyPhoto(
     remoteKey: null,
   };
   try {
-    await inventory.files.copy(getStoredName(photo), getStoredName(copy));
+    await inventory.files.copyFile(getStoredName(photo), getStoredName(copy));
     if (hasThumbnail) {
-      await inventory.files.copy(
+      await inventory.files.copyFile(
         getThumbnailName(photo),
         getThumbnailName(copy),
       );

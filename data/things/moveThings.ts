@@ -11,7 +11,7 @@ export function moveThings(
   ids: string[],
   parentId: string | null,
 ): Promise<RecordChange[]> {
-  return inventory.write(async transaction => {
+  return inventory.runTransaction(async transaction => {
     const { catalog, database } = inventory;
     const movedIds = new Set(ids);
     const outermostIds = ids.filter(
@@ -27,7 +27,7 @@ export function moveThings(
       outermostIds,
     );
     for (const thing of things) {
-      transaction.update('things', thing, { parentId });
+      transaction.updateRecord('things', thing, { parentId });
     }
     return transaction.changes;
   });

@@ -14,7 +14,7 @@ export function listParentRows(catalog: Catalog, query: string): ParentRow[] {
       flattenTree(catalog, root),
     );
   }
-  return listBranches(catalog, catalog.getAll('name'))
+  return listBranches(catalog, catalog.getAllThings('name'))
     .filter(thing => includesText(thing.name, searchText))
     .map(thing => ({ thing, lastSiblingFlags: [] }));
 }

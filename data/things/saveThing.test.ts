@@ -146,7 +146,7 @@ describe('the Thing limit', () => {
     const inventory = await createTestInventory();
     await removeThingLimit(inventory);
     const [thing] = await createThings(inventory, createFieldsList(60));
-    await inventory.write(transaction =>
+    await inventory.runTransaction(transaction =>
       transaction.setMetadata({ thingLimit: 50 }),
     );
 

@@ -19,7 +19,7 @@ export function saveThing(
   edit: ThingEdit,
 ): Promise<Thing> {
   const { database } = inventory;
-  return inventory.write(async transaction => {
+  return inventory.runTransaction(async transaction => {
     const thing = await saveEdit(database, transaction, 'things', edit);
     await applyAttachmentEdit(
       database,
@@ -36,9 +36,9 @@ export function createThings(
   inventory: Inventory,
   fieldsList: ThingFields[],
 ): Promise<Thing[]> {
-  return inventory.write(transaction =>
+  return inventory.runTransaction(transaction =>
     fieldsList.map(fields =>
-      transaction.create('things', { ...fields, id: createUuid() }),
+      transaction.createRecord('things', { ...fields, id: createUuid() }),
     ),
   );
 }

@@ -54,7 +54,7 @@ export function listTopLevelSpaces(catalog: Catalog): ThingSummary[] {
 }
 
 /** Returns the top-level items and containers, by name. */
-export function listUnplacedThings(catalog: Catalog): ThingSummary[] {
+export function listUnassignedThings(catalog: Catalog): ThingSummary[] {
   return catalog.sortByName(
     catalog.getTopLevel().filter(({ kind }) => kind !== 'space'),
   );

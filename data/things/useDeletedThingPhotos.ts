@@ -15,7 +15,7 @@ export function useDeletedThingPhotos():
   return useInventoryQuery({
     key: ['deletedThingPhotos'],
     tableNames: ['things', 'attachments'],
-    read: async database =>
+    readData: async database =>
       groupBy(
         await selectRecords(database, 'attachments', PHOTOS_OF_DELETED_THINGS),
         'thingId',

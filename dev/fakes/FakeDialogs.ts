@@ -18,16 +18,16 @@ export class FakeDialogs implements Dialogs {
   getOpenDialog = (): OpenDialog | undefined => this.queue[0];
 
   showAlert<Id extends string>(options: DialogOptions<Id>): Promise<Id | null> {
-    return this.show('alert', options);
+    return this.showDialog('alert', options);
   }
 
   showActionSheet<Id extends string>(
     options: DialogOptions<Id>,
   ): Promise<Id | null> {
-    return this.show('actionSheet', options);
+    return this.showDialog('actionSheet', options);
   }
 
-  private show<Id extends string>(
+  private showDialog<Id extends string>(
     kind: OpenDialog['kind'],
     options: DialogOptions<Id>,
   ): Promise<Id | null> {

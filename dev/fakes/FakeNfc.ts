@@ -56,7 +56,7 @@ export class FakeNfc implements Nfc {
     });
   }
 
-  async cancel(): Promise<void> {
+  async cancelSession(): Promise<void> {
     this.failSession('cancelled');
   }
 

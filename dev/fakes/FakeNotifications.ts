@@ -23,7 +23,7 @@ export class FakeNotifications implements Notifications {
     return this.permission;
   }
 
-  async replaceScheduled(
+  async replaceNotifications(
     notifications: ScheduledNotification[],
   ): Promise<void> {
     this.scheduled = notifications;

@@ -41,7 +41,7 @@ export function createFakes(store: KeyValueStore, scene: CameraScene): Fakes {
     camera: new FakeCamera(scene),
     dialogs: new FakeDialogs(),
     geolocation: new FakeGeolocation(),
-    haptics: { played, play: feedback => played.push(feedback) },
+    haptics: { played, playFeedback: feedback => played.push(feedback) },
     keychain: createFakeKeychain(store),
     links,
     network: new FakeNetwork(),

@@ -16,6 +16,6 @@ export function createNodeArchiver(files: NodeFileStore): Archiver {
       await writeFile(filePath, new Uint8Array(await blob.arrayBuffer()));
       return pathToFileURL(filePath).href;
     },
-    removeTemporary: uri => files.removeTemporary(uri),
+    removeTemporaryFile: uri => files.removeTemporaryFile(uri),
   });
 }

@@ -29,13 +29,13 @@ export function createNodeFileStore(rootDirectory: string): NodeFileStore {
     createTemporaryPath,
     getUri: name => pathToFileURL(getPath(name)).href,
     listNames: () => fs.readdir(storeDirectory),
-    async moveIn(sourceUri, name) {
+    async importFile(sourceUri, name) {
       await fs.rename(fileURLToPath(sourceUri), getPath(name));
       return (await fs.stat(getPath(name))).size;
     },
-    copy: (sourceName, targetName) =>
+    copyFile: (sourceName, targetName) =>
       fs.copyFile(getPath(sourceName), getPath(targetName)),
-    remove: name => fs.rm(getPath(name), { force: true }),
+    removeFile: name => fs.rm(getPath(name), { force: true }),
     async readBase64(uri, byteCount) {
       const content = await fs.readFile(fileURLToPath(uri));
       return content.subarray(0, byteCount).toString('base64');
@@ -45,19 +45,19 @@ export function createNodeFileStore(rootDirectory: string): NodeFileStore {
       await fs.writeFile(filePath, text);
       return pathToFileURL(filePath).href;
     },
-    async removeTemporary(uri) {
+    async removeTemporaryFile(uri) {
       const filePath = fileURLToPath(uri);
       if (filePath.startsWith(temporaryDirectory + path.sep)) {
         await fs.rm(filePath, { force: true });
       }
     },
-    clearTemporary: () =>
+    clearTemporaryFiles: () =>
       fs.rm(temporaryDirectory, { recursive: true, force: true }),
     getUploadPart: async (name, mime) =>
       new Blob([new Uint8Array(await fs.readFile(getPath(name)))], {
         type: mime,
       }),
-    async download(url, headers, name) {
+    async downloadFile(url, headers, name) {
       const response = await axios.get<Uint8Array>(url, {
         headers,
         responseType: 'arraybuffer',

@@ -7,7 +7,7 @@ import type { NodeFileStore } from './nodeFileStore';
 
 export function createSharpImageResizer(files: NodeFileStore): ImageResizer {
   return {
-    async resize(sourceUri, { maxEdge, quality }) {
+    async resizeImage(sourceUri, { maxEdge, quality }) {
       const outputPath = await files.createTemporaryPath('resized.jpg');
       await sharp(fileURLToPath(sourceUri))
         .autoOrient()

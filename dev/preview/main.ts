@@ -11,11 +11,11 @@ const MAX_PHONE_WIDTH = 600;
  */
 async function mountPreview(): Promise<void> {
   const root = createRoot(document.getElementById('root') as HTMLElement);
-  const { mount } =
+  const { mountPage } =
     window.innerWidth <= MAX_PHONE_WIDTH
       ? await import('./phone/mount')
       : await import('./workbench/mount');
-  await mount(root);
+  await mountPage(root);
 }
 
 void mountPreview();

@@ -49,10 +49,10 @@ function stageEntriesAndTag(
       date: addToDate(getToday(), day, 'day'),
       nextDue: toDate(nextDueDay),
     });
-    transaction.create('entries', { ...fields, id: createUuid() });
+    transaction.createRecord('entries', { ...fields, id: createUuid() });
   }
   if (sample.tagUid) {
-    transaction.create('tagLinks', {
+    transaction.createRecord('tagLinks', {
       id: createUuid(),
       tagUid: sample.tagUid,
       thingId: sample.id,
@@ -84,7 +84,7 @@ export async function addHousehold(
       attachments: { added: draftsByThing[index] ?? [], removedIds: [] },
     });
   }
-  await inventory.write(transaction =>
+  await inventory.runTransaction(transaction =>
     HOUSEHOLD.things.forEach(sample => stageEntriesAndTag(transaction, sample)),
   );
 }

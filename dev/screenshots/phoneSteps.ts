@@ -15,11 +15,11 @@ import { getSampleThingId } from '../sample/addHousehold';
 import type { Step } from './Scene';
 import {
   enterCode,
-  fill,
+  fillInput,
   joinSteps,
   pickFile,
   requestCode,
-  tap,
+  tapControl,
   waitForText,
 } from './steps';
 
@@ -36,7 +36,7 @@ export function loadPreview(options: Partial<PreviewOptions> = {}): Step {
     );
 }
 
-export function launch(options: Partial<PreviewOptions> = {}): Step {
+export function launchPhone(options: Partial<PreviewOptions> = {}): Step {
   return joinSteps(loadPreview({ onboarded: true, ...options }), ({ page }) =>
     page.waitForFunction(() => window.preview?.navigation.isReady(), null, {
       timeout: 60_000,
@@ -44,10 +44,10 @@ export function launch(options: Partial<PreviewOptions> = {}): Step {
   );
 }
 
-export const launchSample = launch({ sample: true });
+export const launchSample = launchPhone({ sample: true });
 
 /** Runs `script` in the page, where the fakes are on `window.preview`. */
-export function evaluate(script: () => unknown): Step {
+export function evaluateScript(script: () => unknown): Step {
   return ({ page }) => page.evaluate(script);
 }
 
@@ -63,10 +63,10 @@ export function openRoute<Name extends keyof Routes>(
     );
 }
 
-export const goBack = evaluate(() => window.preview.navigation.goBack());
+export const goBack = evaluateScript(() => window.preview.navigation.goBack());
 
 export function tapTab(title: string): Step {
-  return tap(new RegExp(`^${title}`), 'tab');
+  return tapControl(new RegExp(`^${title}`), 'tab');
 }
 
 export function switchAirplaneMode(isOn: boolean): Step {
@@ -82,7 +82,7 @@ export function presentTag(tag: FakeTag): Step {
   );
 }
 
-export const saveForm = joinSteps(tap('Save'), ({ page }) =>
+export const saveForm = joinSteps(tapControl('Save'), ({ page }) =>
   getControl(page, 'Save').waitFor({ state: 'hidden' }),
 );
 
@@ -93,8 +93,8 @@ export function addBooks(count: number): Step {
   );
   return joinSteps(
     openRoute('AddFromList', { parentId: null }),
-    fill('Names, one a line', names.join('\n')),
-    tap('Add'),
+    fillInput('Names, one a line', names.join('\n')),
+    tapControl('Add'),
     ({ page }) => getControl(page, /^Book/).waitFor(),
   );
 }
@@ -139,7 +139,7 @@ export function runOnSecondPhone(...steps: Step[]): Step {
     });
     try {
       await joinSteps(
-        launch(),
+        launchPhone(),
         signIn,
         ...steps,
       )({ ...context, platform: 'ios', page });
@@ -157,8 +157,8 @@ export function openThing(sampleName: string): Step {
 export function editNotes(sampleName: string, notes: string): Step {
   return joinSteps(
     openThing(sampleName),
-    tap('Edit'),
-    fill('Notes', notes),
+    tapControl('Edit'),
+    fillInput('Notes', notes),
     saveForm,
     goBack,
   );

@@ -12,7 +12,7 @@ type Role = Parameters<typeof getControl>[2];
 
 const devApi = new DevApi(API_URL);
 
-export function tap(name: Name, role?: Role): Step {
+export function tapControl(name: Name, role?: Role): Step {
   return ({ page }) => getControl(page, name, role).click();
 }
 
@@ -24,14 +24,14 @@ export function chooseMenuItem(
   name: Name,
   menuName: Name = 'More actions',
 ): Step {
-  return joinSteps(tap(menuName), tap(name, 'menuitem'));
+  return joinSteps(tapControl(menuName), tapControl(name, 'menuitem'));
 }
 
-export function fill(label: string, text: string): Step {
+export function fillInput(label: string, text: string): Step {
   return ({ page }) => getControl(page, label, 'textbox').fill(text);
 }
 
-export function search(query: string): Step {
+export function enterQuery(query: string): Step {
   return ({ page }) => getControl(page, /^Search/, 'searchbox').fill(query);
 }
 
@@ -90,10 +90,10 @@ function getEmail({ session }: StepContext): string {
 }
 
 export const requestCode: Step = joinSteps(
-  context => fill('Email', getEmail(context))(context),
-  tap('Send code'),
+  context => fillInput('Email', getEmail(context))(context),
+  tapControl('Send code'),
   ({ page }) => getControl(page, 'Code', 'textbox').waitFor(),
 );
 
 export const enterCode: Step = async context =>
-  fill('Code', await devApi.getSignInCode(getEmail(context)))(context);
+  fillInput('Code', await devApi.getSignInCode(getEmail(context)))(context);

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-const QUIET_PERIOD_MS = 150;
+const IDLE_PERIOD_MS = 150;
 const TIMEOUT_MS = 2000;
 
 /** Waits until the DOM stops changing, or for TIMEOUT_MS, and then for its images. */
@@ -27,6 +27,6 @@ export async function waitUntilSettled(page: Page): Promise<void> {
           .map(image => image.decode()),
       );
     },
-    { quietPeriodMs: QUIET_PERIOD_MS, timeoutMs: TIMEOUT_MS },
+    { quietPeriodMs: IDLE_PERIOD_MS, timeoutMs: TIMEOUT_MS },
   );
 }

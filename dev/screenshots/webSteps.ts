@@ -3,7 +3,7 @@ import type { AccountSeed } from '../sync/DevApi';
 import type { Step } from './Scene';
 import { createAccount, joinSteps, waitForText } from './steps';
 
-export function visit(urlPath: string): Step {
+export function visitPath(urlPath: string): Step {
   return ({ page }) => page.goto(API_URL + urlPath);
 }
 
@@ -13,7 +13,7 @@ export const setSessionCookie: Step = ({ page, session: { token = '' } }) =>
     .addCookies([{ name: 'holdall_session', value: token, url: API_URL }]);
 
 export function visitSignedIn(urlPath: string): Step {
-  return joinSteps(visit(urlPath), waitForText('Synced'));
+  return joinSteps(visitPath(urlPath), waitForText('Synced'));
 }
 
 export function launchWeb(seed: AccountSeed = { hasHousehold: true }): Step {

@@ -6,7 +6,7 @@ import sharp from 'sharp';
 import { captureFlow, getScreenshotPath } from './captureFlow';
 import { goBack, launchSample, openThing, signIn, tapTab } from './phoneSteps';
 import type { Flow, Platform } from './Scene';
-import { createAccount, tap } from './steps';
+import { createAccount, tapControl } from './steps';
 import { getBaseVariant } from './variants';
 import { launchWeb } from './webSteps';
 
@@ -27,7 +27,7 @@ const WEB_FLOW: Flow = [
     name: 'web',
     steps: [
       launchWeb({ email: 'sam@example.com', hasHousehold: true }),
-      tap('Cards', 'radio'),
+      tapControl('Cards', 'radio'),
     ],
   },
 ];

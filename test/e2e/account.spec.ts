@@ -13,7 +13,7 @@ import {
   getText,
   launchPhone,
   setAirplaneMode,
-  tap,
+  tapControl,
   tapTab,
 } from './support/phone';
 import { devApi } from './support/server';
@@ -26,17 +26,17 @@ async function signInWithDrill(page: Page) {
   const email = await createEmail();
   await launchPhone(page);
   await addThing(page, 'Drill');
-  await tap(page, 'Back');
+  await tapControl(page, 'Back');
   await signInPhone(page, email);
   return email;
 }
 
 async function startSignOut(page: Page, choice: 'Keep data' | 'Remove data') {
   await tapTab(page, 'Settings');
-  await tap(page, /^Account & Sync/);
-  await tap(page, 'Sign out');
+  await tapControl(page, /^Account & Sync/);
+  await tapControl(page, 'Sign out');
   await expect(getText(page, 'Keep data on this device?')).toBeVisible();
-  await tap(page, choice);
+  await tapControl(page, choice);
 }
 
 async function signOut(page: Page, choice: 'Keep data' | 'Remove data') {
@@ -53,7 +53,7 @@ test('a wrong code is explained, and a new code signs in', async ({ page }) => {
 
   await fillField(page, 'Code', code === '000000' ? '111111' : '000000');
   await expect(getText(page, /^That code isn’t right/)).toBeVisible();
-  await tap(page, 'Send a new code');
+  await tapControl(page, 'Send a new code');
   await expect(getText(page, 'We sent a new code.')).toBeVisible();
   await fillField(
     page,
@@ -113,7 +113,7 @@ test('removing data that has not synced asks first', async ({ page }) => {
 
   await startSignOut(page, 'Remove data');
   await expect(getText(page, /^1 record and 0 files have not/)).toBeVisible();
-  await tap(page, 'Sync first');
+  await tapControl(page, 'Sync first');
 
   await expect(getControl(page, 'Export first')).toBeVisible();
 });
@@ -127,7 +127,7 @@ test('keeping data offers to download the cloud-only files', async ({
 
   await startSignOut(page, 'Keep data');
   await expect(getText(page, /^Download \d+ files first\?/)).toBeVisible();
-  await tap(page, 'Download');
+  await tapControl(page, 'Download');
 
   await expect(getText(page, 'Back up your Things')).toBeVisible();
 });
@@ -140,7 +140,7 @@ test("another account's Things are not uploaded without a yes", async ({
 
   await openSignIn(page);
   await enterSignIn(page, await createEmail());
-  await tap(page, 'Remove them');
+  await tapControl(page, 'Remove them');
 
   await expect(getText(page, 'Synced')).toBeVisible();
   await expect(getText(page, 'No Things yet')).toBeVisible();
@@ -152,10 +152,10 @@ test('deleting the account keeps the Things on the device', async ({
   await signInWithDrill(page);
   await tapTab(page, 'Settings');
 
-  await tap(page, 'Delete account');
+  await tapControl(page, 'Delete account');
   await expect(getText(page, 'Keep data on this device')).toBeVisible();
-  await tap(page, 'Delete account');
-  await tap(page, 'Delete');
+  await tapControl(page, 'Delete account');
+  await tapControl(page, 'Delete');
 
   await expect(getText(page, 'Your account was deleted')).toBeVisible();
   await tapTab(page, 'Things');

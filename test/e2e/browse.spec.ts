@@ -5,7 +5,7 @@ import {
   getControl,
   getText,
   launchPhone,
-  tap,
+  tapControl,
 } from './support/phone';
 
 test('acceptance 1: a fresh install starts empty and local', async ({
@@ -13,7 +13,7 @@ test('acceptance 1: a fresh install starts empty and local', async ({
 }) => {
   await launchPhone(page, { onboarded: false });
 
-  await tap(page, 'Start without account');
+  await tapControl(page, 'Start without account');
 
   await expect(getText(page, 'No Things yet')).toBeVisible();
   await expect(getText(page, 'Local only')).toBeVisible();
@@ -21,11 +21,11 @@ test('acceptance 1: a fresh install starts empty and local', async ({
 
 test('acceptance 5: search finds a note in another case', async ({ page }) => {
   await launchPhone(page, { sample: true });
-  await tap(page, 'Add Thing');
+  await tapControl(page, 'Add Thing');
   await fillField(page, 'Name', 'Garden shears');
   await fillField(page, 'Notes', 'oil every spring');
-  await tap(page, 'Save');
-  await tap(page, 'Back');
+  await tapControl(page, 'Save');
+  await tapControl(page, 'Back');
 
   await getControl(page, 'Search Things', 'searchbox').pressSequentially(
     'SPRING',
@@ -41,15 +41,15 @@ test('the compact view leaves no gaps between rows', async ({ page }) => {
   await launchPhone(page, { sample: true });
   await expect(getControl(page, /^Violin,/)).toBeVisible();
 
-  await tap(page, 'Compact list', 'radio');
+  await tapControl(page, 'Compact list', 'radio');
 
   await expect(getControl(page, /^City bike,/)).toBeInViewport();
 });
 
 test('a double tap zooms a photo in the viewer', async ({ page }) => {
   await launchPhone(page, { sample: true });
-  await tap(page, /^Film camera,/);
-  await tap(page, 'Open photo 1 of 3');
+  await tapControl(page, /^Film camera,/);
+  await tapControl(page, 'Open photo 1 of 3');
   const photo = getControl(page, 'Photo 1 of 3', 'img');
   const image = photo.locator('img');
   const fittedBox = await photo.boundingBox();

@@ -3,23 +3,29 @@ import { expect, test } from '@playwright/test';
 import { createThingUrl } from '@data/tags/thingLinks';
 import { getSampleThingId } from '@dev/sample/addHousehold';
 
-import { getControl, getText, launchPhone, tap, tapTab } from './support/phone';
+import {
+  getControl,
+  getText,
+  launchPhone,
+  tapControl,
+  tapTab,
+} from './support/phone';
 
 function getSampleUrl(name: string) {
   return createThingUrl(getSampleThingId(name), null);
 }
 
-test('workflow 6: a box is checked by tap, tag and label, and a stray moves in', async ({
+test('workflow 6: a box is checked by tap, tag and label, and a mislocated Thing is moved into it', async ({
   page,
 }) => {
   await launchPhone(page, { sample: true });
   await tapTab(page, 'Spaces');
-  await tap(page, /^Toolbox,/);
-  await tap(page, 'More actions');
-  await tap(page, 'Check contents', 'menuitem');
+  await tapControl(page, /^Toolbox,/);
+  await tapControl(page, 'More actions');
+  await tapControl(page, 'Check contents', 'menuitem');
 
-  await tap(page, /^Claw hammer,/, 'checkbox');
-  await tap(page, 'Scan tags or labels');
+  await tapControl(page, /^Claw hammer,/, 'checkbox');
+  await tapControl(page, 'Scan tags or labels');
   await page.waitForFunction(() => window.preview.nfc.isWaiting);
   await page.evaluate(
     uri =>
@@ -28,7 +34,7 @@ test('workflow 6: a box is checked by tap, tag and label, and a stray moves in',
   );
   await expect(getText(page, '2 of 4 found')).toBeVisible();
 
-  await tap(page, 'QR label', 'radio');
+  await tapControl(page, 'QR label', 'radio');
   // A camera reports a code for as long as it is in view.
   await expect(async () => {
     await page.evaluate(
@@ -37,13 +43,13 @@ test('workflow 6: a box is checked by tap, tag and label, and a stray moves in',
     );
     expect(await getControl(page, 'Move Violin here').isVisible()).toBe(true);
   }).toPass();
-  await tap(page, 'Move Violin here');
+  await tapControl(page, 'Move Violin here');
   await expect(getText(page, '3 of 5 found')).toBeVisible();
 
-  await tap(page, 'Done');
+  await tapControl(page, 'Done');
   await expect(getText(page, '2 Things are missing')).toBeVisible();
   await expect(getText(page, /^Hand saw\s+Screwdrivers$/)).toBeVisible();
-  await tap(page, 'Finish');
+  await tapControl(page, 'Finish');
 
   await expect(getText(page, /^Container · 5 Things/)).toBeVisible();
 });

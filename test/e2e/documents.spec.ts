@@ -11,7 +11,7 @@ import {
   getText,
   launchPhone,
   pickFiles,
-  tap,
+  tapControl,
   tapTab,
 } from './support/phone';
 
@@ -20,17 +20,17 @@ async function chooseMenuItem(
   menuName: string | RegExp,
   itemName: string,
 ) {
-  await tap(page, menuName);
-  await tap(page, itemName, 'menuitem');
+  await tapControl(page, menuName);
+  await tapControl(page, itemName, 'menuitem');
 }
 
 /** Creates the PDF and shares it, which the preview does as a download. */
 async function createPdf(page: Page) {
-  await tap(page, 'Create PDF');
+  await tapControl(page, 'Create PDF');
   await expect(getControl(page, 'Share')).toBeVisible({ timeout: 60_000 });
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    tap(page, 'Share'),
+    tapControl(page, 'Share'),
   ]);
   const pdfPath = test.info().outputPath('document.pdf');
   await download.saveAs(pdfPath);
@@ -66,7 +66,7 @@ test('workflow 4: the smallest Letter label decodes', async ({ page }) => {
     height: 25.4,
   };
   await launchPhone(page, { sample: true });
-  await tap(page, /^Violin/);
+  await tapControl(page, /^Violin/);
   await chooseMenuItem(page, 'More actions', 'Print label');
   await fillField(page, 'Start at label', '30');
 
@@ -83,7 +83,7 @@ test('workflow 4: a contents sheet lists a box and carries its code', async ({
   const topRightCorner = { left: 150, top: 0, width: 60, height: 70 };
   await launchPhone(page, { sample: true });
   await getControl(page, 'Search Things', 'searchbox').fill('Toolbox');
-  await tap(page, /^Toolbox/);
+  await tapControl(page, /^Toolbox/);
   await chooseMenuItem(page, 'More actions', 'Print contents sheet');
 
   const pdf = await createPdf(page);
@@ -105,10 +105,10 @@ test('workflow 5: the report shows what is missing, then prints totals, photos a
   await page.clock.install({ time: new Date('2027-01-10T12:00') });
   await launchPhone(page, { sample: true });
   await tapTab(page, 'Settings');
-  await tap(page, /^Insurance report/);
+  await tapControl(page, /^Insurance report/);
   await chooseMenuItem(page, /^Report on/, 'Study');
-  await tap(page, 'No receipt, 3 Things');
-  await tap(page, /^Film camera/);
+  await tapControl(page, 'No receipt, 3 Things');
+  await tapControl(page, /^Film camera/);
   await pickFiles(page, 'Add PDF', {
     name: 'camera receipt.pdf',
     mimeType: 'application/pdf',
@@ -116,7 +116,7 @@ test('workflow 5: the report shows what is missing, then prints totals, photos a
   });
   await expect(getText(page, 'camera receipt.pdf')).toBeVisible();
   await page.evaluate(() => window.preview.navigation.goBack());
-  await tap(page, 'Close');
+  await tapControl(page, 'Close');
   await expect(getControl(page, 'No receipt, 2 Things')).toBeVisible();
   await fillField(page, 'Policy or claim number', 'HO-4471');
 

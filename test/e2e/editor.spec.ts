@@ -8,11 +8,11 @@ import {
   getText,
   launchPhone,
   pickFiles,
-  tap,
+  tapControl,
 } from './support/phone';
 
 async function enterDrillWithPhoto(page: Page) {
-  await tap(page, 'Add Thing');
+  await tapControl(page, 'Add Thing');
   await fillField(page, 'Name', 'Cordless drill');
   await pickFiles(page, 'Library', getSamplePicturePath('screwdriver.jpg'));
   await expect(getControl(page, 'Remove photo 1')).toBeVisible();
@@ -23,9 +23,9 @@ function getDrillPhoto(page: Page) {
 }
 
 async function createParent(page: Page, kind: string, name: string) {
-  await tap(page, `New ${kind}`);
+  await tapControl(page, `New ${kind}`);
   await fillField(page, 'Name', name);
-  await tap(page, 'Save');
+  await tapControl(page, 'Save');
   await expect(
     getControl(page, new RegExp(`^${name},`), 'radio'),
   ).toBeChecked();
@@ -37,11 +37,11 @@ test('acceptance 2: a Thing with a photo shows as a card and as a compact row', 
   await launchPhone(page);
   await enterDrillWithPhoto(page);
   await saveEditor(page);
-  await tap(page, 'Back');
+  await tapControl(page, 'Back');
   await expect(getControl(page, 'Cards', 'radio')).toBeChecked();
   await expect(getDrillPhoto(page)).toHaveJSProperty('naturalWidth', 512);
 
-  await tap(page, 'Compact list', 'radio');
+  await tapControl(page, 'Compact list', 'radio');
 
   await expect(getDrillPhoto(page)).toHaveJSProperty('clientWidth', 48);
 });
@@ -55,15 +55,15 @@ test('acceptance 3: the 51st Thing opens the paywall and is not created', async 
     window.preview.navigation.navigate('AddFromList', { parentId: null }),
   );
   await fillField(page, 'Names, one a line', names.join('\n'));
-  await tap(page, 'Add');
+  await tapControl(page, 'Add');
   await expect(page.getByLabel('50 of 50 Things used')).toBeVisible();
 
-  await tap(page, 'Add Thing');
+  await tapControl(page, 'Add Thing');
   await fillField(page, 'Name', 'Cordless drill');
-  await tap(page, 'Save');
+  await tapControl(page, 'Save');
 
   await expect(getText(page, 'Plans')).toBeVisible();
-  await tap(page, 'Close');
+  await tapControl(page, 'Close');
   await expect(getControl(page, 'Name', 'textbox')).toHaveValue(
     'Cordless drill',
   );
@@ -76,17 +76,17 @@ test('acceptance 4: a space cannot be put in its own container', async ({
 }) => {
   await launchPhone(page);
   await addThing(page, 'Garage', 'Space');
-  await tap(page, 'Back');
+  await tapControl(page, 'Back');
   await addThing(page, 'Box A', 'Container', 'Garage');
-  await tap(page, 'Back');
-  await tap(page, /^Garage/);
-  await tap(page, 'Edit');
-  await tap(page, /^Inside/);
+  await tapControl(page, 'Back');
+  await tapControl(page, /^Garage/);
+  await tapControl(page, 'Edit');
+  await tapControl(page, /^Inside/);
 
-  await tap(page, /^Box A,/, 'radio');
+  await tapControl(page, /^Box A,/, 'radio');
 
   await expect(getText(page, "Can't put a Thing inside itself")).toBeVisible();
-  await tap(page, 'Done');
+  await tapControl(page, 'Done');
   await expect(getControl(page, 'Inside, Top level')).toBeVisible();
 });
 
@@ -94,12 +94,12 @@ test('a new user puts a photographed drill in a box in a garage, and finds it af
   page,
 }) => {
   await launchPhone(page, { onboarded: false });
-  await tap(page, 'Start without account');
+  await tapControl(page, 'Start without account');
   await enterDrillWithPhoto(page);
-  await tap(page, /^Inside/);
+  await tapControl(page, /^Inside/);
   await createParent(page, 'space', 'Garage');
   await createParent(page, 'container', 'Box A');
-  await tap(page, 'Done');
+  await tapControl(page, 'Done');
   await saveEditor(page);
 
   await launchPhone(page, { onboarded: false });
@@ -118,14 +118,14 @@ for (const timezoneId of ['Pacific/Auckland', 'Pacific/Honolulu']) {
     test('2023-12-31 saved five times stays 2023-12-31', async ({ page }) => {
       await page.clock.install({ time: '2023-12-15T12:00:00Z' });
       await launchPhone(page);
-      await tap(page, 'Add Thing');
+      await tapControl(page, 'Add Thing');
       await fillField(page, 'Name', 'Violin');
-      await tap(page, /^Purchase date/);
-      await tap(page, '2023-12-31');
+      await tapControl(page, /^Purchase date/);
+      await tapControl(page, '2023-12-31');
       await saveEditor(page);
 
       for (let saveCount = 2; saveCount <= 5; saveCount++) {
-        await tap(page, 'Edit');
+        await tapControl(page, 'Edit');
         await fillField(page, 'Notes', `Save ${saveCount}`);
         await saveEditor(page);
       }

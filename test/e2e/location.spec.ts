@@ -6,14 +6,14 @@ import {
   getText,
   launchPhone,
   setAirplaneMode,
-  tap,
+  tapControl,
 } from './support/phone';
 
 const GPS_BUTTON = 'Save current GPS position';
 
 test.beforeEach(async ({ page }) => {
   await launchPhone(page);
-  await tap(page, 'Add a Thing');
+  await tapControl(page, 'Add a Thing');
   await fillField(page, 'Name', 'Canoe');
 });
 
@@ -24,7 +24,7 @@ test('acceptance 6: with location denied, the message shows and a place name sti
     window.preview.geolocation.status = 'denied';
   });
 
-  await tap(page, GPS_BUTTON);
+  await tapControl(page, GPS_BUTTON);
   await expect(
     getText(
       page,
@@ -32,7 +32,7 @@ test('acceptance 6: with location denied, the message shows and a place name sti
     ),
   ).toBeVisible();
   await fillField(page, 'Place name', 'Boathouse');
-  await tap(page, 'Save');
+  await tapControl(page, 'Save');
 
   await expect(getControl(page, 'Location', 'heading')).toBeVisible();
   await expect(getText(page, 'Boathouse')).toBeVisible();
@@ -41,10 +41,10 @@ test('acceptance 6: with location denied, the message shows and a place name sti
 test('a saved position shows its address and its map on Detail', async ({
   page,
 }) => {
-  await tap(page, GPS_BUTTON);
+  await tapControl(page, GPS_BUTTON);
   await expect(getText(page, /Washington/)).toBeVisible();
 
-  await tap(page, 'Save');
+  await tapControl(page, 'Save');
 
   await expect(
     getControl(page, 'Map of the saved position', 'img'),
@@ -57,9 +57,9 @@ test('in airplane mode a position is saved without an address', async ({
 }) => {
   await setAirplaneMode(page, true);
 
-  await tap(page, GPS_BUTTON);
+  await tapControl(page, GPS_BUTTON);
   await expect(getControl(page, 'Clear position')).toBeVisible();
-  await tap(page, 'Save');
+  await tapControl(page, 'Save');
 
   await expect(
     getControl(page, 'Map of the saved position', 'img'),

@@ -6,24 +6,24 @@ import {
   getControl,
   getText,
   launchPhone,
-  tap,
+  tapControl,
   tapTab,
 } from './support/phone';
 
 async function chooseDate(page: Page, label: string, date: string) {
-  await tap(page, new RegExp(`^${label}, `));
-  await tap(page, date);
+  await tapControl(page, new RegExp(`^${label}, `));
+  await tapControl(page, date);
 }
 
 /** Adds a mower and an oil change dated 1 June 2026, and ends on Home. */
 async function addOilChange(page: Page, nextDue: string) {
   await addThing(page, 'Mower');
-  await tap(page, 'Add entry');
+  await tapControl(page, 'Add entry');
   await fillField(page, 'Title', 'Oil change');
   await chooseDate(page, 'Date', '2026-06-01');
-  await tap(page, /^Date, /);
+  await tapControl(page, /^Date, /);
   await chooseDate(page, 'Next due', nextDue);
-  await tap(page, 'Save');
+  await tapControl(page, 'Save');
   await expect(getControl(page, /^Oil change, Jun 1, 2026/)).toBeVisible();
   await tapTab(page, 'Things');
 }
@@ -59,8 +59,8 @@ test('two taps log an overdue job and clear Overdue', async ({ page }) => {
   await addOilChange(page, '2026-06-14');
   await tapTab(page, 'Maintenance');
 
-  await tap(page, 'Log Oil change');
-  await tap(page, 'Save');
+  await tapControl(page, 'Log Oil change');
+  await tapControl(page, 'Save');
 
   await expect(getText(page, 'Nothing due')).toBeVisible();
 });
@@ -93,6 +93,6 @@ test('workflow 3: the first due date asks for permission, and its reminder opens
   await expect(getText(page, 'Next due Jun 20, 2026')).toBeVisible();
 
   await tapTab(page, 'Settings');
-  await tap(page, 'Reminders', 'switch');
+  await tapControl(page, 'Reminders', 'switch');
   await expect.poll(listReminders).toEqual([]);
 });

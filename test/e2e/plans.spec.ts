@@ -13,7 +13,7 @@ import {
   launchPhone,
   pickFiles,
   setAirplaneMode,
-  tap,
+  tapControl,
   tapTab,
 } from './support/phone';
 import { devApi } from './support/server';
@@ -36,7 +36,7 @@ async function launchSignedIn(page: Page, seed = {}) {
 }
 
 async function addThingWithLargePhoto(page: Page) {
-  await tap(page, 'Add Thing');
+  await tapControl(page, 'Add Thing');
   await fillField(page, 'Name', 'Rug');
   await pickFiles(page, 'Library', {
     name: 'rug.jpg',
@@ -45,7 +45,7 @@ async function addThingWithLargePhoto(page: Page) {
   });
   await expect(getControl(page, 'Remove photo 1')).toBeVisible();
   await saveEditor(page);
-  await tap(page, 'Back');
+  await tapControl(page, 'Back');
 }
 
 async function addBooks(page: Page, count: number) {
@@ -54,13 +54,13 @@ async function addBooks(page: Page, count: number) {
     window.preview.navigation.navigate('AddFromList', { parentId: null }),
   );
   await fillField(page, 'Names, one a line', names.join('\n'));
-  await tap(page, 'Add');
+  await tapControl(page, 'Add');
   await expect(getControl(page, /^Book/)).toBeVisible();
 }
 
 async function openPlans(page: Page) {
   await tapTab(page, 'Settings');
-  await tap(page, /^Free plan/);
+  await tapControl(page, /^Free plan/);
   await expect(getControl(page, BUY_ANNUAL)).toBeVisible();
 }
 
@@ -88,10 +88,10 @@ test('acceptance 12: buying the annual package grants Plus', async ({
   await expect(getText(page, '0 / 50')).toBeVisible();
   await openPlans(page);
 
-  await tap(page, BUY_ANNUAL);
+  await tapControl(page, BUY_ANNUAL);
 
   await expect(getControl(page, /^Plus plan/)).toBeVisible();
-  await tap(page, /^Account & Sync/);
+  await tapControl(page, /^Account & Sync/);
   await expect(getText(page, '0 / 5 GB')).toBeVisible();
   await tapTab(page, 'Things');
   await expect(getText(page, 'No Things yet')).toBeVisible();
@@ -101,10 +101,10 @@ test('acceptance 12: buying the annual package grants Plus', async ({
 test('a blocked photo uploads after the purchase', async ({ page }) => {
   await launchSignedIn(page, { usedMegabytes: 249 });
   await addThingWithLargePhoto(page);
-  await tap(page, 'Upgrade');
+  await tapControl(page, 'Upgrade');
   const upload = page.waitForResponse('**/media');
 
-  await tap(page, BUY_ANNUAL);
+  await tapControl(page, BUY_ANNUAL);
 
   expect((await upload).ok()).toBe(true);
   await expect(getText(page, '1 photo can’t upload')).toBeHidden();
@@ -115,14 +115,14 @@ test('a blocked photo uploads after a large file is deleted', async ({
 }) => {
   await launchSignedIn(page, { usedMegabytes: 249 });
   await addThingWithLargePhoto(page);
-  await tap(page, 'Free up space');
+  await tapControl(page, 'Free up space');
   const upload = page.waitForResponse('**/media');
 
   await page
     .getByRole('button', { name: /^Delete .+/ })
     .first()
     .click();
-  await tap(page, 'Delete');
+  await tapControl(page, 'Delete');
 
   expect((await upload).ok()).toBe(true);
 });
@@ -133,13 +133,13 @@ test("a guest's 51st Thing saves after signing in and buying", async ({
   const { account } = await devApi.createAccount();
   await launchPhone(page);
   await addBooks(page, 50);
-  await tap(page, 'Add Thing');
+  await tapControl(page, 'Add Thing');
   await fillField(page, 'Name', 'Drill');
-  await tap(page, 'Save');
+  await tapControl(page, 'Save');
 
-  await tap(page, 'Sign in to get Plus');
+  await tapControl(page, 'Sign in to get Plus');
   await enterSignIn(page, account.email);
-  await tap(page, BUY_ANNUAL);
+  await tapControl(page, BUY_ANNUAL);
 
   await expect(getControl(page, 'Drill', 'heading')).toBeVisible();
 });
@@ -150,7 +150,7 @@ test('a purchase made while the server is unreachable is credited later', async 
   await launchSignedIn(page);
   await openPlans(page);
   await setAirplaneMode(page, true);
-  await tap(page, BUY_ANNUAL);
+  await tapControl(page, BUY_ANNUAL);
   await expect(getText(page, 'Your purchase went through')).toBeVisible();
 
   await setAirplaneMode(page, false);
@@ -171,10 +171,10 @@ for (const [outcome, title] of [
       window.preview.billing.outcome = value;
     }, outcome);
 
-    await tap(page, BUY_ANNUAL);
+    await tapControl(page, BUY_ANNUAL);
 
     await expect(getText(page, title)).toBeVisible();
-    await tap(page, 'Close');
+    await tapControl(page, 'Close');
     await expect(getControl(page, /^Free plan/)).toBeVisible();
   });
 }
@@ -190,9 +190,9 @@ test('after Plus expires, a new Thing over the limit opens Plans', async ({
   });
   await expect(getText(page, '51 / 50')).toBeVisible();
 
-  await tap(page, 'Add Thing');
+  await tapControl(page, 'Add Thing');
   await fillField(page, 'Name', 'Drill');
-  await tap(page, 'Save');
+  await tapControl(page, 'Save');
 
   await expect(getText(page, 'Room for everything')).toBeVisible();
 });

@@ -1,12 +1,12 @@
 import { expect, test } from '@playwright/test';
 
-import { tap } from './support/phone';
+import { tapControl } from './support/phone';
 
 test.use({ viewport: { width: 1280, height: 900 } });
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/');
-  await tap(page, 'Load sample household');
+  await tapControl(page, 'Load sample household');
   await expect(page.frameLocator('iframe').getByText('23 / 50')).toBeVisible();
 });
 
@@ -17,7 +17,7 @@ test('the preview keeps its Things across a reload', async ({ page }) => {
 });
 
 test('Reset returns the preview to a fresh install', async ({ page }) => {
-  await tap(page, 'Reset');
+  await tapControl(page, 'Reset');
   const phone = page.frameLocator('iframe');
   await phone.getByRole('button', { name: 'Start without account' }).click();
 

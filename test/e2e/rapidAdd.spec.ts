@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { addThing } from './support/editor';
-import { getControl, getText, launchPhone, tap } from './support/phone';
+import { getControl, getText, launchPhone, tapControl } from './support/phone';
 
 const NAMES = [
   'Awl',
@@ -22,7 +22,7 @@ test('workflow 1: ten photographed items take at most two taps each', async ({
   await page.setViewportSize({ width: 390, height: 1400 });
   await launchPhone(page);
   await addThing(page, 'Garage', 'Space');
-  await tap(page, 'Add');
+  await tapControl(page, 'Add');
   const counter = await page.evaluateHandle(() => {
     const state = { tapCount: 0 };
     document.addEventListener('pointerdown', () => state.tapCount++, true);
@@ -30,10 +30,10 @@ test('workflow 1: ten photographed items take at most two taps each', async ({
   });
 
   for (const name of NAMES) {
-    await tap(page, 'Take photo');
+    await tapControl(page, 'Take photo');
     await expect(getControl(page, 'Name', 'textbox')).toBeFocused();
     await page.keyboard.type(name);
-    await tap(page, 'Next');
+    await tapControl(page, 'Next');
     await expect(getControl(page, `Edit ${name}`)).toBeVisible();
   }
 
@@ -41,7 +41,7 @@ test('workflow 1: ten photographed items take at most two taps each', async ({
     2 * NAMES.length,
   );
   await expect(getText(page, '10 added')).toBeVisible();
-  await tap(page, 'Close');
+  await tapControl(page, 'Close');
   for (const name of NAMES) {
     await expect(
       getControl(page, new RegExp(`^${name}`)).locator('img'),

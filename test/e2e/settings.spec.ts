@@ -1,12 +1,12 @@
 import { expect, test } from '@playwright/test';
 
-import { getControl, launchPhone, tap, tapTab } from './support/phone';
+import { getControl, launchPhone, tapControl, tapTab } from './support/phone';
 
 test('the chosen currency survives a restart', async ({ page }) => {
   await launchPhone(page);
   await tapTab(page, 'Settings');
-  await tap(page, 'Currency, USD');
-  await tap(page, 'Euro, EUR', 'radio');
+  await tapControl(page, 'Currency, USD');
+  await tapControl(page, 'Euro, EUR', 'radio');
   await expect(getControl(page, 'Currency, EUR')).toBeVisible();
 
   await launchPhone(page);

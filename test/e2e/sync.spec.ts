@@ -8,7 +8,7 @@ import {
   getText,
   launchPhone,
   setAirplaneMode,
-  tap,
+  tapControl,
   tapTab,
 } from './support/phone';
 import { devApi } from './support/server';
@@ -27,18 +27,18 @@ async function shareDrill(page: Page, secondPage: Page) {
   const { account } = await devApi.createAccount();
   await launchPhone(page);
   await addThing(page, 'Drill');
-  await tap(page, 'Back');
+  await tapControl(page, 'Back');
   await signInPhone(page, account.email);
   await launchPhone(secondPage);
   await signInPhone(secondPage, account.email);
 }
 
 async function editNotes(page: Page, notes: string) {
-  await tap(page, /^Drill/);
-  await tap(page, 'Edit');
+  await tapControl(page, /^Drill/);
+  await tapControl(page, 'Edit');
   await fillField(page, 'Notes', notes);
   await saveEditor(page);
-  await tap(page, 'Back');
+  await tapControl(page, 'Back');
 }
 
 test("an offline edit reaches another device's open Detail screen", async ({
@@ -46,7 +46,7 @@ test("an offline edit reaches another device's open Detail screen", async ({
   secondPage,
 }) => {
   await shareDrill(page, secondPage);
-  await tap(secondPage, /^Drill/);
+  await tapControl(secondPage, /^Drill/);
   await setAirplaneMode(page, true);
   await editNotes(page, 'Charge monthly');
   await expect(getText(page, 'Offline')).toBeVisible();
@@ -73,12 +73,12 @@ test('the edit that loses a conflict can be restored', async ({
   await expect(getText(secondPage, 'Synced')).toBeVisible();
   await setAirplaneMode(page, false);
 
-  await tap(secondPage, /^“Drill” was edited on two devices/);
+  await tapControl(secondPage, /^“Drill” was edited on two devices/);
   await expect(getText(secondPage, 'Now: Newer edit')).toBeVisible();
-  await tap(secondPage, 'Restore');
+  await tapControl(secondPage, 'Restore');
 
   await expect(getText(secondPage, 'Edited on two devices')).toBeHidden();
-  await tap(page, /^Drill/);
+  await tapControl(page, /^Drill/);
   await expect(getText(page, 'Newer edit')).toBeHidden();
   await expect(getText(page, 'Older edit')).toBeVisible();
 });
@@ -90,13 +90,13 @@ test('Home offers to restore an edited Thing that another device deleted', async
   await shareDrill(page, secondPage);
   await setAirplaneMode(page, true);
   await editNotes(page, 'Still have it');
-  await tap(secondPage, /^Drill/);
-  await tap(secondPage, 'Delete Thing');
-  await tap(secondPage, 'Delete');
+  await tapControl(secondPage, /^Drill/);
+  await tapControl(secondPage, 'Delete Thing');
+  await tapControl(secondPage, 'Delete');
   await expect(getText(secondPage, 'Synced')).toBeVisible();
   await setAirplaneMode(page, false);
 
-  await tap(page, 'Restore');
+  await tapControl(page, 'Restore');
 
   await expect(getControl(secondPage, /^Drill/)).toBeVisible();
 });
@@ -124,7 +124,7 @@ test('a backup cannot start until the first sync has arrived', async ({
   await expect(getText(page, 'Syncing')).toBeVisible();
 
   await tapTab(page, 'Settings');
-  await tap(page, /^Export, /);
+  await tapControl(page, /^Export, /);
 
   await expect(getControl(page, 'Export backup')).toBeDisabled();
 });

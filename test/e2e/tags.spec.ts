@@ -7,7 +7,7 @@ import {
   getControl,
   getText,
   launchPhone,
-  tap,
+  tapControl,
 } from './support/phone';
 
 const BLANK_TAG: FakeTag = { uid: '04B00000000001', uris: [] };
@@ -25,10 +25,10 @@ test('acceptance 7: a linked tag opens its Thing when the app is closed', async 
   page,
 }) => {
   await launchPhone(page);
-  await tap(page, 'Add a Thing');
+  await tapControl(page, 'Add a Thing');
   await fillField(page, 'Name', 'Cordless drill');
-  await tap(page, 'Save');
-  await tap(page, 'Link tag');
+  await tapControl(page, 'Save');
+  await tapControl(page, 'Link tag');
   const tag = await presentTag(page, BLANK_TAG);
   await expect(getControl(page, 'Tag linked · Unlink')).toBeVisible();
   const { uris } = await tag.jsonValue();
@@ -43,7 +43,7 @@ test('acceptance 8: scanning an unlinked tag offers to link it', async ({
   page,
 }) => {
   await launchPhone(page);
-  await tap(page, 'Scan');
+  await tapControl(page, 'Scan');
 
   await presentTag(page, BLANK_TAG);
 

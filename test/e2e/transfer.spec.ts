@@ -14,7 +14,7 @@ import {
   getText,
   launchPhone,
   pickFiles,
-  tap,
+  tapControl,
   tapTab,
 } from './support/phone';
 
@@ -70,12 +70,12 @@ test('restore: export, wipe and restore give the same records and files', async 
 test('an imported spreadsheet appears on Home', async ({ page }) => {
   await launchPhone(page);
   await tapTab(page, 'Settings');
-  await tap(page, /^Import a spreadsheet/);
+  await tapControl(page, /^Import a spreadsheet/);
 
   await pickFiles(page, 'Choose a CSV file', SPREADSHEET_PATH);
-  await tap(page, 'Preview');
-  await tap(page, 'Import 6 Things');
-  await tap(page, 'Done');
+  await tapControl(page, 'Preview');
+  await tapControl(page, 'Import 6 Things');
+  await tapControl(page, 'Done');
   await tapTab(page, 'Things');
 
   await expect(
@@ -86,14 +86,14 @@ test('an imported spreadsheet appears on Home', async ({ page }) => {
 test('importing an exported spreadsheet changes nothing', async ({ page }) => {
   await launchPhone(page, { sample: true });
   await tapTab(page, 'Settings');
-  await tap(page, /^Export a spreadsheet/);
+  await tapControl(page, /^Export a spreadsheet/);
   const csvPath = await saveDownload(page, 'things.csv', () =>
-    tap(page, 'Export CSV'),
+    tapControl(page, 'Export CSV'),
   );
 
-  await tap(page, /^Import a spreadsheet/);
+  await tapControl(page, /^Import a spreadsheet/);
   await pickFiles(page, 'Choose a CSV file', csvPath);
-  await tap(page, 'Preview');
+  await tapControl(page, 'Preview');
 
   await expect(
     getText(

@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
-import { getControl, tap } from './support/phone';
+import { getControl, tapControl } from './support/phone';
 import { launchWeb, openThing, searchThings, test } from './support/web';
 
 async function checkAccessibility(web: Page, stateName: string) {
@@ -13,7 +13,7 @@ async function checkAccessibility(web: Page, stateName: string) {
 }
 
 async function checkDialog(web: Page, buttonName: string) {
-  await tap(web, buttonName);
+  await tapControl(web, buttonName);
   await expect(web.getByRole('dialog')).toBeVisible();
   await checkAccessibility(web, buttonName);
   await web.keyboard.press('Escape');
@@ -28,16 +28,16 @@ for (const colorScheme of ['light', 'dark'] as const) {
       await getControl(web, 'Send code').waitFor();
       await checkAccessibility(web, 'sign-in');
       await launchWeb(web);
-      await tap(web, 'Film camera', 'link');
-      await tap(web, 'Select Violin', 'checkbox');
+      await tapControl(web, 'Film camera', 'link');
+      await tapControl(web, 'Select Violin', 'checkbox');
       await checkAccessibility(web, 'table, selection and details');
-      await tap(web, 'Cards', 'radio');
+      await tapControl(web, 'Cards', 'radio');
       await checkAccessibility(web, 'cards');
       await searchThings(web, 'zeppelin');
       await checkAccessibility(web, 'no match');
-      await tap(web, /^Maintenance/, 'link');
+      await tapControl(web, /^Maintenance/, 'link');
       await checkAccessibility(web, 'maintenance');
-      await tap(web, 'Settings', 'link');
+      await tapControl(web, 'Settings', 'link');
       await web.context().setOffline(true);
       await checkAccessibility(web, 'settings, offline');
     });
@@ -55,8 +55,8 @@ for (const colorScheme of ['light', 'dark'] as const) {
       ]) {
         await checkDialog(web, buttonName);
       }
-      await tap(web, 'Edit');
-      await tap(web, 'Icon and color');
+      await tapControl(web, 'Edit');
+      await tapControl(web, 'Icon and color');
       await checkAccessibility(web, 'icon picker');
     });
   });
@@ -70,9 +70,9 @@ test('a 360-pixel window reaches the details and the navigation without scrollin
 
   await openThing(web, 'Film camera');
   await checkAccessibility(web, 'details');
-  await tap(web, 'Close details');
-  await tap(web, 'Open navigation');
-  await tap(web, 'Settings', 'link');
+  await tapControl(web, 'Close details');
+  await tapControl(web, 'Open navigation');
+  await tapControl(web, 'Settings', 'link');
 
   await expect(getControl(web, 'Sign out')).toBeInViewport({ ratio: 1 });
   expect(await web.evaluate(() => document.documentElement.scrollWidth)).toBe(

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { API_URL } from './support/addresses';
-import { fillField, getControl, getText, tap } from './support/phone';
+import { fillField, getControl, getText, tapControl } from './support/phone';
 import { devApi } from './support/server';
 import {
   editThing,
@@ -24,8 +24,8 @@ async function endSession(web: Page) {
 }
 
 async function signOut(web: Page) {
-  await tap(web, 'Settings', 'link');
-  await tap(web, 'Sign out');
+  await tapControl(web, 'Settings', 'link');
+  await tapControl(web, 'Sign out');
   await web.waitForURL(`${API_URL}/`);
   await expect(getControl(web, 'Sign in', 'heading')).toBeVisible();
 }
@@ -42,10 +42,10 @@ async function createViolinLink(web: Page) {
 test('a wrong code is refused beside its field', async ({ web }) => {
   await web.goto('/');
   await fillField(web, 'Email', (await devApi.createAccount()).account.email);
-  await tap(web, 'Send code');
+  await tapControl(web, 'Send code');
 
   await fillField(web, 'Code', '000000');
-  await tap(web, 'Sign in');
+  await tapControl(web, 'Sign in');
 
   await expect(getControl(web, 'Code', 'textbox')).toHaveAccessibleDescription(
     /That code isn’t right/,
@@ -117,7 +117,7 @@ test('an expired session keeps an unsaved edit, and saves it after sign-in', asy
 
 test('an expired session keeps an open form', async ({ web }) => {
   const email = await launchWeb(web);
-  await tap(web, 'Add a Thing');
+  await tapControl(web, 'Add a Thing');
   await fillField(web, 'Name', 'Cello');
 
   await endSession(web);
@@ -125,7 +125,7 @@ test('an expired session keeps an open form', async ({ web }) => {
   await signInOnWeb(web, email);
 
   await expect(getControl(web, 'Name', 'textbox')).toHaveValue('Cello');
-  await tap(web, 'Save');
+  await tapControl(web, 'Save');
   await expect(getText(web, 'Saved “Cello”')).toBeVisible();
 });
 
@@ -133,7 +133,7 @@ test("another account cannot take an expired session's changes", async ({
   web,
 }) => {
   const email = await launchWeb(web);
-  await tap(web, 'Add a Thing');
+  await tapControl(web, 'Add a Thing');
   await fillField(web, 'Name', 'Cello');
   await endSession(web);
 
@@ -157,11 +157,11 @@ test('a session that ends without unsaved work takes its Things out of the page'
 
 test('deleting the account removes its Things', async ({ web }) => {
   const email = await launchWeb(web);
-  await tap(web, 'Settings', 'link');
+  await tapControl(web, 'Settings', 'link');
 
-  await tap(web, 'Delete account');
+  await tapControl(web, 'Delete account');
   await getText(web, 'I understand that this can’t be undone').click();
-  await tap(web, 'Delete account');
+  await tapControl(web, 'Delete account');
 
   await web.waitForURL(`${API_URL}/`);
   await signInOnWeb(web, email);
@@ -174,7 +174,7 @@ test('an unreachable server shows an error, and Try again recovers', async ({
   await web.route('**/account', route => route.abort(), { times: 1 });
   await web.goto('/');
 
-  await tap(web, 'Try again');
+  await tapControl(web, 'Try again');
 
   await expect(getControl(web, 'Sign in', 'heading')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { fillField, getControl, getText, tap } from './support/phone';
+import { fillField, getControl, getText, tapControl } from './support/phone';
 import {
   getDetailPanel,
   getThingLink,
@@ -33,12 +33,12 @@ test('a search without hits offers to clear itself', async ({ web }) => {
 });
 
 test('filters and sorting survive a reload', async ({ web }) => {
-  await tap(web, 'Kind');
-  await tap(web, 'Container', 'menuitem');
-  await tap(web, 'Space');
-  await tap(web, 'Garage', 'menuitem');
-  await tap(web, 'Name');
-  await tap(web, 'Name');
+  await tapControl(web, 'Kind');
+  await tapControl(web, 'Container', 'menuitem');
+  await tapControl(web, 'Space');
+  await tapControl(web, 'Garage', 'menuitem');
+  await tapControl(web, 'Name');
+  await tapControl(web, 'Name');
 
   await web.reload();
 
@@ -57,9 +57,9 @@ test('the tree narrows the list to a container', async ({ web }) => {
 test('a card opens the details, with the map and the tag state', async ({
   web,
 }) => {
-  await tap(web, 'Cards', 'radio');
+  await tapControl(web, 'Cards', 'radio');
 
-  await tap(web, 'Film camera', 'link');
+  await tapControl(web, 'Film camera', 'link');
 
   await expect(
     getDetailPanel(web).getByAltText('Map of the saved position'),
@@ -69,20 +69,20 @@ test('a card opens the details, with the map and the tag state', async ({
 
 test('a name that looks like HTML stays text', async ({ web }) => {
   const name = '<img src=x onerror=alert(1)>';
-  await tap(web, 'Add a space');
+  await tapControl(web, 'Add a space');
   await fillField(web, 'Name', name);
-  await tap(web, 'Save');
+  await tapControl(web, 'Save');
 
   await expect(getText(web, `Saved “${name}”`)).toBeVisible();
   await expect(web.getByRole('navigation')).toContainText(name);
   await openThing(web, name);
-  await tap(web, 'Move');
+  await tapControl(web, 'Move');
   await expect(getControl(web, `Move “${name}”`, 'heading')).toBeVisible();
   await expect(web.locator('img[src=x]')).toHaveCount(0);
 });
 
 test('the keyboard alone finds, opens and closes a Thing', async ({ web }) => {
-  await tap(web, 'Settings', 'link');
+  await tapControl(web, 'Settings', 'link');
   await web.keyboard.press('/');
   await web.keyboard.type('camera bag');
   await web.keyboard.press('ArrowDown');

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { countImages, decodeQrCode, readPageTexts } from './support/pdf';
-import { fillField, getText, tap } from './support/phone';
+import { fillField, getText, tapControl } from './support/phone';
 import { launchWeb, openThing, test } from './support/web';
 
 /** Presses the button that opens the print dialog, and returns what "Save as PDF" would. */
@@ -13,7 +13,7 @@ async function printToPdf(page: Page, buttonName: string) {
     };
     return state;
   });
-  await tap(page, buttonName);
+  await tapControl(page, buttonName);
   await page.waitForFunction(({ isMade }) => isMade, request);
   return page.pdf({ preferCSSPageSize: true });
 }
@@ -30,8 +30,8 @@ test('workflow 4: the web app prints a label whose code decodes', async ({
   await launchWeb(web);
   await openThing(web, 'Violin');
   const thingId = new URL(web.url()).pathname.split('/').at(-1);
-  await tap(web, 'More actions');
-  await tap(web, 'Print label', 'menuitem');
+  await tapControl(web, 'More actions');
+  await tapControl(web, 'Print label', 'menuitem');
   await web
     .getByLabel('Sheet', { exact: true })
     .selectOption('Letter, 30 labels');
@@ -50,8 +50,8 @@ test('workflow 5: the web app prints the report with its cloud photos', async ({
 }) => {
   await web.emulateMedia({ colorScheme: 'dark' });
   await launchWeb(web);
-  await tap(web, 'Settings', 'link');
-  await tap(web, 'Create report');
+  await tapControl(web, 'Settings', 'link');
+  await tapControl(web, 'Create report');
   await web.getByLabel('Report on').selectOption('Study');
   await getText(web, 'No value: 1 Thing').click();
   await expect(

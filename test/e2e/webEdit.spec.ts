@@ -8,7 +8,7 @@ import {
   getSamplePicturePath,
   getText,
   pickFiles,
-  tap,
+  tapControl,
 } from './support/phone';
 import {
   getDetailPanel,
@@ -33,8 +33,8 @@ function getRow(web: Page, name: string) {
 }
 
 async function chooseFromMenu(web: Page, label: string) {
-  await tap(web, 'More actions');
-  await tap(web, label, 'menuitem');
+  await tapControl(web, 'More actions');
+  await tapControl(web, label, 'menuitem');
 }
 
 async function sendPhoto(web: Page, eventType: 'drop' | 'paste', jpeg: Buffer) {
@@ -60,7 +60,7 @@ async function sendPhoto(web: Page, eventType: 'drop' | 'paste', jpeg: Buffer) {
 async function downloadFile(web: Page, buttonName: string | RegExp) {
   const [download] = await Promise.all([
     web.waitForEvent('download'),
-    tap(web, buttonName),
+    tapControl(web, buttonName),
   ]);
   return readFile(await download.path());
 }
@@ -75,15 +75,15 @@ test.beforeEach(({ web }) => launchWeb(web));
 test('a new Thing is stored with its parent, value and photo', async ({
   web,
 }) => {
-  await tap(web, 'Add a Thing');
+  await tapControl(web, 'Add a Thing');
   await fillField(web, 'Name', 'Cello');
   await fillField(web, 'Value', '1,850');
-  await tap(web, 'Inside: Top level');
-  await tap(web, 'Attic', 'option');
+  await tapControl(web, 'Inside: Top level');
+  await tapControl(web, 'Attic', 'option');
   await pickFiles(web, /^Choose photos/, getSamplePicturePath('violin.jpg'));
   await getControl(web, 'Remove violin.jpg').waitFor();
 
-  await tap(web, 'Save');
+  await tapControl(web, 'Save');
 
   await expect(getText(web, 'Saved “Cello”')).toBeVisible();
   await web.reload();
@@ -92,11 +92,11 @@ test('a new Thing is stored with its parent, value and photo', async ({
 });
 
 test('an invalid amount is refused beside its field', async ({ web }) => {
-  await tap(web, 'Add a Thing');
+  await tapControl(web, 'Add a Thing');
   await fillField(web, 'Name', 'Cello');
   await fillField(web, 'Value', 'a lot');
 
-  await tap(web, 'Save');
+  await tapControl(web, 'Save');
 
   await expect(getControl(web, 'Value', 'textbox')).toHaveAttribute(
     'aria-invalid',
@@ -105,11 +105,11 @@ test('an invalid amount is refused beside its field', async ({ web }) => {
 });
 
 test('Escape asks before it discards typed text', async ({ web }) => {
-  await tap(web, 'Add a Thing');
+  await tapControl(web, 'Add a Thing');
   await fillField(web, 'Name', 'Cello');
 
   await web.keyboard.press('Escape');
-  await tap(web, 'Keep editing');
+  await tapControl(web, 'Keep editing');
 
   await expect(getControl(web, 'Name', 'textbox')).toHaveValue('Cello');
 });
@@ -128,7 +128,7 @@ for (const eventType of ['drop', 'paste'] as const) {
 
     await sendPhoto(web, eventType, jpeg);
 
-    await tap(web, 'Enlarge the photo');
+    await tapControl(web, 'Enlarge the photo');
     const { width, height, exif } = await sharp(
       await downloadFile(web, 'Download'),
     ).metadata();
@@ -156,7 +156,7 @@ test('a duplicate has the photos of its original', async ({ web }) => {
   await expect(web.getByRole('button', { name: /^Remove .*jpg/ })).toHaveCount(
     3,
   );
-  await tap(web, 'Save');
+  await tapControl(web, 'Save');
 
   await expect(getControl(web, 'Film camera copy', 'heading')).toBeVisible();
   await expect(getControl(web, 'Photo 3')).toBeVisible();
@@ -166,11 +166,11 @@ test('a pasted list stops at the Free limit and keeps the other names', async ({
   web,
 }) => {
   const names = Array.from({ length: 29 }, (_, index) => `Cup ${index + 1}`);
-  await tap(web, 'Add a Thing');
-  await tap(web, 'Paste a list instead');
+  await tapControl(web, 'Add a Thing');
+  await tapControl(web, 'Paste a list instead');
   await fillField(web, 'Names, one a line', names.join('\n'));
 
-  await tap(web, 'Add the first 27');
+  await tapControl(web, 'Add the first 27');
 
   await expect(getText(web, 'You have 50 of 50 Things')).toBeVisible();
   await expect(getControl(web, 'Names, one a line', 'textbox')).toHaveValue(
@@ -179,26 +179,26 @@ test('a pasted list stops at the Free limit and keeps the other names', async ({
 });
 
 test('Undo reverts the move of a selection', async ({ web }) => {
-  await tap(web, 'Select Violin', 'checkbox');
-  await tap(web, 'Select Telescope', 'checkbox');
-  await tap(web, 'Move');
-  await tap(web, 'Attic', 'option');
+  await tapControl(web, 'Select Violin', 'checkbox');
+  await tapControl(web, 'Select Telescope', 'checkbox');
+  await tapControl(web, 'Move');
+  await tapControl(web, 'Attic', 'option');
   await expect(getRow(web, 'Telescope')).toContainText('Attic');
 
-  await tap(web, 'Undo');
+  await tapControl(web, 'Undo');
 
   await expect(getRow(web, 'Violin')).toContainText('Living room');
   await expect(getRow(web, 'Telescope')).toContainText('Study');
 });
 
 test('Undo reverts the deletion of a selection', async ({ web }) => {
-  await tap(web, 'Select Violin', 'checkbox');
-  await tap(web, 'Select Telescope', 'checkbox');
-  await tap(web, 'Delete');
-  await tap(web, 'Delete');
+  await tapControl(web, 'Select Violin', 'checkbox');
+  await tapControl(web, 'Select Telescope', 'checkbox');
+  await tapControl(web, 'Delete');
+  await tapControl(web, 'Delete');
   await expect(getThingLink(web, 'Violin')).toBeHidden();
 
-  await tap(web, 'Undo');
+  await tapControl(web, 'Undo');
 
   await expect(getThingLink(web, 'Violin')).toBeVisible();
   await expect(getThingLink(web, 'Telescope')).toBeVisible();
@@ -215,8 +215,8 @@ test('dragging a row onto the tree moves the Thing', async ({ web }) => {
 test('a space cannot move into its own container', async ({ web }) => {
   await openThing(web, 'Garage');
 
-  await tap(web, 'Move');
-  await tap(web, 'Box A', 'option');
+  await tapControl(web, 'Move');
+  await tapControl(web, 'Box A', 'option');
 
   await expect(getText(web, "Can't put a Thing inside itself")).toBeVisible();
 });
@@ -224,13 +224,13 @@ test('a space cannot move into its own container', async ({ web }) => {
 test('Recently deleted restores a Thing', async ({ web }) => {
   await openThing(web, 'Violin');
   await chooseFromMenu(web, 'Delete');
-  await tap(web, 'Delete');
-  await tap(web, 'Settings', 'link');
-  await tap(web, 'Open Recently deleted');
+  await tapControl(web, 'Delete');
+  await tapControl(web, 'Settings', 'link');
+  await tapControl(web, 'Open Recently deleted');
 
-  await tap(web, 'Restore Violin');
+  await tapControl(web, 'Restore Violin');
 
-  await tap(web, /^Things/, 'link');
+  await tapControl(web, /^Things/, 'link');
   await searchThings(web, 'Violin');
   await expect(getThingLink(web, 'Violin')).toBeVisible();
 });
@@ -239,26 +239,26 @@ test('an entry with a past due date makes its Thing overdue until it is deleted'
   web,
 }) => {
   await openThing(web, 'Telescope');
-  await tap(web, 'Add entry');
+  await tapControl(web, 'Add entry');
   await fillField(web, 'Title', 'Collimate');
   await fillField(web, 'Date', '2020-01-01');
   await web.getByLabel('Repeat').selectOption('year');
-  await tap(web, 'Save');
+  await tapControl(web, 'Save');
   await expect(getRow(web, 'Telescope')).toContainText('Overdue');
 
-  await tap(web, 'Edit Collimate');
-  await tap(web, 'Delete entry');
-  await tap(web, 'Delete');
+  await tapControl(web, 'Edit Collimate');
+  await tapControl(web, 'Delete entry');
+  await tapControl(web, 'Delete');
 
   await expect(getDetailPanel(web)).not.toContainText('Collimate');
   await expect(getRow(web, 'Telescope')).not.toContainText('Overdue');
 });
 
 test('Mark done takes a job out of Overdue', async ({ web }) => {
-  await tap(web, /^Maintenance/, 'link');
+  await tapControl(web, /^Maintenance/, 'link');
 
-  await tap(web, /^Mark done: Replace light seals/);
-  await tap(web, 'Save');
+  await tapControl(web, /^Mark done: Replace light seals/);
+  await tapControl(web, 'Save');
 
   await expect(web.getByRole('navigation')).toContainText('1 overdue');
 });

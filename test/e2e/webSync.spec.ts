@@ -8,7 +8,7 @@ import {
   getText,
   launchPhone,
   setAirplaneMode,
-  tap,
+  tapControl,
 } from './support/phone';
 import {
   editThing,
@@ -21,15 +21,15 @@ import {
 } from './support/web';
 
 /** Opens the sample Violin on the web, and signs the phone in to the same account. */
-async function launchBoth(web: Page, phone: Page) {
+async function launchBothApps(web: Page, phone: Page) {
   const [email] = await Promise.all([launchWeb(web), launchPhone(phone)]);
   await signInPhone(phone, email);
   await openThing(web, 'Violin');
 }
 
 async function editViolinOnPhone(phone: Page, label: string, text: string) {
-  await tap(phone, /^Violin,/);
-  await tap(phone, 'Edit');
+  await tapControl(phone, /^Violin,/);
+  await tapControl(phone, 'Edit');
   await fillField(phone, label, text);
   await saveEditor(phone);
   await phone.evaluate(() => window.preview.navigation.goBack());
@@ -39,7 +39,7 @@ test('acceptance 10: an edit in airplane mode syncs on reconnection and shows on
   web,
   page: phone,
 }) => {
-  await launchBoth(web, phone);
+  await launchBothApps(web, phone);
   await setAirplaneMode(phone, true);
   await editViolinOnPhone(phone, 'Name', 'Violin with bow');
   await expect(getText(phone, 'Offline')).toBeVisible();
@@ -56,7 +56,7 @@ test('acceptance 10: an edit in airplane mode syncs on reconnection and shows on
 });
 
 test('an edit on the web reaches the phone', async ({ web, page: phone }) => {
-  await launchBoth(web, phone);
+  await launchBothApps(web, phone);
 
   await editThing(web, 'Name', 'Fiddle');
 
@@ -68,8 +68,8 @@ test('a change from the phone leaves an open web form alone, and both edits are 
   web,
   page: phone,
 }) => {
-  await launchBoth(web, phone);
-  await tap(web, 'Edit');
+  await launchBothApps(web, phone);
+  await tapControl(web, 'Edit');
   await fillField(web, 'Notes', 'Needs new strings');
 
   await editViolinOnPhone(phone, 'Serial', 'VN-1907');
@@ -79,7 +79,7 @@ test('a change from the phone leaves an open web form alone, and both edits are 
     'Needs new strings',
   );
   await expect(getControl(web, 'Notes', 'textbox')).toBeFocused();
-  await tap(web, 'Save');
+  await tapControl(web, 'Save');
   await expect(getDetailPanel(web)).toContainText('Needs new strings');
   await expect(getDetailPanel(web)).toContainText('VN-1907');
 });
@@ -88,7 +88,7 @@ test('the web shows the edit that lost a conflict, and restores it', async ({
   web,
   page: phone,
 }) => {
-  await launchBoth(web, phone);
+  await launchBothApps(web, phone);
   await web.context().setOffline(true);
   await editThing(web, 'Name', 'Violin from the web');
   await editViolinOnPhone(phone, 'Name', 'Violin from the phone');
@@ -98,7 +98,7 @@ test('the web shows the edit that lost a conflict, and restores it', async ({
     getText(web, '“Violin from the phone” was edited on two devices'),
   ).toBeVisible();
 
-  await tap(web, 'Restore');
+  await tapControl(web, 'Restore');
 
   await expect(getControl(web, 'Violin from the web', 'heading')).toBeVisible();
   await expect(getText(phone, 'Violin from the web')).toBeVisible();

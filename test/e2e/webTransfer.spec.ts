@@ -13,7 +13,7 @@ import {
   getText,
   launchPhone,
   pickFiles,
-  tap,
+  tapControl,
 } from './support/phone';
 import { getSyncStatus, launchWeb, test } from './support/web';
 
@@ -26,17 +26,17 @@ const AMBIGUOUS_CSV = {
 };
 
 function openSettings(web: Page) {
-  return tap(web, 'Settings', 'link');
+  return tapControl(web, 'Settings', 'link');
 }
 
 async function importAmbiguousCsv(web: Page) {
   await openSettings(web);
-  await tap(web, 'Import CSV');
+  await tapControl(web, 'Import CSV');
   await pickFiles(web, 'Choose a CSV file', AMBIGUOUS_CSV);
   await getControl(web, /^April 3, 2024/, 'radio').check();
-  await tap(web, 'Preview');
+  await tapControl(web, 'Preview');
   await expect(getText(web, 'Row 3 · Price')).toBeVisible();
-  await tap(web, 'Import 2 Things, skip 1 row');
+  await tapControl(web, 'Import 2 Things, skip 1 row');
   await expect(getText(web, '2 Things added')).toBeVisible();
 }
 
@@ -50,18 +50,18 @@ test('restore: a backup goes from phone to web and back unchanged', async ({
   await launchWeb(web, {});
 
   await openSettings(web);
-  await tap(web, 'Restore ZIP');
+  await tapControl(web, 'Restore ZIP');
   await pickFiles(web, 'Choose a backup', phoneZipPath);
-  await tap(web, 'Restore');
+  await tapControl(web, 'Restore');
   await getText(web, 'Backup restored').waitFor({ timeout: 60_000 });
-  await tap(web, 'Done');
+  await tapControl(web, 'Done');
   await expect(getSyncStatus(web)).toHaveText('Synced', { timeout: 60_000 });
 
   // After a reload the records come from the server, and the files are cloud-only.
   await web.reload();
-  await tap(web, 'Export ZIP');
+  await tapControl(web, 'Export ZIP');
   const webZipPath = await saveDownload(web, 'web.zip', () =>
-    tap(web, 'Export backup'),
+    tapControl(web, 'Export backup'),
   );
   await page.evaluate(() => window.preview.eraseDevice());
   await launchPhone(page);
@@ -75,7 +75,7 @@ test('restore: a backup goes from phone to web and back unchanged', async ({
 test('the web app refuses a file that is not a backup', async ({ web }) => {
   await launchWeb(web, {});
   await openSettings(web);
-  await tap(web, 'Restore ZIP');
+  await tapControl(web, 'Restore ZIP');
 
   await pickFiles(
     web,
@@ -93,10 +93,10 @@ test('the web app imports a spreadsheet and exports it again', async ({
 }) => {
   await launchWeb(web, {});
   await importAmbiguousCsv(web);
-  await tap(web, 'Done');
+  await tapControl(web, 'Done');
 
   const csvPath = await saveDownload(web, 'things.csv', () =>
-    tap(web, 'Export CSV'),
+    tapControl(web, 'Export CSV'),
   );
 
   expect(readFileSync(csvPath, 'utf8')).toContain(
@@ -108,10 +108,10 @@ test('the web app undoes an import', async ({ web }) => {
   await launchWeb(web, {});
   await importAmbiguousCsv(web);
 
-  await tap(web, 'Undo');
+  await tapControl(web, 'Undo');
   await expect(getText(web, 'Import undone')).toBeVisible();
-  await tap(web, 'Done');
-  await tap(web, /^Things/, 'link');
+  await tapControl(web, 'Done');
+  await tapControl(web, /^Things/, 'link');
 
   await expect(getText(web, 'No Things yet')).toBeVisible();
 });

@@ -54,13 +54,17 @@ export class EditLedger {
       this.expectedMarkers.add(marker);
     }
     const previousMarkers = findVisibleMarkers(before);
-    this.release(id => previousMarkers.has(id) && !visibleMarkers.has(id));
+    this.releaseMarkers(
+      id => previousMarkers.has(id) && !visibleMarkers.has(id),
+    );
 
     const remainingIds = new Set(after.conflicts.map(conflict => conflict.id));
     const dismissedMarkers = findMarkers(
       before.conflicts.filter(conflict => !remainingIds.has(conflict.id)),
     );
-    this.release(id => dismissedMarkers.has(id) && !visibleMarkers.has(id));
+    this.releaseMarkers(
+      id => dismissedMarkers.has(id) && !visibleMarkers.has(id),
+    );
   }
 
   /** Notes the markers that the server stored, as a record or as a conflict. */
@@ -89,7 +93,7 @@ export class EditLedger {
     const purgedIds = new Set<unknown>(
       tombstones.map(tombstone => tombstone.id),
     );
-    this.release(marker =>
+    this.releaseMarkers(marker =>
       Boolean(
         this.ownerIdsByStoredMarker.get(marker)?.some(id => purgedIds.has(id)),
       ),
@@ -102,7 +106,7 @@ export class EditLedger {
       findMarkers(device),
       findMarkers(server),
     ];
-    this.release(
+    this.releaseMarkers(
       marker => deviceMarkers.has(marker) && !serverMarkers.has(marker),
     );
   }
@@ -112,7 +116,7 @@ export class EditLedger {
     const deviceMarkers = findMarkers(devices);
     const pulledMarkers = findMarkers(devices.map(device => device.conflicts));
     const conflictMarkers = findMarkers(server.conflicts);
-    this.release(
+    this.releaseMarkers(
       marker =>
         !deviceMarkers.has(marker) ||
         (conflictMarkers.has(marker) && !pulledMarkers.has(marker)),
@@ -151,11 +155,11 @@ export class EditLedger {
         )
         .map(record => [record, storedById[record.id]]),
     );
-    this.release(marker => rivalMarkers.has(marker));
+    this.releaseMarkers(marker => rivalMarkers.has(marker));
     this.unsentWriteIds = new Set(acknowledged.map(record => record.writeId));
   }
 
-  private release(isReleased: (marker: string) => boolean) {
+  private releaseMarkers(isReleased: (marker: string) => boolean) {
     [...this.expectedMarkers]
       .filter(isReleased)
       .forEach(marker => this.expectedMarkers.delete(marker));

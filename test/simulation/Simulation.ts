@@ -71,8 +71,8 @@ export class Simulation {
       });
     }
     await addThings(first, isNearLimit ? FILLER_COUNT : 0, FILLER_PREFIX);
-    await this.sync(first);
-    await this.sync(second);
+    await this.syncDevice(first);
+    await this.syncDevice(second);
     await this.devApi.backUpAccount(this.owner.account);
   }
 
@@ -93,16 +93,16 @@ export class Simulation {
     this.history.push(JSON.stringify(step));
     switch (step.type) {
       case 'edit':
-        await this.edit(device, step.edit);
+        await this.editDevice(device, step.edit);
         return device.client.waitUntilIdle();
       case 'sync':
-        return this.sync(device, step.fault);
+        return this.syncDevice(device, step.fault);
       case 'syncConcurrently':
         // Concurrent sign-ins would replace each other's code.
         return Promise.all(
           devices
             .filter(each => each.session.status === 'signedIn')
-            .map(each => this.sync(each)),
+            .map(each => this.syncDevice(each)),
         );
       case 'deliverDelayedRequests':
         return this.deliverDelayedRequests();
@@ -127,7 +127,7 @@ export class Simulation {
   }
 
   /** Ends all faults, lifts the limits, restores every offered Thing and syncs until all is sent. */
-  async settle() {
+  async syncUntilStable() {
     await this.deliverDelayedRequests();
     await this.devApi.setPlan(this.owner.account, 'plus');
     this.history.push('settle');
@@ -135,7 +135,7 @@ export class Simulation {
     while (hasRestored) {
       hasRestored = false;
       for (const device of [...this.devices, ...this.devices]) {
-        await this.sync(device);
+        await this.syncDevice(device);
         for (const thing of await listDeletionOffers(
           device.inventory.database,
         )) {
@@ -150,7 +150,7 @@ export class Simulation {
     return Promise.all(this.devices.map(device => device.close()));
   }
 
-  private async edit(device: TestDevice, edit: Edit) {
+  private async editDevice(device: TestDevice, edit: Edit) {
     const marker = this.ledger.createMarker();
     this.history.push(`  ${edit.kind} ${marker}`);
     const before = await readDevice(device.inventory);
@@ -163,10 +163,10 @@ export class Simulation {
     this.ledger.recordEdit(marker, before, await readDevice(device.inventory));
   }
 
-  private async sync(device: TestDevice, fault: Fault | null = null) {
+  private async syncDevice(device: TestDevice, fault: Fault | null = null) {
     let requestIndex = 0;
     device.interceptor = (request, sendUnobserved) => {
-      const send = () => this.observe(device, request, sendUnobserved);
+      const send = () => this.observeRequest(device, request, sendUnobserved);
       const isHit =
         !request.url?.startsWith('/auth') &&
         requestIndex++ === fault?.requestIndex;
@@ -186,7 +186,7 @@ export class Simulation {
     }
   }
 
-  private async observe(
+  private async observeRequest(
     device: TestDevice,
     request: Request,
     send: () => Promise<AxiosResponse>,
@@ -230,7 +230,7 @@ export class Simulation {
       },
       stopClient: runBeforeResponse(() => device.client.stop()),
       fillDisk: runBeforeResponse(() => (device.isDiskFull = true)),
-      editMeanwhile: runBeforeResponse(() => this.edit(device, edit)),
+      editMeanwhile: runBeforeResponse(() => this.editDevice(device, edit)),
     };
     return interceptors[kind];
   }

@@ -42,7 +42,7 @@ function expectDevicesToAgree(
 
 function expectValidTree({ devices }: Simulation, server: ServerSnapshot) {
   const { catalog } = devices[0]!.inventory;
-  const things = catalog.getAll('name');
+  const things = catalog.getAllThings('name');
   const links = server.tagLinks.filter(link => link.deletedAt === null);
   expect(things.filter(thing => findParentProblem(catalog, thing))).toEqual([]);
   expect(new Set(links.flatMap(link => [link.tagUid, link.thingId])).size).toBe(

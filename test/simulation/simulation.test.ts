@@ -25,7 +25,7 @@ async function runScenario({ isNearLimit, steps }: Scenario) {
     for (const step of steps) {
       await simulation.runStep(step);
     }
-    await simulation.settle();
+    await simulation.syncUntilStable();
     await checkInvariants(simulation);
   } catch (error) {
     (error as Error).message += `\n\n${simulation.history.join('\n')}`;

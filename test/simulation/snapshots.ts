@@ -28,5 +28,7 @@ export async function readDevice({ database }: Inventory) {
 
 /** A scenario's account fits one page. */
 export function readServer(apiUrl: string, token: string | null) {
-  return new ApiClient({ apiUrl, token, isConnected: () => true }).pull(null);
+  return new ApiClient({ apiUrl, token, isConnected: () => true }).pullChanges(
+    null,
+  );
 }

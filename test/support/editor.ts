@@ -8,7 +8,7 @@ import { createThings } from '@data/things/saveThing';
 import { createTestInventory } from './testInventory';
 
 /** Replaces the text of the topmost field that has the label. */
-export async function typeInto(label: string, text: string) {
+export async function typeText(label: string, text: string) {
   const inputs = await screen.findAllByLabelText(label);
   await act(async () => fireEvent.changeText(inputs.at(-1)!, text));
 }
@@ -20,7 +20,7 @@ export async function readThing(inventory: Inventory, id: string) {
 
 export async function waitForThing(inventory: Inventory, name: string) {
   const findSummary = () =>
-    inventory.catalog.getAll('name').find(thing => thing.name === name);
+    inventory.catalog.getAllThings('name').find(thing => thing.name === name);
   await waitFor(() => expect(findSummary()).toBeDefined());
   return (await readThing(inventory, findSummary()!.id))!;
 }

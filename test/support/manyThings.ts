@@ -12,9 +12,9 @@ export async function addManyThings(
   parentId: string | null = null,
 ) {
   await removeThingLimit(inventory);
-  await inventory.write(async transaction => {
+  await inventory.runTransaction(async transaction => {
     for (let number = 1; number <= count; number++) {
-      transaction.create('things', {
+      transaction.createRecord('things', {
         id: createUuid(),
         ...createThingFields({
           name: `Thing ${number}`,

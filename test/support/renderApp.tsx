@@ -76,7 +76,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
 }
 
 /** Waits for a control and presses it. Of several matches, the last is the topmost. */
-export async function press(name: string | RegExp, role = 'button') {
+export async function pressControl(name: string | RegExp, role = 'button') {
   const controls = await screen.findAllByRole(role, { name });
   await act(async () => {
     // The handler's promise is not awaited: it may wait for a dialog or a picker.
@@ -85,5 +85,5 @@ export async function press(name: string | RegExp, role = 'button') {
 }
 
 export function pressTab(title: string) {
-  return press(new RegExp(`^${title}`), 'tab');
+  return pressControl(new RegExp(`^${title}`), 'tab');
 }

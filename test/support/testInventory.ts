@@ -82,7 +82,7 @@ export function addEntry(
 }
 
 export function removeThingLimit(inventory: Inventory) {
-  return inventory.write(transaction =>
+  return inventory.runTransaction(transaction =>
     transaction.setMetadata({ thingLimit: null }),
   );
 }

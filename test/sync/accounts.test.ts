@@ -3,7 +3,7 @@ import { signInByCode } from '@dev/sync/headlessClient';
 import { addThing } from '@test/support/testInventory';
 
 import { addPdf, editThing } from './support/edits';
-import { interceptOnce, runBeforeResponse } from './support/faults';
+import { interceptNextRequest, runBeforeResponse } from './support/faults';
 import { setUpServer, syncInOrder, waitUntil } from './support/setUpServer';
 
 const { createAccount, createDevice, createPair, getDevApi } = setUpServer();
@@ -117,7 +117,7 @@ describe('sign-out', () => {
     await phone.sync();
     const wipe = runBeforeResponse(() => tablet.client.signOut('wipe'));
 
-    await tablet.sync(interceptOnce('/sync/pull', wipe));
+    await tablet.sync(interceptNextRequest('/sync/pull', wipe));
 
     expect(tablet.thingNames).toEqual([]);
     expect(tablet.state.status).toBe('localOnly');

@@ -8,7 +8,7 @@ import { deleteThings } from '@data/things/deleteThings';
 import { addEntry } from '@test/support/testInventory';
 
 import { editRecord, editThing } from './support/edits';
-import { dropResponse, interceptOnce } from './support/faults';
+import { dropResponse, interceptNextRequest } from './support/faults';
 import { setUpServer, syncInOrder } from './support/setUpServer';
 
 const { createPair } = setUpServer();
@@ -59,7 +59,7 @@ test.each(['phone', 'tablet'] as const)(
 test('the losing edit survives a lost response, as one conflict', async () => {
   const { phone, tablet } = await createConcurrentEdits();
   await tablet.sync();
-  await phone.sync(interceptOnce('/sync/push', dropResponse));
+  await phone.sync(interceptNextRequest('/sync/push', dropResponse));
 
   await phone.sync();
 

@@ -14,7 +14,7 @@ import { deleteThings } from '@data/things/deleteThings';
 import { addEntry } from '@test/support/testInventory';
 
 import { addPdf, addPhoto, editRecord, editThing } from './support/edits';
-import { interceptOnce, runBeforeResponse } from './support/faults';
+import { interceptNextRequest, runBeforeResponse } from './support/faults';
 import { setUpServer, syncInOrder } from './support/setUpServer';
 import type { TestDevice } from './support/TestDevice';
 
@@ -148,7 +148,7 @@ describe('a change to a Thing that was deleted elsewhere', () => {
     const edit = runBeforeResponse(() =>
       editThing(tablet, drill.id, { notes: 'Oil it' }),
     );
-    await tablet.sync(interceptOnce('/sync/pull', edit));
+    await tablet.sync(interceptNextRequest('/sync/pull', edit));
 
     await restoreThing(tablet.inventory, drill.id);
     await syncInOrder(tablet, phone);

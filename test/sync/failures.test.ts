@@ -5,7 +5,7 @@ import { addThing } from '@test/support/testInventory';
 
 import { addPdf, addThings } from './support/edits';
 import { FakeServer } from './support/FakeServer';
-import { interceptOnce } from './support/faults';
+import { interceptNextRequest } from './support/faults';
 import { waitUntil } from './support/setUpServer';
 import { type Interceptor, TestDevice } from './support/TestDevice';
 
@@ -90,10 +90,10 @@ test('a 401 signs out of sync and keeps the local data', async () => {
 });
 
 describe('a refused upload', () => {
-  async function uploadThrough(interceptor: Interceptor) {
+  async function uploadWithInterceptor(interceptor: Interceptor) {
     const tent = await addThing(phone.inventory, 'Tent');
     const { id } = await addPdf(phone, tent.id);
-    const state = await phone.sync(interceptOnce('/media', interceptor));
+    const state = await phone.sync(interceptNextRequest('/media', interceptor));
     return { state, manual: await phone.getAttachment(id) };
   }
 
@@ -104,7 +104,7 @@ describe('a refused upload', () => {
   ] as const)(
     '%s leaves the file %s and the status %s',
     async (refusal, uploadState, status) => {
-      const { state, manual } = await uploadThrough(async (_, send) => {
+      const { state, manual } = await uploadWithInterceptor(async (_, send) => {
         await server.setSwitches({ refusal });
         return send().finally(() => server.setSwitches({}));
       });
@@ -115,13 +115,13 @@ describe('a refused upload', () => {
   );
 
   test('a plain 413 blocks the file', async () => {
-    const { manual } = await uploadThrough(refuseAsTooLarge);
+    const { manual } = await uploadWithInterceptor(refuseAsTooLarge);
 
     expect(manual?.uploadState).toBe('blockedQuota');
   });
 
   test('Sync now sends the file again', async () => {
-    await uploadThrough(refuseAsTooLarge);
+    await uploadWithInterceptor(refuseAsTooLarge);
 
     const state = await phone.runOnline(() => phone.client.syncNow());
 

@@ -9,7 +9,7 @@ import { deleteThings } from '@data/things/deleteThings';
 import { addPdf, addPhoto, editThing } from './support/edits';
 import {
   dropResponse,
-  interceptOnce,
+  interceptNextRequest,
   runBeforeResponse,
 } from './support/faults';
 import { setUpServer, syncInOrder } from './support/setUpServer';
@@ -27,7 +27,7 @@ describe('uploads', () => {
   test('a file whose response was lost counts once', async () => {
     const { phone, drill } = await createPair();
     const manual = await addPdf(phone, drill.id);
-    await phone.sync(interceptOnce('/media', dropResponse));
+    await phone.sync(interceptNextRequest('/media', dropResponse));
 
     const state = await phone.sync();
 
@@ -39,7 +39,7 @@ describe('uploads', () => {
     const { phone, drill } = await createPair();
     const manual = await addPdf(phone, drill.id);
     await phone.sync(
-      interceptOnce('/media', (request, send) => {
+      interceptNextRequest('/media', (request, send) => {
         phone.client.stop();
         return send();
       }),
@@ -64,7 +64,7 @@ describe('uploads', () => {
       editThing(phone, drill.id, { notes: 'Oil it' }),
     );
 
-    await phone.sync(interceptOnce('/media', edit));
+    await phone.sync(interceptNextRequest('/media', edit));
 
     const urls = phone.requests
       .map(request => request.url)
@@ -76,7 +76,7 @@ describe('uploads', () => {
     const { phone, drill } = await createPair();
     const missing = await addPdf(phone, drill.id, 100);
     const manual = await addPdf(phone, drill.id, 200);
-    await phone.inventory.files.remove(getStoredName(missing));
+    await phone.inventory.files.removeFile(getStoredName(missing));
 
     const state = await phone.sync();
 

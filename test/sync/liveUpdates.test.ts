@@ -131,7 +131,7 @@ describe('without a socket', () => {
   test('a return to the foreground pulls', async () => {
     const tablet = await createStaleTablet();
 
-    await tablet.client.refresh();
+    await tablet.client.resumeSync();
 
     expect(tablet.thingNames).toEqual(['Hammer drill']);
   });

@@ -7,7 +7,7 @@ import { createMemoryStore } from '@dev/fakes/FakeStorage';
 import { addEntry, addThing } from '@test/support/testInventory';
 
 import { addThings, editThing } from './support/edits';
-import { dropRequest, interceptOnce } from './support/faults';
+import { dropRequest, interceptNextRequest } from './support/faults';
 import { setUpServer, syncInOrder, waitUntil } from './support/setUpServer';
 
 const { createAccount, createDevice, createPair, getDevApi } = setUpServer();
@@ -135,7 +135,7 @@ describe('purchases', () => {
   test('a purchase made while the server is unreachable is credited later', async () => {
     const { billing, account, phone } = await createBuyer();
     await phone.connect();
-    phone.interceptor = interceptOnce('/billing/purchases', dropRequest);
+    phone.interceptor = interceptNextRequest('/billing/purchases', dropRequest);
     const purchase = await buyPlus(billing, account);
 
     await expect(phone.client.creditPurchase(purchase)).rejects.toThrow(

@@ -8,7 +8,7 @@ import { addThings, editThing } from './support/edits';
 import {
   dropRequest,
   dropResponse,
-  interceptOnce,
+  interceptNextRequest,
   runBeforeResponse,
 } from './support/faults';
 import { setUpServer, syncInOrder } from './support/setUpServer';
@@ -104,8 +104,8 @@ describe('batches and pages', () => {
   test('a record that makes the server refuse a whole batch is isolated', async () => {
     const { phone, tablet } = await createPair();
     const tent = await addThing(phone.inventory, 'Tent');
-    await phone.inventory.write(transaction =>
-      transaction.put('things', { ...tent, id: 'malformed' }),
+    await phone.inventory.runTransaction(transaction =>
+      transaction.putRecord('things', { ...tent, id: 'malformed' }),
     );
 
     const state = await phone.sync();
@@ -119,7 +119,7 @@ describe('batches and pages', () => {
     const { phone, tablet } = await createPair({ plan: 'plus' });
     await addThings(phone, 2_100);
     await phone.sync();
-    await tablet.sync(interceptOnce('/sync/pull', dropRequest, 1));
+    await tablet.sync(interceptNextRequest('/sync/pull', dropRequest, 1));
     const storedCount = tablet.inventory.catalog.thingCount;
     await tablet.launch();
     tablet.requests.length = 0;
@@ -153,7 +153,9 @@ describe('pending edits', () => {
   test('a push whose response was lost is repeated without effect', async () => {
     const { phone, tablet, drill } = await createPair();
     await editThing(phone, drill.id, { name: 'Hammer drill' });
-    const failed = await phone.sync(interceptOnce('/sync/push', dropResponse));
+    const failed = await phone.sync(
+      interceptNextRequest('/sync/push', dropResponse),
+    );
     await tablet.sync();
     const { version } = (await tablet.getThing(drill.id))!;
 
@@ -173,7 +175,7 @@ describe('pending edits', () => {
       editThing(phone, drill.id, { name: 'Second' }),
     );
 
-    await phone.sync(interceptOnce('/sync/push', editAgain));
+    await phone.sync(interceptNextRequest('/sync/push', editAgain));
     await tablet.sync();
 
     expect(phone.thingNames).toEqual(['Second']);
@@ -188,7 +190,7 @@ describe('pending edits', () => {
       editThing(phone, drill.id, { name: 'From the phone' }),
     );
 
-    await phone.sync(interceptOnce('/sync/pull', edit));
+    await phone.sync(interceptNextRequest('/sync/pull', edit));
 
     expect(phone.thingNames).toEqual(['From the phone']);
   });
@@ -206,8 +208,8 @@ describe('pending edits', () => {
 
   test('a refused record is flagged and does not block the others', async () => {
     const { phone, tablet, drill } = await createPair();
-    await phone.inventory.write(transaction =>
-      transaction.put('things', { ...drill, quantity: 0 }),
+    await phone.inventory.runTransaction(transaction =>
+      transaction.putRecord('things', { ...drill, quantity: 0 }),
     );
     await addThing(phone.inventory, 'Tent');
 

@@ -28,8 +28,8 @@ describe('clocks', () => {
   test('a stamp that cannot be corrected is flagged instead of being sent forever', async () => {
     const { phone, drill } = await createPair();
     const tomorrow = new Date(Date.now() + DAY_MS).toISOString();
-    await phone.inventory.write(transaction =>
-      transaction.put('things', {
+    await phone.inventory.runTransaction(transaction =>
+      transaction.putRecord('things', {
         ...drill,
         updatedAt: tomorrow,
         baseUpdatedAt: tomorrow,

@@ -19,18 +19,18 @@ export class BlobFileStore implements FileStore {
     return [...this.files.keys()];
   }
 
-  async moveIn(sourceUri: string, name: string): Promise<number> {
+  async importFile(sourceUri: string, name: string): Promise<number> {
     const blob = await readBlob(sourceUri);
-    await this.write(name, blob);
-    await this.removeTemporary(sourceUri);
+    await this.writeFile(name, blob);
+    await this.removeTemporaryFile(sourceUri);
     return blob.size;
   }
 
-  async copy(sourceName: string, targetName: string): Promise<void> {
-    await this.write(targetName, this.getBlob(sourceName));
+  async copyFile(sourceName: string, targetName: string): Promise<void> {
+    await this.writeFile(targetName, this.getBlob(sourceName));
   }
 
-  async remove(name: string): Promise<void> {
+  async removeFile(name: string): Promise<void> {
     URL.revokeObjectURL(this.getUri(name));
     this.files.delete(name);
   }
@@ -57,12 +57,12 @@ export class BlobFileStore implements FileStore {
     return uri;
   }
 
-  async removeTemporary(uri: string): Promise<void> {
+  async removeTemporaryFile(uri: string): Promise<void> {
     URL.revokeObjectURL(uri);
     this.temporaryUris.delete(uri);
   }
 
-  async clearTemporary(): Promise<void> {
+  async clearTemporaryFiles(): Promise<void> {
     this.temporaryUris.forEach(uri => URL.revokeObjectURL(uri));
     this.temporaryUris.clear();
   }
@@ -71,7 +71,7 @@ export class BlobFileStore implements FileStore {
     return new File([this.getBlob(name)], name, { type: mime });
   }
 
-  async download(
+  async downloadFile(
     url: string,
     headers: Record<string, string>,
     name: string,
@@ -92,7 +92,7 @@ export class BlobFileStore implements FileStore {
         validateStatus: null,
       });
       if (response.status === 200) {
-        await this.write(name, response.data);
+        await this.writeFile(name, response.data);
       }
       return response.status;
     } finally {
@@ -100,7 +100,7 @@ export class BlobFileStore implements FileStore {
     }
   }
 
-  async write(name: string, blob: Blob): Promise<void> {
+  async writeFile(name: string, blob: Blob): Promise<void> {
     URL.revokeObjectURL(this.getUri(name));
     this.files.set(name, { blob, uri: URL.createObjectURL(blob) });
   }

@@ -4,7 +4,7 @@ import { readBlob } from './readBlob';
 
 /** Drawing to a canvas applies the EXIF orientation and drops all metadata. */
 export const canvasImageResizer: ImageResizer = {
-  async resize(sourceUri, { maxEdge, quality }) {
+  async resizeImage(sourceUri, { maxEdge, quality }) {
     const bitmap = await createImageBitmap(await readBlob(sourceUri));
     const scale = Math.min(1, maxEdge / Math.max(bitmap.width, bitmap.height));
     const canvas = new OffscreenCanvas(

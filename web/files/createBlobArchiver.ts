@@ -8,6 +8,6 @@ export function createBlobArchiver(files: BlobFileStore): Archiver {
   return createZipJsArchiver({
     readBlob,
     writeTemporaryBlob: blob => files.writeTemporaryBlob(blob),
-    removeTemporary: uri => files.removeTemporary(uri),
+    removeTemporaryFile: uri => files.removeTemporaryFile(uri),
   });
 }

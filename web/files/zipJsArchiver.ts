@@ -12,7 +12,7 @@ import type { Archiver } from '@data/files/Archiver';
 export interface BlobAccess {
   readBlob(uri: string): Promise<Blob>;
   writeTemporaryBlob(blob: Blob): Promise<string> | string;
-  removeTemporary(uri: string): Promise<void>;
+  removeTemporaryFile(uri: string): Promise<void>;
 }
 
 /** The platform's own compression streams do the work, so no worker script is needed. */
@@ -39,7 +39,7 @@ export function createZipJsArchiver(blobs: BlobAccess): Archiver {
   }
 
   return {
-    async create(fileName, sources, { onProgress, signal }) {
+    async createArchive(fileName, sources, { onProgress, signal }) {
       const writer = new ZipWriter(new BlobWriter('application/zip'), {
         ...CODEC_OPTIONS,
         signal,
@@ -70,16 +70,16 @@ export function createZipJsArchiver(blobs: BlobAccess): Archiver {
       }));
     },
 
-    async extract(uri, { path, onProgress, signal }) {
+    async extractArchive(uri, { path, onProgress, signal }) {
       const entries = (await readEntries(uri)).filter(
         entry => path === undefined || entry.filename === path,
       );
       const urisByPath = new Map<string, string>();
 
-      async function dispose(): Promise<void> {
+      async function removeFiles(): Promise<void> {
         await Promise.all(
           [...urisByPath.values()].map(fileUri =>
-            blobs.removeTemporary(fileUri),
+            blobs.removeTemporaryFile(fileUri),
           ),
         );
       }
@@ -99,10 +99,13 @@ export function createZipJsArchiver(blobs: BlobAccess): Archiver {
           onProgress?.((index + 1) / entries.length);
         }
       } catch (error) {
-        await dispose();
+        await removeFiles();
         throw error;
       }
-      return { getUri: entryPath => urisByPath.get(entryPath) ?? '', dispose };
+      return {
+        getUri: entryPath => urisByPath.get(entryPath) ?? '',
+        removeFiles,
+      };
     },
   };
 }

@@ -4,5 +4,5 @@ const FALLBACK_CURRENCY = 'USD';
 
 /** Returns the currency of the most recently updated Thing: the browser stores no preference. */
 export function useDefaultCurrency(): string {
-  return useCatalog().getAll('updated')[0]?.currency ?? FALLBACK_CURRENCY;
+  return useCatalog().getAllThings('updated')[0]?.currency ?? FALLBACK_CURRENCY;
 }

@@ -19,11 +19,15 @@ export interface Services {
 function subscribeToNetwork(
   listener: (isConnected: boolean) => void,
 ): () => void {
-  const notify = (): void => listener(navigator.onLine);
+  const notifyListener = (): void => listener(navigator.onLine);
   const controller = new AbortController();
-  window.addEventListener('online', notify, { signal: controller.signal });
-  window.addEventListener('offline', notify, { signal: controller.signal });
-  notify();
+  window.addEventListener('online', notifyListener, {
+    signal: controller.signal,
+  });
+  window.addEventListener('offline', notifyListener, {
+    signal: controller.signal,
+  });
+  notifyListener();
   return () => controller.abort();
 }
 
@@ -48,7 +52,7 @@ export async function createServices(): Promise<Services> {
   });
   document.addEventListener('visibilitychange', () => {
     if (!document.hidden) {
-      void syncClient.refresh();
+      void syncClient.resumeSync();
     }
   });
   return { inventory, store, syncClient };

@@ -70,7 +70,7 @@ export function Toast({
         {toast.message}
       </Text>
       {toast.action && (
-        <Touchable onPress={action.run} style={styles.action}>
+        <Touchable onPress={action.runAction} style={styles.action}>
           <Text variant="cardName" style={{ color: inverseColors.accent }}>
             {toast.action.label}
           </Text>

@@ -28,7 +28,7 @@ export function createReminderUpdater(
       : [];
     if (!isEqual(reminders, scheduled)) {
       scheduled = null;
-      await notifications.replaceScheduled(reminders);
+      await notifications.replaceNotifications(reminders);
       scheduled = reminders;
     }
   }

@@ -1,14 +1,14 @@
 import type { Feature } from '@app/navigation/Feature';
 
 import { SpacesScreen } from './screens/SpacesScreen';
-import { UnplacedThingsScreen } from './screens/UnplacedThingsScreen';
+import { UnassignedThingsScreen } from './screens/UnassignedThingsScreen';
 
 export const spacesFeature: Feature = {
   screens: [
     { name: 'Spaces', component: SpacesScreen, presentation: 'tab' },
     {
-      name: 'UnplacedThings',
-      component: UnplacedThingsScreen,
+      name: 'UnassignedThings',
+      component: UnassignedThingsScreen,
       presentation: 'push',
       options: { title: 'Not in a space' },
     },

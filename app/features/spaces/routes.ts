@@ -1,4 +1,4 @@
 export type SpacesRoutes = {
   Spaces: undefined;
-  UnplacedThings: undefined;
+  UnassignedThings: undefined;
 };

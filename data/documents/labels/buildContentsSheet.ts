@@ -10,7 +10,7 @@ import {
   PAGE_FRAME_CSS,
   renderFramedPages,
 } from '../pageFrame';
-import { type Block, paginate } from '../paginate';
+import { type Block, paginateBlocks } from '../paginateBlocks';
 import type { PaperName } from '../paper';
 import type { PrintDocument } from '../PrintDocument';
 import { listDepthFirst } from '../scope';
@@ -106,7 +106,7 @@ export function buildContentsSheet(
       createRow(thing, catalog.getAncestors(thing.id).length - childDepth),
   );
   const title = `Contents of ${parent.name}`;
-  const pages = paginate(
+  const pages = paginateBlocks(
     [createHeader(catalog, parent, linkDomain), COLUMNS, ...rows],
     getPageCapacityMm(paper),
   );

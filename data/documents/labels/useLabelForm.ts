@@ -70,7 +70,7 @@ export function useLabelForm(
   const catalog = useCatalog();
   const { locale } = useInventory();
   const hasContainers = catalog
-    .getAll('updated')
+    .getAllThings('updated')
     .some(({ kind }) => kind === 'container');
   const form = useForm({
     resolver: zodResolver(labelFormSchema),

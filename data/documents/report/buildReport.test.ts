@@ -102,7 +102,7 @@ test('a photo is embedded, and the progress reaches 1', async () => {
 
 test('a photo that cannot be read is counted and marked', async () => {
   const { inventory, photo } = await createPhotographedVase();
-  await inventory.files.remove(getThumbnailName(photo));
+  await inventory.files.removeFile(getThumbnailName(photo));
 
   const { pageTexts, unavailablePhotoCount } =
     await buildWholeReport(inventory);

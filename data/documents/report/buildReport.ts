@@ -6,7 +6,7 @@ import { formatCount } from '@data/values/formatCount';
 
 import { html } from '../html';
 import { getPageCapacityMm, renderFramedPages } from '../pageFrame';
-import { type Block, paginate } from '../paginate';
+import { type Block, paginateBlocks } from '../paginateBlocks';
 import type { PaperName } from '../paper';
 import type { PrintDocument } from '../PrintDocument';
 import { type CoverOptions, createCoverBlocks } from './createCoverBlocks';
@@ -57,9 +57,12 @@ function layOutPages(
     itemCount += blocks.length;
     return blocks;
   });
-  const itemPages = paginate([...blocksBySection.flat(), CLOSING], capacityMm);
+  const itemPages = paginateBlocks(
+    [...blocksBySection.flat(), CLOSING],
+    capacityMm,
+  );
 
-  const coverPageCount = paginate(
+  const coverPageCount = paginateBlocks(
     createCoverBlocks(report, [], options),
     capacityMm,
   ).length;
@@ -70,7 +73,10 @@ function layOutPages(
       itemPages.findIndex(page => page.some(block => block === firstBlock)),
   );
   return [
-    ...paginate(createCoverBlocks(report, pageNumbers, options), capacityMm),
+    ...paginateBlocks(
+      createCoverBlocks(report, pageNumbers, options),
+      capacityMm,
+    ),
     ...itemPages,
   ];
 }

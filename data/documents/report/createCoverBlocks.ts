@@ -4,7 +4,7 @@ import { getNumberFormat } from '@data/values/intlCache';
 import type { Money } from '@data/values/money';
 
 import { html } from '../html';
-import type { Block } from '../paginate';
+import type { Block } from '../paginateBlocks';
 import { estimateTextHeightMm, truncatePath } from '../textLayout';
 import {
   AMOUNT_LINE_HEIGHT_MM,

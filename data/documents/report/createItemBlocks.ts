@@ -8,7 +8,7 @@ import { formatNames } from '@data/values/formatNames';
 import { type Money, sumValues } from '@data/values/money';
 
 import { type Html, html } from '../html';
-import type { Block } from '../paginate';
+import type { Block } from '../paginateBlocks';
 import { estimateTextHeightMm, truncatePath } from '../textLayout';
 import type { ReportItem, ReportSection } from './readReport';
 import { PHOTO_SIZE_MM } from './reportCss';

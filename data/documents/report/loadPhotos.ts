@@ -32,11 +32,11 @@ async function readDataUri(
   name: string,
   options: ResizeOptions,
 ): Promise<string> {
-  const uri = await imageResizer.resize(files.getUri(name), options);
+  const uri = await imageResizer.resizeImage(files.getUri(name), options);
   try {
     return `data:${MIME_BY_TYPE.photo};base64,${await files.readBase64(uri)}`;
   } finally {
-    await files.removeTemporary(uri);
+    await files.removeTemporaryFile(uri);
   }
 }
 

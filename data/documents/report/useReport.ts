@@ -11,7 +11,7 @@ export function useReport(scope: DocumentScope): UseQueryResult<Report> {
   return useInventoryQuery({
     key: ['report', scope],
     tableNames: ['things', 'attachments'],
-    read: () => readReport(inventory, scope),
+    readData: () => readReport(inventory, scope),
     keepsPreviousData: true,
   });
 }

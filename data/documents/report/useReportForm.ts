@@ -37,7 +37,7 @@ export interface ReportForm {
   /** The share of the photos that are loaded, or null while no report is being built. */
   progress: number | null;
   /** Resolves with null when the form is invalid, or when its screen closes meanwhile. */
-  build(): Promise<BuiltReport | null>;
+  buildDocument(): Promise<BuiltReport | null>;
 }
 
 export function useReportForm({
@@ -67,7 +67,7 @@ export function useReportForm({
     [catalog, thingIds],
   );
 
-  async function build(): Promise<BuiltReport | null> {
+  async function buildDocument(): Promise<BuiltReport | null> {
     controller.current = new AbortController();
     const { signal } = controller.current;
     if (!(await form.trigger(undefined, { shouldFocus: true }))) {
@@ -99,6 +99,6 @@ export function useReportForm({
     scope,
     report: useReport(scope),
     progress,
-    build,
+    buildDocument,
   };
 }

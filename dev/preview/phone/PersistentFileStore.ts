@@ -10,26 +10,26 @@ export class PersistentFileStore extends BlobFileStore {
   /** Makes every write fail as on a full disk. */
   isFull = false;
 
-  async load(): Promise<void> {
+  async loadFiles(): Promise<void> {
     for (const [name, blob] of await entries<string, Blob>(objectStore)) {
-      await super.write(name, blob);
+      await super.writeFile(name, blob);
     }
   }
 
-  override async write(name: string, blob: Blob): Promise<void> {
+  override async writeFile(name: string, blob: Blob): Promise<void> {
     if (this.isFull) {
       throw new StorageFullError();
     }
     await set(name, blob, objectStore);
-    await super.write(name, blob);
+    await super.writeFile(name, blob);
   }
 
-  override async remove(name: string): Promise<void> {
+  override async removeFile(name: string): Promise<void> {
     await del(name, objectStore);
-    await super.remove(name);
+    await super.removeFile(name);
   }
 
-  erase(): Promise<void> {
+  eraseFiles(): Promise<void> {
     return clear(objectStore);
   }
 }

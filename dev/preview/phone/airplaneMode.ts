@@ -46,11 +46,13 @@ export function enforceAirplaneMode(
     constructor(url: string | URL, protocols?: string | string[]) {
       super(url, protocols);
       if (isApiUrl(url)) {
-        const close = (): void => this.close();
-        closeCallbacks.add(close);
-        this.addEventListener('close', () => closeCallbacks.delete(close));
+        const closeSocket = (): void => this.close();
+        closeCallbacks.add(closeSocket);
+        this.addEventListener('close', () =>
+          closeCallbacks.delete(closeSocket),
+        );
         if (!network.isConnected) {
-          close();
+          closeSocket();
         }
       }
     }

@@ -51,7 +51,7 @@ function loadFonts(): Promise<unknown> {
   );
 }
 
-export async function mount(root: Root): Promise<void> {
+export async function mountPage(root: Root): Promise<void> {
   const fakes = createFakes(window.localStorage, createCameraScene());
   const files = new PersistentFileStore();
   const services = createPreviewServices(options, fakes, files);
@@ -85,10 +85,10 @@ export async function mount(root: Root): Promise<void> {
     async eraseDevice() {
       root.unmount();
       window.localStorage.clear();
-      await Promise.all([eraseDatabase(), files.erase()]);
+      await Promise.all([eraseDatabase(), files.eraseFiles()]);
     },
   };
 
-  await Promise.all([files.load(), loadFonts()]);
+  await Promise.all([files.loadFiles(), loadFonts()]);
   renderPhone(options.fontScale);
 }

@@ -24,18 +24,18 @@ export function Workbench(): ReactElement {
   const [phone, setPhone] = useState<PreviewControls>();
   const scheme = options.scheme ?? BROWSER_SCHEME;
 
-  function refresh(): void {
+  function refreshPanels(): void {
     const controls = frameRef.current?.contentWindow?.preview;
     setPhone(controls && { ...controls });
   }
 
   useEffect(() => {
-    const timer = setInterval(refresh, REFRESH_INTERVAL_MS);
+    const timer = setInterval(refreshPanels, REFRESH_INTERVAL_MS);
     return () => clearInterval(timer);
   }, []);
 
   /** `sample`, `onboarded` and `link` apply to one launch, so the address omits them. */
-  function relaunch(changes: Partial<PreviewOptions> = {}): void {
+  function relaunchPhone(changes: Partial<PreviewOptions> = {}): void {
     const oneTimeOptions = { sample: false, onboarded: false, link: undefined };
     const nextOptions = { ...options, ...oneTimeOptions, ...changes };
     window.history.replaceState(
@@ -47,9 +47,9 @@ export function Workbench(): ReactElement {
     setLaunchCount(launchCount + 1);
   }
 
-  async function reset(): Promise<void> {
+  async function resetPhone(): Promise<void> {
     await phone?.eraseDevice();
-    relaunch();
+    relaunchPhone();
   }
 
   return (
@@ -66,8 +66,8 @@ export function Workbench(): ReactElement {
       <aside
         className="panel"
         aria-label="Preview controls"
-        onClick={refresh}
-        onChange={refresh}
+        onClick={refreshPanels}
+        onChange={refreshPanels}
       >
         <header>
           <h1>Holdall preview</h1>
@@ -78,35 +78,35 @@ export function Workbench(): ReactElement {
             label="Platform"
             value={options.platform}
             labels={{ ios: 'iOS', android: 'Android' }}
-            onChange={platform => relaunch({ platform })}
+            onChange={platform => relaunchPhone({ platform })}
           />
           <Choice
             label="Appearance"
             value={scheme}
             labels={{ light: 'Light', dark: 'Dark' }}
-            onChange={value => relaunch({ scheme: value })}
+            onChange={value => relaunchPhone({ scheme: value })}
           />
           <Choice
             label="Text size"
             value={String(options.fontScale)}
             labels={{ 1: '100%', 2: '200%' }}
-            onChange={value => relaunch({ fontScale: Number(value) })}
+            onChange={value => relaunchPhone({ fontScale: Number(value) })}
           />
           <Choice
             label="Width"
             value={String(options.width)}
             labels={{ 320: '320', 390: '390', 430: '430' }}
-            onChange={value => relaunch({ width: Number(value) })}
+            onChange={value => relaunchPhone({ width: Number(value) })}
           />
           <div className="buttons">
             <button
               className="primary"
-              onClick={() => relaunch({ sample: true })}
+              onClick={() => relaunchPhone({ sample: true })}
             >
               Load sample household
             </button>
-            <button onClick={() => relaunch()}>Restart</button>
-            <button onClick={reset}>Reset</button>
+            <button onClick={() => relaunchPhone()}>Restart</button>
+            <button onClick={resetPhone}>Reset</button>
             {options.platform === 'android' && (
               <button onClick={() => phone?.pressBackButton()}>
                 Back button
@@ -117,7 +117,10 @@ export function Workbench(): ReactElement {
         {phone && (
           <>
             <AccountPanel phone={phone} apiUrl={getApiUrl(options)} />
-            <TagPanel phone={phone} onColdStart={link => relaunch({ link })} />
+            <TagPanel
+              phone={phone}
+              onColdStart={link => relaunchPhone({ link })}
+            />
             <DevicePanel phone={phone} />
           </>
         )}

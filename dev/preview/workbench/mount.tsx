@@ -4,6 +4,6 @@ import type { Root } from 'react-dom/client';
 
 import { Workbench } from './Workbench';
 
-export function mount(root: Root): void {
+export function mountPage(root: Root): void {
   root.render(<Workbench />);
 }

@@ -2,7 +2,7 @@ import { getSamplePicturePath } from '../../../test/e2e/support/phone';
 import {
   editNotes,
   goBack,
-  launch,
+  launchPhone,
   openRoute,
   openThing,
   pickLargePhoto,
@@ -17,11 +17,11 @@ import {
   chooseMenuItem,
   createAccount,
   enterCode,
-  fill,
+  fillInput,
   interceptRequests,
   requestCode,
   stopIntercepting,
-  tap,
+  tapControl,
   waitForText,
 } from '../steps';
 
@@ -29,51 +29,55 @@ export const ACCOUNT_FLOWS: Flow[] = [
   [
     {
       name: 'account-guest',
-      steps: [launch(), tapTab('Settings'), tap(/^Account & Sync/)],
+      steps: [launchPhone(), tapTab('Settings'), tapControl(/^Account & Sync/)],
     },
-    { name: 'sign-in', steps: [tap('Sign in')] },
+    { name: 'sign-in', steps: [tapControl('Sign in')] },
     {
       name: 'sign-in-invalid',
-      steps: [fill('Email', 'sam'), tap('Send code')],
+      steps: [fillInput('Email', 'sam'), tapControl('Send code')],
     },
     {
       name: 'sign-in-code',
       steps: [
         createAccount({ hasHousehold: true }),
         requestCode,
-        fill('Code', '4827'),
+        fillInput('Code', '4827'),
       ],
     },
     {
       name: 'sign-in-wrong-code',
-      steps: [fill('Code', '000000'), waitForText(/^That code/)],
+      steps: [fillInput('Code', '000000'), waitForText(/^That code/)],
     },
     { name: 'account', steps: [enterCode, waitForText('Synced')] },
     { name: 'account-end', steps: [], scrollTo: 'Status' },
-    { name: 'account-sign-out', steps: [tap('Sign out')] },
+    { name: 'account-sign-out', steps: [tapControl('Sign out')] },
     {
       name: 'account-sign-out-download',
-      steps: [tap('Keep data'), waitForText(/^Download \d+ files/)],
+      steps: [tapControl('Keep data'), waitForText(/^Download \d+ files/)],
     },
     {
       name: 'account-offline',
-      steps: [tap('Cancel'), switchAirplaneMode(true), waitForText('Offline')],
+      steps: [
+        tapControl('Cancel'),
+        switchAirplaneMode(true),
+        waitForText('Offline'),
+      ],
     },
     {
       name: 'account-settings',
       steps: [switchAirplaneMode(false), goBack, waitForText(/Synced$/)],
     },
-    { name: 'account-delete', steps: [tap('Delete account')] },
+    { name: 'account-delete', steps: [tapControl('Delete account')] },
   ],
   [
     {
       name: 'sync-blocked-upload',
       steps: [
-        launch(),
+        launchPhone(),
         createAccount({ hasHousehold: true, usedMegabytes: 249 }),
         signIn,
-        tap('Add Thing'),
-        fill('Name', 'Spare telescope'),
+        tapControl('Add Thing'),
+        fillInput('Name', 'Spare telescope'),
         pickLargePhoto(getSamplePicturePath('telescope.jpg')),
         saveForm,
         goBack,
@@ -82,15 +86,15 @@ export const ACCOUNT_FLOWS: Flow[] = [
     },
     {
       name: 'account-blocked-upload',
-      steps: [tapTab('Settings'), tap(/^Account & Sync/)],
+      steps: [tapTab('Settings'), tapControl(/^Account & Sync/)],
     },
-    { name: 'account-storage', steps: [tap('Free up space')] },
+    { name: 'account-storage', steps: [tapControl('Free up space')] },
     {
       name: 'sync-error',
       steps: [
         interceptRequests('**/sync/p*', 500),
         goBack,
-        tap('Sync now'),
+        tapControl('Sync now'),
         waitForText('Error'),
         tapTab('Things'),
       ],
@@ -100,7 +104,7 @@ export const ACCOUNT_FLOWS: Flow[] = [
       steps: [
         stopIntercepting,
         interceptRequests('**/sync/p*', 401),
-        launch(),
+        launchPhone(),
         waitForText('You’ve been signed out'),
       ],
     },
@@ -109,7 +113,7 @@ export const ACCOUNT_FLOWS: Flow[] = [
     {
       name: 'sync-conflict',
       steps: [
-        launch(),
+        launchPhone(),
         createAccount({ hasHousehold: true }),
         signIn,
         switchAirplaneMode(true),
@@ -119,7 +123,7 @@ export const ACCOUNT_FLOWS: Flow[] = [
           editNotes('Violin', 'Lent to the school'),
           openThing('Radio'),
           chooseMenuItem('Delete'),
-          tap('Delete'),
+          tapControl('Delete'),
           waitForText('Synced'),
         ),
         switchAirplaneMode(false),
@@ -136,7 +140,7 @@ export const ACCOUNT_FLOWS: Flow[] = [
     {
       name: 'sync-loading',
       steps: [
-        launch(),
+        launchPhone(),
         createAccount({ hasHousehold: true }),
         interceptRequests('**/sync/p*', 'pending'),
         openRoute('SignIn'),
@@ -150,7 +154,7 @@ export const ACCOUNT_FLOWS: Flow[] = [
       steps: [
         stopIntercepting,
         interceptRequests('**/media/**', 'abort'),
-        launch(),
+        launchPhone(),
         waitForText('Synced'),
         openThing('Violin'),
         waitForText('Try again'),
@@ -160,11 +164,11 @@ export const ACCOUNT_FLOWS: Flow[] = [
       name: 'sign-in-other-account',
       steps: [
         tapTab('Settings'),
-        tap(/^Account & Sync/),
-        tap('Sign out'),
-        tap('Keep data'),
-        tap('Continue without them'),
-        tap('Sign in'),
+        tapControl(/^Account & Sync/),
+        tapControl('Sign out'),
+        tapControl('Keep data'),
+        tapControl('Continue without them'),
+        tapControl('Sign in'),
         createAccount(),
         requestCode,
         enterCode,

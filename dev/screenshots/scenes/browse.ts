@@ -1,6 +1,6 @@
 import {
   goBack,
-  launch,
+  launchPhone,
   launchSample,
   openRoute,
   openThing,
@@ -8,11 +8,17 @@ import {
   tapTab,
 } from '../phoneSteps';
 import type { Flow } from '../Scene';
-import { chooseMenuItem, search, tap, tapText, waitForText } from '../steps';
+import {
+  chooseMenuItem,
+  enterQuery,
+  tapControl,
+  tapText,
+  waitForText,
+} from '../steps';
 
 export const BROWSE_FLOWS: Flow[] = [
   [
-    { name: 'home-empty', steps: [launch()] },
+    { name: 'home-empty', steps: [launchPhone()] },
     { name: 'spaces-empty', steps: [tapTab('Spaces')] },
     { name: 'maintenance-empty', steps: [tapTab('Maintenance')] },
   ],
@@ -20,15 +26,18 @@ export const BROWSE_FLOWS: Flow[] = [
     { name: 'home-cards', steps: [launchSample] },
     {
       name: 'home-selection',
-      steps: [chooseMenuItem('Select Things'), tap(/^Violin,/, 'checkbox')],
+      steps: [
+        chooseMenuItem('Select Things'),
+        tapControl(/^Violin,/, 'checkbox'),
+      ],
     },
     {
       name: 'home-compact',
       steps: [
-        tap('Done'),
+        tapControl('Done'),
         openRoute('DefaultView'),
-        tap(/^Compact/, 'radio'),
-        launch(),
+        tapControl(/^Compact/, 'radio'),
+        launchPhone(),
       ],
     },
     {
@@ -39,36 +48,39 @@ export const BROWSE_FLOWS: Flow[] = [
         waitForText('Clear filters'),
       ],
     },
-    { name: 'home-search', steps: [tap('Clear filters'), search('spring')] },
+    {
+      name: 'home-search',
+      steps: [tapControl('Clear filters'), enterQuery('spring')],
+    },
     {
       name: 'home-no-match',
-      steps: [search('zeppelin'), waitForText(/^Nothing matches/)],
+      steps: [enterQuery('zeppelin'), waitForText(/^Nothing matches/)],
     },
     { name: 'spaces', steps: [tapTab('Spaces')] },
-    { name: 'spaces-unplaced', steps: [tap(/^Not in a space/)] },
+    { name: 'spaces-unassigned', steps: [tapControl(/^Not in a space/)] },
   ],
   [
     { name: 'detail', steps: [launchSample, openThing('Film camera')] },
     { name: 'detail-location', steps: [], scrollTo: 'Location' },
     { name: 'detail-end', steps: [], scrollTo: 'Tag' },
-    { name: 'detail-photo', steps: [tap(/^Open photo 1/)] },
+    { name: 'detail-photo', steps: [tapControl(/^Open photo 1/)] },
     {
       name: 'detail-no-photo',
       steps: [goBack, goBack, openThing('Cordless drill')],
     },
     { name: 'detail-container', steps: [goBack, openThing('Toolbox')] },
-    { name: 'detail-menu', steps: [tap('More actions')] },
+    { name: 'detail-menu', steps: [tapControl('More actions')] },
     {
       name: 'check-contents',
       steps: [
-        tap('Check contents', 'menuitem'),
-        tap(/^Claw hammer,/, 'checkbox'),
+        tapControl('Check contents', 'menuitem'),
+        tapControl(/^Claw hammer,/, 'checkbox'),
       ],
     },
     {
-      name: 'check-contents-stray',
+      name: 'check-contents-mislocated',
       steps: [
-        tap('Scan tags or labels'),
+        tapControl('Scan tags or labels'),
         presentTag({ uid: '04A1B2C3D4E583', uris: [] }),
         waitForText(/^Film camera/),
       ],

@@ -1,11 +1,14 @@
 import { getSampleThingId } from '../../sample/addHousehold';
-import { goBack, launch, launchSample, openRoute } from '../phoneSteps';
+import { goBack, launchPhone, launchSample, openRoute } from '../phoneSteps';
 import type { Flow } from '../Scene';
-import { tap, waitForText } from '../steps';
+import { tapControl, waitForText } from '../steps';
 
 export const DOCUMENT_FLOWS: Flow[] = [
   [
-    { name: 'report-empty', steps: [launch(), openRoute('InsuranceReport')] },
+    {
+      name: 'report-empty',
+      steps: [launchPhone(), openRoute('InsuranceReport')],
+    },
     { name: 'labels', steps: [launchSample, openRoute('Labels')] },
     {
       name: 'contents-sheet',
@@ -16,9 +19,9 @@ export const DOCUMENT_FLOWS: Flow[] = [
     },
     {
       name: 'contents-sheet-pdf',
-      steps: [tap('Create PDF'), waitForText('Share')],
+      steps: [tapControl('Create PDF'), waitForText('Share')],
     },
-    { name: 'report', steps: [launch(), openRoute('InsuranceReport')] },
-    { name: 'report-missing-evidence', steps: [tap(/^No receipt/)] },
+    { name: 'report', steps: [launchPhone(), openRoute('InsuranceReport')] },
+    { name: 'report-missing-evidence', steps: [tapControl(/^No receipt/)] },
   ],
 ];

@@ -1,20 +1,20 @@
 import { createThingUrl } from '@data/tags/thingLinks';
 
 import { getSampleThingId } from '../../sample/addHousehold';
-import { launch, loadPreview, openRoute } from '../phoneSteps';
+import { launchPhone, loadPreview, openRoute } from '../phoneSteps';
 import type { Flow } from '../Scene';
 import {
   interceptRequests,
   stopIntercepting,
-  tap,
+  tapControl,
   waitForText,
 } from '../steps';
 
 export const LAUNCH_FLOWS: Flow[] = [
   [
-    { name: 'onboarding-record', steps: [launch({ onboarded: false })] },
-    { name: 'onboarding-organize', steps: [tap(/Next page$/)] },
-    { name: 'onboarding-tag', steps: [tap(/Next page$/)] },
+    { name: 'onboarding-record', steps: [launchPhone({ onboarded: false })] },
+    { name: 'onboarding-organize', steps: [tapControl(/Next page$/)] },
+    { name: 'onboarding-tag', steps: [tapControl(/Next page$/)] },
   ],
   [
     {
@@ -30,7 +30,7 @@ export const LAUNCH_FLOWS: Flow[] = [
       name: 'launch-crash',
       steps: [
         stopIntercepting,
-        launch(),
+        launchPhone(),
         openRoute('LinkTag'),
         waitForText('Something went wrong'),
       ],
@@ -38,12 +38,12 @@ export const LAUNCH_FLOWS: Flow[] = [
     },
     {
       name: 'launch-invalid-link',
-      steps: [launch({ link: 'holdall://thing/1' })],
+      steps: [launchPhone({ link: 'holdall://thing/1' })],
     },
     {
       name: 'launch-unknown-thing',
       steps: [
-        launch({ link: createThingUrl(getSampleThingId('Violin'), null) }),
+        launchPhone({ link: createThingUrl(getSampleThingId('Violin'), null) }),
       ],
     },
   ],

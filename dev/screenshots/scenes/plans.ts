@@ -1,71 +1,71 @@
 import {
   addBooks,
-  evaluate,
+  evaluateScript,
   goBack,
-  launch,
+  launchPhone,
   openRoute,
   signIn,
 } from '../phoneSteps';
 import type { Flow } from '../Scene';
 import {
   createAccount,
-  fill,
+  fillInput,
   getFixturePath,
   pickFile,
-  tap,
+  tapControl,
   waitForText,
 } from '../steps';
 
 export const PLAN_FLOWS: Flow[] = [
   [
-    { name: 'plans-guest', steps: [launch(), openRoute('Plans')] },
+    { name: 'plans-guest', steps: [launchPhone(), openRoute('Plans')] },
     {
       name: 'plans-loading',
       steps: [
-        launch(),
-        evaluate(() => (window.preview.billing.outcome = 'slow')),
+        launchPhone(),
+        evaluateScript(() => (window.preview.billing.outcome = 'slow')),
         openRoute('Plans'),
       ],
     },
     {
       name: 'plans-store-unreachable',
       steps: [
-        launch(),
-        evaluate(() => (window.preview.billing.outcome = 'unreachable')),
+        launchPhone(),
+        evaluateScript(() => (window.preview.billing.outcome = 'unreachable')),
         openRoute('Plans'),
         waitForText('Can’t reach the store'),
       ],
     },
     {
       name: 'plans',
-      steps: [launch(), createAccount(), signIn, openRoute('Plans')],
+      steps: [launchPhone(), createAccount(), signIn, openRoute('Plans')],
     },
     {
       name: 'plans-nothing-to-restore',
-      steps: [tap('Restore purchases')],
+      steps: [tapControl('Restore purchases')],
       scrollTo: 'No subscription to restore',
     },
     {
       name: 'plans-failed',
       steps: [
-        evaluate(() => (window.preview.billing.outcome = 'fails')),
-        tap(/^Get Plus/),
+        evaluateScript(() => (window.preview.billing.outcome = 'fails')),
+        tapControl(/^Get Plus/),
       ],
       scrollTo: /^The store couldn’t/,
     },
     {
       name: 'plans-pending',
       steps: [
-        evaluate(() => (window.preview.billing.outcome = 'pending')),
-        tap(/^Get Plus/),
+        evaluateScript(() => (window.preview.billing.outcome = 'pending')),
+        tapControl(/^Get Plus/),
       ],
       scrollTo: /^Your purchase is waiting/,
     },
     {
       name: 'plans-plus',
       steps: [
-        evaluate(() => (window.preview.billing.outcome = 'succeeds')),
-        tap(/^Get Plus/),
+        evaluateScript(() => (window.preview.billing.outcome = 'succeeds')),
+        tapControl(/^Get Plus/),
         waitForText('Welcome to Holdall Plus'),
         openRoute('Plans'),
       ],
@@ -76,24 +76,24 @@ export const PLAN_FLOWS: Flow[] = [
     },
   ],
   [
-    { name: 'limit-home', steps: [launch(), addBooks(50)] },
+    { name: 'limit-home', steps: [launchPhone(), addBooks(50)] },
     {
       name: 'limit-plans',
       steps: [
-        tap('Add Thing'),
-        fill('Name', 'Drill'),
-        tap('Save'),
+        tapControl('Add Thing'),
+        fillInput('Name', 'Drill'),
+        tapControl('Save'),
         waitForText('Room for everything'),
       ],
     },
-    { name: 'limit-editor', steps: [tap('Close')] },
+    { name: 'limit-editor', steps: [tapControl('Close')] },
     {
       name: 'limit-import',
       steps: [
-        launch(),
+        launchPhone(),
         openRoute('ImportCsv'),
         pickFile('Choose a CSV file', getFixturePath('csv/spreadsheet.csv')),
-        tap('Preview'),
+        tapControl('Preview'),
       ],
     },
   ],

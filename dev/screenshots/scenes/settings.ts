@@ -1,14 +1,14 @@
 import {
-  evaluate,
+  evaluateScript,
   goBack,
-  launch,
+  launchPhone,
   launchSample,
   openRoute,
   openThing,
   tapTab,
 } from '../phoneSteps';
 import type { Flow } from '../Scene';
-import { chooseMenuItem, tap, waitForText } from '../steps';
+import { chooseMenuItem, tapControl, waitForText } from '../steps';
 
 export const SETTINGS_FLOWS: Flow[] = [
   [
@@ -16,15 +16,17 @@ export const SETTINGS_FLOWS: Flow[] = [
     {
       name: 'settings-reminders-denied',
       steps: [
-        evaluate(() => (window.preview.notifications.promptAnswer = 'denied')),
-        tap('Reminders', 'switch'),
+        evaluateScript(
+          () => (window.preview.notifications.promptAnswer = 'denied'),
+        ),
+        tapControl('Reminders', 'switch'),
       ],
     },
     { name: 'settings-end', steps: [], scrollTo: 'About' },
-    { name: 'settings-default-view', steps: [tap(/^Default view/)] },
-    { name: 'settings-currency', steps: [goBack, tap(/^Currency/)] },
-    { name: 'settings-about', steps: [goBack, tap(/^About/)] },
-    { name: 'settings-licenses', steps: [tap(/^Open-source/)] },
+    { name: 'settings-default-view', steps: [tapControl(/^Default view/)] },
+    { name: 'settings-currency', steps: [goBack, tapControl(/^Currency/)] },
+    { name: 'settings-about', steps: [goBack, tapControl(/^About/)] },
+    { name: 'settings-licenses', steps: [tapControl(/^Open-source/)] },
     {
       name: 'settings-license',
       steps: [openRoute('License', { packageName: 'react' })],
@@ -42,10 +44,10 @@ export const SETTINGS_FLOWS: Flow[] = [
     {
       name: 'deleted-undo',
       steps: [
-        launch(),
+        launchPhone(),
         openThing('Violin'),
         chooseMenuItem('Delete'),
-        tap('Delete'),
+        tapControl('Delete'),
         waitForText('Undo'),
       ],
     },
@@ -54,15 +56,15 @@ export const SETTINGS_FLOWS: Flow[] = [
       steps: [
         openThing('Lawn mower'),
         chooseMenuItem('Delete'),
-        tap('Delete'),
+        tapControl('Delete'),
         waitForText(/Lawn mower.* deleted|Deleted.*Lawn mower/),
-        launch(),
+        launchPhone(),
         openThing('Violin'),
       ],
     },
     {
       name: 'deleted-list',
-      steps: [goBack, tapTab('Settings'), tap(/^Recently deleted/)],
+      steps: [goBack, tapTab('Settings'), tapControl(/^Recently deleted/)],
     },
   ],
 ];

@@ -1,8 +1,8 @@
 import { getSampleThingId } from '../../sample/addHousehold';
 import {
-  evaluate,
+  evaluateScript,
   goBack,
-  launch,
+  launchPhone,
   launchSample,
   openRoute,
   openThing,
@@ -10,7 +10,7 @@ import {
   waitForTagSession,
 } from '../phoneSteps';
 import type { Flow } from '../Scene';
-import { tap, waitForText } from '../steps';
+import { tapControl, waitForText } from '../steps';
 
 const BLANK_TAG = { uid: '04B00000000001', uris: [] };
 
@@ -21,7 +21,7 @@ export const TAG_FLOWS: Flow[] = [
       steps: [
         launchSample,
         openThing('Mantel clock'),
-        tap('Link tag'),
+        tapControl('Link tag'),
         waitForTagSession,
       ],
     },
@@ -35,7 +35,7 @@ export const TAG_FLOWS: Flow[] = [
     {
       name: 'tag-relink',
       steps: [
-        tap('Try again'),
+        tapControl('Try again'),
         presentTag({ uid: '04A1B2C3D4E582', uris: [] }),
         waitForText(/^Tag already linked/),
       ],
@@ -43,8 +43,8 @@ export const TAG_FLOWS: Flow[] = [
     {
       name: 'tag-unavailable',
       steps: [
-        launch(),
-        evaluate(() => (window.preview.nfc.availability = 'unavailable')),
+        launchPhone(),
+        evaluateScript(() => (window.preview.nfc.availability = 'unavailable')),
         openThing('Violin'),
         openRoute('LinkTag', { thingId: getSampleThingId('Violin') }),
       ],
@@ -54,31 +54,38 @@ export const TAG_FLOWS: Flow[] = [
       steps: [
         goBack,
         goBack,
-        evaluate(() => (window.preview.nfc.availability = 'disabled')),
-        tap('Scan'),
+        evaluateScript(() => (window.preview.nfc.availability = 'disabled')),
+        tapControl('Scan'),
       ],
     },
   ],
   [
-    { name: 'scan', steps: [launchSample, tap('Scan'), waitForTagSession] },
+    {
+      name: 'scan',
+      steps: [launchSample, tapControl('Scan'), waitForTagSession],
+    },
     {
       name: 'scan-unlinked',
       steps: [presentTag(BLANK_TAG), waitForText(/^This tag isn/)],
     },
-    { name: 'scan-choose-thing', steps: [tap('Choose a Thing')] },
+    { name: 'scan-choose-thing', steps: [tapControl('Choose a Thing')] },
     {
       name: 'scan-label',
-      steps: [launch(), tap('Scan'), tap('QR label', 'radio')],
+      steps: [
+        launchPhone(),
+        tapControl('Scan'),
+        tapControl('QR label', 'radio'),
+      ],
     },
   ],
   [
     {
       name: 'scan-camera-denied',
       steps: [
-        launch(),
-        evaluate(() => (window.preview.camera.access = 'denied')),
-        tap('Scan'),
-        tap('QR label', 'radio'),
+        launchPhone(),
+        evaluateScript(() => (window.preview.camera.access = 'denied')),
+        tapControl('Scan'),
+        tapControl('QR label', 'radio'),
       ],
     },
   ],

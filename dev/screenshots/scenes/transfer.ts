@@ -1,6 +1,6 @@
-import { goBack, launch, launchSample, openRoute } from '../phoneSteps';
+import { goBack, launchPhone, launchSample, openRoute } from '../phoneSteps';
 import type { Flow } from '../Scene';
-import { getFixturePath, pickFile, tap, waitForText } from '../steps';
+import { getFixturePath, pickFile, tapControl, waitForText } from '../steps';
 import { AMBIGUOUS_CSV } from './inputs';
 
 export const TRANSFER_FLOWS: Flow[] = [
@@ -8,12 +8,12 @@ export const TRANSFER_FLOWS: Flow[] = [
     { name: 'export', steps: [launchSample, openRoute('Export')] },
     {
       name: 'export-ready',
-      steps: [tap('Export backup'), waitForText('Your backup is ready')],
+      steps: [tapControl('Export backup'), waitForText('Your backup is ready')],
     },
     { name: 'export-csv', steps: [goBack, openRoute('ExportCsv')] },
   ],
   [
-    { name: 'restore', steps: [launch(), openRoute('RestoreBackup')] },
+    { name: 'restore', steps: [launchPhone(), openRoute('RestoreBackup')] },
     {
       name: 'restore-invalid',
       steps: [pickFile('Choose a backup', getFixturePath('csv/sortly.csv'))],
@@ -27,17 +27,20 @@ export const TRANSFER_FLOWS: Flow[] = [
     },
     {
       name: 'restore-done',
-      steps: [tap('Restore'), waitForText('Backup restored')],
+      steps: [tapControl('Restore'), waitForText('Backup restored')],
     },
-    { name: 'import', steps: [tap('Done'), openRoute('ImportCsv')] },
+    { name: 'import', steps: [tapControl('Done'), openRoute('ImportCsv')] },
     {
       name: 'import-columns',
       steps: [pickFile('Choose a CSV file', AMBIGUOUS_CSV)],
     },
     {
       name: 'import-preview',
-      steps: [tap(/^April 3, 2024/, 'radio'), tap('Preview')],
+      steps: [tapControl(/^April 3, 2024/, 'radio'), tapControl('Preview')],
     },
-    { name: 'import-done', steps: [tap(/^Import \d/), waitForText('Done')] },
+    {
+      name: 'import-done',
+      steps: [tapControl(/^Import \d/), waitForText('Done')],
+    },
   ],
 ];

@@ -1,11 +1,11 @@
 import type { Flow } from '../Scene';
 import {
   createAccount,
-  fill,
+  fillInput,
   interceptRequests,
   requestCode,
   stopIntercepting,
-  tap,
+  tapControl,
   waitForText,
 } from '../steps';
 import {
@@ -14,20 +14,20 @@ import {
   pressEscape,
   setSessionCookie,
   switchOffline,
-  visit,
+  visitPath,
 } from '../webSteps';
 import { LONG_NAME } from './inputs';
 
 export const WEB_ACCOUNT_FLOWS: Flow[] = [
   [
-    { name: 'web-sign-in', steps: [visit('/'), waitForText('Send code')] },
+    { name: 'web-sign-in', steps: [visitPath('/'), waitForText('Send code')] },
     {
       name: 'web-sign-in-wrong-code',
       steps: [
         createAccount(),
         requestCode,
-        fill('Code', '000000'),
-        tap('Sign in'),
+        fillInput('Code', '000000'),
+        tapControl('Sign in'),
         waitForText(/^That code/),
       ],
     },
@@ -35,7 +35,7 @@ export const WEB_ACCOUNT_FLOWS: Flow[] = [
       name: 'web-unreachable',
       steps: [
         interceptRequests('**/account', 'abort'),
-        visit('/'),
+        visitPath('/'),
         waitForText('Try again'),
       ],
     },
@@ -45,21 +45,21 @@ export const WEB_ACCOUNT_FLOWS: Flow[] = [
         stopIntercepting,
         interceptRequests('**/sync/p*', 'pending'),
         setSessionCookie,
-        visit('/'),
+        visitPath('/'),
       ],
     },
   ],
   [
     { name: 'web-empty', steps: [launchWeb({})] },
-    { name: 'web-plans', steps: [tap('Plans')] },
+    { name: 'web-plans', steps: [tapControl('Plans')] },
     {
       name: 'web-offline',
       steps: [
         pressEscape,
         switchOffline(true),
-        tap('Add a Thing'),
-        fill('Name', LONG_NAME),
-        tap('Save'),
+        tapControl('Add a Thing'),
+        fillInput('Name', LONG_NAME),
+        tapControl('Save'),
         waitForText(/not saved yet/),
       ],
     },

@@ -4,7 +4,7 @@ import {
   chooseMenuItem,
   getFixturePath,
   pickFile,
-  tap,
+  tapControl,
   waitForText,
 } from '../steps';
 import { launchWeb, pressEscape, visitSignedIn } from '../webSteps';
@@ -12,14 +12,17 @@ import { AMBIGUOUS_CSV } from './inputs';
 
 export const WEB_SETTINGS_FLOWS: Flow[] = [
   [
-    { name: 'web-settings', steps: [launchWeb(), tap('Settings', 'link')] },
-    { name: 'web-report', steps: [tap('Create report')] },
-    { name: 'web-export', steps: [pressEscape, tap('Export ZIP')] },
+    {
+      name: 'web-settings',
+      steps: [launchWeb(), tapControl('Settings', 'link')],
+    },
+    { name: 'web-report', steps: [tapControl('Create report')] },
+    { name: 'web-export', steps: [pressEscape, tapControl('Export ZIP')] },
     {
       name: 'web-restore',
       steps: [
         pressEscape,
-        tap('Restore ZIP'),
+        tapControl('Restore ZIP'),
         pickFile('Choose a backup', getFixturePath('version1/backup.zip')),
         waitForText('New'),
       ],
@@ -28,17 +31,17 @@ export const WEB_SETTINGS_FLOWS: Flow[] = [
       name: 'web-import-columns',
       steps: [
         visitSignedIn('/settings'),
-        tap('Import CSV'),
+        tapControl('Import CSV'),
         pickFile('Choose a CSV file', AMBIGUOUS_CSV),
       ],
     },
     {
       name: 'web-import-preview',
-      steps: [tap(/^April 3, 2024/, 'radio'), tap('Preview')],
+      steps: [tapControl(/^April 3, 2024/, 'radio'), tapControl('Preview')],
     },
     {
       name: 'web-delete-account',
-      steps: [visitSignedIn('/settings'), tap('Delete account')],
+      steps: [visitSignedIn('/settings'), tapControl('Delete account')],
     },
     { name: 'web-storage', steps: [visitSignedIn('/settings/storage')] },
     {
@@ -46,9 +49,9 @@ export const WEB_SETTINGS_FLOWS: Flow[] = [
       steps: [
         visitSignedIn(`/thing/${getSampleThingId('Violin')}`),
         chooseMenuItem('Delete'),
-        tap('Delete'),
-        tap('Settings', 'link'),
-        tap('Open Recently deleted'),
+        tapControl('Delete'),
+        tapControl('Settings', 'link'),
+        tapControl('Open Recently deleted'),
       ],
     },
   ],

@@ -1,12 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 
-import { fillField, getText, tap } from './phone';
+import { fillField, getText, tapControl } from './phone';
 import { devApi } from './server';
 
 /** Submits the email step of the open sign-in screen, and returns the mailed code. */
 export async function requestCode(page: Page, email: string) {
   await fillField(page, 'Email', email);
-  await tap(page, 'Send code');
+  await tapControl(page, 'Send code');
   await expect(getText(page, 'Check your email')).toBeVisible();
   return devApi.getSignInCode(email);
 }

@@ -6,7 +6,7 @@ import { type Page, test } from '@playwright/test';
 
 import type { Manifest } from '@data/backup/manifest';
 
-import { getText, pickFiles, tap, tapTab } from './phone';
+import { getText, pickFiles, tapControl, tapTab } from './phone';
 
 /** Saves the download that `trigger` starts, and returns its path. */
 export async function saveDownload(
@@ -25,17 +25,17 @@ export async function saveDownload(
 
 export async function exportFromPhone(page: Page, fileName: string) {
   await tapTab(page, 'Settings');
-  await tap(page, /^Export, Last export/);
-  return saveDownload(page, fileName, () => tap(page, 'Export backup'));
+  await tapControl(page, /^Export, Last export/);
+  return saveDownload(page, fileName, () => tapControl(page, 'Export backup'));
 }
 
 export async function restoreOnPhone(page: Page, zipPath: string) {
   await tapTab(page, 'Settings');
-  await tap(page, 'Restore a backup');
+  await tapControl(page, 'Restore a backup');
   await pickFiles(page, 'Choose a backup', zipPath);
-  await tap(page, 'Restore');
+  await tapControl(page, 'Restore');
   await getText(page, 'Backup restored').waitFor({ timeout: 60_000 });
-  await tap(page, 'Done');
+  await tapControl(page, 'Done');
 }
 
 /** Unpacks a backup with the system's `unzip`, and returns its records and files. */

@@ -1,10 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 
-import { fillField, getControl, tap } from './phone';
+import { fillField, getControl, tapControl } from './phone';
 
 /** Saves the open editor and waits for the Thing's Detail. */
 export async function saveEditor(page: Page) {
-  await tap(page, 'Save');
+  await tapControl(page, 'Save');
   await expect(getControl(page, 'Save')).toBeHidden();
   await expect(getControl(page, 'Edit')).toBeVisible();
 }
@@ -16,13 +16,13 @@ export async function addThing(
   kind = 'Item',
   parentName?: string,
 ) {
-  await tap(page, 'Add Thing');
+  await tapControl(page, 'Add Thing');
   await fillField(page, 'Name', name);
-  await tap(page, kind, 'radio');
+  await tapControl(page, kind, 'radio');
   if (parentName) {
-    await tap(page, /^Inside/);
-    await tap(page, new RegExp(`^${parentName},`), 'radio');
-    await tap(page, 'Done');
+    await tapControl(page, /^Inside/);
+    await tapControl(page, new RegExp(`^${parentName},`), 'radio');
+    await tapControl(page, 'Done');
   }
   await saveEditor(page);
 }

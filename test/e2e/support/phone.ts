@@ -31,12 +31,16 @@ export function getControl(
   return page.getByRole(role, { name, exact: true }).last();
 }
 
-export function tap(page: Page, name: string | RegExp, role: Role = 'button') {
+export function tapControl(
+  page: Page,
+  name: string | RegExp,
+  role: Role = 'button',
+) {
   return getControl(page, name, role).click();
 }
 
 export function tapTab(page: Page, title: string) {
-  return tap(page, new RegExp(`^${title}`), 'tab');
+  return tapControl(page, new RegExp(`^${title}`), 'tab');
 }
 
 export function fillField(page: Page, label: string, text: string) {
@@ -56,7 +60,7 @@ export async function pickFiles(
 ) {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    tap(page, buttonName),
+    tapControl(page, buttonName),
   ]);
   await chooser.setFiles(files);
 }

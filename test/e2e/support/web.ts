@@ -8,7 +8,7 @@ import {
 import type { AccountSeed } from '@dev/sync/DevApi';
 
 import { API_URL } from './addresses';
-import { fillField, getControl, tap } from './phone';
+import { fillField, getControl, tapControl } from './phone';
 import { devApi } from './server';
 
 /**
@@ -41,11 +41,11 @@ export const test = base.extend<{ web: Page }>({
 /** Submits both steps of the sign-in form that the page shows. */
 export async function submitSignIn(page: Page, email: string) {
   await fillField(page, 'Email', email);
-  await tap(page, 'Send code');
+  await tapControl(page, 'Send code');
   const codeField = getControl(page, 'Code', 'textbox');
   await codeField.waitFor();
   await codeField.fill(await devApi.getSignInCode(email));
-  await tap(page, 'Sign in');
+  await tapControl(page, 'Sign in');
 }
 
 export async function signInOnWeb(page: Page, email: string) {
@@ -100,8 +100,8 @@ export async function openThing(page: Page, name: string) {
 
 /** Changes one field of the Thing whose details are open. */
 export async function editThing(page: Page, label: string, text: string) {
-  await tap(page, 'Edit');
+  await tapControl(page, 'Edit');
   await fillField(page, label, text);
-  await tap(page, 'Save');
+  await tapControl(page, 'Save');
   await expect(getControl(page, 'Save')).toBeHidden();
 }

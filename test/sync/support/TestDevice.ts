@@ -89,7 +89,7 @@ export class TestDevice {
   }
 
   get thingNames() {
-    return this.inventory.catalog.getAll('name').map(thing => thing.name);
+    return this.inventory.catalog.getAllThings('name').map(thing => thing.name);
   }
 
   /** Opens the stored database and session, as a launch of the app does. */
@@ -162,7 +162,7 @@ export class TestDevice {
     return this.runOnline(async () => {
       const result = await signInByCode(this.client, this.server, email);
       if (result.status === 'otherOwner') {
-        await result.resolve(choice);
+        await result.resolveOwnership(choice);
       }
     });
   }

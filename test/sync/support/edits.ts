@@ -22,9 +22,9 @@ export function editRecord<Name extends 'things' | 'entries'>(
   id: string,
   update: RecordUpdate<Name>,
 ) {
-  return inventory.write(async transaction => {
+  return inventory.runTransaction(async transaction => {
     const record = await selectRecord(inventory.database, collection, id);
-    return transaction.update(collection, record as never, update);
+    return transaction.updateRecord(collection, record as never, update);
   });
 }
 

@@ -3,7 +3,7 @@ import type { AxiosResponse } from 'axios';
 import { createNetworkError, type Interceptor } from './TestDevice';
 
 /** Applies `interceptor` to the first request to `url`, after skipping `skipCount` of them. */
-export function interceptOnce(
+export function interceptNextRequest(
   url: string,
   interceptor: Interceptor,
   skipCount = 0,

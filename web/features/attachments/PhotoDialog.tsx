@@ -24,12 +24,12 @@ export function PhotoDialog({
 }: PhotoDialogProps): ReactElement {
   const [index, setIndex] = useState(initialIndex);
   const photo = photos[index] as Attachment;
-  const { uri, status, retry } = useAttachmentUri(photo, 'original');
-  const step = (offset: number): void =>
+  const { uri, status, retryDownload } = useAttachmentUri(photo, 'original');
+  const moveIndex = (offset: number): void =>
     setIndex((index + offset + photos.length) % photos.length);
   useWindowEvent('keydown', ({ key }) => {
     if (key === 'ArrowLeft' || key === 'ArrowRight') {
-      step(key === 'ArrowLeft' ? -1 : 1);
+      moveIndex(key === 'ArrowLeft' ? -1 : 1);
     }
   });
 
@@ -45,7 +45,7 @@ export function PhotoDialog({
               <Button
                 icon={mdiChevronLeft}
                 aria-label="Previous photo"
-                onPress={() => step(-1)}
+                onPress={() => moveIndex(-1)}
               />
               <span role="status">
                 {index + 1} of {photos.length}
@@ -53,7 +53,7 @@ export function PhotoDialog({
               <Button
                 icon={mdiChevronRight}
                 aria-label="Next photo"
-                onPress={() => step(1)}
+                onPress={() => moveIndex(1)}
               />
             </div>
           )}
@@ -72,7 +72,7 @@ export function PhotoDialog({
         <Banner
           tone="warning"
           actions={
-            <Button variant="link" onPress={retry}>
+            <Button variant="link" onPress={retryDownload}>
               Try again
             </Button>
           }

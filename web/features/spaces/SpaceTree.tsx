@@ -44,7 +44,7 @@ export function SpaceTree(): ReactElement {
       return [];
     }
     const branchCount = catalog
-      .getAll('updated')
+      .getAllThings('updated')
       .filter(({ kind }) => kind !== 'item').length;
     const isExpanded = ({ thing }: TreeRow): boolean =>
       expansionById[thing.id] ?? branchCount <= MAX_EXPANDED_ROW_COUNT;

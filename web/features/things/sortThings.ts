@@ -14,7 +14,7 @@ function createPathRanker(catalog: Catalog, locale: string): GetSortKey {
   const { compare } = new Intl.Collator(locale, { numeric: true });
   const formatPath = memoize((id: string | null) => catalog.formatPath(id));
   const parentIds = [
-    ...new Set(catalog.getAll('name').map(thing => thing.parentId)),
+    ...new Set(catalog.getAllThings('name').map(thing => thing.parentId)),
   ]
     .filter(id => formatPath(id) !== '')
     .sort((a, b) => compare(formatPath(a), formatPath(b)));
@@ -31,7 +31,7 @@ export function sortThings(
 ): readonly ThingSummary[] {
   if (column === 'name' || column === 'updated' || column === 'created') {
     const catalogOrder = column === 'name' ? 'ascending' : 'descending';
-    const things = catalog.getAll(column);
+    const things = catalog.getAllThings(column);
     return order === catalogOrder ? things : things.toReversed();
   }
   const getKey: GetSortKey =
@@ -44,7 +44,7 @@ export function sortThings(
           nextDue: (thing: ThingSummary) => thing.nextDue,
         }[column];
   const [blankThings, things] = partition(
-    catalog.getAll('name'),
+    catalog.getAllThings('name'),
     thing => getKey(thing) === null,
   );
   return [

@@ -29,14 +29,14 @@ export function ExportDialog(): ReactElement {
   const flow = useBackupExport(useArchiver());
   const contents = useBackupContents().data;
   const { result } = flow;
-  const start = (): Promise<void> => flow.start(saveBackup);
+  const exportAndSave = (): Promise<void> => flow.startExport(saveBackup);
 
   if (!result) {
     return (
       <TransferDialog
         title={TITLE}
         task={flow}
-        confirm={{ label: 'Export backup', onPress: start }}
+        confirm={{ label: 'Export backup', onPress: exportAndSave }}
       >
         <p>{BACKUP_MESSAGES.exportIntroduction}</p>
         <RowGroup
@@ -54,7 +54,9 @@ export function ExportDialog(): ReactElement {
       title={TITLE}
       task={flow}
       cancelLabel={isComplete ? 'Done' : 'Cancel'}
-      actions={!isComplete && <Button onPress={start}>Try again</Button>}
+      actions={
+        !isComplete && <Button onPress={exportAndSave}>Try again</Button>
+      }
       confirm={{
         label: isComplete ? 'Download again' : 'Download without them',
         onPress: () => saveBackup(result),

@@ -54,7 +54,11 @@ function ImportSteps({
         task={flow}
         cancelLabel={null}
         actions={
-          isUndone ? backButton : <Button onPress={flow.undo}>Undo</Button>
+          isUndone ? (
+            backButton
+          ) : (
+            <Button onPress={flow.undoImport}>Undo</Button>
+          )
         }
         confirm={{ label: 'Done', onPress: close }}
       >
@@ -75,7 +79,7 @@ function ImportSteps({
         actions={backButton}
         confirm={{
           label: preview.confirmLabel,
-          onPress: flow.confirm,
+          onPress: flow.confirmImport,
           isDisabled: preview.fittingDrafts.length === 0,
         }}
       >
@@ -103,7 +107,7 @@ function ImportSteps({
 export function ImportDialog(): ReactElement {
   const file = useCsvFile();
   if (file.table) {
-    return <ImportSteps table={file.table} onChangeFile={file.close} />;
+    return <ImportSteps table={file.table} onChangeFile={file.closeFile} />;
   }
   return (
     <TransferDialog title={TITLE} task={file}>
@@ -112,7 +116,7 @@ export function ImportDialog(): ReactElement {
         label="Choose a CSV file"
         icon={mdiFileDelimitedOutline}
         extensions={['.csv', '.tsv', '.txt']}
-        onChoose={file.open}
+        onChoose={file.openFile}
       />
       <RowGroup
         title="Works with"

@@ -7,7 +7,7 @@ import {
 import kebabCase from 'lodash/kebabCase';
 
 import {
-  describeUnchanged,
+  describeUnchangedRows,
   formatCellAddress,
   type ImportPreview,
   listImportCounts,
@@ -28,7 +28,7 @@ export function ImportPreviewLists({
 }: {
   preview: ImportPreview;
 }): ReactElement {
-  const unchangedMessage = describeUnchanged(preview);
+  const unchangedMessage = describeUnchangedRows(preview);
 
   function getDraftRowProps(draft: Draft): RowProps {
     return {

@@ -38,7 +38,7 @@ const TITLE = 'Restore a backup';
 const OUTCOME_ICONS: Record<RestoreOutcome, string> = {
   new: mdiPlus,
   updated: mdiUpdate,
-  revived: mdiDeleteRestore,
+  undeleted: mdiDeleteRestore,
   newerHere: mdiShieldCheckOutline,
   unchanged: mdiCheck,
 };
@@ -89,7 +89,7 @@ export function RestoreDialog(): ReactElement {
           label="Choose a backup"
           icon={mdiFolderZipOutline}
           extensions={['.zip']}
-          onChoose={flow.open}
+          onChoose={flow.openFile}
         />
         <p className={textStyles.caption}>{BACKUP_MESSAGES.merge}</p>
       </TransferDialog>
@@ -107,7 +107,7 @@ export function RestoreDialog(): ReactElement {
         canRestore
           ? {
               label: 'Restore',
-              onPress: flow.restore,
+              onPress: flow.startRestore,
               isDisabled: limitMessage !== null,
             }
           : undefined

@@ -11,7 +11,8 @@ import styles from './Transfer.module.css';
 
 interface TransferDialogProps extends ComponentProps<typeof Dialog> {
   /** While it runs, its progress replaces the content. */
-  task: Pick<Task, 'progress' | 'errorMessage'> & Partial<Pick<Task, 'cancel'>>;
+  task: Pick<Task, 'progress' | 'errorMessage'> &
+    Partial<Pick<Task, 'cancelTask'>>;
 }
 
 /** The dialog around each step of an export, a restore or an import. */
@@ -20,7 +21,7 @@ export function TransferDialog({
   children,
   ...props
 }: TransferDialogProps): ReactElement {
-  const { progress, errorMessage, cancel } = task;
+  const { progress, errorMessage, cancelTask } = task;
   useUnloadWarning(progress !== null);
 
   if (progress) {
@@ -28,8 +29,8 @@ export function TransferDialog({
       <Dialog
         title={props.title}
         size="medium"
-        isLocked={!cancel}
-        cancelLabel={cancel ? 'Stop' : null}
+        isLocked={!cancelTask}
+        cancelLabel={cancelTask ? 'Stop' : null}
       >
         <div className={styles.progress}>
           <Meter

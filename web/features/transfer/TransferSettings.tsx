@@ -23,10 +23,10 @@ import { RestoreDialog } from './RestoreDialog';
 function ExportCsvRow(): ReactElement {
   const inventory = useInventory();
   const { thingCount } = useThingUsage();
-  const { run, progress, errorMessage } = useTask();
+  const { runTask, progress, errorMessage } = useTask();
 
   function saveCsv(): Promise<void> {
-    return run('Exporting your Things', async () => {
+    return runTask('Exporting your Things', async () => {
       const { uri, fileName } = await exportCsv(inventory);
       saveFile(uri, fileName);
     });

@@ -37,7 +37,7 @@ export function AccountProvider({ children }: PropsWithChildren): ReactElement {
     });
     const subscription = AppState.addEventListener('change', state => {
       if (state === 'active') {
-        void client.refresh();
+        void client.resumeSync();
       }
     });
     return () => {

@@ -7,7 +7,7 @@ import { formatCount } from '@data/values/formatCount';
 import type { Download } from '../hooks/useLocalDataCheck';
 
 export function DownloadProgress({
-  download: { completedCount, totalCount, cancel },
+  download: { completedCount, totalCount, cancelDownload },
 }: {
   download: Download;
 }): ReactElement {
@@ -23,7 +23,7 @@ export function DownloadProgress({
           max={totalCount}
         />
       </ListGroup.Row>
-      <ListGroup.ActionRow title="Cancel download" onPress={cancel} />
+      <ListGroup.ActionRow title="Cancel download" onPress={cancelDownload} />
     </ListGroup>
   );
 }

@@ -40,7 +40,7 @@ export function SignOutGroup({ email }: { email: string }): ReactElement {
         <ListGroup.Row
           title="Sign out"
           titleColor="danger"
-          onPress={signOut.run}
+          onPress={signOut.runAction}
         />
       </ListGroup>
     );
@@ -51,7 +51,11 @@ export function SignOutGroup({ email }: { email: string }): ReactElement {
         title={email}
         numberOfLines={1}
         trailing={
-          <TextLink label="Sign out" color="danger" onPress={signOut.run} />
+          <TextLink
+            label="Sign out"
+            color="danger"
+            onPress={signOut.runAction}
+          />
         }
       />
     </ListGroup>

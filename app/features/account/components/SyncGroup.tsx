@@ -48,7 +48,7 @@ export function SyncGroup(): ReactElement {
         title="Sync now"
         icon="sync"
         isLoading={syncNow.isRunning}
-        onPress={syncNow.run}
+        onPress={syncNow.runAction}
       />
     </ListGroup>
   );

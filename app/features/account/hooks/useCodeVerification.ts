@@ -50,17 +50,17 @@ export function useCodeVerification(
     const result = await client.verifyCode(email, code);
     if (result.status === 'otherOwner') {
       const choice = await askAboutOtherOwner(result.ownerEmail);
-      await result.resolve(choice);
+      await result.resolveOwnership(choice);
       if (choice === 'cancel') {
         return onCancelled();
       }
     }
-    haptics.play('success');
+    haptics.playFeedback('success');
     onSignedIn();
   }
 
   function showError(error: unknown): void {
-    haptics.play('error');
+    haptics.playFeedback('error');
     setFeedback({ message: getErrorMessage(error), isError: true });
     if (error instanceof SignInError && error.reason !== 'offline') {
       onCodeRejected();

@@ -10,7 +10,7 @@ import { formatBytes, formatCount } from '@data/values/formatCount';
 export interface Download {
   completedCount: number;
   totalCount: number;
-  cancel(): void;
+  cancelDownload(): void;
 }
 
 interface LocalDataCheck {
@@ -33,11 +33,11 @@ export function useLocalDataCheck(): LocalDataCheck {
   /** Returns false when the user cancels. */
   async function downloadFiles(): Promise<boolean> {
     const controller = new AbortController();
-    const cancel = (): void => controller.abort();
+    const cancelDownload = (): void => controller.abort();
     try {
       await client.downloadCloudOnlyFiles({
         signal: controller.signal,
-        onProgress: progress => setDownload({ ...progress, cancel }),
+        onProgress: progress => setDownload({ ...progress, cancelDownload }),
       });
     } finally {
       setDownload(null);

@@ -17,7 +17,7 @@ export function useSyncRefreshControl():
   return (
     <RefreshControl
       refreshing={syncNow.isRunning}
-      onRefresh={() => syncNow.run()}
+      onRefresh={() => syncNow.runAction()}
       tintColor={colors.accent}
       colors={[colors.accent]}
       progressBackgroundColor={colors.surface}

@@ -32,7 +32,7 @@ export function DeleteAccountScreen({
   const deleteAccount = useAction(async () => {
     if (keepsData) {
       // The kept copy must include what other devices added.
-      await client.refresh();
+      await client.resumeSync();
       if (!(await confirmKeep())) {
         return;
       }
@@ -87,7 +87,7 @@ export function DeleteAccountScreen({
           variant="danger"
           label="Delete account"
           isLoading={deleteAccount.isRunning}
-          onPress={deleteAccount.run}
+          onPress={deleteAccount.runAction}
         />
       )}
     </ModalScreen>

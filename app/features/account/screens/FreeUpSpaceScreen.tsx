@@ -46,7 +46,7 @@ export function FreeUpSpaceScreen(): ReactElement {
           <ListGroup.ActionRow
             isDestructive
             title="Empty Recently deleted"
-            onPress={emptyRecentlyDeleted.run}
+            onPress={emptyRecentlyDeleted.runAction}
           />
         </ListGroup>
       )}
@@ -64,7 +64,7 @@ export function FreeUpSpaceScreen(): ReactElement {
                 icon="trash-can-outline"
                 color="textSecondary"
                 label={`Delete ${file.fileName}`}
-                onPress={() => deleteFile.run(file)}
+                onPress={() => deleteFile.runAction(file)}
               />
             }
           />

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { press, renderApp } from '@test/support/renderApp';
+import { pressControl, renderApp } from '@test/support/renderApp';
 
 async function submitEmail(email) {
   await renderApp({ route: ['SignIn'] });
   fireEvent.changeText(await screen.findByLabelText('Email'), email);
-  await press('Send code');
+  await pressControl('Send code');
 }
 
 test('an invalid address is reported beside its field', async () => {

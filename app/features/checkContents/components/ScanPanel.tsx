@@ -36,8 +36,8 @@ function describeOutcome(
         tone: 'accent',
         message: `“${name}” belongs in ${catalog.formatPath(parentId)}.`,
       };
-    case 'stray':
-      // StrayGroup shows it, with its Move button.
+    case 'mislocated':
+      // MislocatedGroup shows it, with its Move button.
       return null;
     case 'unfit':
       return {
@@ -62,7 +62,7 @@ export function ScanPanel({ parentId, onFound }: ScanPanelProps): ReactElement {
   function handleThing(thingId: string): void {
     const outcome = classifyScan(inventory.catalog, parentId, thingId);
     setNotice(describeOutcome(inventory.catalog, outcome));
-    if (outcome.status === 'child' || outcome.status === 'stray') {
+    if (outcome.status === 'child' || outcome.status === 'mislocated') {
       onFound(thingId);
     }
   }

@@ -11,14 +11,14 @@ export interface ContentsCheck {
   children: ThingSummary[];
   missing: ThingSummary[];
   /** Scanned Things that are recorded elsewhere. */
-  strays: ThingSummary[];
+  mislocatedThings: ThingSummary[];
   hasProgress: boolean;
   isFound(id: string): boolean;
   toggleFound(id: string): void;
   markFound(id: string): void;
 }
 
-/** Remembers which Things were seen. A stray that moves in is then a found child. */
+/** Remembers which Things were seen. A mislocated Thing that is moved here is then a found child. */
 export function useContentsCheck(parentId: string): ContentsCheck {
   const catalog = useCatalog();
   const children = useChildren(parentId);
@@ -28,9 +28,9 @@ export function useContentsCheck(parentId: string): ContentsCheck {
   return {
     children,
     missing: children.filter(({ id }) => !foundIdSet.has(id)),
-    strays: foundIds.flatMap(id => {
+    mislocatedThings: foundIds.flatMap(id => {
       const outcome = classifyScan(catalog, parentId, id);
-      return outcome.status === 'stray' ? outcome.thing : [];
+      return outcome.status === 'mislocated' ? outcome.thing : [];
     }),
     hasProgress: foundIds.length > 0,
     isFound: id => foundIdSet.has(id),

@@ -45,5 +45,5 @@ export function useFinishCheck({
     }
     allowRemoval();
     navigation.goBack();
-  }).run;
+  }).runAction;
 }

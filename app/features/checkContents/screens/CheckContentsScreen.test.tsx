@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createThingUrl } from '@data/tags/thingLinks';
 import { createGarage } from '@test/support/garage';
-import { press, renderApp } from '@test/support/renderApp';
+import { pressControl, renderApp } from '@test/support/renderApp';
 
 async function checkContents(name: 'garage' | 'box') {
   const fixture = await createGarage();
@@ -12,8 +12,8 @@ async function checkContents(name: 'garage' | 'box') {
   });
 
   async function scanLabel(thing: { id: string }) {
-    await press('Scan tags or labels');
-    await press('QR label', 'radio');
+    await pressControl('Scan tags or labels');
+    await pressControl('QR label', 'radio');
     await screen.findByText('Point the camera at a label.');
     await act(async () =>
       services.camera.showCode(createThingUrl(thing.id, null)),
@@ -25,9 +25,9 @@ async function checkContents(name: 'garage' | 'box') {
 
 test('the Missing list leaves out a ticked Thing', async () => {
   await checkContents('garage');
-  await press('Bike', 'checkbox');
+  await pressControl('Bike', 'checkbox');
 
-  await press('Missing (1)', 'radio');
+  await pressControl('Missing (1)', 'radio');
 
   expect(screen.getAllByRole('checkbox', { name: /^(Bike|Box A)/ })).toEqual([
     screen.getByRole('checkbox', { name: /^Box A/ }),
@@ -42,18 +42,18 @@ test('a scanned label ticks its Thing', async () => {
   expect(screen.getByRole('checkbox', { name: 'Bike' })).toBeChecked();
 });
 
-test('a scanned stray moves in with one tap', async () => {
+test('a scanned, mislocated Thing is moved here with one tap', async () => {
   const { bike, scanLabel, getPath } = await checkContents('box');
   await scanLabel(bike);
 
-  await press('Move Bike here');
+  await pressControl('Move Bike here');
 
   await waitFor(() =>
     expect(getPath(bike)).toBe('House › Garage › Box A › Bike'),
   );
 });
 
-test('a Thing from a nested container is not a stray', async () => {
+test('a Thing from a nested container is not mislocated', async () => {
   const { drill, scanLabel } = await checkContents('garage');
 
   await scanLabel(drill);
@@ -66,16 +66,16 @@ test('a Thing from a nested container is not a stray', async () => {
 test('Done asks before finishing with Things missing', async () => {
   await checkContents('garage');
 
-  await press('Done');
+  await pressControl('Done');
 
   expect(await screen.findByText('2 Things are missing')).toBeOnTheScreen();
 });
 
 test('Done closes at once when everything is found', async () => {
   const { navigation } = await checkContents('box');
-  await press('Drill', 'checkbox');
+  await pressControl('Drill', 'checkbox');
 
-  await press('Done');
+  await pressControl('Done');
 
   await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('Home'));
 });

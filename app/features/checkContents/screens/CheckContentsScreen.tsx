@@ -13,8 +13,8 @@ import { SPACING } from '@data/design/tokens';
 import { useCatalog } from '@data/hooks/useInventory';
 
 import { CheckProgress } from '../components/CheckProgress';
+import { MislocatedGroup } from '../components/MislocatedGroup';
 import { ScanPanel } from '../components/ScanPanel';
-import { StrayGroup } from '../components/StrayGroup';
 import { useContentsCheck } from '../hooks/useContentsCheck';
 import { useFinishCheck } from '../hooks/useFinishCheck';
 
@@ -66,7 +66,10 @@ export function CheckContentsScreen({
           <View style={styles.header}>
             <CheckProgress parent={parent} check={check} />
             <ScanPanel parentId={thingId} onFound={check.markFound} />
-            <StrayGroup parent={parent} strays={check.strays} />
+            <MislocatedGroup
+              parent={parent}
+              mislocatedThings={check.mislocatedThings}
+            />
             <SegmentedControl<Scope>
               label="Show"
               segments={[

@@ -13,7 +13,7 @@ export function CreatePdfButton({
       label="Create PDF"
       icon="file-document-outline"
       isLoading={action.isRunning}
-      onPress={action.run}
+      onPress={action.runAction}
     />
   );
 }

@@ -23,7 +23,7 @@ export function useCreatePdf(
     if (navigation.isFocused()) {
       navigation.navigate('DocumentPreview', { uri, fileName });
     } else {
-      await files.removeTemporary(uri);
+      await files.removeTemporaryFile(uri);
     }
   }, 'Couldn’t create the PDF');
 }

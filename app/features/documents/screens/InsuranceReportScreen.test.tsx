@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { addAttachments } from '@data/attachments/attachmentRepository';
 import { getThumbnailName } from '@data/records/attachment';
 import { getPageTexts } from '@test/support/documents';
-import { typeInto } from '@test/support/editor';
-import { press, renderApp } from '@test/support/renderApp';
+import { typeText } from '@test/support/editor';
+import { pressControl, renderApp } from '@test/support/renderApp';
 import {
   addThing,
   createPhotoDraft,
@@ -25,12 +25,12 @@ async function openReport() {
 
 test('a missing value can be entered from the report', async () => {
   await openReport();
-  await press('No value, 1 Thing');
-  await press(/^Vase/);
-  await typeInto('Value', '50');
+  await pressControl('No value, 1 Thing');
+  await pressControl(/^Vase/);
+  await typeText('Value', '50');
 
-  await press('Save');
-  await press('Close');
+  await pressControl('Save');
+  await pressControl('Close');
 
   expect(await screen.findByText('$1,450')).toBeOnTheScreen();
   expect(screen.getByText('Every Thing has a value')).toBeOnTheScreen();
@@ -38,9 +38,9 @@ test('a missing value can be entered from the report', async () => {
 
 test('the policyholder goes on the cover', async () => {
   const { services } = await openReport();
-  await typeInto('Policyholder', 'Sam Rivera');
+  await typeText('Policyholder', 'Sam Rivera');
 
-  await press('Create PDF');
+  await pressControl('Create PDF');
 
   await screen.findByRole('button', { name: 'Share' });
   expect(getPageTexts(services.pdfPrinter.documents[0]!)[0]).toContain(
@@ -50,12 +50,12 @@ test('the policyholder goes on the cover', async () => {
 
 test('a photo that cannot be loaded asks before the report goes without it', async () => {
   const { inventory, services, photo } = await openReport();
-  await inventory.files.remove(getThumbnailName(photo));
-  await press('Create PDF');
+  await inventory.files.removeFile(getThumbnailName(photo));
+  await pressControl('Create PDF');
   await screen.findByText('1 photo couldn’t be loaded');
   expect(services.pdfPrinter.documents).toEqual([]);
 
-  await press('Continue without');
+  await pressControl('Continue without');
 
   expect(
     await screen.findByRole('button', { name: 'Share' }),

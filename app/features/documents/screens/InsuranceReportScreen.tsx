@@ -29,7 +29,7 @@ export function InsuranceReportScreen({
     scope,
     report,
     progress,
-    build,
+    buildDocument,
   } = useReportForm(route.params ?? {});
   const hasItems = Boolean(report.data?.items.length);
 
@@ -44,7 +44,7 @@ export function InsuranceReportScreen({
   }
 
   const createPdf = useCreatePdf(async () => {
-    const result = await build();
+    const result = await buildDocument();
     const count = result?.unavailablePhotoCount ?? 0;
     return result && (count === 0 || (await confirmWithoutPhotos(count)))
       ? result.document

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { StorageFullError } from '@data/errors';
 import { getPageTexts } from '@test/support/documents';
-import { typeInto } from '@test/support/editor';
-import { press, renderApp } from '@test/support/renderApp';
+import { typeText } from '@test/support/editor';
+import { pressControl, renderApp } from '@test/support/renderApp';
 import { addThing, createTestInventory } from '@test/support/testInventory';
 
 async function openLabels() {
@@ -16,8 +16,8 @@ async function openLabels() {
 test('without a selection, the containers get labels, and the PDF can be shared', async () => {
   const { services } = await openLabels();
 
-  await press('Create PDF');
-  await press('Share');
+  await pressControl('Create PDF');
+  await pressControl('Share');
 
   expect(services.pdfPrinter.documents.map(getPageTexts)).toEqual([['Box']]);
   expect(services.sharing.sharedFiles).toMatchObject([
@@ -27,9 +27,9 @@ test('without a selection, the containers get labels, and the PDF can be shared'
 
 test('a start position beyond the sheet is refused', async () => {
   const { services } = await openLabels();
-  await typeInto('Start at label', '31');
+  await typeText('Start at label', '31');
 
-  await press('Create PDF');
+  await pressControl('Create PDF');
 
   expect(screen.getByText('Enter a number from 1 to 30')).toBeOnTheScreen();
   expect(services.pdfPrinter.documents).toEqual([]);
@@ -41,7 +41,7 @@ test('a failure to print is shown', async () => {
     .spyOn(services.pdfPrinter, 'createPdf')
     .mockRejectedValue(new StorageFullError());
 
-  await press('Create PDF');
+  await pressControl('Create PDF');
 
   expect(await screen.findByText(/out of storage/)).toBeOnTheScreen();
 });

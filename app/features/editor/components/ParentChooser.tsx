@@ -63,7 +63,7 @@ export function ParentChooser({
     // Reads the inventory's catalog, because a parent that was just created is not in `catalog`.
     const isRejected =
       findMoveProblem(inventory.catalog, movedThings, parentId) !== null;
-    haptics.play(isRejected ? 'error' : 'selection');
+    haptics.playFeedback(isRejected ? 'error' : 'selection');
     setRejectedId(isRejected ? parentId : null);
     if (!isRejected) {
       setSelectedId(parentId);
@@ -76,7 +76,7 @@ export function ParentChooser({
       isScrollable={false}
       confirm={{
         label: 'Done',
-        onPress: done.run,
+        onPress: done.runAction,
         isLoading: done.isRunning,
         isDisabled: selectedId === undefined,
       }}

@@ -12,9 +12,9 @@ import { DetailsSection } from './DetailsSection';
 import { KindField } from './KindField';
 import { NameSection } from './NameSection';
 import { OverviewSection } from './OverviewSection';
-import { PlaceSection } from './PlaceSection';
 import { PurchaseSection } from './PurchaseSection';
 import { ThingLimitBanner } from './ThingLimitBanner';
+import { ThingLocationSection } from './ThingLocationSection';
 
 interface ThingFormProps {
   title: string;
@@ -48,12 +48,14 @@ export function ThingForm({
       scrollRef={scrollView}
       confirm={{
         label: 'Save',
-        onPress: save.run,
+        onPress: save.runAction,
         isLoading: save.isRunning,
         isDisabled: attachments.pendingCount > 0,
       }}
     >
-      {limitError && <ThingLimitBanner error={limitError} onRetry={save.run} />}
+      {limitError && (
+        <ThingLimitBanner error={limitError} onRetry={save.runAction} />
+      )}
       <PhotoStrip
         attachments={attachments}
         otherPhotoCount={draft.stored?.entryPhotoCount ?? 0}
@@ -63,7 +65,7 @@ export function ThingForm({
       <NameSection control={control} autoFocus={!draft.stored} />
       <KindField control={control} />
       <OverviewSection control={control} thingId={thingId} />
-      <PlaceSection control={control} />
+      <ThingLocationSection control={control} />
       <PurchaseSection control={control} />
       <DetailsSection control={control} />
     </ModalScreen>

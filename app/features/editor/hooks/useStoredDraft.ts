@@ -13,6 +13,6 @@ export function useStoredDraft(
   return useInventoryQuery({
     key: ['thingDraft', route.key, thingId, isDuplicate],
     tableNames: [],
-    read: database => readThingDraft(database, thingId, isDuplicate),
+    readData: database => readThingDraft(database, thingId, isDuplicate),
   });
 }

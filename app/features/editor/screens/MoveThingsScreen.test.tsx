@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { typeInto } from '@test/support/editor';
+import { typeText } from '@test/support/editor';
 import { createGarage } from '@test/support/garage';
-import { press, renderApp } from '@test/support/renderApp';
+import { pressControl, renderApp } from '@test/support/renderApp';
 
 type Garage = Awaited<ReturnType<typeof createGarage>>;
 
@@ -20,9 +20,9 @@ async function openMove(
 
 test('moves several Things to the chosen parent', async () => {
   const { bike, drill, getPath } = await openMove('bike', 'drill');
-  await press(/^House,/, 'radio');
+  await pressControl(/^House,/, 'radio');
 
-  await press('Done');
+  await pressControl('Done');
 
   expect(await screen.findByText('Moved 2 Things to House')).toBeOnTheScreen();
   expect([bike, drill].map(getPath)).toEqual(['House › Bike', 'House › Drill']);
@@ -30,10 +30,10 @@ test('moves several Things to the chosen parent', async () => {
 
 test('Undo puts a Thing back', async () => {
   const { bike, getPath } = await openMove('bike');
-  await press(/^Top level/, 'radio');
-  await press('Done');
+  await pressControl(/^Top level/, 'radio');
+  await pressControl('Done');
 
-  await press('Undo');
+  await pressControl('Undo');
 
   await waitFor(() => expect(getPath(bike)).toBe('House › Garage › Bike'));
 });
@@ -41,7 +41,7 @@ test('Undo puts a Thing back', async () => {
 test("refuses a Thing's own container, and keeps the selection", async () => {
   await openMove('garage');
 
-  await press(/^Box A,/, 'radio');
+  await pressControl(/^Box A,/, 'radio');
 
   expect(screen.getByText("Can't put a Thing inside itself")).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: /^House,/ })).toBeChecked();
@@ -56,7 +56,7 @@ test('needs a choice when the Things have different parents', async () => {
 test('search leaves the matching parents', async () => {
   await openMove('bike');
 
-  await typeInto('Search spaces and containers', 'BOX');
+  await typeText('Search spaces and containers', 'BOX');
 
   expect(screen.getByRole('radio', { name: /^Box A,/ })).toBeOnTheScreen();
   expect(screen.queryByRole('radio', { name: /^Garage,/ })).toBeNull();
@@ -64,10 +64,10 @@ test('search leaves the matching parents', async () => {
 
 test('a new space becomes the selection', async () => {
   await openMove('bike');
-  await press('New space');
-  await typeInto('Name', 'Shed');
+  await pressControl('New space');
+  await typeText('Name', 'Shed');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(
     await screen.findByRole('radio', { name: /^Shed,/, checked: true }),

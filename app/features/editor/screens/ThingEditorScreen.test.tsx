@@ -5,11 +5,11 @@ import { saveThing } from '@data/things/saveThing';
 import {
   createInventoryOfSize,
   readThing,
-  typeInto,
+  typeText,
   waitForThing,
 } from '@test/support/editor';
 import { createGarage } from '@test/support/garage';
-import { press, renderApp } from '@test/support/renderApp';
+import { pressControl, renderApp } from '@test/support/renderApp';
 import {
   addThing,
   createTestInventory,
@@ -19,20 +19,20 @@ import {
 describe('a new Thing', () => {
   test('is saved with what was entered', async () => {
     const { inventory } = await renderApp({ route: ['ThingEditor'] });
-    await typeInto('Name', 'Crate');
-    await press('Container', 'radio');
-    await press('Purple', 'radio');
-    await typeInto('Description', 'Pine');
-    await typeInto('Notes', 'Keep dry');
-    await typeInto('Place name', 'Top shelf');
-    await typeInto('Value', '7,45');
-    await typeInto('Quantity', '6');
-    await typeInto('Serial', 'C-1');
-    await press('Add a detail');
-    await typeInto('Detail 1 label', 'Size');
-    await typeInto('Detail 1 value', 'Large');
+    await typeText('Name', 'Crate');
+    await pressControl('Container', 'radio');
+    await pressControl('Purple', 'radio');
+    await typeText('Description', 'Pine');
+    await typeText('Notes', 'Keep dry');
+    await typeText('Place name', 'Top shelf');
+    await typeText('Value', '7,45');
+    await typeText('Quantity', '6');
+    await typeText('Serial', 'C-1');
+    await pressControl('Add a detail');
+    await typeText('Detail 1 label', 'Size');
+    await typeText('Detail 1 value', 'Large');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(await waitForThing(inventory, 'Crate')).toMatchObject({
       kind: 'container',
@@ -49,12 +49,12 @@ describe('a new Thing', () => {
 
   test('takes the icon chosen in the picker', async () => {
     const { inventory } = await renderApp({ route: ['ThingEditor'] });
-    await typeInto('Name', 'Drill');
-    await press('Choose icon');
-    await typeInto('Search icons', 'drill');
-    await press('Screwdriver', 'radio');
+    await typeText('Name', 'Drill');
+    await pressControl('Choose icon');
+    await typeText('Search icons', 'drill');
+    await pressControl('Screwdriver', 'radio');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect((await waitForThing(inventory, 'Drill')).icon).toBe('screwdriver');
   });
@@ -63,7 +63,7 @@ describe('a new Thing', () => {
     const { inventory, navigation } = await renderApp({
       route: ['ThingEditor'],
     });
-    await typeInto('Name', 'Drill');
+    await typeText('Name', 'Drill');
     const saveButton = screen.getByRole('button', { name: 'Save' });
 
     await act(async () => {
@@ -87,10 +87,10 @@ describe('a new Thing', () => {
     'with invalid %s %j shows an error and is not saved',
     async (label, text, message) => {
       const { inventory } = await renderApp({ route: ['ThingEditor'] });
-      await typeInto('Name', 'Drill');
-      await typeInto(label, text);
+      await typeText('Name', 'Drill');
+      await typeText(label, text);
 
-      await press('Save');
+      await pressControl('Save');
 
       expect(
         await screen.findByRole('alert', { name: message }),
@@ -104,12 +104,12 @@ describe('a new Thing', () => {
     jest
       .spyOn(inventory.database, 'executeBatch')
       .mockRejectedValue(new StorageFullError());
-    await typeInto('Name', 'Drill');
+    await typeText('Name', 'Drill');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(await screen.findByText(/out of storage/)).toBeOnTheScreen();
-    await press('OK');
+    await pressControl('OK');
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Drill');
   });
 });
@@ -121,7 +121,7 @@ describe('a stored Thing', () => {
       inventory,
       route: ['ThingEditor', { thingId: drill.id }],
     });
-    await typeInto('Name', 'Hammer drill');
+    await typeText('Name', 'Hammer drill');
     await act(() =>
       saveThing(inventory, {
         id: drill.id,
@@ -129,7 +129,7 @@ describe('a stored Thing', () => {
       }),
     );
 
-    await press('Save');
+    await pressControl('Save');
 
     expect((await waitForThing(inventory, 'Hammer drill')).notes).toBe(
       'From the web',
@@ -139,9 +139,9 @@ describe('a stored Thing', () => {
   test('cannot become an item while it has contents', async () => {
     const { inventory, box } = await createGarage();
     await renderApp({ inventory, route: ['ThingEditor', { thingId: box.id }] });
-    await press('Item', 'radio');
+    await pressControl('Item', 'radio');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(
       await screen.findByRole('alert', { name: /Move its contents out/ }),
@@ -160,7 +160,7 @@ describe('a stored Thing', () => {
       route: ['ThingEditor', { duplicateOfId: chair.id }],
     });
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(await waitForThing(inventory, 'Chair copy')).toMatchObject({
       notes: 'Oak',
@@ -174,7 +174,7 @@ describe('Cancel', () => {
   test('closes an unchanged editor at once', async () => {
     const { navigation } = await renderApp({ route: ['ThingEditor'] });
 
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(navigation.getCurrentRoute()?.name).toBe('Home');
   });
@@ -184,10 +184,10 @@ describe('Cancel', () => {
     ['Discard changes', 'Home'],
   ])('with changes, then "%s", shows %s', async (choice, routeName) => {
     const { navigation } = await renderApp({ route: ['ThingEditor'] });
-    await typeInto('Name', 'Drill');
-    await press('Cancel');
+    await typeText('Name', 'Drill');
+    await pressControl('Cancel');
 
-    await press(choice);
+    await pressControl(choice);
 
     expect(navigation.getCurrentRoute()?.name).toBe(routeName);
   });
@@ -199,8 +199,8 @@ describe('the 51st Thing', () => {
       inventory: await createInventoryOfSize(50),
       route: ['ThingEditor'],
     });
-    await typeInto('Name', 'Drill');
-    await press('Save');
+    await typeText('Name', 'Drill');
+    await pressControl('Save');
     await waitFor(() =>
       expect(app.navigation.getCurrentRoute()?.name).toBe('Plans'),
     );

@@ -34,7 +34,7 @@ export function FileDraftGroup({
         title="Attach PDF"
         icon="paperclip"
         isLoading={pickPdfs.isRunning}
-        onPress={pickPdfs.run}
+        onPress={pickPdfs.runAction}
       />
     </FormGroup>
   );

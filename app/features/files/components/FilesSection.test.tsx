@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { PDF_CONTENT } from '@test/support/maintenance';
-import { press, renderApp } from '@test/support/renderApp';
+import { pressControl, renderApp } from '@test/support/renderApp';
 import {
   addThing,
   createSourceFile,
@@ -20,7 +20,7 @@ async function addFilesOnDetail(contentsByName: Record<string, string>) {
       createSourceFile(inventory.files, name, content),
     ),
   );
-  await press('Add PDF');
+  await pressControl('Add PDF');
   return app;
 }
 
@@ -33,9 +33,9 @@ test('a file of the wrong type is refused by name, and the others are added', as
 
 test('a PDF opens, and is shared under its own name', async () => {
   const { services } = await addFilesOnDetail({ 'receipt.pdf': PDF_CONTENT });
-  await press(/^receipt\.pdf/);
+  await pressControl(/^receipt\.pdf/);
 
-  await press('Share');
+  await pressControl('Share');
 
   const { uri } = screen.getByTestId('pdf-view').props;
   expect(services.sharing.sharedFiles).toEqual([
@@ -45,7 +45,7 @@ test('a PDF opens, and is shared under its own name', async () => {
 
 test('a PDF that cannot be shown says what to do', async () => {
   await addFilesOnDetail({ 'receipt.pdf': PDF_CONTENT });
-  await press(/^receipt\.pdf/);
+  await pressControl(/^receipt\.pdf/);
   const view = await screen.findByTestId('pdf-view');
 
   await act(async () => view.props.onError(new Error('Password required')));
@@ -57,9 +57,9 @@ test('a PDF that cannot be shown says what to do', async () => {
 
 test('deleting a PDF removes its file', async () => {
   const { inventory } = await addFilesOnDetail({ 'receipt.pdf': PDF_CONTENT });
-  await press('Remove receipt.pdf');
+  await pressControl('Remove receipt.pdf');
 
-  await press('Delete');
+  await pressControl('Delete');
 
   await screen.findByText('No files yet');
   expect(await inventory.files.listNames()).toEqual([]);

@@ -49,14 +49,14 @@ export function FilesSection({ thingId }: { thingId: string }): ReactElement {
     <>
       <SectionHeader
         title="Files"
-        action={{ label: 'Add PDF', icon: 'plus', onPress: pickPdfs.run }}
+        action={{ label: 'Add PDF', icon: 'plus', onPress: pickPdfs.runAction }}
       />
       <ListGroup>
         {files.map(file => (
           <FileRow
             key={file.id}
             file={file}
-            onRemove={() => deleteFile.run(file)}
+            onRemove={() => deleteFile.runAction(file)}
           />
         ))}
         {!isPending && files.length === 0 && (
@@ -64,7 +64,7 @@ export function FilesSection({ thingId }: { thingId: string }): ReactElement {
             title="No files yet"
             subtitle="Keep the receipt or the manual here"
             leading={<IconTile icon="paperclip" color="accent" size={32} />}
-            onPress={pickPdfs.run}
+            onPress={pickPdfs.runAction}
           />
         )}
       </ListGroup>

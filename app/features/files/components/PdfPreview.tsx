@@ -32,7 +32,7 @@ export function PdfPreview({ uri, fileName }: PdfPreviewProps): ReactElement {
       cancelLabel="Close"
       confirm={{
         label: 'Share',
-        onPress: share.run,
+        onPress: share.runAction,
         isLoading: share.isRunning,
       }}
       isScrollable={hasFailed}

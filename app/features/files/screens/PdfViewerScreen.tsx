@@ -12,7 +12,7 @@ export function PdfViewerScreen({
   route,
 }: ScreenProps<'PdfViewer'>): ReactElement {
   const { file } = route.params;
-  const { uri, status, retry } = useAttachmentUri(file, 'original');
+  const { uri, status, retryDownload } = useAttachmentUri(file, 'original');
 
   if (uri) {
     return <PdfPreview uri={uri} fileName={file.fileName} />;
@@ -27,7 +27,7 @@ export function PdfViewerScreen({
           iconColor="gray"
           title="Not on this device"
           message="Holdall downloads this file when you’re online and signed in, once the device that added it has synced."
-          action={{ label: 'Try again', onPress: retry }}
+          action={{ label: 'Try again', onPress: retryDownload }}
         />
       )}
     </ModalScreen>

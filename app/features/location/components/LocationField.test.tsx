@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { press, renderApp } from '@test/support/renderApp';
+import { pressControl, renderApp } from '@test/support/renderApp';
 
 const GPS_BUTTON = 'Save current GPS position';
 const POSITION_TEXT = '47.6600, −122.3300 · ±8 m';
@@ -21,9 +21,9 @@ test('saves the coordinates when the address is unavailable', async () => {
   await openEditor();
   fireEvent.changeText(screen.getByLabelText('Name'), 'Canoe');
 
-  await press(GPS_BUTTON);
+  await pressControl(GPS_BUTTON);
   await screen.findByText(POSITION_TEXT);
-  await press('Save');
+  await pressControl('Save');
 
   await screen.findByRole('heading', { name: 'Location' });
   expect(screen.getByText(POSITION_TEXT)).toBeOnTheScreen();
@@ -31,9 +31,9 @@ test('saves the coordinates when the address is unavailable', async () => {
 
 test('clears the position', async () => {
   await openEditor();
-  await press(GPS_BUTTON);
+  await pressControl(GPS_BUTTON);
 
-  await press('Clear position');
+  await pressControl('Clear position');
 
   expect(screen.queryByText(POSITION_TEXT)).toBeNull();
 });
@@ -42,19 +42,19 @@ test('offers the system settings when access is denied', async () => {
   const { services } = await openEditor();
   services.geolocation.status = 'denied';
 
-  await press(GPS_BUTTON);
-  await press('Open Settings');
+  await pressControl(GPS_BUTTON);
+  await pressControl('Open Settings');
 
   expect(services.links.openedUrls).toEqual(['app-settings:']);
 });
 
 test('keeps the earlier position when a new fix fails', async () => {
   const { services } = await openEditor();
-  await press(GPS_BUTTON);
+  await pressControl(GPS_BUTTON);
   await screen.findByText(POSITION_TEXT);
   services.geolocation.status = 'failed';
 
-  await press(GPS_BUTTON);
+  await pressControl(GPS_BUTTON);
 
   await screen.findByText("Couldn't get a position.");
   expect(screen.getByText(POSITION_TEXT)).toBeOnTheScreen();

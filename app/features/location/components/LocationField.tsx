@@ -46,7 +46,9 @@ export function LocationField({
             isAlert
             tone="warning"
             message="Location access is off. Type a place name or enable it in Settings."
-            actions={[{ label: 'Open Settings', onPress: openSettings.run }]}
+            actions={[
+              { label: 'Open Settings', onPress: openSettings.runAction },
+            ]}
           />
         </View>
       )}

@@ -35,7 +35,7 @@ export function EntryForm({ title, draft }: EntryFormProps): ReactElement {
       title={title}
       confirm={{
         label: 'Save',
-        onPress: save.run,
+        onPress: save.runAction,
         isLoading: save.isRunning,
         isDisabled: attachments.pendingCount > 0,
       }}
@@ -84,7 +84,7 @@ export function EntryForm({ title, draft }: EntryFormProps): ReactElement {
           label="Delete entry"
           variant="danger"
           isDisabled={save.isRunning}
-          onPress={remove.run}
+          onPress={remove.runAction}
         />
       )}
     </ModalScreen>

@@ -5,7 +5,7 @@ import { Text } from '@app/components/Text';
 import { ThingPicture } from '@app/components/ThingPicture';
 import { SPACING } from '@data/design/tokens';
 import { useCatalog } from '@data/hooks/useInventory';
-import { describePlacement } from '@data/things/describeThing';
+import { formatThingSubtitle } from '@data/things/describeThing';
 
 /** Names the Thing that an entry belongs to. */
 export function EntryThingHeader({
@@ -26,7 +26,7 @@ export function EntryThingHeader({
           {thing.name}
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          {describePlacement(catalog, thing)}
+          {formatThingSubtitle(catalog, thing)}
         </Text>
       </View>
     </View>

@@ -1,15 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createDueMower } from '@test/support/maintenance';
-import { press, renderApp } from '@test/support/renderApp';
+import { pressControl, renderApp } from '@test/support/renderApp';
 import { addEntry } from '@test/support/testInventory';
 
 test('the Overdue banner logs its job, and then goes away', async () => {
   const { inventory, thingId } = await createDueMower(-6);
   await renderApp({ inventory, route: ['ThingDetail', { thingId }] });
 
-  await press('Overdue · 6 days. Oil change');
-  await press('Save');
+  await pressControl('Overdue · 6 days. Oil change');
+  await pressControl('Save');
 
   await waitFor(() =>
     expect(screen.getAllByRole('button', { name: /^Oil change/ })).toHaveLength(
@@ -31,7 +31,7 @@ test('a long log starts with its newest five entries and shows the rest on reque
   await screen.findByText('Service 2002');
   expect(screen.queryByText('Service 2001')).toBeNull();
 
-  await press('Show older entries (1)');
+  await pressControl('Show older entries (1)');
 
   expect(screen.getByText('Service 2001')).toBeOnTheScreen();
 });

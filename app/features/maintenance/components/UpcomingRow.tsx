@@ -10,7 +10,7 @@ import { useTheme } from '@app/theme/useTheme';
 import { SPACING } from '@data/design/tokens';
 import {
   describeDueDate,
-  isImminent,
+  isDueSoon,
 } from '@data/maintenance/describeMaintenance';
 import type { ScheduleItem } from '@data/maintenance/schedule';
 import { formatShortDate } from '@data/values/calendarDate';
@@ -46,7 +46,7 @@ export function UpcomingRow({
 
   const due = (
     <View style={!isLargeText && styles.due}>
-      <Text variant="chip" color={isImminent(date, today) ? 'warning' : 'text'}>
+      <Text variant="chip" color={isDueSoon(date, today) ? 'warning' : 'text'}>
         {dateText}
       </Text>
       <Text variant="caption" color="textSecondary">

@@ -83,6 +83,6 @@ export function useEntryEditor(draft: EntryDraft): EntryEditor {
     form,
     attachments,
     remove,
-    save: { run: save.run, isRunning: save.isRunning || isClosing },
+    save: { runAction: save.runAction, isRunning: save.isRunning || isClosing },
   };
 }

@@ -4,13 +4,13 @@ import { listAttachments } from '@data/attachments/attachmentRepository';
 import { deleteEntry, listEntries } from '@data/maintenance/entryRepository';
 import { LIMITS } from '@data/records/limits';
 import { addToDate, getToday } from '@data/values/calendarDate';
-import { typeInto } from '@test/support/editor';
+import { typeText } from '@test/support/editor';
 import {
   createDueMower,
   getDateFromToday,
   PDF_CONTENT,
 } from '@test/support/maintenance';
-import { press, renderApp } from '@test/support/renderApp';
+import { pressControl, renderApp } from '@test/support/renderApp';
 import {
   addThing,
   createJpeg,
@@ -25,17 +25,17 @@ async function openNewEntry() {
     inventory,
     route: ['EntryEditor', { thingId }],
   });
-  await typeInto('Title', 'Oil change');
+  await typeText('Title', 'Oil change');
 
   async function attachPdf(fileName: string, content: Uint8Array | string) {
     app.services.documentPicker.selection = [
       await createSourceFile(inventory.files, fileName, content),
     ];
-    await press('Attach PDF');
+    await pressControl('Attach PDF');
   }
 
   async function saveEntry() {
-    await press('Save');
+    await pressControl('Save');
     await waitFor(() =>
       expect(app.navigation.getCurrentRoute()?.name).toBe('Home'),
     );
@@ -46,14 +46,14 @@ async function openNewEntry() {
 }
 
 async function chooseRepeat(label: string) {
-  await press(/^Repeat/);
-  await press(label, 'menuitem');
+  await pressControl(/^Repeat/);
+  await pressControl(label, 'menuitem');
 }
 
 test('an entry is saved with its fields and the date of today', async () => {
   const { saveEntry } = await openNewEntry();
-  await typeInto('Cost', '7,45');
-  await typeInto('Notes', '10W-30');
+  await typeText('Cost', '7,45');
+  await typeText('Notes', '10W-30');
 
   expect(await saveEntry()).toMatchObject({
     title: 'Oil change',
@@ -68,9 +68,9 @@ test.each([
   ['Cost', '-1', 'Must be 0 or more'],
 ])('the %s "%s" is refused beside its field', async (label, text, message) => {
   await openNewEntry();
-  await typeInto(label, text);
+  await typeText(label, text);
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
@@ -79,7 +79,7 @@ test('a repeat fills in the next due date', async () => {
   const { saveEntry } = await openNewEntry();
 
   await chooseRepeat('Monthly');
-  await typeInto('Number of months', '3');
+  await typeText('Number of months', '3');
 
   expect(await saveEntry()).toMatchObject({
     repeatInterval: { count: 3, unit: 'month' },
@@ -102,7 +102,7 @@ test('a photo and a PDF are saved with the entry', async () => {
   services.photoLibrary.selection = [
     await createSourceFile(inventory.files, 'blade.jpg', await createJpeg()),
   ];
-  await press('Library');
+  await pressControl('Library');
   await screen.findByRole('button', { name: 'Remove photo 1' });
   await attachPdf('invoice.pdf', PDF_CONTENT);
   await screen.findByText('invoice.pdf');
@@ -133,7 +133,7 @@ test.each([
 test('Cancel asks before it drops typed text', async () => {
   await openNewEntry();
 
-  await press('Cancel');
+  await pressControl('Cancel');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
@@ -143,10 +143,10 @@ test('editing the title keeps a due date that differs from the repeat', async ()
     repeatInterval: { count: 1, unit: 'year' },
   });
   await renderApp({ inventory, route: ['ThingDetail', { thingId }] });
-  await press(/^Oil change/);
-  await typeInto('Title', 'Oil and filter');
+  await pressControl(/^Oil change/);
+  await typeText('Title', 'Oil and filter');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(
     await screen.findByRole('button', { name: /^Oil and filter/ }),
@@ -159,10 +159,10 @@ test('editing the title keeps a due date that differs from the repeat', async ()
 test('a deleted entry leaves the log', async () => {
   const { inventory, thingId } = await createDueMower(5);
   await renderApp({ inventory, route: ['ThingDetail', { thingId }] });
-  await press(/^Oil change/);
+  await pressControl(/^Oil change/);
 
-  await press('Delete entry');
-  await press('Delete');
+  await pressControl('Delete entry');
+  await pressControl('Delete');
 
   expect(await screen.findByText('No entries yet')).toBeOnTheScreen();
 });

@@ -25,7 +25,7 @@ export function EntryEditorScreen({
   } = useInventoryQuery({
     key: ['entryDraft', route.key],
     tableNames: [],
-    read: database =>
+    readData: database =>
       readEntryDraft(database, route.params, { date: getToday(), currency }),
   });
   const title = route.params.entryId ? 'Edit entry' : 'New entry';

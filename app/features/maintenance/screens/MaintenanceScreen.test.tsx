@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createDueMower, getDateFromToday } from '@test/support/maintenance';
-import { press, pressTab, renderApp } from '@test/support/renderApp';
+import { pressControl, pressTab, renderApp } from '@test/support/renderApp';
 import {
   addEntry,
   addThing,
@@ -14,8 +14,8 @@ test('an empty schedule leads to a first entry', async () => {
   await renderApp({ inventory });
   await pressTab('Maintenance');
 
-  await press('Add entry');
-  await press(/^Mower/);
+  await pressControl('Add entry');
+  await pressControl(/^Mower/);
 
   expect(await screen.findByLabelText('Title')).toBeOnTheScreen();
 });
@@ -37,8 +37,8 @@ test('Log and Save record a repeated job and move its due date', async () => {
   await renderApp({ inventory });
   await pressTab('Maintenance');
 
-  await press('Log Oil change');
-  await press('Save');
+  await pressControl('Log Oil change');
+  await pressControl('Save');
 
   expect(await screen.findByText('1 upcoming')).toBeOnTheScreen();
   expect(inventory.catalog.getThing(thingId)?.nextDue).toBe(
@@ -56,8 +56,8 @@ test('an older overdue job with a different title stays overdue', async () => {
   await renderApp({ inventory });
   await pressTab('Maintenance');
 
-  await press('Log Oil change');
-  await press('Save');
+  await pressControl('Log Oil change');
+  await pressControl('Save');
 
   expect(await screen.findByText('1 overdue')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Log Sharpen' })).toBeOnTheScreen();
@@ -71,7 +71,7 @@ test('an ending warranty opens its Thing', async () => {
   const { navigation } = await renderApp({ inventory });
   await pressTab('Maintenance');
 
-  await press(/^Drill, Warranty ends/);
+  await pressControl(/^Drill, Warranty ends/);
 
   await waitFor(() =>
     expect(navigation.getCurrentRoute()?.params).toEqual({ thingId: drill.id }),

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, renderApp } from '@test/support/renderApp';
+import { pressControl, renderApp } from '@test/support/renderApp';
 
 const FIRST_LAUNCH = { preferences: { hasFinishedOnboarding: false } };
 
@@ -18,7 +18,7 @@ test.each([
 ])('"%s" finishes onboarding and opens %s', async (buttonName, routeName) => {
   const { navigation, store } = await renderApp(FIRST_LAUNCH);
 
-  await press(buttonName);
+  await pressControl(buttonName);
 
   expect(navigation.getCurrentRoute()?.name).toBe(routeName);
   expect(store.getState().preferences.hasFinishedOnboarding).toBe(true);

@@ -6,8 +6,8 @@ import {
   listAttachments,
 } from '@data/attachments/attachmentRepository';
 import { StorageFullError } from '@data/errors';
-import { typeInto, waitForThing } from '@test/support/editor';
-import { press, renderApp } from '@test/support/renderApp';
+import { typeText, waitForThing } from '@test/support/editor';
+import { pressControl, renderApp } from '@test/support/renderApp';
 import {
   addThing,
   createJpeg,
@@ -18,7 +18,7 @@ import {
 
 async function openEditor() {
   const app = await renderApp({ route: ['ThingEditor'] });
-  await typeInto('Name', 'Drill');
+  await typeText('Name', 'Drill');
 
   async function pickFromLibrary(...contents: (Uint8Array | string)[]) {
     app.services.photoLibrary.selection = await Promise.all(
@@ -26,7 +26,7 @@ async function openEditor() {
         createSourceFile(app.inventory.files, `${index + 1}.jpg`, content),
       ),
     );
-    await press('Library');
+    await pressControl('Library');
     await waitFor(() =>
       expect(screen.queryByLabelText('Adding photos')).toBeNull(),
     );
@@ -48,9 +48,9 @@ async function createPhotographedThing(photoCount: number) {
 test('the tapped photo becomes the cover', async () => {
   const { inventory, pickFromLibrary } = await openEditor();
   await pickFromLibrary(await createJpeg(), await createJpeg());
-  await press('Use photo 2 as the cover', 'radio');
+  await pressControl('Use photo 2 as the cover', 'radio');
 
-  await press('Save');
+  await pressControl('Save');
 
   const thing = await waitForThing(inventory, 'Drill');
   const photos = await listAttachments(inventory.database, thing.id);
@@ -60,22 +60,22 @@ test('the tapped photo becomes the cover', async () => {
 test('removing the cover clears the choice', async () => {
   const { inventory, pickFromLibrary } = await openEditor();
   await pickFromLibrary(await createJpeg(), await createJpeg());
-  await press('Use photo 2 as the cover', 'radio');
-  await press('Remove photo 2');
+  await pressControl('Use photo 2 as the cover', 'radio');
+  await pressControl('Remove photo 2');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect((await waitForThing(inventory, 'Drill')).coverPhotoId).toBeNull();
 });
 
 test('a photo from the camera is saved with its thumbnail', async () => {
   const { inventory } = await openEditor();
-  await press('Camera');
-  await press('Take photo');
-  await press('Use photo');
+  await pressControl('Camera');
+  await pressControl('Take photo');
+  await pressControl('Use photo');
   await screen.findByRole('button', { name: 'Remove photo 1' });
 
-  await press('Save');
+  await pressControl('Save');
 
   await waitForThing(inventory, 'Drill');
   expect(await inventory.files.listNames()).toHaveLength(2);
@@ -97,7 +97,7 @@ test('an unreadable image is reported, and the others are added', async () => {
 test('a full disk is reported, and the draft stays', async () => {
   const { inventory, pickFromLibrary } = await openEditor();
   jest
-    .spyOn(inventory.files, 'moveIn')
+    .spyOn(inventory.files, 'importFile')
     .mockRejectedValue(new StorageFullError());
 
   await pickFromLibrary(await createJpeg());
@@ -110,7 +110,7 @@ test('denied camera access says how to enable it', async () => {
   const { services } = await openEditor();
   services.camera.access = 'denied';
 
-  await press('Camera');
+  await pressControl('Camera');
 
   expect(await screen.findByText(/^Camera access is off/)).toBeOnTheScreen();
   expect(
@@ -122,8 +122,8 @@ test('the camera starts on the return from Settings with access', async () => {
   const addListener = jest.spyOn(AppState, 'addEventListener').mockClear();
   const { services } = await openEditor();
   services.camera.access = 'denied';
-  await press('Camera');
-  await press('Open Settings');
+  await pressControl('Camera');
+  await pressControl('Open Settings');
   services.camera.access = 'granted';
 
   await act(async () =>
@@ -136,9 +136,9 @@ test('the camera starts on the return from Settings with access', async () => {
 test('a cancelled editor leaves no files behind', async () => {
   const { inventory, pickFromLibrary } = await openEditor();
   await pickFromLibrary(await createJpeg());
-  await press('Cancel');
+  await pressControl('Cancel');
 
-  await press('Discard changes');
+  await pressControl('Discard changes');
 
   await waitFor(async () =>
     expect(await inventory.files.listNames()).toEqual([]),
@@ -148,10 +148,10 @@ test('a cancelled editor leaves no files behind', async () => {
 test('a cancelled removal keeps the stored photo', async () => {
   const { inventory, thingId } = await createPhotographedThing(1);
   await renderApp({ inventory, route: ['ThingEditor', { thingId }] });
-  await press('Remove photo 1');
-  await press('Cancel');
+  await pressControl('Remove photo 1');
+  await pressControl('Cancel');
 
-  await press('Discard changes');
+  await pressControl('Discard changes');
 
   expect(await listAttachments(inventory.database, thingId)).toHaveLength(1);
   expect(await inventory.files.listNames()).toHaveLength(2);
@@ -161,7 +161,7 @@ test('a 31st photo is refused', async () => {
   const { inventory, thingId } = await createPhotographedThing(30);
   await renderApp({ inventory, route: ['ThingEditor', { thingId }] });
 
-  await press('Library');
+  await pressControl('Library');
 
   expect(
     await screen.findByText(/^A Thing holds up to 30 photos/),
@@ -176,7 +176,7 @@ test('a duplicate gets its own copy of a photo', async () => {
   });
   await screen.findByRole('button', { name: 'Remove photo 1' });
 
-  await press('Save');
+  await pressControl('Save');
 
   const copy = await waitForThing(inventory, 'Drill copy');
   expect(await listAttachments(inventory.database, copy.id)).toHaveLength(1);

@@ -104,13 +104,13 @@ export function PhotoStrip({
           icon="camera-outline"
           label="Camera"
           isWide={isEmpty}
-          onPress={() => addPhotos.run('camera')}
+          onPress={() => addPhotos.runAction('camera')}
         />
         <AddTile
           icon="image-outline"
           label="Library"
           isWide={isEmpty}
-          onPress={() => addPhotos.run('library')}
+          onPress={() => addPhotos.runAction('library')}
         />
       </View>
       {hasCoverChoice && (

@@ -41,7 +41,7 @@ export function Viewfinder({
 
   const capture = useAction(async () => {
     if (camera.current) {
-      haptics.play('selection');
+      haptics.playFeedback('selection');
       await onCapture(camera.current.takePhoto());
     }
   }, 'Couldn’t take the photo');
@@ -80,7 +80,7 @@ export function Viewfinder({
             <Touchable
               aria-label="Take photo"
               disabled={capture.isRunning}
-              onPress={() => capture.run()}
+              onPress={() => capture.runAction()}
               style={styles.shutter}
             >
               <View

@@ -38,5 +38,5 @@ export function useCameraAccess(): CameraAccessState {
     return links.openAppSettings();
   });
 
-  return { access, openSettings: openSettings.run };
+  return { access, openSettings: openSettings.runAction };
 }

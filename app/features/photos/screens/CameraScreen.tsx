@@ -31,7 +31,7 @@ export function CameraScreen({
   useEffect(
     () => () =>
       unreturnedPhotos.current.forEach(photo =>
-        files.removeTemporary(photo.uri),
+        files.removeTemporaryFile(photo.uri),
       ),
     [files],
   );

@@ -13,8 +13,11 @@ export function LegalLinks(): ReactElement {
   );
   return (
     <View style={styles.links}>
-      <TextLink label="Terms" onPress={() => openPage.run('/terms')} />
-      <TextLink label="Privacy" onPress={() => openPage.run('/privacy')} />
+      <TextLink label="Terms" onPress={() => openPage.runAction('/terms')} />
+      <TextLink
+        label="Privacy"
+        onPress={() => openPage.runAction('/privacy')}
+      />
     </View>
   );
 }

@@ -22,7 +22,7 @@ export function PlusOffer(): ReactElement {
   const { billing } = useServices();
   const { account } = useSession();
   const openForResult = useOpenForResult();
-  const { buy, restore, notice } = usePurchase();
+  const { buyPackage, restorePurchase, notice } = usePurchase();
   const [period, setPeriod] = useState<BillingPackage['period']>('annual');
   const { data, isFetching, refetch } = useQuery({
     queryKey: ['billingPackages'],
@@ -71,18 +71,22 @@ export function PlusOffer(): ReactElement {
       <View>
         <Button
           label={account ? `Get Plus for ${price}` : 'Sign in to get Plus'}
-          isLoading={buy.isRunning}
-          isDisabled={restore.isRunning}
+          isLoading={buyPackage.isRunning}
+          isDisabled={restorePurchase.isRunning}
           onPress={() =>
-            account ? buy.run(selected.id, account.userId) : signIn()
+            account
+              ? buyPackage.runAction(selected.id, account.userId)
+              : signIn()
           }
         />
         <Button
           variant="text"
           label="Restore purchases"
-          isLoading={restore.isRunning}
-          isDisabled={buy.isRunning}
-          onPress={async () => (account || (await signIn())) && restore.run()}
+          isLoading={restorePurchase.isRunning}
+          isDisabled={buyPackage.isRunning}
+          onPress={async () =>
+            (account || (await signIn())) && restorePurchase.runAction()
+          }
         />
         <Text variant="caption" color="textSecondary" align="center">
           Renews automatically at {price} until you cancel.

@@ -9,5 +9,5 @@ const SUBSCRIPTIONS_URLS = {
 /** Returns a function that opens the store's subscription settings. */
 export function useManageSubscription(): () => Promise<void> {
   const { links, platform } = useServices();
-  return useAction(() => links.openUrl(SUBSCRIPTIONS_URLS[platform])).run;
+  return useAction(() => links.openUrl(SUBSCRIPTIONS_URLS[platform])).runAction;
 }

@@ -54,8 +54,8 @@ function describeCreditFailure(error: unknown): PurchaseNotice {
 }
 
 interface Purchase {
-  buy: Action<[packageId: string, accountId: string]>;
-  restore: Action<[]>;
+  buyPackage: Action<[packageId: string, accountId: string]>;
+  restorePurchase: Action<[]>;
   /** The outcome of the last attempt, unless it granted Plus or was cancelled. */
   notice: PurchaseNotice | null;
 }
@@ -65,7 +65,9 @@ export function usePurchase(): Purchase {
   const client = useSyncClient();
   const [notice, setNotice] = useState<PurchaseNotice | null>(null);
 
-  function credit(entitlement: Entitlement): Promise<PurchaseNotice | null> {
+  function creditEntitlement(
+    entitlement: Entitlement,
+  ): Promise<PurchaseNotice | null> {
     return client
       .creditPurchase(entitlement)
       .then(
@@ -74,20 +76,22 @@ export function usePurchase(): Purchase {
       );
   }
 
-  async function buy(
+  async function buyPackage(
     packageId: string,
     accountId: string,
   ): Promise<PurchaseNotice | null> {
     const result = await billing.purchase(packageId, accountId);
     if (result.status === 'purchased') {
-      return credit(result.entitlement);
+      return creditEntitlement(result.entitlement);
     }
     return result.status === 'pending' ? NOTICES.pending : null;
   }
 
-  async function restore(): Promise<PurchaseNotice | null> {
+  async function restorePurchase(): Promise<PurchaseNotice | null> {
     const entitlement = await billing.restore();
-    return entitlement ? credit(entitlement) : NOTICES.nothingToRestore;
+    return entitlement
+      ? creditEntitlement(entitlement)
+      : NOTICES.nothingToRestore;
   }
 
   async function showOutcome(
@@ -99,9 +103,9 @@ export function usePurchase(): Purchase {
 
   return {
     notice,
-    buy: useAction((packageId: string, accountId: string) =>
-      showOutcome(buy(packageId, accountId)),
+    buyPackage: useAction((packageId: string, accountId: string) =>
+      showOutcome(buyPackage(packageId, accountId)),
     ),
-    restore: useAction(() => showOutcome(restore())),
+    restorePurchase: useAction(() => showOutcome(restorePurchase())),
   };
 }

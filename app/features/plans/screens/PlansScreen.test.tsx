@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestServices } from '@test/support/createTestServices';
-import { press, renderApp } from '@test/support/renderApp';
+import { pressControl, renderApp } from '@test/support/renderApp';
 import { createTestInventory } from '@test/support/testInventory';
 
 test("shows the store's prices with the annual package selected", async () => {
@@ -16,7 +16,7 @@ test("shows the store's prices with the annual package selected", async () => {
 test('states the renewal terms of the selected package', async () => {
   await renderApp({ route: ['Plans'] });
 
-  await press('Monthly, $2.99 a month', 'radio');
+  await pressControl('Monthly, $2.99 a month', 'radio');
 
   expect(
     screen.getByText('Renews automatically at $2.99 a month until you cancel.'),
@@ -28,7 +28,7 @@ test.each(['Sign in to get Plus', 'Restore purchases'])(
   async label => {
     const { navigation } = await renderApp({ route: ['Plans'] });
 
-    await press(label);
+    await pressControl(label);
 
     expect(navigation.getCurrentRoute()?.name).toBe('SignIn');
   },
@@ -42,7 +42,7 @@ test('Retry loads the packages once the store is reachable', async () => {
   await screen.findByText('Can’t reach the store');
   services.billing.outcome = 'succeeds';
 
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(await screen.findByText('Annual')).toBeOnTheScreen();
 });
@@ -50,7 +50,7 @@ test('Retry loads the packages once the store is reachable', async () => {
 test("Terms opens the server's page", async () => {
   const { services } = await renderApp({ route: ['Plans'] });
 
-  await press('Terms');
+  await pressControl('Terms');
 
   expect(services.links.openedUrls).toEqual([
     `${services.config.apiUrl}/terms`,

@@ -31,7 +31,7 @@ export function PlansScreen({ route }: ScreenProps<'Plans'>): ReactElement {
   // Plus can arrive by a purchase, a restore, a sign-in or a later approval.
   const isUpgraded = isPlus && !wasPlus && isFocused;
   const finishUpgrade = useLatestCallback(() => {
-    haptics.play('success');
+    haptics.playFeedback('success');
     showToast({ message: 'Welcome to Holdall Plus' });
     returnResult('upgraded');
   });

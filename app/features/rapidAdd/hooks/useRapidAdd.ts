@@ -54,7 +54,7 @@ export function useRapidAdd(parentId: string | null): RapidAdd {
   async function importCapture(photo: Promise<SourceFile>): Promise<void> {
     const source = await photo;
     if (attachments.getEdit().added.length >= LIMITS.photoCount) {
-      await inventory.files.removeTemporary(source.uri);
+      await inventory.files.removeTemporaryFile(source.uri);
       throw new UserError(PHOTO_LIMIT_MESSAGE);
     }
     await attachments.importSources([source], importPhoto);
@@ -75,7 +75,7 @@ export function useRapidAdd(parentId: string | null): RapidAdd {
       attachments: attachments.getEdit(),
     };
     if (await writeWithinLimit(() => saveThing(inventory, edit))) {
-      haptics.play('success');
+      haptics.playFeedback('success');
       setAddedIds(ids => [edit.id, ...ids]);
       edit.attachments.added.forEach(photo =>
         attachments.removeDraft(photo.id),

@@ -2,20 +2,20 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
   createInventoryOfSize,
-  typeInto,
+  typeText,
   waitForThing,
 } from '@test/support/editor';
 import { createGarage } from '@test/support/garage';
-import { press, renderApp } from '@test/support/renderApp';
+import { pressControl, renderApp } from '@test/support/renderApp';
 
 const FIELD_LABEL = 'Names, one a line';
 
 test('each line becomes an item in the parent', async () => {
   const { inventory, box, getPath } = await createGarage();
   await renderApp({ inventory, route: ['AddFromList', { parentId: box.id }] });
-  await typeInto(FIELD_LABEL, 'Saw\n\nFile\n');
+  await typeText(FIELD_LABEL, 'Saw\n\nFile\n');
 
-  await press('Add');
+  await pressControl('Add');
 
   expect(await screen.findByText('Added 2 Things')).toBeOnTheScreen();
   expect(getPath(await waitForThing(inventory, 'File'))).toBe(
@@ -29,12 +29,12 @@ test('at the Thing limit, the names that do not fit stay in the field', async ()
     inventory,
     route: ['AddFromList', { parentId: null }],
   });
-  await typeInto(FIELD_LABEL, 'Saw\nFile\nAwl\nVise');
-  await press('Add');
+  await typeText(FIELD_LABEL, 'Saw\nFile\nAwl\nVise');
+  await pressControl('Add');
   await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('Plans'));
   await act(async () => navigation.goBack());
 
-  await press('Add the first 2');
+  await pressControl('Add the first 2');
 
   await waitFor(() =>
     expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('Awl\nVise'),

@@ -68,7 +68,7 @@ export function AddFromListScreen({
   );
   const addAvailableAction = {
     label: `Add the first ${availableCount}`,
-    onPress: () => add.run(availableCount),
+    onPress: () => add.runAction(availableCount),
   };
 
   const limitBanner = form.formState.isSubmitted &&
@@ -80,7 +80,7 @@ export function AddFromListScreen({
         title={`${formatCount(nameCount, 'name')} not added yet`}
         message={`The Free plan holds up to ${thingLimit} Things.`}
         actions={[
-          { label: 'See plans', onPress: () => add.run(nameCount) },
+          { label: 'See plans', onPress: () => add.runAction(nameCount) },
           ...(availableCount > 0 ? [addAvailableAction] : []),
         ]}
       />
@@ -93,7 +93,7 @@ export function AddFromListScreen({
       title="Paste a list"
       confirm={{
         label: 'Add',
-        onPress: () => add.run(nameCount),
+        onPress: () => add.runAction(nameCount),
         isLoading: add.isRunning,
       }}
     >

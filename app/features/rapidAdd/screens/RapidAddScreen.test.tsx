@@ -4,17 +4,17 @@ import { listAttachments } from '@data/attachments/attachmentRepository';
 import { createTestServices } from '@test/support/createTestServices';
 import {
   createInventoryOfSize,
-  typeInto,
+  typeText,
   waitForThing,
 } from '@test/support/editor';
 import { createGarage } from '@test/support/garage';
-import { press, renderApp } from '@test/support/renderApp';
+import { pressControl, renderApp } from '@test/support/renderApp';
 import { createTestInventory } from '@test/support/testInventory';
 
 async function addPhotographedThing(name: string) {
-  await press('Take photo');
-  await typeInto('Name', name);
-  await press('Next');
+  await pressControl('Take photo');
+  await typeText('Name', name);
+  await pressControl('Next');
 }
 
 test('each Thing goes in the parent with only its own photo', async () => {
@@ -41,9 +41,9 @@ test('names can be added when camera access is denied', async () => {
     services,
     route: ['RapidAdd', { parentId: null }],
   });
-  await typeInto('Name', 'Saw');
+  await typeText('Name', 'Saw');
 
-  await press('Next');
+  await pressControl('Next');
 
   expect(
     await screen.findByRole('button', { name: 'Edit Saw' }),

@@ -34,7 +34,7 @@ export function RapidAddScreen({
   const footer = (
     <>
       {limitError && (
-        <ThingLimitBanner error={limitError} onRetry={addThing.run} />
+        <ThingLimitBanner error={limitError} onRetry={addThing.runAction} />
       )}
       {attachments.errorMessage && (
         <Banner
@@ -53,7 +53,7 @@ export function RapidAddScreen({
             placeholder="What is it?"
             enterKeyHint="next"
             submitBehavior="submit"
-            onSubmitEditing={() => addThing.run()}
+            onSubmitEditing={() => addThing.runAction()}
           />
         </FormGroup>
         {isLargeText ? (
@@ -62,13 +62,13 @@ export function RapidAddScreen({
             label="Next"
             color="onAccent"
             background="accent"
-            onPress={addThing.run}
+            onPress={addThing.runAction}
             style={styles.nextIcon}
           />
         ) : (
           <Button
             label="Next"
-            onPress={addThing.run}
+            onPress={addThing.runAction}
             style={[styles.next, isAndroid && styles.androidNext]}
           />
         )}

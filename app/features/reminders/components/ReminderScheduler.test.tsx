@@ -7,7 +7,7 @@ import { deleteEntry } from '@data/maintenance/entryRepository';
 import { SCHEDULE_URL } from '@data/reminders/planReminders';
 import { createTestServices } from '@test/support/createTestServices';
 import { createDueMower, getDateFromToday } from '@test/support/maintenance';
-import { press, pressTab, renderApp } from '@test/support/renderApp';
+import { pressControl, pressTab, renderApp } from '@test/support/renderApp';
 import { addThing } from '@test/support/testInventory';
 
 async function launchWithDueMower(permission: NotificationPermission) {
@@ -108,7 +108,7 @@ test('after a denial, the switch leads to the system settings', async () => {
   const openAppSettings = jest.spyOn(services.links, 'openAppSettings');
   await setSwitch(true);
 
-  await press('Open Settings');
+  await pressControl('Open Settings');
 
   expect(openAppSettings).toHaveBeenCalled();
 });

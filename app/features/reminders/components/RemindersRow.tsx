@@ -45,7 +45,7 @@ export function RemindersRow(): ReactElement {
       }
       leading={<IconTile icon="bell-outline" color="yellow" size={32} />}
       isOn={areRemindersEnabled && permission === 'granted'}
-      onChange={setReminders.run}
+      onChange={setReminders.runAction}
     />
   );
 }

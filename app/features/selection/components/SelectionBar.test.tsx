@@ -2,24 +2,24 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { deleteThings } from '@data/things/deleteThings';
 import { createGarage } from '@test/support/garage';
-import { press, renderApp } from '@test/support/renderApp';
+import { pressControl, renderApp } from '@test/support/renderApp';
 
 async function selectBikeAndDrill() {
   const garage = await createGarage();
   const app = await renderApp(garage);
   fireEvent(screen.getByRole('button', { name: /^Bike,/ }), 'longPress');
-  await press(/^Drill,/, 'checkbox');
+  await pressControl(/^Drill,/, 'checkbox');
   return { ...garage, ...app };
 }
 
 test('deletes the selection, and Undo restores all of it', async () => {
   const { inventory } = await selectBikeAndDrill();
-  await press('Delete');
+  await pressControl('Delete');
   await screen.findByText('Delete 2 Things?');
-  await press('Delete');
+  await pressControl('Delete');
   await waitFor(() => expect(inventory.catalog.thingCount).toBe(3));
 
-  await press('Undo');
+  await pressControl('Undo');
 
   await waitFor(() => expect(inventory.catalog.thingCount).toBe(5));
 });
@@ -32,7 +32,7 @@ test.each([
 ])('%s opens %s with the selection', async (label, routeName) => {
   const { navigation, bike, drill } = await selectBikeAndDrill();
 
-  await press(label);
+  await pressControl(label);
 
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: routeName,
@@ -44,7 +44,7 @@ test('Select all adds only the search results', async () => {
   await selectBikeAndDrill();
   fireEvent.changeText(screen.getByLabelText('Search Things'), 'box');
 
-  await press('Select all');
+  await pressControl('Select all');
 
   expect(screen.getByText('3 selected')).toBeOnTheScreen();
 });
@@ -60,8 +60,8 @@ test('a Thing that is deleted elsewhere leaves the selection', async () => {
 test('the actions are disabled while nothing is selected', async () => {
   await renderApp(await createGarage());
 
-  await press('More actions');
-  await press('Select Things', 'menuitem');
+  await pressControl('More actions');
+  await pressControl('Select Things', 'menuitem');
 
   expect(screen.getByRole('button', { name: 'Delete' })).toBeDisabled();
 });

@@ -29,22 +29,22 @@ export function SelectionBar({
   const { colors, radii } = useTheme();
   const navigation = useAppNavigation();
   const openForResult = useOpenForResult();
-  const confirmDeletion = useDeleteThings(selection.end);
+  const confirmDeletion = useDeleteThings(selection.endSelection);
   const thingIds = selection.things.map(({ id }) => id);
   const isEmpty = thingIds.length === 0;
   const isAllSelected = listedThings.every(({ id }) => selection.hasThing(id));
   const countLabel = `${thingIds.length} selected`;
   useAnnouncement(countLabel);
 
-  function toggleAll(): void {
-    selection.select(
+  function toggleAllThings(): void {
+    selection.selectThings(
       isAllSelected ? [] : [...thingIds, ...listedThings.map(({ id }) => id)],
     );
   }
 
   async function moveSelection(): Promise<void> {
     if (await openForResult('MoveThings', { thingIds })) {
-      selection.end();
+      selection.endSelection();
     }
   }
 
@@ -61,9 +61,9 @@ export function SelectionBar({
         <View style={styles.buttons}>
           <HeaderButton
             label={isAllSelected ? 'Clear' : 'Select all'}
-            onPress={toggleAll}
+            onPress={toggleAllThings}
           />
-          <HeaderButton label="Done" onPress={selection.end} />
+          <HeaderButton label="Done" onPress={selection.endSelection} />
         </View>
       </View>
       <View style={styles.actions}>

@@ -40,5 +40,5 @@ export function useDeleteThings(
       message: `Deleted ${describeThings(things)}`,
       action: { label: 'Undo', onPress: () => undoChanges(inventory, changes) },
     });
-  }, 'Couldn’t delete').run;
+  }, 'Couldn’t delete').runAction;
 }

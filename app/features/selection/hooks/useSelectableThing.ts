@@ -18,8 +18,8 @@ export function useSelectableThing(
     isChecked: selection.isActive ? selection.hasThing(thingId) : undefined,
     onPress: () =>
       selection.isActive
-        ? selection.toggle(thingId)
+        ? selection.toggleThing(thingId)
         : navigation.push('ThingDetail', { thingId }),
-    onLongPress: () => selection.toggle(thingId),
+    onLongPress: () => selection.toggleThing(thingId),
   });
 }

@@ -14,9 +14,9 @@ export interface Selection {
   things: ThingSummary[];
   hasThing(id: string): boolean;
   /** Replaces the selection and turns selection mode on. */
-  select(ids: string[]): void;
-  toggle(id: string): void;
-  end(): void;
+  selectThings(ids: string[]): void;
+  toggleThing(id: string): void;
+  endSelection(): void;
 }
 
 export function useSelection(): Selection {
@@ -47,9 +47,9 @@ export function useSelection(): Selection {
       isActive,
       things: getThings(catalog, selectedIds ?? []),
       hasThing: id => selectedIds?.has(id) ?? false,
-      select: ids => setSelectedIds(new Set(ids)),
-      toggle(id) {
-        haptics.play('selection');
+      selectThings: ids => setSelectedIds(new Set(ids)),
+      toggleThing(id) {
+        haptics.playFeedback('selection');
         setSelectedIds(current => {
           const next = new Set(current);
           if (!next.delete(id)) {
@@ -58,7 +58,7 @@ export function useSelection(): Selection {
           return next;
         });
       },
-      end: () => setSelectedIds(null),
+      endSelection: () => setSelectedIds(null),
     }),
     [catalog, haptics, isActive, selectedIds],
   );

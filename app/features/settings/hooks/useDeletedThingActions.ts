@@ -9,9 +9,9 @@ import { purgeThings, restoreThing } from '@data/things/deletedThings';
 import { describePurge } from '@data/things/thingNotices';
 
 interface DeletedThingActions {
-  restore(thing: Thing): Promise<void>;
+  restoreDeletedThing(thing: Thing): Promise<void>;
   /** Asks for confirmation first. */
-  purge(things: Thing[]): Promise<void>;
+  purgeDeletedThings(things: Thing[]): Promise<void>;
 }
 
 export function useDeletedThingActions(): DeletedThingActions {
@@ -20,7 +20,7 @@ export function useDeletedThingActions(): DeletedThingActions {
   const openForResult = useOpenForResult();
   const showToast = useToast();
 
-  async function restore(thing: Thing): Promise<void> {
+  async function restoreDeletedThing(thing: Thing): Promise<void> {
     try {
       const { parentId } = await restoreThing(inventory, thing.id);
       const path = inventory.catalog.formatPath(parentId);
@@ -32,12 +32,12 @@ export function useDeletedThingActions(): DeletedThingActions {
         throw error;
       }
       if (await openForResult('Plans', { reason: 'thingLimit' })) {
-        await restore(thing);
+        await restoreDeletedThing(thing);
       }
     }
   }
 
-  async function purge(things: Thing[]): Promise<void> {
+  async function purgeDeletedThings(things: Thing[]): Promise<void> {
     const choice = await dialogs.showActionSheet({
       ...describePurge(things),
       actions: [
@@ -53,7 +53,9 @@ export function useDeletedThingActions(): DeletedThingActions {
   }
 
   return {
-    restore: useAction(restore, 'Couldn’t restore').run,
-    purge: useAction(purge, 'Couldn’t delete').run,
+    restoreDeletedThing: useAction(restoreDeletedThing, 'Couldn’t restore')
+      .runAction,
+    purgeDeletedThings: useAction(purgeDeletedThings, 'Couldn’t delete')
+      .runAction,
   };
 }

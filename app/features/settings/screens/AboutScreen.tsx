@@ -47,7 +47,7 @@ export function AboutScreen({
         title={title}
         subtitle={subtitle}
         trailing={<Icon name="open-in-new" size={18} />}
-        onPress={() => openUrl.run(url)}
+        onPress={() => openUrl.runAction(url)}
       />
     );
   }

@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import type { Inventory } from '@data/inventory/Inventory';
 import { lookUpThing } from '@data/things/deletedThings';
 import { deleteThings } from '@data/things/deleteThings';
-import { press, pressTab, renderApp } from '@test/support/renderApp';
+import { pressControl, pressTab, renderApp } from '@test/support/renderApp';
 import { addThing, createTestInventory } from '@test/support/testInventory';
 
 let inventory: Inventory;
@@ -19,7 +19,7 @@ beforeEach(async () => {
 async function openRecentlyDeleted() {
   const app = await renderApp({ inventory });
   await pressTab('Settings');
-  await press(/^Recently deleted/);
+  await pressControl(/^Recently deleted/);
   return app;
 }
 
@@ -32,7 +32,7 @@ test('shows the days that are left', async () => {
 test('restores a Thing and says where it is', async () => {
   await openRecentlyDeleted();
 
-  await press('Restore Drill');
+  await pressControl('Restore Drill');
 
   expect(
     await screen.findByText('Restored “Drill” to Garage'),
@@ -40,12 +40,12 @@ test('restores a Thing and says where it is', async () => {
 });
 
 test('opens Plans when a restore would exceed the Thing limit', async () => {
-  await inventory.write(transaction =>
+  await inventory.runTransaction(transaction =>
     transaction.setMetadata({ thingLimit: 1 }),
   );
   const { navigation } = await openRecentlyDeleted();
 
-  await press('Restore Drill');
+  await pressControl('Restore Drill');
 
   await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('Plans'));
   expect(inventory.catalog.getThing(thingId)).toBeUndefined();
@@ -54,8 +54,8 @@ test('opens Plans when a restore would exceed the Thing limit', async () => {
 test('deletes permanently after confirmation', async () => {
   await openRecentlyDeleted();
 
-  await press('Delete Drill permanently');
-  await press('Delete permanently');
+  await pressControl('Delete Drill permanently');
+  await pressControl('Delete permanently');
 
   await screen.findByText('Nothing deleted');
   expect(await lookUpThing(inventory.database, thingId)).toEqual({
@@ -66,8 +66,8 @@ test('deletes permanently after confirmation', async () => {
 test('keeps the Things when the confirmation is cancelled', async () => {
   await openRecentlyDeleted();
 
-  await press('Delete all permanently');
-  await press('Cancel');
+  await pressControl('Delete all permanently');
+  await pressControl('Cancel');
 
   expect(await lookUpThing(inventory.database, thingId)).toMatchObject({
     status: 'deleted',

@@ -20,7 +20,7 @@ import { useDeletedThingActions } from '../hooks/useDeletedThingActions';
 export function RecentlyDeletedScreen(): ReactElement {
   const { data: things, error, refetch } = useDeletedThings();
   const photosByThingId = useDeletedThingPhotos();
-  const { restore, purge } = useDeletedThingActions();
+  const { restoreDeletedThing, purgeDeletedThings } = useDeletedThingActions();
 
   if (!things) {
     return (
@@ -56,8 +56,8 @@ export function RecentlyDeletedScreen(): ReactElement {
             <DeletedThingRow
               thing={item}
               photos={photosByThingId?.[item.id] ?? []}
-              onRestore={() => restore(item)}
-              onPurge={() => purge([item])}
+              onRestore={() => restoreDeletedThing(item)}
+              onPurge={() => purgeDeletedThings([item])}
             />
           </ListCell>
         )}
@@ -67,7 +67,7 @@ export function RecentlyDeletedScreen(): ReactElement {
             <Button
               variant="danger"
               label="Delete all permanently"
-              onPress={() => purge(things)}
+              onPress={() => purgeDeletedThings(things)}
               style={styles.purgeButton}
             />
           </>

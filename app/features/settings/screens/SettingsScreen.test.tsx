@@ -1,14 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { loadPreferences } from '@app/redux/persistence';
-import { press, pressTab, renderApp } from '@test/support/renderApp';
+import { pressControl, pressTab, renderApp } from '@test/support/renderApp';
 
 test('stores the chosen default view', async () => {
   const { services } = await renderApp();
   await pressTab('Settings');
 
-  await press('Default view, Cards');
-  await press(/^Compact/, 'radio');
+  await pressControl('Default view, Cards');
+  await pressControl(/^Compact/, 'radio');
 
   const preferences = await loadPreferences(services.preferenceStorage, 'USD');
   expect(preferences.listView).toBe('compact');
@@ -17,10 +17,10 @@ test('stores the chosen default view', async () => {
 test('finds a currency by its name and selects it', async () => {
   await renderApp();
   await pressTab('Settings');
-  await press('Currency, USD');
+  await pressControl('Currency, USD');
 
   fireEvent.changeText(screen.getByLabelText('Search currencies'), 'yen');
-  await press('Yen, JPY', 'radio');
+  await pressControl('Yen, JPY', 'radio');
 
   expect(
     await screen.findByRole('button', { name: 'Currency, JPY' }),
@@ -30,9 +30,9 @@ test('finds a currency by its name and selects it', async () => {
 test('keeps the currency when the picker is cancelled', async () => {
   const { store } = await renderApp({ preferences: { currency: 'EUR' } });
   await pressTab('Settings');
-  await press('Currency, EUR');
+  await pressControl('Currency, EUR');
 
-  await press('Cancel');
+  await pressControl('Cancel');
 
   expect(store.getState().preferences.currency).toBe('EUR');
 });
@@ -41,9 +41,9 @@ test('About leads to the text of a license', async () => {
   await renderApp();
   await pressTab('Settings');
 
-  await press('About');
-  await press('Open-source licenses');
-  await press('react, MIT');
+  await pressControl('About');
+  await pressControl('Open-source licenses');
+  await pressControl('react, MIT');
 
   expect(screen.getByText(/Permission is hereby granted/)).toBeOnTheScreen();
 });

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { createGarage } from '@test/support/garage';
-import { press, pressTab, renderApp } from '@test/support/renderApp';
+import { pressControl, pressTab, renderApp } from '@test/support/renderApp';
 import { addThing } from '@test/support/testInventory';
 
 test('without spaces it offers to add one', async () => {
   const { navigation } = await renderApp();
   await pressTab('Spaces');
 
-  await press('Add a space');
+  await pressControl('Add a space');
 
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: 'ThingEditor',
@@ -21,7 +21,7 @@ test('a nested space expands to show its containers', async () => {
   await pressTab('Spaces');
   expect(screen.queryByRole('button', { name: 'Box A, 1 Thing' })).toBeNull();
 
-  await press('Expand Garage');
+  await pressControl('Expand Garage');
 
   expect(
     screen.getByRole('button', { name: 'Box A, 1 Thing' }),
@@ -32,7 +32,7 @@ test('a top-level space collapses', async () => {
   await renderApp(await createGarage());
   await pressTab('Spaces');
 
-  await press('Collapse House');
+  await pressControl('Collapse House');
 
   expect(screen.queryByRole('button', { name: 'Garage, 3 Things' })).toBeNull();
 });
@@ -43,7 +43,7 @@ test('lists the Things that are not in a space', async () => {
   await renderApp({ inventory });
   await pressTab('Spaces');
 
-  await press('Not in a space, 1 Thing');
+  await pressControl('Not in a space, 1 Thing');
 
   expect(
     await screen.findByRole('button', { name: 'Scooter, Item' }),

@@ -18,7 +18,7 @@ import { joinPhrases } from '@data/things/describeThing';
 import { formatCount } from '@data/values/formatCount';
 
 import { SpaceTreeCell } from '../components/SpaceTreeCell';
-import { UnplacedGroup } from '../components/UnplacedGroup';
+import { UnassignedGroup } from '../components/UnassignedGroup';
 import { type SpaceTreeRow, useSpaceTree } from '../hooks/useSpaceTree';
 
 export function SpacesScreen({
@@ -97,7 +97,7 @@ export function SpacesScreen({
           />
         }
         ListEmptyComponentStyle={styles.emptyState}
-        ListFooterComponent={UnplacedGroup}
+        ListFooterComponent={UnassignedGroup}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />

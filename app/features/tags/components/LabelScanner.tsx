@@ -38,7 +38,7 @@ export function LabelScanner({
     const thingId = parseThingUrl(text, config.linkDomain);
     setIsForeignCode(thingId === null);
     if (thingId !== null) {
-      haptics.play('success');
+      haptics.playFeedback('success');
       onScan(thingId);
     }
   }

@@ -7,7 +7,7 @@ import {
   createTestServices,
   type TestServices,
 } from '@test/support/createTestServices';
-import { press, renderApp } from '@test/support/renderApp';
+import { pressControl, renderApp } from '@test/support/renderApp';
 import { addThing, createTestInventory } from '@test/support/testInventory';
 
 let inventory: Inventory;
@@ -33,7 +33,7 @@ test('a launch URL opens its Thing above Home', async () => {
   const { navigation } = await renderApp({ inventory, services });
   await findDetail();
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(navigation.getCurrentRoute()?.name).toBe('Home');
 });
@@ -44,7 +44,7 @@ test('the same URL twice opens one screen', async () => {
   await receiveUrl(drillUrl);
   await findDetail();
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(navigation.getCurrentRoute()?.name).toBe('Home');
 });
@@ -55,7 +55,7 @@ test('a URL keeps the draft of an open editor', async () => {
 
   await receiveUrl(drillUrl);
   await findDetail();
-  await press('Back');
+  await pressControl('Back');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ladder');
 });
@@ -68,7 +68,7 @@ test('a reminder for several Things opens Maintenance beneath an open editor', a
   });
 
   await receiveUrl(SCHEDULE_URL);
-  await press('Cancel');
+  await pressControl('Cancel');
 
   expect(navigation.getCurrentRoute()?.name).toBe('Maintenance');
 });

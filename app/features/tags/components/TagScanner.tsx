@@ -27,12 +27,12 @@ export function TagScanner({
       // Android reads a tag again while it stays near the phone.
       if (thingId !== lastThingId.current) {
         lastThingId.current = thingId;
-        haptics.play('success');
+        haptics.playFeedback('success');
         onScan(thingId);
       }
       // On iOS a session is a system sheet, which would hide the result.
       if (platform === 'android') {
-        session.restart();
+        session.restartSession();
       }
     },
   });
@@ -45,7 +45,7 @@ export function TagScanner({
         </Text>
       )}
       {!session.isWaiting && !session.problem && (
-        <Button label="Scan another tag" onPress={session.restart} />
+        <Button label="Scan another tag" onPress={session.restartSession} />
       )}
     </>
   );

@@ -45,7 +45,7 @@ export function TagSection({
           <Touchable
             feedback="highlight"
             aria-label="Tag linked · Unlink"
-            onPress={() => unlink.run()}
+            onPress={() => unlink.runAction()}
             style={styles.row}
           >
             <IconTile icon="tag-outline" color="accent" size={32} />

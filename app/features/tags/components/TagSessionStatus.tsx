@@ -32,13 +32,13 @@ export function TagSessionStatus({
         advice={problem.advice}
       />
       {problem.code === 'disabled' && (
-        <Button label="Open Settings" onPress={openSettings.run} />
+        <Button label="Open Settings" onPress={openSettings.runAction} />
       )}
       {problem.code !== 'unavailable' && (
         <Button
           label="Try again"
           variant={problem.code === 'disabled' ? 'text' : 'primary'}
-          onPress={session.restart}
+          onPress={session.restartSession}
         />
       )}
     </>

@@ -23,10 +23,10 @@ interface TagSessionOptions<Result> {
 export interface TagSession {
   isWaiting: boolean;
   problem: TagProblem | null;
-  restart(): void;
+  restartSession(): void;
 }
 
-/** Waits for one tag from mounting or `restart`. Unmounting cancels the wait. */
+/** Waits for one tag from mounting or `restartSession`. Unmounting cancels the wait. */
 export function useTagSession<Result>(
   options: TagSessionOptions<Result>,
 ): TagSession {
@@ -40,7 +40,7 @@ export function useTagSession<Result>(
   );
   const problem = typeof state === 'string' ? null : state;
 
-  const restart = useCallback(() => {
+  const restartSession = useCallback(() => {
     setState('waiting');
     setAttemptCount(count => count + 1);
   }, []);
@@ -72,7 +72,7 @@ export function useTagSession<Result>(
     return () => {
       isCurrent = false;
       if (isOpen) {
-        void nfc.cancel();
+        void nfc.cancelSession();
       }
     };
   }, [attemptCount, nfc, prompt, handleTag, onResult]);
@@ -82,11 +82,11 @@ export function useTagSession<Result>(
       // The user is back from the system settings.
       const subscription = AppState.addEventListener(
         'change',
-        status => status === 'active' && restart(),
+        status => status === 'active' && restartSession(),
       );
       return () => subscription.remove();
     }
-  }, [problem, restart]);
+  }, [problem, restartSession]);
 
-  return { isWaiting: state === 'waiting', problem, restart };
+  return { isWaiting: state === 'waiting', problem, restartSession };
 }

@@ -51,7 +51,7 @@ export function useTagWriter(thingId: string, onLinked: () => void): TagWriter {
       thingId,
       replacedLinkId: link?.id,
     });
-    haptics.play('success');
+    haptics.playFeedback('success');
     return null;
   }
 
@@ -65,7 +65,7 @@ export function useTagWriter(thingId: string, onLinked: () => void): TagWriter {
   function confirmRelink(): void {
     setConfirmedThingId(conflictingThing?.id ?? null);
     setConflictingThing(null);
-    session.restart();
+    session.restartSession();
   }
 
   return { session, prompt, conflictingThing, confirmRelink };

@@ -5,7 +5,7 @@ import {
   createTestServices,
   type TestServices,
 } from '@test/support/createTestServices';
-import { press, renderApp } from '@test/support/renderApp';
+import { pressControl, renderApp } from '@test/support/renderApp';
 import {
   createBlankTag,
   createLinkedTag,
@@ -33,7 +33,7 @@ function openDetail() {
 
 async function openLinkSheet() {
   await openDetail();
-  await press('Link tag');
+  await pressControl('Link tag');
 }
 
 test('writes the link to a blank tag and shows it on Detail', async () => {
@@ -77,9 +77,9 @@ test.each([
 
 test('waits again after the system sheet was cancelled', async () => {
   await openLinkSheet();
-  await act(() => services.nfc.cancel());
+  await act(() => services.nfc.cancelSession());
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(services.nfc.isWaiting).toBe(true);
 });
@@ -87,7 +87,7 @@ test('waits again after the system sheet was cancelled', async () => {
 test('ends the session when the sheet closes', async () => {
   await openLinkSheet();
 
-  await press('Cancel');
+  await pressControl('Cancel');
 
   expect(services.nfc.isWaiting).toBe(false);
 });
@@ -113,7 +113,7 @@ test('relinks the tag after confirmation', async () => {
   await openLinkSheet();
   await presentTag(services, tag);
 
-  await press('Relink');
+  await pressControl('Relink');
   await presentTag(services, tag);
 
   expect(await screen.findByText('Tag linked to “Saw”')).toBeOnTheScreen();
@@ -131,7 +131,7 @@ test('asks again when a third Thing’s tag follows the confirmation', async () 
   await openLinkSheet();
   await presentTag(services, drillTag);
 
-  await press('Relink');
+  await pressControl('Relink');
   await presentTag(services, tentTag);
 
   expect(
@@ -143,8 +143,8 @@ test('unlinks a tag from Detail', async () => {
   await createLinkedTag(inventory, thingId);
   await openDetail();
 
-  await press('Tag linked · Unlink');
-  await press('Unlink tag');
+  await pressControl('Tag linked · Unlink');
+  await pressControl('Unlink tag');
 
   expect(
     await screen.findByRole('button', { name: 'Link tag' }),

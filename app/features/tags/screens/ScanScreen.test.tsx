@@ -7,7 +7,7 @@ import {
   createTestServices,
   type TestServices,
 } from '@test/support/createTestServices';
-import { press, renderApp } from '@test/support/renderApp';
+import { pressControl, renderApp } from '@test/support/renderApp';
 import {
   createBlankTag,
   createLinkedTag,
@@ -27,7 +27,7 @@ beforeEach(async () => {
 
 async function openScanSheet() {
   const app = await renderApp({ inventory, services });
-  await press('Scan');
+  await pressControl('Scan');
   return app;
 }
 
@@ -72,8 +72,8 @@ test('links an unknown tag to the chosen Thing', async () => {
   await openScanSheet();
   await presentTag(services, tag);
 
-  await press('Choose a Thing');
-  await press(/^Drill/);
+  await pressControl('Choose a Thing');
+  await pressControl(/^Drill/);
   await presentTag(services, tag);
 
   expect(await screen.findByText('Tag linked to “Drill”')).toBeOnTheScreen();
@@ -109,7 +109,7 @@ describe('without NFC', () => {
     services.camera.access = 'denied';
     await openScanSheet();
 
-    await press('Open Settings');
+    await pressControl('Open Settings');
 
     expect(services.links.openedUrls).toEqual(['app-settings:']);
   });

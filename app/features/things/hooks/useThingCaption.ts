@@ -2,7 +2,7 @@ import type { ThingSummary } from '@data/catalog/ThingSummary';
 import { useCatalog } from '@data/hooks/useInventory';
 import { useToday } from '@data/hooks/useToday';
 import { isOverdue } from '@data/maintenance/dueEntries';
-import { describePlacement } from '@data/things/describeThing';
+import { formatThingSubtitle } from '@data/things/describeThing';
 
 interface ThingCaption {
   subtitle: string;
@@ -17,7 +17,7 @@ export function useThingCaption(
 ): ThingCaption {
   const catalog = useCatalog();
   const hasOverdueEntry = isOverdue(thing.nextDue, useToday());
-  const subtitle = customSubtitle ?? describePlacement(catalog, thing);
+  const subtitle = customSubtitle ?? formatThingSubtitle(catalog, thing);
   const accessibilityLabel = [
     thing.name,
     subtitle,

@@ -5,7 +5,7 @@ import { deleteThings } from '@data/things/deleteThings';
 import { addToDate, getToday } from '@data/values/calendarDate';
 import { createGarage } from '@test/support/garage';
 import { addManyThings } from '@test/support/manyThings';
-import { press, renderApp } from '@test/support/renderApp';
+import { pressControl, renderApp } from '@test/support/renderApp';
 import {
   addEntry,
   addThing,
@@ -20,14 +20,14 @@ function getListedNames() {
     .map(text => text.props.children);
 }
 
-function search(query: string) {
+function enterQuery(query: string) {
   fireEvent.changeText(screen.getByLabelText('Search Things'), query);
 }
 
 test('an empty inventory offers to add a Thing', async () => {
   const { navigation } = await renderApp();
 
-  await press('Add a Thing');
+  await pressControl('Add a Thing');
 
   expect(navigation.getCurrentRoute()?.name).toBe('ThingEditor');
 });
@@ -57,17 +57,17 @@ test('a search result shows the text that matched', async () => {
   await addThing(inventory, 'Clock', { notes: 'oil every spring' });
   await renderApp({ inventory });
 
-  search('SPRING');
+  enterQuery('SPRING');
 
   expect(await screen.findByText('Notes: oil every spring')).toBeOnTheScreen();
 });
 
 test('a search without results can be cleared', async () => {
   await renderApp(await createGarage());
-  search('kayak');
+  enterQuery('kayak');
   expect(screen.getByText("Nothing matches 'kayak'")).toBeOnTheScreen();
 
-  await press('Clear search');
+  await pressControl('Clear search');
 
   expect(getListedNames()).toContain('Drill');
 });
@@ -75,8 +75,8 @@ test('a search without results can be cleared', async () => {
 test('filters by kind', async () => {
   await renderApp(await createGarage());
 
-  await press('Kind');
-  await press('Container', 'menuitem');
+  await pressControl('Kind');
+  await pressControl('Container', 'menuitem');
 
   expect(getListedNames()).toEqual(['Box A']);
 });
@@ -84,8 +84,8 @@ test('filters by kind', async () => {
 test('the space filter includes nested Things', async () => {
   await renderApp(await createGarage());
 
-  await press('Space');
-  await press('House › Garage', 'menuitem');
+  await pressControl('Space');
+  await pressControl('House › Garage', 'menuitem');
 
   expect(getListedNames().sort()).toEqual(['Bike', 'Box A', 'Drill']);
 });
@@ -93,8 +93,8 @@ test('the space filter includes nested Things', async () => {
 test('the space filter turns off when its space is deleted', async () => {
   const { inventory, garage } = await createGarage();
   await renderApp({ inventory });
-  await press('Space');
-  await press('House › Garage', 'menuitem');
+  await pressControl('Space');
+  await pressControl('House › Garage', 'menuitem');
 
   await act(() => deleteThings(inventory, [garage.id], 'topLevel'));
 
@@ -103,9 +103,9 @@ test('the space filter turns off when its space is deleted', async () => {
 
 test('filters without results can be cleared', async () => {
   await renderApp(await createGarage());
-  await press('Tag linked', 'checkbox');
+  await pressControl('Tag linked', 'checkbox');
 
-  await press('Clear filters');
+  await pressControl('Clear filters');
 
   expect(getListedNames()).toContain('Drill');
 });
@@ -113,8 +113,8 @@ test('filters without results can be cleared', async () => {
 test('remembers the chosen order', async () => {
   const { store } = await renderApp(await createGarage());
 
-  await press('Sort: Recently updated');
-  await press('Name', 'menuitem');
+  await pressControl('Sort: Recently updated');
+  await pressControl('Name', 'menuitem');
 
   expect(store.getState().preferences.sort).toBe('name');
 });
@@ -122,7 +122,10 @@ test('remembers the chosen order', async () => {
 test('remembers the compact view', async () => {
   const { store, services } = await renderApp(await createGarage());
 
-  await press('Compact list', services.platform === 'ios' ? 'radio' : 'button');
+  await pressControl(
+    'Compact list',
+    services.platform === 'ios' ? 'radio' : 'button',
+  );
 
   expect(store.getState().preferences.listView).toBe('compact');
 });

@@ -52,7 +52,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
         header={
           <HomeHeader
             filterState={filterState}
-            onStartSelection={() => selection.select([])}
+            onStartSelection={() => selection.selectThings([])}
           />
         }
         emptyState={

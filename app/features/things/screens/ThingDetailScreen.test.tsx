@@ -8,7 +8,7 @@ import { deleteThings } from '@data/things/deleteThings';
 import { createTestServices } from '@test/support/createTestServices';
 import { createGarage } from '@test/support/garage';
 import { addManyThings } from '@test/support/manyThings';
-import { press, renderApp } from '@test/support/renderApp';
+import { pressControl, renderApp } from '@test/support/renderApp';
 import { addThing, createPhotoDraft } from '@test/support/testInventory';
 
 function renderDetail(inventory: Inventory, thingId: string) {
@@ -48,7 +48,7 @@ test('the breadcrumb opens a parent', async () => {
   const { inventory, drill } = await createGarage();
   await renderDetail(inventory, drill.id);
 
-  await press('Inside Garage');
+  await pressControl('Inside Garage');
 
   expect(await findHeading('Garage')).toBeOnTheScreen();
 });
@@ -71,7 +71,7 @@ test('the full list of 1,000 children renders few rows', async () => {
   await addManyThings(inventory, 999, box.id);
   await renderDetail(inventory, box.id);
 
-  await press('Show all 1,000 Things');
+  await pressControl('Show all 1,000 Things');
 
   expect(screen.getAllByText(/^Thing \d+$/).length).toBeLessThan(50);
 });
@@ -83,8 +83,8 @@ test.each([
   const { inventory, box, drill, getPath } = await createGarage();
   await renderDetail(inventory, box.id);
 
-  await press('Delete Thing');
-  await press(choice);
+  await pressControl('Delete Thing');
+  await pressControl(choice);
 
   await waitFor(() => expect(getPath(drill)).toBe(expectedPath));
 });
@@ -93,8 +93,8 @@ test('cancelling the confirmation keeps the Thing', async () => {
   const { inventory, drill } = await createGarage();
   await renderDetail(inventory, drill.id);
 
-  await press('Delete Thing');
-  await press('Cancel');
+  await pressControl('Delete Thing');
+  await pressControl('Cancel');
 
   expect(inventory.catalog.getThing(drill.id)).toBeDefined();
 });
@@ -102,10 +102,10 @@ test('cancelling the confirmation keeps the Thing', async () => {
 test('Undo restores a deleted container with its contents', async () => {
   const { inventory, box, drill, getPath } = await createGarage();
   await renderDetail(inventory, box.id);
-  await press('Delete Thing');
-  await press('Delete and move to top level');
+  await pressControl('Delete Thing');
+  await pressControl('Delete and move to top level');
 
-  await press('Undo');
+  await pressControl('Undo');
 
   await waitFor(() =>
     expect(getPath(drill)).toBe('House › Garage › Box A › Drill'),
@@ -118,7 +118,7 @@ test('a deleted Thing can be restored', async () => {
   await renderDetail(inventory, drill.id);
   await findHeading('This Thing was deleted');
 
-  await press('Restore');
+  await pressControl('Restore');
 
   expect(await findHeading('Drill')).toBeOnTheScreen();
 });
@@ -137,7 +137,7 @@ test('a photo opens in the viewer', async () => {
   ]);
   await renderDetail(inventory, drill.id);
 
-  await press('Open photo 1 of 2');
+  await pressControl('Open photo 1 of 2');
 
   expect(
     await screen.findByRole('img', { name: 'Photo 1 of 2' }),

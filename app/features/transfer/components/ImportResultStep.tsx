@@ -29,7 +29,7 @@ export function ImportResultStep({
       secondaryAction={
         isUndone
           ? { label: 'Back to the columns', onPress: flow.showMapping }
-          : { label: 'Undo', onPress: flow.undo }
+          : { label: 'Undo', onPress: flow.undoImport }
       }
     >
       <EmptyState

@@ -5,7 +5,7 @@ import { Icon } from '@app/components/Icon';
 import { IconTile } from '@app/components/IconTile';
 import type { ListRowProps } from '@app/components/list/ListRow';
 import {
-  describeUnchanged,
+  describeUnchangedRows,
   formatCellAddress,
   type ImportPreview,
 } from '@data/csv/describeImport';
@@ -25,7 +25,7 @@ interface PreviewStepProps {
 }
 
 export function PreviewStep({ flow, preview }: PreviewStepProps): ReactElement {
-  const unchangedMessage = describeUnchanged(preview);
+  const unchangedMessage = describeUnchangedRows(preview);
 
   function getDraftRowProps(draft: Draft): ListRowProps {
     return {
@@ -42,7 +42,7 @@ export function PreviewStep({ flow, preview }: PreviewStepProps): ReactElement {
       task={flow}
       primaryAction={{
         label: preview.confirmLabel,
-        onPress: flow.confirm,
+        onPress: flow.confirmImport,
         isDisabled: preview.fittingDrafts.length === 0,
       }}
       secondaryAction={{

@@ -16,7 +16,7 @@ interface TransferScreenProps {
   title: string;
   /** While it runs, its progress replaces the content and the screen cannot be left. */
   task?: Pick<Task, 'progress' | 'errorMessage'> &
-    Partial<Pick<Task, 'cancel'>>;
+    Partial<Pick<Task, 'cancelTask'>>;
   primaryAction?: ButtonProps;
   secondaryAction?: ButtonProps;
   children: ReactNode;
@@ -48,12 +48,12 @@ export function TransferScreen({
   children,
 }: TransferScreenProps): ReactElement {
   const { isLargeText } = useTheme();
-  const { progress = null, errorMessage, cancel } = task ?? {};
+  const { progress = null, errorMessage, cancelTask } = task ?? {};
 
-  usePreventRemove(progress !== null && !cancel, () => {});
+  usePreventRemove(progress !== null && !cancelTask, () => {});
 
   const actions = progress ? (
-    cancel && <Button label="Stop" variant="tonal" onPress={cancel} />
+    cancelTask && <Button label="Stop" variant="tonal" onPress={cancelTask} />
   ) : (
     <View style={styles.actions}>
       {primaryAction && <Button {...primaryAction} />}

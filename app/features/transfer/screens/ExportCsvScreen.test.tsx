@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { press, renderApp } from '@test/support/renderApp';
+import { pressControl, renderApp } from '@test/support/renderApp';
 import { addThing, createTestInventory } from '@test/support/testInventory';
 
 it('shares only the selected Things', async () => {
@@ -14,7 +14,7 @@ it('shares only the selected Things', async () => {
     route: ['ExportCsv', { thingIds: [drill.id] }],
   });
 
-  await press('Export CSV');
+  await pressControl('Export CSV');
 
   await waitFor(() => expect(services.sharing.sharedFiles).toHaveLength(1));
   const text = readFileSync(

@@ -35,7 +35,7 @@ export function ExportCsvScreen({
       title="Export"
       primaryAction={{
         label: 'Export CSV',
-        onPress: share.run,
+        onPress: share.runAction,
         isLoading: share.isRunning,
         isDisabled: thingCount === 0,
       }}

@@ -4,7 +4,7 @@ import { StorageFullError } from '@data/errors';
 import { getStoredName } from '@data/records/attachment';
 import { createWorkshop } from '@test/support/backups';
 import { createTestServices } from '@test/support/createTestServices';
-import { press, pressTab, renderApp } from '@test/support/renderApp';
+import { pressControl, pressTab, renderApp } from '@test/support/renderApp';
 
 it('tells a guest in Settings that this device holds the only copy', async () => {
   await renderApp({
@@ -23,7 +23,7 @@ it('hands the backup to the share sheet and records the date', async () => {
   const { inventory } = await createWorkshop();
   const { services, store } = await renderApp({ inventory, route: ['Export'] });
 
-  await press('Export backup');
+  await pressControl('Export backup');
 
   await waitFor(() =>
     expect(store.getState().preferences.lastExportAt).not.toBeNull(),
@@ -40,7 +40,7 @@ it('records no date when the share sheet is dismissed', async () => {
   const { services, store } = await renderApp({ route: ['Export'] });
   services.sharing.isDismissed = true;
 
-  await press('Export backup');
+  await pressControl('Export backup');
 
   expect(
     await screen.findByRole('button', { name: 'Save or share' }),
@@ -50,10 +50,10 @@ it('records no date when the share sheet is dismissed', async () => {
 
 it('names a missing file before anything is shared', async () => {
   const { inventory, pdf } = await createWorkshop();
-  await inventory.files.remove(getStoredName(pdf));
+  await inventory.files.removeFile(getStoredName(pdf));
   const { services } = await renderApp({ inventory, route: ['Export'] });
 
-  await press('Export backup');
+  await pressControl('Export backup');
 
   expect(await screen.findByText('Manual.pdf')).toBeOnTheScreen();
   expect(services.sharing.sharedFiles).toEqual([]);
@@ -63,31 +63,31 @@ it('says when the device is out of storage', async () => {
   const { inventory } = await createWorkshop();
   const services = createTestServices(inventory);
   jest
-    .spyOn(services.archiver, 'create')
+    .spyOn(services.archiver, 'createArchive')
     .mockRejectedValue(new StorageFullError());
   await renderApp({ inventory, services, route: ['Export'] });
 
-  await press('Export backup');
+  await pressControl('Export backup');
 
   expect(await screen.findByText(/out of storage/)).toBeOnTheScreen();
 });
 
 it('shows progress and can be stopped', async () => {
   const { services } = await renderApp({ route: ['Export'] });
-  jest.spyOn(services.archiver, 'create').mockImplementation(
+  jest.spyOn(services.archiver, 'createArchive').mockImplementation(
     (_fileName, _sources, { onProgress, signal }) =>
       new Promise((_, reject) => {
         onProgress?.(0.4);
         signal?.addEventListener('abort', reject);
       }),
   );
-  await press('Export backup');
+  await pressControl('Export backup');
   await screen.findByRole('progressbar', {
     name: 'Packing your backup',
     value: { now: 40 },
   });
 
-  await press('Stop');
+  await pressControl('Stop');
 
   expect(
     await screen.findByRole('button', { name: 'Export backup' }),

@@ -106,7 +106,7 @@ export function ExportScreen(): ReactElement {
   }, 'Couldn’t share the backup');
   const isReceiving = useIsFirstSyncRunning();
   const { result } = flow;
-  const start = (): Promise<void> => flow.start(share.run);
+  const exportAndShare = (): Promise<void> => flow.startExport(share.runAction);
 
   return (
     <TransferScreen
@@ -114,12 +114,16 @@ export function ExportScreen(): ReactElement {
       task={flow}
       primaryAction={
         result
-          ? { label: 'Save or share', onPress: () => share.run(result) }
-          : { label: 'Export backup', onPress: start, isDisabled: isReceiving }
+          ? { label: 'Save or share', onPress: () => share.runAction(result) }
+          : {
+              label: 'Export backup',
+              onPress: exportAndShare,
+              isDisabled: isReceiving,
+            }
       }
       secondaryAction={
         result?.missingFiles.length
-          ? { label: 'Try again', onPress: start }
+          ? { label: 'Try again', onPress: exportAndShare }
           : undefined
       }
     >

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { listThings, readCsvFixture } from '@test/support/csvImport';
-import { press, renderApp } from '@test/support/renderApp';
+import { pressControl, renderApp } from '@test/support/renderApp';
 import { createSourceFile } from '@test/support/testInventory';
 
 async function chooseFile(content: string | Uint8Array) {
@@ -9,13 +9,13 @@ async function chooseFile(content: string | Uint8Array) {
   services.documentPicker.selection = [
     await createSourceFile(inventory.files, 'things.csv', content),
   ];
-  await press('Choose a CSV file');
+  await pressControl('Choose a CSV file');
   return inventory;
 }
 
 async function confirmImport(label: string) {
-  await press('Preview');
-  await press(label);
+  await pressControl('Preview');
+  await pressControl(label);
   await screen.findByRole('heading', { name: 'Import complete' });
 }
 
@@ -37,7 +37,7 @@ it('undoes an import', async () => {
   const inventory = await chooseFile('Name,Room\nDrill,Garage');
   await confirmImport('Import 2 Things');
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(
     await screen.findByRole('heading', { name: 'Import undone' }),
@@ -49,8 +49,8 @@ it('lets the user choose the column of names', async () => {
   const inventory = await chooseFile('Gegenstand\nSäge');
   expect(await screen.findByRole('button', { name: 'Preview' })).toBeDisabled();
 
-  await press('Gegenstand, Custom detail');
-  await press('Name', 'menuitem');
+  await pressControl('Gegenstand, Custom detail');
+  await pressControl('Name', 'menuitem');
   await confirmImport('Import 1 Thing');
 
   expect(await listThings(inventory)).toMatchObject([{ name: 'Säge' }]);
@@ -60,7 +60,7 @@ it('asks about an ambiguous date', async () => {
   const inventory = await chooseFile('Name,Purchased\nDrill,03/04/2024');
   expect(await screen.findByRole('button', { name: 'Preview' })).toBeDisabled();
 
-  await press(/^April 3, 2024/, 'radio');
+  await pressControl(/^April 3, 2024/, 'radio');
   await confirmImport('Import 1 Thing');
 
   expect(await listThings(inventory)).toMatchObject([
@@ -71,7 +71,7 @@ it('asks about an ambiguous date', async () => {
 it('shows each problem by row and column', async () => {
   await chooseFile('Name,Price\nDrill,5\nSaw,cheap');
 
-  await press('Preview');
+  await pressControl('Preview');
 
   expect(await screen.findByText('Row 3 · Price')).toBeOnTheScreen();
   expect(
@@ -81,10 +81,10 @@ it('shows each problem by row and column', async () => {
 
 it('says how many Things fit the Free plan, and imports those', async () => {
   const inventory = await chooseFile(`Name\n${'Cup\n'.repeat(60)}`);
-  await press('Preview');
+  await pressControl('Preview');
   await screen.findByText(/^50 of 60 new Things fit in the Free plan/);
 
-  await press('Import 50 of 60 Things');
+  await pressControl('Import 50 of 60 Things');
 
   expect(await screen.findByText('50 Things added')).toBeOnTheScreen();
   expect(inventory.catalog.thingCount).toBe(50);

@@ -35,10 +35,10 @@ function ImportSteps({
 
 export function ImportCsvScreen(): ReactElement {
   const file = useCsvFile();
-  const pick = usePickDocument('csv', file.open);
+  const pick = usePickDocument('csv', file.openFile);
 
   if (file.table) {
-    return <ImportSteps table={file.table} onChangeFile={file.close} />;
+    return <ImportSteps table={file.table} onChangeFile={file.closeFile} />;
   }
   return (
     <TransferScreen
@@ -46,7 +46,7 @@ export function ImportCsvScreen(): ReactElement {
       task={file}
       primaryAction={{
         label: 'Choose a CSV file',
-        onPress: pick.run,
+        onPress: pick.runAction,
         isLoading: pick.isRunning,
       }}
     >

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { Inventory } from '@data/inventory/Inventory';
 import { createWorkshop, exportZip } from '@test/support/backups';
-import { press, renderApp } from '@test/support/renderApp';
+import { pressControl, renderApp } from '@test/support/renderApp';
 import {
   createSourceFile,
   createTestInventory,
@@ -13,7 +13,7 @@ async function chooseBackup(inventory: Inventory, zip: Uint8Array) {
   services.documentPicker.selection = [
     await createSourceFile(inventory.files, 'backup.zip', zip),
   ];
-  await press('Choose a backup');
+  await pressControl('Choose a backup');
 }
 
 async function exportWorkshop() {
@@ -37,7 +37,7 @@ it('restores after the preview', async () => {
   const inventory = await createTestInventory();
   await chooseBackup(inventory, await exportWorkshop());
 
-  await press('Restore');
+  await pressControl('Restore');
 
   expect(
     await screen.findByRole('heading', { name: 'Backup restored' }),
@@ -66,7 +66,7 @@ it('names a file that it refuses', async () => {
 
 it('holds back a backup that exceeds the Free limit', async () => {
   const inventory = await createTestInventory();
-  await inventory.write(transaction =>
+  await inventory.runTransaction(transaction =>
     transaction.setMetadata({ thingLimit: 1 }),
   );
 

@@ -22,7 +22,7 @@ export function RestoreBackupScreen({
 }: ScreenProps<'RestoreBackup'>): ReactElement {
   const { archiver, locale } = useServices();
   const flow = useRestore(archiver);
-  const pick = usePickDocument('zip', flow.open);
+  const pick = usePickDocument('zip', flow.openFile);
   const { preview, limitMessage } = flow;
   const doneAction = { label: 'Done', onPress: navigation.goBack };
 
@@ -33,7 +33,7 @@ export function RestoreBackupScreen({
         task={flow}
         primaryAction={{
           label: 'Choose a backup',
-          onPress: pick.run,
+          onPress: pick.runAction,
           isLoading: pick.isRunning,
         }}
       >
@@ -75,14 +75,14 @@ export function RestoreBackupScreen({
         canRestore
           ? {
               label: 'Restore',
-              onPress: flow.restore,
+              onPress: flow.startRestore,
               isDisabled: limitMessage !== null,
             }
           : doneAction
       }
       secondaryAction={{
         label: 'Choose another file',
-        onPress: pick.run,
+        onPress: pick.runAction,
         isLoading: pick.isRunning,
       }}
     >

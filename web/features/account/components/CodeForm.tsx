@@ -47,7 +47,7 @@ export function CodeForm({
   async function verifyCode(code: string): Promise<void> {
     const result = await client.verifyCode(email, code);
     if (result.status === 'otherOwner') {
-      await result.resolve('cancel');
+      await result.resolveOwnership('cancel');
       throw new UserError(
         `This tab holds changes for ${result.ownerEmail}. Sign in with that address, or discard them first.`,
       );

@@ -12,7 +12,7 @@ export function useUnsavedCount(): number {
   const { data } = useInventoryQuery({
     key: ['syncCounts'],
     tableNames: RECORD_TABLES,
-    read: () => selectSyncCounts(inventory),
+    readData: () => selectSyncCounts(inventory),
   });
   return data?.unsyncedCount ?? 0;
 }

@@ -22,13 +22,13 @@ import { SelectField } from './SelectField';
 
 export function ReportDialog(initialScope: DocumentScope): ReactElement {
   const openDialog = useOpenDialog();
-  const { form, scopeOptions, report, progress, build } =
+  const { form, scopeOptions, report, progress, buildDocument } =
     useReportForm(initialScope);
   const isLoaded = useIsInventoryLoaded();
   const hasItems = Boolean(report.data?.items.length);
 
   async function printReport(): Promise<void> {
-    const result = await build();
+    const result = await buildDocument();
     if (result?.unavailablePhotoCount) {
       openDialog(
         <ConfirmDialog

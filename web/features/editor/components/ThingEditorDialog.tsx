@@ -35,7 +35,7 @@ export function ThingEditorDialog({
   title: string;
   draft: ThingDraft;
 }): ReactElement {
-  const { thingId, form, attachments, save, isSaving, error } =
+  const { thingId, form, attachments, submitForm, isSaving, error } =
     useThingEditor(draft);
   const openDialog = useOpenDialog();
   const close = useCloseDialog();
@@ -69,7 +69,7 @@ export function ThingEditorDialog({
         }
         confirm={{
           label: 'Save',
-          onPress: save,
+          onPress: submitForm,
           isPending: isSaving,
           isDisabled: attachments.pendingCount > 0,
         }}

@@ -28,7 +28,7 @@ interface ThingEditor {
   thingId: string;
   form: UseFormReturn<ThingFormValues, unknown, ThingFields>;
   attachments: AttachmentDrafts;
-  save(): void;
+  submitForm(): void;
   isSaving: boolean;
   error: Error | null;
 }
@@ -74,7 +74,7 @@ export function useThingEditor({
     thingId,
     form,
     attachments,
-    save: form.handleSubmit(fields => mutate(fields)),
+    submitForm: form.handleSubmit(fields => mutate(fields)),
     isSaving: isPending,
     error,
   };

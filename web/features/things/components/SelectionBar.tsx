@@ -25,7 +25,7 @@ export function SelectionBar({
   selection: Selection;
 }): ReactElement {
   const inventory = useInventory();
-  const { things, clear } = selection;
+  const { things, clearSelection } = selection;
   const { askToMove, askToDelete } = useMoveAndDelete(things);
   const totals = useMemo(() => sumValues(things), [things]);
 
@@ -47,7 +47,7 @@ export function SelectionBar({
         <Button
           variant="plain"
           icon={mdiArrowRightTop}
-          onPress={() => askToMove(clear)}
+          onPress={() => askToMove(clearSelection)}
         >
           Move
         </Button>
@@ -63,7 +63,7 @@ export function SelectionBar({
           variant="plain"
           icon={mdiTrashCanOutline}
           className={styles.delete}
-          onPress={() => askToDelete(clear)}
+          onPress={() => askToDelete(clearSelection)}
         >
           Delete
         </Button>
@@ -72,7 +72,7 @@ export function SelectionBar({
         variant="plain"
         icon={mdiClose}
         aria-label="Clear selection"
-        onPress={clear}
+        onPress={clearSelection}
       />
     </section>
   );

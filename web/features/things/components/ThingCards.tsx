@@ -4,7 +4,7 @@ import { useParams } from 'react-router';
 import { useInventory } from '@data/hooks/useInventory';
 import { useToday } from '@data/hooks/useToday';
 import { isOverdue } from '@data/maintenance/dueEntries';
-import { describePlacement } from '@data/things/describeThing';
+import { formatThingSubtitle } from '@data/things/describeThing';
 import { Badge } from '@web/components/Badge';
 import { ThingPicture } from '@web/components/Picture';
 import { useElementWidth } from '@web/hooks/useElementWidth';
@@ -76,7 +76,7 @@ export function ThingCards({
                   <Snippet snippet={item.snippet} />
                 ) : (
                   <div className={styles.path}>
-                    {describePlacement(catalog, item.thing)}
+                    {formatThingSubtitle(catalog, item.thing)}
                   </div>
                 )}
               </div>

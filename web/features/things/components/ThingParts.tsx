@@ -30,7 +30,7 @@ export function getItemProps({
 }: ThingItemProps): HTMLAttributes<HTMLElement> &
   Record<`data-${string}`, unknown> {
   const { thing, index, onFocus } = item;
-  const isSelected = selection.has(thing.id);
+  const isSelected = selection.hasThing(thing.id);
   return {
     'data-index': index,
     'data-selected': isSelected || undefined,
@@ -66,7 +66,7 @@ export function ThingLink({
         onKeyDown={event => {
           if (event.key === ' ') {
             event.preventDefault();
-            selection.toggle(thing.id, event.shiftKey);
+            selection.toggleThing(thing.id, event.shiftKey);
           }
         }}
       >
@@ -90,7 +90,7 @@ export function ThingCheckbox({
   selection,
 }: ThingItemProps): ReactElement {
   const { thing, isTabStop } = item;
-  const isSelected = selection.has(thing.id);
+  const isSelected = selection.hasThing(thing.id);
   return (
     <span className={styles.checkbox}>
       <input
@@ -99,7 +99,10 @@ export function ThingCheckbox({
         checked={isSelected}
         tabIndex={isTabStop ? 0 : -1}
         onChange={event =>
-          selection.toggle(thing.id, (event.nativeEvent as MouseEvent).shiftKey)
+          selection.toggleThing(
+            thing.id,
+            (event.nativeEvent as MouseEvent).shiftKey,
+          )
         }
       />
       <Icon

@@ -31,7 +31,7 @@ export interface ThingListProps {
 
 function HeaderRow({ things, selection }: ThingListProps): ReactElement {
   const [params, updateParams] = useListParams();
-  const isAllSelected = things.every(({ id }) => selection.has(id));
+  const isAllSelected = things.every(({ id }) => selection.hasThing(id));
   return (
     <div
       role="row"

@@ -29,7 +29,7 @@ export function useListedThings({
     [catalog, sort, order, locale],
   );
   return useMemo(() => {
-    if (sortedThings === catalog.getAll('updated')) {
+    if (sortedThings === catalog.getAllThings('updated')) {
       return matches;
     }
     const matchSet = new Set(matches);

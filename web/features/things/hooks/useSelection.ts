@@ -7,11 +7,11 @@ import { useCatalog } from '@data/hooks/useInventory';
 export interface Selection {
   /** The selection outlasts a change of search or filters, but not a deletion. */
   things: ThingSummary[];
-  has(id: string): boolean;
+  hasThing(id: string): boolean;
   /** With `extendsRange`, it also sets the listed Things between this one and the last one toggled. */
-  toggle(id: string, extendsRange: boolean): void;
+  toggleThing(id: string, extendsRange: boolean): void;
   setAllListed(isSelected: boolean): void;
-  clear(): void;
+  clearSelection(): void;
 }
 
 export function useSelection(listedThings: readonly ThingSummary[]): Selection {
@@ -31,7 +31,7 @@ export function useSelection(listedThings: readonly ThingSummary[]): Selection {
     setIds(nextIds);
   }
 
-  function toggle(id: string, extendsRange: boolean): void {
+  function toggleThing(id: string, extendsRange: boolean): void {
     const index = listedThings.findIndex(thing => thing.id === id);
     const anchorIndex = listedThings.findIndex(
       thing => thing.id === anchorId.current,
@@ -49,9 +49,9 @@ export function useSelection(listedThings: readonly ThingSummary[]): Selection {
 
   return {
     things,
-    has: id => ids.has(id),
-    toggle,
+    hasThing: id => ids.has(id),
+    toggleThing,
     setAllListed: isSelected => setSelected(listedThings, isSelected),
-    clear: () => setIds(new Set()),
+    clearSelection: () => setIds(new Set()),
   };
 }

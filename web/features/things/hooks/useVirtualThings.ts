@@ -70,7 +70,7 @@ export function useVirtualThings({
     setFocusedIndex(0);
   }, [scrollerRef, q, kind, ancestorId, tagged, sort, order]);
 
-  const placedThings = virtualizer.getVirtualItems().flatMap(row => {
+  const positionedThings = virtualizer.getVirtualItems().flatMap(row => {
     const firstIndex = row.index * columnCount;
     return things
       .slice(firstIndex, firstIndex + columnCount)
@@ -82,7 +82,7 @@ export function useVirtualThings({
   });
   // Snippets follow a frame later, so that they do not delay a keystroke's rows.
   const snippets = useMatchSnippets(
-    placedThings.map(({ thing }) => thing.id),
+    positionedThings.map(({ thing }) => thing.id),
     useDeferredValue(q),
   );
 
@@ -114,7 +114,7 @@ export function useVirtualThings({
   }
 
   return {
-    items: placedThings.map(item => ({
+    items: positionedThings.map(item => ({
       ...item,
       snippet: snippets[item.thing.id] ?? null,
       isTabStop: item.index === tabStopIndex,

@@ -47,10 +47,10 @@ export function ConflictNotice({
       actions={[
         {
           label: 'Restore',
-          onPress: restore.run,
+          onPress: restore.runAction,
           isDisabled: chosen.length === 0,
         },
-        { label: 'Dismiss', onPress: dismiss.run },
+        { label: 'Dismiss', onPress: dismiss.runAction },
       ]}
     >
       <ListGroup header={editedAt}>

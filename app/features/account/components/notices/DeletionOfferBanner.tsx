@@ -33,8 +33,8 @@ export function DeletionOfferBanner({ thing }: { thing: Thing }): ReactElement {
       icon="delete-restore"
       {...describeDeletionOffer(thing.name)}
       actions={[
-        { label: 'Restore', onPress: restore.run },
-        { label: 'Discard', onPress: discard.run },
+        { label: 'Restore', onPress: restore.runAction },
+        { label: 'Discard', onPress: discard.runAction },
       ]}
     />
   );

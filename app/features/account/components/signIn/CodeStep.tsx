@@ -28,7 +28,7 @@ export function CodeStep({ email, ...callbacks }: CodeStepProps): ReactElement {
   function changeCode(nextCode: string): void {
     setCode(nextCode);
     if (nextCode.length === CODE_LENGTH && nextCode !== code) {
-      void verify.run(nextCode);
+      void verify.runAction(nextCode);
     }
   }
 
@@ -56,14 +56,14 @@ export function CodeStep({ email, ...callbacks }: CodeStepProps): ReactElement {
         label="Sign in"
         isDisabled={code.length < CODE_LENGTH}
         isLoading={verify.isRunning}
-        onPress={() => verify.run(code)}
+        onPress={() => verify.runAction(code)}
       />
       <Button
         variant="text"
         size="medium"
         label="Send a new code"
         isLoading={resend.isRunning}
-        onPress={resend.run}
+        onPress={resend.runAction}
       />
     </View>
   );

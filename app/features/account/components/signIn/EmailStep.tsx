@@ -58,13 +58,13 @@ export function EmailStep({
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="send"
-          onSubmitEditing={() => submit.run()}
+          onSubmitEditing={() => submit.runAction()}
         />
       </FormGroup>
       <Button
         label="Send code"
         isLoading={submit.isRunning}
-        onPress={submit.run}
+        onPress={submit.runAction}
       />
       <LegalLinks />
     </>

@@ -33,7 +33,7 @@ export function MissingThingState({
           action={{
             label: 'Restore',
             isLoading: restore.isRunning,
-            onPress: () => restore.run(lookup.thing.id),
+            onPress: () => restore.runAction(lookup.thing.id),
           }}
           secondaryAction={goBack}
         />

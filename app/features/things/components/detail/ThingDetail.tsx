@@ -49,7 +49,7 @@ export function ThingDetail({
   const [isHeroVisible, setIsHeroVisible] = useState(true);
   const menuActions = useDetailMenu(summary, {
     hasChildren: children.length > 0,
-    onStartSelection: () => selection.select([]),
+    onStartSelection: () => selection.selectThings([]),
     onDelete: () => confirmDeletion([summary]),
   });
 

@@ -12,7 +12,7 @@ import type { AttachmentUri } from '@data/hooks/useAttachmentUri';
 /** Stands in for a photo that is in the cloud only. */
 export function PhotoPlaceholder({
   status,
-  retry,
+  retryDownload,
 }: Omit<AttachmentUri, 'uri'>): ReactElement {
   const { colors } = useTheme();
   return (
@@ -20,7 +20,7 @@ export function PhotoPlaceholder({
       {status === 'downloading' ? (
         <LoadingState message="Downloading photo…" />
       ) : (
-        <Touchable onPress={() => retry()} style={styles.retry}>
+        <Touchable onPress={() => retryDownload()} style={styles.retry}>
           <Icon name="cloud-download-outline" size={44} />
           <Text
             color="textSecondary"

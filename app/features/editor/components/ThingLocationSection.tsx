@@ -7,7 +7,7 @@ import { LocationField } from '@app/features/location/components/LocationField';
 
 import type { SectionProps } from '../SectionProps';
 
-export function PlaceSection({ control }: SectionProps): ReactElement {
+export function ThingLocationSection({ control }: SectionProps): ReactElement {
   const { field } = useController({ control, name: 'geoPoint' });
   return (
     <FormGroup>

@@ -8,7 +8,7 @@ export interface Block {
 }
 
 /** Fills pages of `capacityMm` in order. A block is never split. */
-export function paginate(blocks: Block[], capacityMm: number): Block[][] {
+export function paginateBlocks(blocks: Block[], capacityMm: number): Block[][] {
   const pages: Block[][] = [];
   let page: Block[] = [];
   let usedMm = Infinity;

@@ -12,11 +12,11 @@ import { useSelection } from '@app/features/selection/hooks/useSelection';
 import { ThingRow } from '@app/features/things/components/ThingRow';
 import { SPACING } from '@data/design/tokens';
 import { useCatalog } from '@data/hooks/useInventory';
-import { listUnplacedThings } from '@data/things/spaceTree';
+import { listUnassignedThings } from '@data/things/spaceTree';
 
-export function UnplacedThingsScreen(): ReactElement {
+export function UnassignedThingsScreen(): ReactElement {
   const catalog = useCatalog();
-  const things = useMemo(() => listUnplacedThings(catalog), [catalog]);
+  const things = useMemo(() => listUnassignedThings(catalog), [catalog]);
   const selection = useSelection();
   const getSelectableProps = useSelectableThing(selection);
 
@@ -54,7 +54,7 @@ export function UnplacedThingsScreen(): ReactElement {
               title="Select Things to move"
               icon="checkbox-multiple-marked-circle-outline"
               isDisabled={selection.isActive}
-              onPress={() => selection.select([])}
+              onPress={() => selection.selectThings([])}
             />
           </ListGroup>
         }

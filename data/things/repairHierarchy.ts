@@ -36,7 +36,7 @@ function findProblem(
  * Edits the `incoming` nodes so that they form a valid tree with `stored`, in linear
  * time. Returns the reason for each node that it moved to the top level.
  */
-export function repairPlacements(
+export function repairHierarchy(
   stored: Tree,
   incoming: Map<string, TreeNode>,
 ): Map<string, HierarchyProblem> {

@@ -6,14 +6,14 @@ import { idSchema } from '@data/records/fieldSchemas';
 import { LIMITS } from '@data/records/limits';
 import { createThingFields } from '@data/records/thing';
 import { HIERARCHY_MESSAGES } from '@data/things/hierarchy';
-import { repairPlacements } from '@data/things/repairPlacements';
+import { repairHierarchy } from '@data/things/repairHierarchy';
 
 import { normalizeCsvText, quoteCell, truncateText } from './cellText';
 import type { CsvFormat } from './csvFormats';
 import { type Draft, DraftTree, getLocationKind } from './DraftTree';
 import type { ImportRow, RowMessage } from './ImportRow';
 
-interface PlaceRowsOptions {
+interface BuildDraftsOptions {
   catalog: Catalog;
   format: CsvFormat;
   currency: string;
@@ -52,12 +52,12 @@ function widenParentKinds(drafts: Map<string, Draft>): void {
 }
 
 /** Gives each row an id, a kind and a parent, and drafts the locations that are missing. */
-export function placeRows({
+export function buildDrafts({
   catalog,
   format,
   currency,
   rows,
-}: PlaceRowsOptions): { drafts: Draft[]; notices: RowMessage[] } {
+}: BuildDraftsOptions): { drafts: Draft[]; notices: RowMessage[] } {
   const tree = new DraftTree(catalog, currency);
   const notices: RowMessage[] = [];
   const isOwnFormat = format.name === 'Holdall';
@@ -126,7 +126,7 @@ export function placeRows({
     return tree.resolvePath(path ?? []);
   }
 
-  function placeRow(row: ImportRow): void {
+  function buildDraft(row: ImportRow): void {
     const { rowNumber, fields, stored } = row;
     const parentId = findParentId(row);
     const kind =
@@ -135,7 +135,7 @@ export function placeRows({
         : (row.kind ?? stored?.kind ?? 'item');
     const sameNameThing = stored
       ? undefined
-      : tree.findStored(parentId, fields.name);
+      : tree.findStoredThing(parentId, fields.name);
     const isSameLocation =
       sameNameThing && sameNameThing.kind !== 'item' && kind !== 'item';
     if (isSameLocation && !referencedRows.has(row) && !hasOwnId(row)) {
@@ -155,16 +155,16 @@ export function placeRows({
     const base = stored ? { ...stored } : createThingFields({ currency });
     const canBecomeLocation =
       row.kind === null && format.name === 'Spreadsheet';
-    tree.add(
+    tree.addDraft(
       Object.assign(base, fields, { id, kind, parentId, stored, rowNumber }),
       kind !== 'item' || canBecomeLocation,
     );
   }
 
   // Outer rows come first, so that a path finds the row that describes its location.
-  sortBy(rows, row => row.path?.length ?? 0).forEach(placeRow);
+  sortBy(rows, row => row.path?.length ?? 0).forEach(buildDraft);
   widenParentKinds(tree.drafts);
-  for (const [id, problem] of repairPlacements(catalog, tree.drafts)) {
+  for (const [id, problem] of repairHierarchy(catalog, tree.drafts)) {
     const rowNumber = tree.drafts.get(id)?.rowNumber;
     if (rowNumber) {
       addNotice(

@@ -8,7 +8,7 @@ import { formatCount } from '@data/values/formatCount';
 
 import { SpaceRow } from './SpaceRow';
 
-export function UnplacedGroup(): ReactElement {
+export function UnassignedGroup(): ReactElement {
   const catalog = useCatalog();
   const navigation = useAppNavigation();
   const things = useMemo(
@@ -27,7 +27,7 @@ export function UnplacedGroup(): ReactElement {
           subtitle={formatCount(things.length, 'Thing')}
           leading={<IconTile icon="tray-full" color="gray" size={48} />}
           contents={things}
-          onPress={() => navigation.navigate('UnplacedThings')}
+          onPress={() => navigation.navigate('UnassignedThings')}
         />
       )}
     </ListGroup>

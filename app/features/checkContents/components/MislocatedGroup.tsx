@@ -12,19 +12,22 @@ import { useInventory } from '@data/hooks/useInventory';
 import { undoChanges } from '@data/inventory/undoChanges';
 import { moveThings } from '@data/things/moveThings';
 
-interface StrayGroupProps {
+interface MislocatedGroupProps {
   parent: ThingSummary;
-  strays: ThingSummary[];
+  mislocatedThings: ThingSummary[];
 }
 
 /** Scanned Things that are recorded elsewhere. One tap moves each in. */
-export function StrayGroup({ parent, strays }: StrayGroupProps): ReactElement {
+export function MislocatedGroup({
+  parent,
+  mislocatedThings,
+}: MislocatedGroupProps): ReactElement {
   const inventory = useInventory();
   const { isLargeText } = useTheme();
   const showToast = useToast();
-  const latestStray = strays.at(-1);
-  useAnnouncement(latestStray && `${latestStray.name} is recorded elsewhere`);
-  const moveIn = useAction(async (thing: ThingSummary) => {
+  const latestThing = mislocatedThings.at(-1);
+  useAnnouncement(latestThing && `${latestThing.name} is recorded elsewhere`);
+  const moveToParent = useAction(async (thing: ThingSummary) => {
     const changes = await moveThings(inventory, [thing.id], parent.id);
     showToast({
       message: `Moved “${thing.name}” to ${parent.name}`,
@@ -34,7 +37,7 @@ export function StrayGroup({ parent, strays }: StrayGroupProps): ReactElement {
 
   return (
     <ListGroup header="Found here, but recorded elsewhere">
-      {strays.map(thing => (
+      {mislocatedThings.map(thing => (
         <ThingRow
           key={thing.id}
           thing={thing}
@@ -44,7 +47,7 @@ export function StrayGroup({ parent, strays }: StrayGroupProps): ReactElement {
               accessibilityLabel={`Move ${thing.name} here`}
               variant="tonal"
               size="pill"
-              onPress={() => moveIn.run(thing)}
+              onPress={() => moveToParent.runAction(thing)}
             />
           }
         />
