@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import once from 'lodash/once';
 import {
   ErrorCode,
   fetchProducts,
@@ -27,11 +28,27 @@ const PRODUCT_PERIODS = new Map<string, BillingPackage['period']>([
   ['holdall.plus.annual', 'annual'],
 ]);
 
+/** Settles the purchase that the user has started. Null at other times. */
+let activeFlow: {
+  resolve(purchase: Purchase): void;
+  reject(error: unknown): void;
+} | null = null;
+
+/**
+ * The listeners stay attached. The library replays the events that had no listener,
+ * so one added for a purchase would take an old renewal or error for its outcome.
+ */
+const attachListeners = once(() => {
+  purchaseUpdatedListener(purchase => activeFlow?.resolve(purchase));
+  purchaseErrorListener(error => activeFlow?.reject(error));
+});
+
 /** Has no effect while connected. */
 async function connectToStore(): Promise<void> {
   if (!(await initConnection())) {
     throw new Error('initConnection failed: the store is unavailable');
   }
+  attachListeners();
 }
 
 async function fetchSubscriptions(
@@ -118,13 +135,9 @@ async function runPurchaseFlow(
 ): Promise<Purchase> {
   const [product] = await fetchSubscriptions([sku]);
   const offerToken = findBasePlan(product)?.offerTokenAndroid;
-  const subscriptions: { remove(): void }[] = [];
   try {
     return await new Promise<Purchase>((resolve, reject) => {
-      subscriptions.push(
-        purchaseUpdatedListener(resolve),
-        purchaseErrorListener(reject),
-      );
+      activeFlow = { resolve, reject };
       requestPurchase({
         type: 'subs',
         request: {
@@ -138,7 +151,7 @@ async function runPurchaseFlow(
       }).catch(reject);
     });
   } finally {
-    subscriptions.forEach(subscription => subscription.remove());
+    activeFlow = null;
   }
 }
 
