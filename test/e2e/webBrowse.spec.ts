@@ -32,6 +32,27 @@ test('a search without hits offers to clear itself', async ({ web }) => {
   await expect(getThingLink(web, 'Violin')).toBeVisible();
 });
 
+test('a search reaches the address, and survives a reload', async ({ web }) => {
+  await searchThings(web, 'between rolls');
+  await expect(web).toHaveURL(/q=between\+rolls/);
+
+  await web.reload();
+
+  await expect(getListedNames(web)).toHaveText(['Film camera']);
+});
+
+test('opening a result before typing has paused keeps the search', async ({
+  web,
+}) => {
+  await web.clock.install();
+  await web.clock.pauseAt(Date.now() + 1000);
+  await searchThings(web, 'between rolls');
+
+  await getThingLink(web, 'Film camera').click();
+
+  await expect(web).toHaveURL(/thing\/.+q=between\+rolls/);
+});
+
 test('filters and sorting survive a reload', async ({ web }) => {
   await tapControl(web, 'Kind');
   await tapControl(web, 'Container', 'menuitem');

@@ -17,6 +17,7 @@ import {
   getThingLink,
   launchWeb,
   openThing,
+  searchThings,
   test,
 } from './support/web';
 
@@ -62,6 +63,20 @@ test('an edit on the web reaches the phone', async ({ web, page: phone }) => {
 
   await expect(getText(web, 'Saved “Fiddle”')).toBeVisible();
   await expect(getText(phone, 'Fiddle')).toBeVisible();
+});
+
+test('the focus stays on its Thing when a change from the phone reorders the list', async ({
+  web,
+  page: phone,
+}) => {
+  await launchBoth(web, phone);
+  await searchThings(web, 'o');
+  await getThingLink(web, 'Toolbox').focus();
+
+  await editViolinOnPhone(phone, 'Name', 'Viola');
+
+  await expect(getThingLink(web, 'Viola')).toBeVisible();
+  await expect(getThingLink(web, 'Toolbox')).toBeFocused();
 });
 
 test('a change from the phone leaves an open web form alone, and both edits are kept', async ({

@@ -13,10 +13,19 @@ import { EmptyState } from '@web/components/EmptyState';
 
 import { useListParams } from '../hooks/useListParams';
 
-export function EmptyListState({ onAdd }: { onAdd(): void }): ReactElement {
+interface EmptyListStateProps {
+  query: string;
+  onClearQuery(): void;
+  onAdd(): void;
+}
+
+export function EmptyListState({
+  query,
+  onClearQuery,
+  onAdd,
+}: EmptyListStateProps): ReactElement {
   const { thingCount } = useThingUsage();
   const [params, updateParams] = useListParams();
-  const query = params.q.trim();
   const clearFiltersButton = (params.kind || params.in || params.tagged) && (
     <Button
       onPress={() => updateParams({ kind: null, in: null, tagged: false })}
@@ -47,7 +56,7 @@ export function EmptyListState({ onAdd }: { onAdd(): void }): ReactElement {
   }
   return (
     <EmptyState icon={mdiMagnify} {...describeNoMatches(query)}>
-      <Button variant="tonal" onPress={() => updateParams({ q: '' })}>
+      <Button variant="tonal" onPress={onClearQuery}>
         Clear search
       </Button>
       {clearFiltersButton}

@@ -19,6 +19,7 @@ const ROW_HEIGHT = 240;
 
 export function ThingCards({
   things,
+  query,
   selection,
 }: ThingListProps): ReactElement {
   const { catalog } = useInventory();
@@ -31,6 +32,7 @@ export function ThingCards({
   );
   const { items, height, onKeyDown } = useVirtualThings({
     things,
+    query,
     scrollerRef,
     columnCount,
     rowHeight: ROW_HEIGHT,
@@ -47,7 +49,7 @@ export function ThingCards({
       >
         {items.map(item => (
           <li
-            key={item.thing.id}
+            key={item.key}
             aria-posinset={item.index + 1}
             aria-setsize={things.length}
             className={styles.slot}

@@ -8,7 +8,6 @@ import {
 import { Link } from 'react-router';
 
 import type { MatchSnippet } from '@data/search/matchSnippet';
-import { useConflicts } from '@data/sync/useSyncQueries';
 import { Icon } from '@web/components/Icon';
 import { startThingDrag } from '@web/features/spaces/useThingDrag';
 import { useThingPath } from '@web/hooks/useThingPath';
@@ -50,11 +49,8 @@ export function ThingLink({
   selection,
   isOpen,
 }: ThingItemProps & { isOpen: boolean }): ReactElement {
-  const { thing, isTabStop } = item;
+  const { thing, isTabStop, hasConflict } = item;
   const getThingPath = useThingPath();
-  const hasConflict = useConflicts().data?.some(
-    ({ thingId }) => thingId === thing.id,
-  );
   return (
     <div className={styles.name}>
       <Link

@@ -26,10 +26,14 @@ const ROW_HEIGHT = 54;
 
 export interface ThingListProps {
   things: readonly ThingSummary[];
+  query: string;
   selection: Selection;
 }
 
-function HeaderRow({ things, selection }: ThingListProps): ReactElement {
+function HeaderRow({
+  things,
+  selection,
+}: Omit<ThingListProps, 'query'>): ReactElement {
   const [params, updateParams] = useListParams();
   const isAllSelected = things.every(({ id }) => selection.hasThing(id));
   return (
@@ -74,12 +78,14 @@ function HeaderRow({ things, selection }: ThingListProps): ReactElement {
 
 export function ThingTable({
   things,
+  query,
   selection,
 }: ThingListProps): ReactElement {
   const { thingId } = useParams();
   const scrollerRef = useRef<HTMLDivElement>(null);
   const { items, height, onKeyDown } = useVirtualThings({
     things,
+    query,
     scrollerRef,
     columnCount: 1,
     rowHeight: ROW_HEIGHT,
@@ -104,7 +110,7 @@ export function ThingTable({
       >
         {items.map(item => (
           <ThingTableRow
-            key={item.thing.id}
+            key={item.key}
             item={item}
             selection={selection}
             height={ROW_HEIGHT}

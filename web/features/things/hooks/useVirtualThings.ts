@@ -13,11 +13,14 @@ import { flushSync } from 'react-dom';
 import type { ThingSummary } from '@data/catalog/ThingSummary';
 import { useMatchSnippets } from '@data/hooks/useThingQueries';
 import type { MatchSnippet } from '@data/search/matchSnippet';
+import { useConflicts } from '@data/sync/useSyncQueries';
 
 import { useListParams } from './useListParams';
+import { useRowKeys } from './useRowKeys';
 
 interface VirtualThingsOptions {
   things: readonly ThingSummary[];
+  query: string;
   scrollerRef: RefObject<HTMLElement | null>;
   columnCount: number;
   rowHeight: number;
@@ -26,10 +29,12 @@ interface VirtualThingsOptions {
 }
 
 export interface VirtualThing {
+  key: string | number;
   thing: ThingSummary;
   index: number;
   top: number;
   snippet: MatchSnippet | null;
+  hasConflict: boolean;
   /** Only one Thing is in the tab order. The arrow keys reach the others. */
   isTabStop: boolean;
   onFocus(): void;
@@ -44,12 +49,14 @@ interface VirtualThings {
 /** Returns the Things in view. Each must render a link inside an element with its `data-index`. */
 export function useVirtualThings({
   things,
+  query,
   scrollerRef,
   columnCount,
   rowHeight,
   headerHeight = 0,
 }: VirtualThingsOptions): VirtualThings {
-  const [{ q, kind, in: ancestorId, tagged, sort, order }] = useListParams();
+  const [{ kind, in: ancestorId, tagged, sort, order }] = useListParams();
+  const getRowKey = useRowKeys(things, query);
   const [focusedIndex, setFocusedIndex] = useState(0);
   const tabStopIndex = Math.min(focusedIndex, things.length - 1);
   const virtualizer = useVirtualizer({
@@ -68,9 +75,9 @@ export function useVirtualThings({
   useEffect(() => {
     scrollerRef.current?.scrollTo(0, 0);
     setFocusedIndex(0);
-  }, [scrollerRef, q, kind, ancestorId, tagged, sort, order]);
+  }, [scrollerRef, query, kind, ancestorId, tagged, sort, order]);
 
-  const positionedThings = virtualizer.getVirtualItems().flatMap(row => {
+  const visibleThings = virtualizer.getVirtualItems().flatMap(row => {
     const firstIndex = row.index * columnCount;
     return things
       .slice(firstIndex, firstIndex + columnCount)
@@ -82,9 +89,10 @@ export function useVirtualThings({
   });
   // Snippets follow a frame later, so that they do not delay a keystroke's rows.
   const snippets = useMatchSnippets(
-    positionedThings.map(({ thing }) => thing.id),
-    useDeferredValue(q),
+    visibleThings.map(({ thing }) => thing.id),
+    useDeferredValue(query),
   );
+  const { data: conflicts = [] } = useConflicts();
 
   function onKeyDown(event: KeyboardEvent): void {
     const pageSize =
@@ -114,9 +122,11 @@ export function useVirtualThings({
   }
 
   return {
-    items: positionedThings.map(item => ({
+    items: visibleThings.map(item => ({
       ...item,
+      key: getRowKey(item.thing.id),
       snippet: snippets[item.thing.id] ?? null,
+      hasConflict: conflicts.some(({ thingId }) => thingId === item.thing.id),
       isTabStop: item.index === tabStopIndex,
       onFocus: () => setFocusedIndex(item.index),
     })),

@@ -15,6 +15,7 @@ import { ThingCards } from '../components/ThingCards';
 import { ThingTable } from '../components/ThingTable';
 import { useListedThings } from '../hooks/useListedThings';
 import { useListParams } from '../hooks/useListParams';
+import { useSearchQuery } from '../hooks/useSearchQuery';
 import { useSelection } from '../hooks/useSelection';
 import { SEARCH_FIELD_ID } from '../searchFieldId';
 import styles from './ThingsPage.module.css';
@@ -28,46 +29,58 @@ function focusResults(event: KeyboardEvent): void {
   }
 }
 
-export function ThingsPage(): ReactElement {
-  const [params, updateParams] = useListParams();
-  const things = useListedThings(params);
+function ThingListPage(): ReactElement {
+  const [params] = useListParams();
+  const { query, setQuery, flushQuery } = useSearchQuery();
+  const things = useListedThings({ ...params, q: query });
   const selection = useSelection(things);
   const { addThing } = useOpenThingEditor();
   const addThingHere = (): void => addThing({ parentId: params.in });
   const ThingList = params.view === 'cards' ? ThingCards : ThingTable;
 
   return (
+    <Page
+      title="Things"
+      layout="full"
+      actions={
+        <>
+          <div role="search" className={styles.search}>
+            <SearchField
+              id={SEARCH_FIELD_ID}
+              label="Search Things"
+              value={query}
+              onChange={setQuery}
+              onBlur={flushQuery}
+              onKeyDown={focusResults}
+            />
+          </div>
+          <Button variant="primary" icon={mdiPlus} onPress={addThingHere}>
+            Add a Thing
+          </Button>
+        </>
+      }
+    >
+      <FilterBar things={things} />
+      {things.length > 0 ? (
+        <ThingList things={things} query={query} selection={selection} />
+      ) : (
+        <FirstSyncGate>
+          <EmptyListState
+            query={query.trim()}
+            onClearQuery={() => setQuery('')}
+            onAdd={addThingHere}
+          />
+        </FirstSyncGate>
+      )}
+      {selection.things.length > 0 && <SelectionBar selection={selection} />}
+    </Page>
+  );
+}
+
+export function ThingsPage(): ReactElement {
+  return (
     <>
-      <Page
-        title="Things"
-        layout="full"
-        actions={
-          <>
-            <div role="search" className={styles.search}>
-              <SearchField
-                id={SEARCH_FIELD_ID}
-                label="Search Things"
-                value={params.q}
-                onChange={q => updateParams({ q })}
-                onKeyDown={focusResults}
-              />
-            </div>
-            <Button variant="primary" icon={mdiPlus} onPress={addThingHere}>
-              Add a Thing
-            </Button>
-          </>
-        }
-      >
-        <FilterBar things={things} />
-        {things.length > 0 ? (
-          <ThingList things={things} selection={selection} />
-        ) : (
-          <FirstSyncGate>
-            <EmptyListState onAdd={addThingHere} />
-          </FirstSyncGate>
-        )}
-        {selection.things.length > 0 && <SelectionBar selection={selection} />}
-      </Page>
+      <ThingListPage />
       <DetailPanel />
     </>
   );
