@@ -51,12 +51,13 @@ test('a failed clean-up does not stop the launch', async () => {
 
 test('a screen that throws can be tried again', async () => {
   const services = await createServices();
-  const menuSpy = jest.spyOn(services.views, 'Menu').mockImplementation(() => {
+  const { Menu } = services.views;
+  services.views.Menu = () => {
     throw new Error('render failed');
-  });
+  };
   render(<App services={services} />);
   await screen.findByText('Something went wrong');
-  menuSpy.mockRestore();
+  services.views.Menu = Menu;
 
   await pressControl('Try again');
 

@@ -18,7 +18,7 @@ function executeNativeBatch(
   { executes }: { executes: { sql: string; params: SqlValue[] }[] },
   onSuccess: Callback,
 ): void {
-  const results = [];
+  const results: unknown[] = [];
   for (const { sql, params } of executes) {
     try {
       const statement = engine.prepare(sql);

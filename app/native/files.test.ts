@@ -105,6 +105,7 @@ test('readBase64 reads only the first byteCount bytes', async () => {
     .mocked(BlobUtil.fs.slice)
     .mockImplementation(async (source, target, start, end) => {
       writeFileSync(target, readFileSync(source).subarray(start, end));
+      return target;
     });
 
   expect(atob(await files.readBase64(files.getUri('a.pdf'), 5))).toBe('%PDF-');

@@ -13,7 +13,7 @@ import {
   listAttachments,
 } from './attachmentRepository';
 
-async function createThingWithPhotos(photoCount) {
+async function createThingWithPhotos(photoCount: number) {
   const inventory = await createTestInventory();
   const { id } = await addThing(inventory, 'Drill');
   const photo = await createPhotoDraft(inventory);

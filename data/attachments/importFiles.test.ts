@@ -11,7 +11,7 @@ import {
 
 import { importPdf, importPhoto } from './importFiles';
 
-async function createSource(fileName, content) {
+async function createSource(fileName: string, content: Uint8Array | string) {
   const inventory = await createTestInventory();
   const source = await createSourceFile(inventory.files, fileName, content);
   return { inventory, source };

@@ -2,6 +2,7 @@ import {
   addAttachments,
   deleteAttachments,
 } from '@data/attachments/attachmentRepository';
+import type { Inventory, InventoryOptions } from '@data/inventory/Inventory';
 import { createThingFields } from '@data/records/thing';
 import { deleteThings } from '@data/things/deleteThings';
 import { createThings, saveThing } from '@data/things/saveThing';
@@ -12,13 +13,21 @@ import {
   createTestInventory,
 } from '@test/support/testInventory';
 
-import { listThings } from './listThings';
+import { listThings, type ThingFilter } from './listThings';
+import type { SortOrder } from './sortOrders';
 
-function listNames(inventory, order, filter = {}) {
+function listNames(
+  inventory: Inventory,
+  order: SortOrder,
+  filter: ThingFilter = {},
+) {
   return listThings(inventory.catalog, order, filter).map(thing => thing.name);
 }
 
-async function createInventoryWith(names, options = {}) {
+async function createInventoryWith(
+  names: string[],
+  options: Partial<InventoryOptions> = {},
+) {
   const inventory = await createTestInventory(options);
   for (const name of names) {
     await addThing(inventory, name);

@@ -2,7 +2,7 @@ import range from 'lodash/range';
 
 import { SortedList } from './SortedList';
 
-const compareNumbers = (a, b) => a - b;
+const compareNumbers = (a: number, b: number) => a - b;
 
 test.each([4, 400])('stays sorted after %i additions and removals', count => {
   const list = new SortedList(range(0, 2 * count, 2), compareNumbers);

@@ -12,7 +12,7 @@ import { cleanUpInventory } from './cleanUpInventory';
 
 const DAY_MS = 86_400_000;
 
-async function createThingDeletedDaysAgo(dayCount) {
+async function createThingDeletedDaysAgo(dayCount: number) {
   let time = Date.now() - dayCount * DAY_MS;
   const inventory = await createTestInventory({ getTime: () => time });
   const { id } = await addThing(inventory, 'Drill');

@@ -7,9 +7,10 @@ import { moveThings } from '@data/things/moveThings';
 import { saveThing } from '@data/things/saveThing';
 import { createGarage } from '@test/support/garage';
 
+import type { Inventory } from './Inventory';
 import { undoChanges } from './undoChanges';
 
-async function createCrate(inventory) {
+async function createCrate(inventory: Inventory) {
   return inventory.runTransaction(transaction => {
     const crate = transaction.createRecord('things', {
       ...createThingFields({ currency: 'USD', name: 'Crate' }),

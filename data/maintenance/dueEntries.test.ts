@@ -1,3 +1,4 @@
+import type { EntryFields } from '@data/records/entry';
 import {
   addEntry,
   addThing,
@@ -16,7 +17,7 @@ async function createDueJob() {
   });
   return {
     inventory,
-    logEntry: fields => addEntry(inventory, id, fields),
+    logEntry: (fields: Partial<EntryFields>) => addEntry(inventory, id, fields),
     getNextDue: () => inventory.catalog.getThing(id)?.nextDue,
   };
 }

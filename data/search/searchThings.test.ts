@@ -1,14 +1,14 @@
-import { createThingFields } from '@data/records/thing';
+import { createThingFields, type ThingFields } from '@data/records/thing';
 
 import { findMatchSnippet } from './matchSnippet';
 import { buildSearchText } from './searchText';
 import { searchThings } from './searchThings';
 
-function createFields(fields) {
+function createFields(fields: Partial<ThingFields>) {
   return createThingFields({ currency: 'USD', name: 'Thing', ...fields });
 }
 
-function isFound(query, fields) {
+function isFound(query: string, fields: Partial<ThingFields>) {
   const thing = { searchText: buildSearchText(createFields(fields)) };
   return searchThings([thing], query).length === 1;
 }

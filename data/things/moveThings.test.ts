@@ -1,3 +1,4 @@
+import type { ThingFields } from '@data/records/thing';
 import { createGarage } from '@test/support/garage';
 import {
   addThing,
@@ -28,7 +29,7 @@ test.each([
   ['garage', 'box', "Can't put a Thing inside itself"],
   ['box', 'box', "Can't put a Thing inside itself"],
   ['drill', 'bike', 'An item can’t contain other Things'],
-])('moving %s into %s is rejected', async (child, parent, message) => {
+] as const)('moving %s into %s is rejected', async (child, parent, message) => {
   const things = await createGarage();
 
   await expect(
@@ -49,7 +50,7 @@ test('one rejected Thing cancels the whole move', async () => {
 test.each([
   ['box', 'item', 'Move its contents out before making it an item'],
   ['house', 'container', 'Move the spaces out before making it a container'],
-])('%s cannot become %s', async (name, kind, message) => {
+] as const)('%s cannot become %s', async (name, kind, message) => {
   const things = await createGarage();
   const thing = things[name];
 
@@ -59,12 +60,12 @@ test.each([
 });
 
 describe('nesting', () => {
-  async function createChain(depth) {
+  async function createChain(depth: number) {
     const inventory = await createTestInventory();
     await removeThingLimit(inventory);
-    let parentId = null;
+    let parentId: string | null = null;
     for (let level = 0; level < depth; level++) {
-      const fields = { kind: 'container', parentId };
+      const fields: Partial<ThingFields> = { kind: 'container', parentId };
       parentId = (await addThing(inventory, 'Box', fields)).id;
     }
     return { inventory, parentId };

@@ -2,7 +2,12 @@ import { v4 as createUuid } from 'uuid';
 
 import { selectRecord } from '@data/database/selectRecords';
 import { ThingLimitError } from '@data/errors';
-import { createThingFields } from '@data/records/thing';
+import type { Inventory } from '@data/inventory/Inventory';
+import {
+  createThingFields,
+  type Thing,
+  type ThingFields,
+} from '@data/records/thing';
 import {
   addThing,
   createTestInventory,
@@ -12,13 +17,17 @@ import {
 import { deleteThings } from './deleteThings';
 import { createThings, saveThing } from './saveThing';
 
-function createFieldsList(count) {
+function createFieldsList(count: number) {
   return Array.from({ length: count }, (_, index) =>
     createThingFields({ currency: 'USD', name: `Thing ${index}` }),
   );
 }
 
-function editThing(inventory, thing, changes) {
+function editThing(
+  inventory: Inventory,
+  thing: Thing,
+  changes: Partial<ThingFields>,
+) {
   return saveThing(inventory, {
     id: thing.id,
     initialFields: thing,
@@ -55,7 +64,10 @@ test('stores every field', async () => {
 
 test('saving a new Thing twice at once creates one Thing', async () => {
   const inventory = await createTestInventory();
-  const edit = { id: createUuid(), fields: createFieldsList(1)[0] };
+  const edit = {
+    id: createUuid(),
+    fields: createThingFields({ currency: 'USD', name: 'Drill' }),
+  };
 
   await Promise.all([saveThing(inventory, edit), saveThing(inventory, edit)]);
 
@@ -134,7 +146,8 @@ describe('the Thing limit', () => {
 
   test('does not count a deleted Thing', async () => {
     const inventory = await createTestInventory();
-    const [thing] = await createThings(inventory, createFieldsList(50));
+    await createThings(inventory, createFieldsList(49));
+    const thing = await addThing(inventory, 'Drill');
     await deleteThings(inventory, [thing.id], 'parent');
 
     await addThing(inventory, 'Replacement');

@@ -1,8 +1,12 @@
 import { createThingFields } from '@data/records/thing';
 
-import { createThingFormSchema, toThingFormValues } from './thingForm';
+import {
+  createThingFormSchema,
+  type ThingFormValues,
+  toThingFormValues,
+} from './thingForm';
 
-function parseForm(values) {
+function parseForm(values: Partial<ThingFormValues>) {
   const thing = createThingFields({ currency: 'USD', name: 'Drill' });
   return createThingFormSchema('en-US').safeParse({
     ...toThingFormValues(thing, 'en-US'),

@@ -20,7 +20,7 @@ test('search finds text in notes and shows the match', async ({ web }) => {
   await searchThings(web, 'BETWEEN ROLLS');
 
   await expect(getListedNames(web)).toHaveText(['Film camera']);
-  await expect(web.getByRole('mark')).toHaveText('between rolls');
+  await expect(web.locator('mark')).toHaveText('between rolls');
 });
 
 test('a search without hits offers to clear itself', async ({ web }) => {

@@ -2,11 +2,11 @@
 export {
   EventType,
   AuthorizationStatus,
-} from 'react-native-notify-kit/dist/types/Notification';
+} from 'react-native-notify-kit/dist/types/Notification.js';
 export {
   AlarmType,
   TriggerType,
-} from 'react-native-notify-kit/dist/types/Trigger';
+} from 'react-native-notify-kit/dist/types/Trigger.js';
 
 export default {
   cancelTriggerNotifications: jest.fn(),

@@ -2,7 +2,24 @@ import { existsSync, readFileSync } from 'node:fs';
 import { XMLParser } from 'fast-xml-parser';
 import { parse } from 'plist';
 
-type XmlElement = Record<string, string> & Record<string, XmlElement[]>;
+type XmlChildName =
+  | 'action'
+  | 'activity'
+  | 'activity-alias'
+  | 'application'
+  | 'cloud-backup'
+  | 'data'
+  | 'data-extraction-rules'
+  | 'device-transfer'
+  | 'full-backup-content'
+  | 'intent-filter'
+  | 'manifest'
+  | 'uses-feature'
+  | 'uses-permission';
+type XmlAttributeName = 'allowBackup' | 'name' | 'node' | 'permission';
+type XmlElement = {
+  [Name in XmlChildName]: [XmlElement, ...XmlElement[]];
+} & Record<XmlAttributeName, string>;
 
 function readPlist(fileName: string): Record<string, unknown> {
   return parse(readFileSync(`ios/Holdall/${fileName}`, 'utf8')) as Record<

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressControl, renderApp } from '@test/support/renderApp';
 
-async function submitEmail(email) {
+async function submitEmail(email: string) {
   await renderApp({ route: ['SignIn'] });
   fireEvent.changeText(await screen.findByLabelText('Email'), email);
   await pressControl('Send code');
