@@ -19,7 +19,7 @@ export class Catalog {
   }
 
   getThing(id: string): ThingSummary | undefined {
-    return this.index.thingsById.get(id);
+    return this.index.getThing(id);
   }
 
   getAllThings(order: SortOrder): readonly ThingSummary[] {
@@ -28,7 +28,7 @@ export class Catalog {
 
   /** Returns the direct children in no particular order. */
   getChildren(parentId: string): Iterable<ThingSummary> {
-    return this.index.childrenByParentId.get(parentId) ?? [];
+    return this.index.getChildren(parentId);
   }
 
   /** Includes Things whose parent has not synced to this device yet. */
@@ -63,6 +63,10 @@ export class Catalog {
       this.descendantsById.get(id) ?? listDescendants(this, id);
     this.descendantsById.set(id, descendants);
     return descendants;
+  }
+
+  countDescendants(id: string): number {
+    return this.index.descendantCounts.getCount(id);
   }
 
   /** Sums the value of everything inside a Thing, per currency. */

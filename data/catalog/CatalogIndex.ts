@@ -1,3 +1,4 @@
+import { DescendantCounts } from './DescendantCounts';
 import { SortedList } from './SortedList';
 import {
   type Comparator,
@@ -10,11 +11,20 @@ import type { ThingSummary } from './ThingSummary';
 export class CatalogIndex {
   readonly thingsById = new Map<string, ThingSummary>();
   readonly childrenByParentId = new Map<string | null, Set<ThingSummary>>();
+  readonly descendantCounts = new DescendantCounts(this);
   readonly comparators: Record<SortOrder, Comparator>;
   private readonly sortedLists = new Map<SortOrder, SortedList<ThingSummary>>();
 
   constructor(locale: string) {
     this.comparators = createComparators(locale);
+  }
+
+  getThing(id: string): ThingSummary | undefined {
+    return this.thingsById.get(id);
+  }
+
+  getChildren(parentId: string): Iterable<ThingSummary> {
+    return this.childrenByParentId.get(parentId) ?? [];
   }
 
   getSortedThings(order: SortOrder): readonly ThingSummary[] {
@@ -42,12 +52,14 @@ export class CatalogIndex {
     const siblings = this.childrenByParentId.get(thing.parentId) ?? new Set();
     this.childrenByParentId.set(thing.parentId, siblings.add(thing));
     this.thingsById.set(thing.id, thing);
+    this.descendantCounts.invalidateAncestors(thing);
     this.sortedLists.forEach(list => list.add(thing));
   }
 
   private removeThing(thing: ThingSummary): void {
     this.childrenByParentId.get(thing.parentId)?.delete(thing);
     this.thingsById.delete(thing.id);
+    this.descendantCounts.invalidateAncestors(thing);
     this.sortedLists.forEach(list => list.remove(thing));
   }
 }

@@ -13,8 +13,8 @@ export function joinPhrases(phrases: (string | null | false)[]): string {
 
 /** Counts the contents at any depth: "4 Things" or "Empty". */
 export function describeContentCount(catalog: Catalog, id: string): string {
-  const { length } = catalog.getDescendants(id);
-  return length === 0 ? 'Empty' : formatCount(length, 'Thing');
+  const count = catalog.countDescendants(id);
+  return count === 0 ? 'Empty' : formatCount(count, 'Thing');
 }
 
 /** Formats "4 Things worth $221". */
