@@ -41,7 +41,7 @@ export async function measureStoredData(
   return {
     deviceOnlyRecordCount: await countRows(
       database,
-      ['things', 'entries', 'tagLinks'],
+      ['things', 'entries', 'tagLinks', 'conflicts'],
       'isPending = 1',
     ),
     deviceOnlyFiles: await sumFiles(database, IS_NOT_UPLOADED),

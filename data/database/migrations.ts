@@ -97,6 +97,12 @@ const MIGRATIONS: string[][] = [
       record TEXT NOT NULL,
       isDismissed INTEGER NOT NULL)`,
   ],
+  [
+    ...['things', 'entries', 'attachments', 'tagLinks', 'tombstones'].map(
+      tableName => `ALTER TABLE ${tableName} ADD COLUMN priorWrites TEXT`,
+    ),
+    `ALTER TABLE conflicts ADD COLUMN isPending INTEGER NOT NULL DEFAULT 0`,
+  ],
 ];
 
 /** Applies each missing migration in its own transaction. Returns the version found. */

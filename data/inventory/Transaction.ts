@@ -12,6 +12,7 @@ import type {
   Tombstone,
 } from '@data/records/RecordStamps';
 
+import { mergePriorWrites, type Write } from './priorWrites';
 import { createStamps } from './stamps';
 import { WriteSet } from './WriteSet';
 
@@ -100,10 +101,14 @@ export class Transaction extends WriteSet {
     return this.saveChange({ collection, before, after });
   }
 
-  /** Replaces a record with its tombstone and deletes its stored files. */
+  /**
+   * Replaces a record with its tombstone and deletes its stored files. The server
+   * refuses to purge a Thing that has a live record besides `dependents`.
+   */
   purgeRecord<Name extends Collection>(
     collection: Name,
     record: RecordByCollection[Name],
+    dependents: Write[] = [],
   ): void {
     this.removeRecord<Collection>(collection, record);
     this.putRecord('tombstones', {
@@ -113,6 +118,7 @@ export class Transaction extends WriteSet {
         this.now,
         record.deletedAt ?? this.now,
       ),
+      priorWrites: mergePriorWrites([record, ...dependents]),
       collection,
       purgedAt: this.now,
     });

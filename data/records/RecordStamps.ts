@@ -12,6 +12,11 @@ export interface RecordStamps {
   baseWriteId: string | null;
   /** The `updatedAt` of that server record. */
   baseUpdatedAt: string | null;
+  /**
+   * The saves that this one knowingly replaced, newest first: the first eight
+   * characters of each `writeId`, separated by spaces.
+   */
+  priorWrites: string | null;
   version: number | null;
   /** Whether the server has yet to acknowledge `writeId`. Always true for a guest. */
   isPending: boolean;

@@ -12,4 +12,6 @@ export interface ConflictRecord {
     Pick<RecordStamps, 'id' | 'updatedAt' | 'deletedAt' | 'writeId'>;
   /** A dismissed conflict stays stored until the server acknowledges the dismissal. */
   isDismissed: boolean;
+  /** Whether a restore or a purge may have taken the conflict from the server. */
+  isPending: boolean;
 }

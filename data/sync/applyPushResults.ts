@@ -4,6 +4,7 @@ import { createStamps } from '@data/inventory/stamps';
 import type { Transaction } from '@data/inventory/Transaction';
 import type { RecordStamps } from '@data/records/RecordStamps';
 
+import { storeConflicts } from './applyConflicts';
 import { applyServerRecords, type ServerRecords } from './applyServerRecords';
 import type { SentRecord } from './pushBatch';
 
@@ -96,7 +97,7 @@ export async function applyPushResults(
   database: Database,
   transaction: Transaction,
   batch: SentRecord[],
-  { results, serverTime }: ApiSchemas['PushResponse'],
+  { results, conflicts = [], serverTime }: ApiSchemas['PushResponse'],
 ): Promise<void> {
   const sentById = new Map(batch.map(sent => [sent.record.id, sent]));
   const serverRecords: ServerRecords = {};
@@ -126,4 +127,5 @@ export async function applyPushResults(
     serverRecords,
     local => local.writeId === sentById.get(local.id)?.record.writeId,
   );
+  await storeConflicts(database, transaction, conflicts);
 }

@@ -1,6 +1,6 @@
 import type { Database } from '@data/database/Database';
 import { selectRecordsIn } from '@data/database/selectRecords';
-import { createStamps } from '@data/inventory/stamps';
+import { createRevivalStamps } from '@data/inventory/stamps';
 import type { Transaction } from '@data/inventory/Transaction';
 import type { Attachment } from '@data/records/attachment';
 import { type AnyRecord, getThingId } from '@data/records/collections';
@@ -10,7 +10,7 @@ import type {
   Tombstone,
 } from '@data/records/RecordStamps';
 
-import { isUnsyncedEdit } from './pendingRecords';
+import { isUnseenByDeletion } from './pendingRecords';
 import {
   markAcknowledged,
   removeRecord,
@@ -38,11 +38,10 @@ function storeTombstone(
   local: AnyRecord | undefined,
 ): void {
   const { collection } = tombstone;
-  if (local && isUnsyncedEdit(local) && isRestorable(local)) {
-    // An edit that is based on the tombstone replaces it on the server.
+  if (local && isUnseenByDeletion(local, tombstone) && isRestorable(local)) {
     transaction.putRecord(collection, {
       ...local,
-      ...createStamps(local.id, tombstone, transaction.now, null),
+      ...createRevivalStamps(local, tombstone, transaction.now, null),
     });
     return;
   }

@@ -4,8 +4,9 @@ import type { Transaction } from '@data/inventory/Transaction';
 import { RECORD_TABLES } from './pendingRecords';
 
 /**
- * Forgets what the server has. Every record becomes pending with its stamps
- * unchanged, every local file waits for upload, and the next pull starts from zero.
+ * Forgets what the server has. Every record and conflict becomes pending with its
+ * stamps unchanged, every local file waits for upload, and the next pull starts
+ * from zero.
  */
 export function stageFullUpload(
   { catalog }: Inventory,
@@ -21,5 +22,8 @@ export function stageFullUpload(
     [{ sql: `UPDATE attachments SET remoteKey = NULL, uploadState = 'local'` }],
     catalog.getAllThings('created').map(thing => thing.id),
   );
+  transaction.queueStatements('conflicts', [
+    { sql: 'UPDATE conflicts SET isPending = 1' },
+  ]);
   transaction.setMetadata({ cursor: null });
 }

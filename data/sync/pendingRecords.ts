@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy';
 
 import type { Inventory } from '@data/inventory/Inventory';
+import { isUnknownToPurge } from '@data/inventory/priorWrites';
 import { COLLECTIONS } from '@data/records/collections';
 import type { Collection, RecordStamps } from '@data/records/RecordStamps';
 
@@ -19,6 +20,22 @@ export interface RecordKey {
 /** False for an acknowledged record that is pending only because the server was restored. */
 export function isUnsyncedEdit(record: RecordStamps): boolean {
   return record.isPending && record.writeId !== record.baseWriteId;
+}
+
+/**
+ * Whether `deletion` removes a save that only this device may have: an unsynced
+ * edit, or an acknowledged one that a restored server forgot before a purge.
+ */
+export function isUnseenByDeletion(
+  record: RecordStamps,
+  deletion: RecordStamps,
+): boolean {
+  return (
+    isUnsyncedEdit(record) ||
+    (record.isPending &&
+      'purgedAt' in deletion &&
+      isUnknownToPurge(record, deletion))
+  );
 }
 
 function buildIsAcknowledged(tableName: Collection, column: string): string {

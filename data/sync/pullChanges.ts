@@ -2,12 +2,11 @@ import sumBy from 'lodash/sumBy';
 
 import type { ApiSchemas } from '@data/api/types';
 import type { Database } from '@data/database/Database';
-import { selectRecordsIn } from '@data/database/selectRecords';
 import type { Transaction } from '@data/inventory/Transaction';
 import { COLLECTIONS } from '@data/records/collections';
 
+import { applyDismissals, storeConflicts } from './applyConflicts';
 import { applyServerRecords } from './applyServerRecords';
-import { listDeletionOffers } from './deletionOffers';
 import { isUnsyncedEdit } from './pendingRecords';
 import type { ServerRecord, StoredRecord } from './storeRecords';
 import type { SyncContext } from './SyncContext';
@@ -26,40 +25,6 @@ function canReplace(local: StoredRecord, received: ServerRecord): boolean {
       isUnsyncedEdit(local) &&
       local.baseWriteId !== received.writeId)
   );
-}
-
-async function applyConflicts(
-  database: Database,
-  transaction: Transaction,
-  { conflicts, dismissedConflictIds }: Page,
-  keptThingIds: Set<string>,
-): Promise<void> {
-  const ids = conflicts.map(conflict => conflict.id);
-  const known = await selectRecordsIn(database, 'conflicts', 'id', ids);
-  const knownIds = new Set(known.map(conflict => conflict.id));
-  conflicts
-    .filter(conflict => !knownIds.has(conflict.id))
-    .forEach(conflict =>
-      transaction.putRecord('conflicts', { ...conflict, isDismissed: false }),
-    );
-
-  const dismissed = await selectRecordsIn(
-    database,
-    'conflicts',
-    'id',
-    dismissedConflictIds,
-  );
-  if (dismissed.length > 0) {
-    // A purge dismisses a Thing's conflicts, which can hold the edit that is offered.
-    const offers = await listDeletionOffers(database);
-    const purgedIds = offers
-      .filter(thing => thing.syncProblem === 'purged')
-      .map(thing => thing.id);
-    const keptIds = new Set([...keptThingIds, ...purgedIds]);
-    dismissed
-      .filter(conflict => !keptIds.has(conflict.thingId))
-      .forEach(conflict => transaction.removeRecord('conflicts', conflict));
-  }
 }
 
 async function applyPage(
@@ -82,7 +47,13 @@ async function applyPage(
     records,
     canReplace,
   );
-  await applyConflicts(database, transaction, page, keptThingIds);
+  await storeConflicts(database, transaction, page.conflicts);
+  await applyDismissals(
+    database,
+    transaction,
+    page.dismissedConflictIds,
+    keptThingIds,
+  );
 }
 
 /** Pulls until the device is current. Each page commits together with its cursor. */

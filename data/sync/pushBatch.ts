@@ -24,6 +24,7 @@ const STAMP_NAMES = [
   'deletedAt',
   'writeId',
   'baseWriteId',
+  'priorWrites',
 ];
 
 const PUSHED_NAMES = Object.fromEntries(

@@ -18,6 +18,7 @@ export function markAcknowledged(
   return Object.assign(record, {
     baseWriteId: record.writeId,
     baseUpdatedAt: record.updatedAt,
+    priorWrites: record.priorWrites ?? null,
     isPending: false,
     syncProblem: null,
   });

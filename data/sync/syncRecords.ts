@@ -3,6 +3,7 @@ import { hasCode } from '@data/api/ApiError';
 import { stageFullUpload } from './fullUpload';
 import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
+import { pushConflicts } from './pushConflicts';
 import type { SyncContext } from './SyncContext';
 
 async function exchangeChanges(
@@ -24,6 +25,9 @@ async function exchangeChanges(
     }
     hasProgress = outcome.hasProgress || isPullDue;
     isPullDue = false;
+  }
+  if (await pushConflicts(context)) {
+    await pullChanges(context);
   }
 }
 

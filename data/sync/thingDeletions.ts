@@ -2,13 +2,13 @@ import groupBy from 'lodash/groupBy';
 
 import type { Database } from '@data/database/Database';
 import { selectRecordsIn } from '@data/database/selectRecords';
-import { createStamps } from '@data/inventory/stamps';
+import { createRevivalStamps, createStamps } from '@data/inventory/stamps';
 import type { Transaction } from '@data/inventory/Transaction';
 import type { AnyRecord } from '@data/records/collections';
 import type { Collection, Tombstone } from '@data/records/RecordStamps';
 import type { Thing } from '@data/records/thing';
 
-import { isUnsyncedEdit } from './pendingRecords';
+import { isUnseenByDeletion } from './pendingRecords';
 import { removeRecord } from './storeRecords';
 
 export const DEPENDENT_COLLECTIONS = [
@@ -64,12 +64,12 @@ function hasUnseenChange(
     return local.syncProblem === 'deleted' || local.syncProblem === 'purged';
   }
   const isChanged = (record: AnyRecord): boolean =>
-    isUnsyncedEdit(record) ||
+    isUnseenByDeletion(record, received) ||
     // Pulls arrive in version order, so a later version is this device's own push.
     (record.version ?? 0) > (received.version ?? 0) ||
     ('mime' in record && record.hasFile && record.remoteKey === null);
   return (
-    isUnsyncedEdit(local) ||
+    isUnseenByDeletion(local, received) ||
     dependents.some(({ record }) => isRestorable(record) && isChanged(record))
   );
 }
@@ -83,7 +83,7 @@ function keepPurgedThing(
   const { now } = transaction;
   transaction.putRecord('things', {
     ...local,
-    ...createStamps(local.id, received, now, now),
+    ...createRevivalStamps(local, received, now, now),
     syncProblem: 'purged',
   });
   for (const { collection, record } of dependents) {

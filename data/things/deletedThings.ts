@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import groupBy from 'lodash/groupBy';
 
 import type { Catalog } from '@data/catalog/Catalog';
 import type { Database } from '@data/database/Database';
@@ -9,6 +10,7 @@ import {
 } from '@data/database/selectRecords';
 import { UserError } from '@data/errors';
 import type { Inventory } from '@data/inventory/Inventory';
+import type { Write } from '@data/inventory/priorWrites';
 import type { Transaction } from '@data/inventory/Transaction';
 import { LIMITS } from '@data/records/limits';
 import type { Thing } from '@data/records/thing';
@@ -69,18 +71,35 @@ export function restoreThing(inventory: Inventory, id: string): Promise<Thing> {
   });
 }
 
-/** Purges Things together with their entries, attachments and tag links. */
+/** Purges Things together with their entries, attachments, tag links and conflicts. */
 export async function stageThingPurges(
   database: Database,
   transaction: Transaction,
   things: Thing[],
 ): Promise<void> {
   const ids = things.map(thing => thing.id);
-  things.forEach(thing => transaction.purgeRecord('things', thing));
+  const dependents: (Write & { thingId: string })[] = [];
   for (const collection of ['entries', 'attachments', 'tagLinks'] as const) {
     const records = await selectRecordsIn(database, collection, 'thingId', ids);
-    records.forEach(record => transaction.purgeRecord(collection, record));
+    for (const record of records) {
+      transaction.purgeRecord(collection, record);
+      dependents.push(record);
+    }
   }
+  const conflicts = await selectRecordsIn(
+    database,
+    'conflicts',
+    'thingId',
+    ids,
+  );
+  for (const conflict of conflicts) {
+    transaction.removeRecord('conflicts', conflict);
+    dependents.push({ ...conflict.record, thingId: conflict.thingId });
+  }
+  const dependentsByThingId = groupBy(dependents, 'thingId');
+  things.forEach(thing =>
+    transaction.purgeRecord('things', thing, dependentsByThingId[thing.id]),
+  );
 }
 
 /** Deletes permanently. A Thing that is not in Recently deleted is left alone. */

@@ -80,14 +80,12 @@ export class Simulation {
     return readServer(this.devApi.url, token);
   }
 
-  readDevices() {
-    return Promise.all(
-      this.devices.map(device => readDevice(device.inventory)),
-    );
+  readDevices(devices = this.devices) {
+    return Promise.all(devices.map(device => readDevice(device.inventory)));
   }
 
   async runStep(step: Step) {
-    const { devApi, devices, ledger } = this;
+    const { devApi, devices } = this;
     const { account } = this.owner;
     const device = devices['deviceIndex' in step ? step.deviceIndex : 0]!;
     this.history.push(JSON.stringify(step));
@@ -116,13 +114,11 @@ export class Simulation {
       case 'setPlan':
         return devApi.setPlan(account, step.plan);
       case 'passFortyDays':
-        await devApi.purgeDeletedRecords(account);
-        return ledger.recordPurges(await this.readServer());
+        return this.runPurgeJob();
       case 'backUpServer':
         return devApi.backUpAccount(account);
       case 'restoreServer':
-        ledger.recordRestore(await this.readDevices(), await this.readServer());
-        return devApi.restoreAccount(account);
+        return this.restoreServer();
     }
   }
 
@@ -201,13 +197,9 @@ export class Simulation {
     if (request.url === '/sync/pull') {
       this.history.push(...describePull(JSON.parse(response.data)));
     } else if (request.url === '/sync/push') {
-      const body: ApiSchemas['PushRequest'] = JSON.parse(request.data);
-      const results: ApiSchemas['PushResponse'] = JSON.parse(response.data);
-      this.history.push(...describePush(body, results));
-      this.ledger.recordPush(body, results);
-      if (body.tombstones) {
-        this.ledger.recordPurges(await this.readServer());
-      }
+      this.history.push(
+        ...describePush(JSON.parse(request.data), JSON.parse(response.data)),
+      );
     }
     return response;
   }
@@ -242,9 +234,26 @@ export class Simulation {
     }
   }
 
+  private async runPurgeJob() {
+    const before = await this.readServer();
+    await this.devApi.purgeDeletedRecords(this.owner.account);
+    this.ledger.recordPurgeJob(before, await this.readServer());
+  }
+
+  private async restoreServer() {
+    const before = await this.readServer();
+    await this.devApi.restoreAccount(this.owner.account);
+    this.ledger.recordRestore(
+      await this.readDevices(),
+      before,
+      await this.readServer(),
+    );
+  }
+
   private async recordWipe(device: TestDevice) {
     this.ledger.recordWipe(
       await readDevice(device.inventory),
+      await this.readDevices(this.devices.filter(each => each !== device)),
       await this.readServer(),
     );
   }

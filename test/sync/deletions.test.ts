@@ -165,13 +165,14 @@ describe('a change to a Thing that was deleted elsewhere', () => {
     phone.clockOffsetMs = 60_000;
     await editThing(tablet, drill.id, { notes: 'Oil it' });
     await deleteThings(phone.inventory, [drill.id], 'parent');
-    await syncInOrder(phone, tablet);
+    await syncInOrder(phone, tablet, phone);
     await purgeThings(phone.inventory, [drill.id]);
     await syncInOrder(phone, tablet);
 
     await restoreThing(tablet.inventory, drill.id);
+    await syncInOrder(tablet, phone);
 
-    expect(await listConflicts(tablet.inventory)).toMatchObject([
+    expect(await listConflicts(phone.inventory)).toMatchObject([
       { differences: [{ label: 'Notes', losingText: 'Oil it' }] },
     ]);
   });
@@ -221,4 +222,41 @@ test("a permanent deletion yields to another device's edit that it never saw", a
     deletedAt: null,
   });
   expect(await listEntries(phone.inventory.database, drill.id)).toHaveLength(1);
+});
+
+test.each([
+  [
+    'an entry',
+    (device: TestDevice, id: string) => addEntry(device.inventory, id),
+  ],
+  ['a file', addPdf],
+])(
+  'a permanent deletion yields to %s that another device added',
+  async (_, addRecord) => {
+    const { phone, tablet, drill } = await createPair();
+    const { id } = await addRecord(tablet, drill.id);
+    await tablet.sync();
+
+    await deletePermanently(phone, drill.id);
+
+    const { database } = phone.inventory;
+    expect(phone.thingNames).toEqual(['Drill']);
+    expect([
+      ...(await listEntries(database, drill.id)),
+      ...(await listAttachments(database, drill.id)),
+    ]).toMatchObject([{ id }]);
+  },
+);
+
+test("a permanent deletion takes another device's entry that it has pulled", async () => {
+  const { phone, tablet, drill } = await createPair();
+  await addEntry(tablet.inventory, drill.id);
+  await syncInOrder(tablet, phone);
+
+  await deletePermanently(phone, drill.id);
+  await tablet.sync();
+
+  expect(await lookUpThing(tablet.inventory.database, drill.id)).toEqual({
+    status: 'purged',
+  });
 });

@@ -1,6 +1,7 @@
 import { OfflineError } from '@data/api/ApiError';
 import type { Account } from '@data/api/types';
 import { ThingLimitError } from '@data/errors';
+import { listConflicts } from '@data/sync/conflicts';
 import { deleteThings } from '@data/things/deleteThings';
 import { FakeBilling } from '@dev/fakes/FakeBilling';
 import { createMemoryStore } from '@dev/fakes/FakeStorage';
@@ -62,6 +63,41 @@ describe('Thing limit', () => {
     expect(await guest.sync()).toMatchObject({
       blockedThingCount: 0,
       unsyncedCount: 0,
+    });
+  });
+
+  describe('an edit that also moves a Thing into a blocked container', () => {
+    async function moveIntoBlockedContainer() {
+      const { account, phone, tablet, drill } = await createPair();
+      await addThings(tablet, 49);
+      await tablet.sync();
+      const box = await addThing(phone.inventory, 'Box', { kind: 'container' });
+      await editThing(phone, drill.id, { parentId: box.id, notes: 'Oil it' });
+      await syncInOrder(phone, tablet);
+      return { account, phone, tablet, drill, box };
+    }
+
+    test('goes up without the move', async () => {
+      const { tablet, drill } = await moveIntoBlockedContainer();
+
+      expect(await tablet.getThing(drill.id)).toMatchObject({
+        notes: 'Oil it',
+        parentId: null,
+      });
+    });
+
+    test('is completed without a conflict when there is room', async () => {
+      const { account, phone, tablet, drill, box } =
+        await moveIntoBlockedContainer();
+      await getDevApi().setPlan(account, 'plus');
+
+      await syncInOrder(phone, tablet);
+
+      expect(await tablet.getThing(drill.id)).toMatchObject({
+        notes: 'Oil it',
+        parentId: box.id,
+      });
+      expect(await listConflicts(tablet.inventory)).toEqual([]);
     });
   });
 

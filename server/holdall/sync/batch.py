@@ -7,8 +7,8 @@ from typing import Any
 from pydantic import ValidationError
 
 from holdall.errors import ApiError, ErrorCode, describe_validation_errors
-from holdall.sync.record_schemas import Collection, Pushed
-from holdall.sync.records import Record, omit_keys
+from holdall.sync.record_schemas import Collection, EntryFields, Pushed, ThingFields
+from holdall.sync.records import Record
 from holdall.sync.schemas import InvalidRecord, PushRequest
 
 
@@ -19,6 +19,7 @@ class Batch:
     # Things come first, then entries, attachments, tag links and tombstones.
     records: list[Record]
     invalid_records: list[InvalidRecord]
+    losing_edits: list[Record]
     dismissed_conflict_ids: list[str]
 
     def get_referenced_ids(self) -> set[str]:
@@ -59,13 +60,23 @@ def parse_batch(body: bytes) -> Batch:
             if not isinstance(item, InvalidRecord)
         ],
         invalid_records=[item for _, item in items if isinstance(item, InvalidRecord)],
+        losing_edits=[_build_losing_edit(fields) for fields in request.losing_edits],
         dismissed_conflict_ids=request.dismissed_conflict_ids,
     )
 
 
 def _build_record(collection: Collection, pushed: Pushed, device_id: str) -> Record:
-    document = omit_keys(pushed.model_dump(), ("baseWriteId",))
+    document = pushed.model_dump()
+    del document["baseWriteId"]
+    if pushed.prior_writes is None:
+        del document["priorWrites"]
     if collection == "attachments" and "purgedAt" not in document:
         document["remoteKey"] = None
     thing_id = document.get("parentId") or document.get("thingId")
     return Record(document["id"], collection, thing_id, document, device_id, pushed.base_write_id)
+
+
+def _build_losing_edit(fields: ThingFields | EntryFields) -> Record:
+    if isinstance(fields, ThingFields):
+        return Record(fields.id, "things", fields.parent_id, fields.model_dump())
+    return Record(fields.id, "entries", fields.thing_id, fields.model_dump())

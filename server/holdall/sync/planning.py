@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass, field, replace
 from datetime import datetime, timedelta
+from uuid import UUID
 
 from holdall.clock import format_timestamp, get_now
 from holdall.sync.merge import resolve_write
@@ -25,12 +26,17 @@ class BatchPlan:
 
 
 def plan_batch(
-    records: list[Record], stored: dict[str, Record], epoch: str, free_slot_count: int | None
+    records: list[Record],
+    stored: dict[str, Record],
+    dependents: dict[str | None, list[Record]],
+    epoch: str,
+    free_slot_count: int | None,
 ) -> BatchPlan:
     """Decide the status of each record.
 
-    `stored` has the stored records that `records` replace or refer to. `free_slot_count` is the
-    Thing limit minus the live Things, or None without a limit.
+    `stored` has the stored records that `records` replace or refer to, and `dependents` those of
+    each Thing that a tombstone names. `free_slot_count` is the Thing limit minus the live Things,
+    or None without a limit.
     """
     plan = BatchPlan()
     max_updated_at = format_timestamp(get_now() + MAX_CLOCK_LEAD)
@@ -41,7 +47,7 @@ def plan_batch(
         elif record.updated_at > max_updated_at and not _is_next_stamp(record, previous):
             plan.statuses[record.id] = "clockAhead"
         else:
-            outcome, loser = resolve_write(record, previous, epoch)
+            outcome, loser = resolve_write(record, previous, dependents.get(record.id, ()), epoch)
             plan.statuses[record.id] = "superseded" if outcome == "superseded" else "accepted"
             if outcome == "write":
                 plan.writes[record.id] = _prepare_write(record, previous, epoch)
@@ -92,13 +98,32 @@ def _find_record(
 def _refuse_unknown_parents(plan: BatchPlan, stored: dict[str, Record]) -> None:
     """Repeat until stable, because a refused Thing is an unknown parent in turn."""
     while orphans := [
-        record for record in plan.writes.values() if not _has_known_parents(plan, stored, record)
+        record
+        for record in plan.writes.values()
+        if plan.statuses[record.id] == "accepted" and not _has_known_parents(plan, stored, record)
     ]:
         for record in orphans:
             if _is_thing_deletion(record, stored):
                 plan.writes[record.id] = record.with_parent(None)
+            elif unmoved := _remove_move(record, stored.get(record.id)):
+                plan.writes[record.id] = unmoved
+                plan.statuses[record.id] = "parentUnknown"
             else:
                 plan.refuse_record(record.id, "parentUnknown")
+
+
+def _remove_move(record: Record, previous: Record | None) -> Record | None:
+    """Return the other changes of an edit that moves a stored Thing, or None if there are none.
+
+    The client keeps the edit pending. The result has a smaller `writeId`, so that the complete
+    edit replaces it once the parent has arrived.
+    """
+    if record.collection != "things" or record.is_replay or not (previous and previous.is_live):
+        return None
+    unmoved = record.with_parent(previous.thing_id)
+    if unmoved.has_same_content(previous):
+        return None
+    return unmoved.with_fields({"writeId": str(UUID(int=UUID(record.write_id).int // 2))})
 
 
 def _has_known_parents(plan: BatchPlan, stored: dict[str, Record], record: Record) -> bool:

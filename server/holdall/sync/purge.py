@@ -1,9 +1,20 @@
-from collections.abc import Iterable
+from collections import defaultdict
+from collections.abc import Collection, Iterable
 
 from holdall.sync.records import Record, create_tombstone
 from holdall.sync.repository import RecordRepository
 
 OWNER_KEYS = ("thingId", "maintenanceId", "recordId")
+
+
+async def group_dependents(
+    repository: RecordRepository, thing_ids: Collection[str]
+) -> dict[str | None, list[Record]]:
+    """Return the records that a purge of each of `thing_ids` would take with it."""
+    groups: defaultdict[str | None, list[Record]] = defaultdict(list)
+    for record in (await repository.load_dependents(thing_ids)).values():
+        groups[record.thing_id].append(record)
+    return groups
 
 
 async def purge_dependents(repository: RecordRepository, writes: Iterable[Record]) -> None:

@@ -13,7 +13,7 @@ from holdall.sync.batch import Batch
 from holdall.sync.conflicts import dismiss_conflicts, keep_conflicts
 from holdall.sync.cursors import build_sync_state, parse_cursor
 from holdall.sync.planning import BatchPlan, is_thing_addition, plan_batch
-from holdall.sync.purge import purge_dependents
+from holdall.sync.purge import group_dependents, purge_dependents
 from holdall.sync.records import Record, omit_keys
 from holdall.sync.repairs import repair_attachments, repair_tag_links, repair_tree
 from holdall.sync.repository import RecordRepository
@@ -26,6 +26,7 @@ class AppliedBatch:
     plan: BatchPlan
     # The state before the batch of the records that it replaces or refers to.
     previous: dict[str, Record]
+    conflicts: list[Record]
     client_version: int
     was_client_current: bool
 
@@ -47,22 +48,26 @@ async def apply_batch(repository: RecordRepository, batch: Batch) -> AppliedBatc
     was_client_current = client_version == account.version
 
     previous = await repository.load(batch.get_referenced_ids())
+    purged_ids = [record.id for record in batch.records if record.is_purged]
+    dependents = await group_dependents(repository, purged_ids)
     free_slot_count = await _count_free_slots(repository, batch, previous)
     plan = await run_computation(
-        partial(plan_batch, batch.records, previous, account.epoch, free_slot_count),
+        partial(plan_batch, batch.records, previous, dependents, account.epoch, free_slot_count),
         len(batch.records),
     )
 
     writes = plan.writes.values()
+    # First, so that no page of a pull replaces an edit before the device has its conflict.
+    conflicts = await keep_conflicts(repository, plan.losers.values())
     await repository.save(writes)
-    await keep_conflicts(repository, plan.losers.values())
+    await keep_conflicts(repository, batch.losing_edits, reopens_dismissed=True)
     await dismiss_conflicts(repository, batch.dismissed_conflict_ids)
     await purge_dependents(repository, writes)
     await _resend_dependents_of_refused_purges(repository, batch, plan)
     await repair_tree(repository, writes, previous)
     await repair_tag_links(repository, writes)
     await repair_attachments(repository, writes)
-    return AppliedBatch(batch, plan, previous, client_version, was_client_current)
+    return AppliedBatch(batch, plan, previous, conflicts, client_version, was_client_current)
 
 
 async def _count_free_slots(
@@ -98,7 +103,9 @@ def build_push_response(repository: RecordRepository, applied: AppliedBatch) -> 
     # The client need not pull its own writes if the results tell it of every change.
     is_current = applied.was_client_current and repository.saved.keys() <= plan.writes.keys()
     state = build_sync_state(account, account.version if is_current else applied.client_version)
-    return to_json(state.model_dump(mode="json") | {"results": results})
+    # A superseded edit leaves the device, which must have its conflict before any later pull.
+    conflicts = [conflict.document for conflict in applied.conflicts]
+    return to_json(state.model_dump(mode="json") | {"results": results, "conflicts": conflicts})
 
 
 def _build_result(pushed: Record, plan: BatchPlan, stored: dict[str, Record]) -> dict[str, Any]:

@@ -8,6 +8,8 @@ from holdall.schemas import ApiModel, CalendarDate, Id, RequiredText, Text, Time
 from holdall.sync.money import check_decimal_count
 
 MAX_FILE_BYTES = 25 * 1024**2
+# Keeps a tombstone well below the size of a page.
+MAX_PURGED_WRITE_COUNT = 100_000
 
 Collection = Literal["things", "entries", "attachments", "tagLinks"]
 ThingKind = Literal["item", "container", "space"]
@@ -17,6 +19,13 @@ Currency = Annotated[str, Field(pattern=r"^[A-Z]{3}$")]
 Title = Annotated[RequiredText, Field(max_length=120)]
 ShortText = Annotated[Text, Field(max_length=200)]
 Notes = Annotated[Text, Field(max_length=20_000)]
+PriorWrites = Annotated[
+    str,
+    Field(
+        pattern=r"^[0-9a-f]{8}( [0-9a-f]{8})*$",
+        max_length=MAX_PURGED_WRITE_COUNT * len("01234567 "),
+    ),
+]
 
 
 class RecordFields(ApiModel):
@@ -120,7 +129,15 @@ class TombstoneFields(ApiModel):
     write_id: Id
 
 
-class Pushed(ApiModel):
+class History(ApiModel):
+    prior_writes: PriorWrites | None = Field(
+        None,
+        description="The saves that this one knowingly replaced: "
+        "the first eight characters of each writeId, separated by spaces.",
+    )
+
+
+class Pushed(History):
     base_write_id: Id | None = Field(
         description="The writeId of the server record that the edit started from. "
         "It equals the record's own writeId when an acknowledged record is sent again."
@@ -151,23 +168,23 @@ class Versioned(ApiModel):
     version: int
 
 
-class Thing(Versioned, ThingFields):
+class Thing(History, Versioned, ThingFields):
     pass
 
 
-class Entry(Versioned, EntryFields):
+class Entry(History, Versioned, EntryFields):
     pass
 
 
-class Attachment(Versioned, AttachmentFields):
+class Attachment(History, Versioned, AttachmentFields):
     remote_key: str | None = Field(description="Null until the server has the file.")
 
 
-class TagLink(Versioned, TagLinkFields):
+class TagLink(History, Versioned, TagLinkFields):
     pass
 
 
-class Tombstone(Versioned, TombstoneFields):
+class Tombstone(History, Versioned, TombstoneFields):
     pass
 
 

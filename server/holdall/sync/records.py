@@ -1,15 +1,21 @@
 """The in-memory form of a record, which the merge rules and the repairs work on."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass, replace
 from typing import Any, Literal, Self
 from uuid import UUID, uuid5
 
 from holdall.clock import format_timestamp, get_now
 from holdall.database import create_id
-from holdall.sync.record_schemas import Collection
+from holdall.sync.record_schemas import MAX_PURGED_WRITE_COUNT, Collection
 
 SERVER_OWNED_KEYS = ("version", "remoteKey")
-BOOKKEEPING_KEYS = ("createdAt", "updatedAt", "deletedAt", "writeId", *SERVER_OWNED_KEYS)
+STAMP_KEYS = ("createdAt", "updatedAt", "deletedAt", "writeId", "priorWrites")
+BOOKKEEPING_KEYS = (*STAMP_KEYS, *SERVER_OWNED_KEYS)
+
+# The client has the same two values, in data/inventory/priorWrites.ts.
+MAX_PRIOR_WRITE_COUNT = 50
+WRITE_PREFIX_LENGTH = 8
 
 
 @dataclass(frozen=True, slots=True)
@@ -50,6 +56,28 @@ class Record:
         """Whether the client sent an acknowledged record again, instead of an edit."""
         return self.base_write_id == self.write_id
 
+    @property
+    def write_prefix(self) -> str:
+        """The name of this write in `priorWrites`. A conflict has that of its losing edit."""
+        document = self.document["record"] if self.collection == "conflicts" else self.document
+        return str(document["writeId"])[:WRITE_PREFIX_LENGTH]
+
+    @property
+    def prior_writes(self) -> list[str]:
+        return str(self.document.get("priorWrites", "")).split()
+
+    @property
+    def has_full_history(self) -> bool:
+        """Whether the client may have dropped older writes from `priorWrites`."""
+        return len(self.prior_writes) >= MAX_PRIOR_WRITE_COUNT
+
+    def get_history(self) -> set[str]:
+        """Return the prefixes of this write and of the writes that it knowingly replaced."""
+        history = {self.write_prefix, *self.prior_writes}
+        if self.base_write_id is not None:
+            history.add(self.base_write_id[:WRITE_PREFIX_LENGTH])
+        return history
+
     def with_fields(self, fields: dict[str, Any]) -> Self:
         return replace(self, document=self.document | fields)
 
@@ -68,12 +96,13 @@ def omit_keys(document: dict[str, Any], keys: tuple[str, ...]) -> dict[str, Any]
     return {key: value for key, value in document.items() if key not in keys}
 
 
-def create_tombstone(record: Record) -> Record:
-    """Return `record` without its content.
+def create_tombstone(record: Record, dependents: Iterable[Record] = ()) -> Record:
+    """Return `record` without its content. `dependents` are purged with it.
 
     The `writeId` is new, so that no edit of the purged record counts as based on the tombstone.
     """
     now = format_timestamp(get_now())
+    history = record.get_history().union(*(dependent.get_history() for dependent in dependents))
     document = {
         "collection": record.collection,
         "id": record.id,
@@ -82,6 +111,7 @@ def create_tombstone(record: Record) -> Record:
         "deletedAt": record.document.get("deletedAt") or now,
         "purgedAt": now,
         "writeId": create_id(),
+        "priorWrites": " ".join(sorted(history)[:MAX_PURGED_WRITE_COUNT]),
     }
     return Record(record.id, record.collection, record.thing_id, document)
 
@@ -96,6 +126,6 @@ def create_conflict(loser: Record) -> Record:
         "recordId": loser.id,
         "thingId": thing_id,
         "createdAt": format_timestamp(get_now()),
-        "record": omit_keys(loser.document, SERVER_OWNED_KEYS),
+        "record": omit_keys(loser.document, ("priorWrites", *SERVER_OWNED_KEYS)),
     }
     return Record(conflict_id, "conflicts", thing_id, document)

@@ -16,6 +16,7 @@ from holdall.sync.record_schemas import (
     Attachment,
     Conflict,
     Entry,
+    EntryFields,
     PushedAttachment,
     PushedEntry,
     PushedTagLink,
@@ -23,6 +24,7 @@ from holdall.sync.record_schemas import (
     PushedTombstone,
     TagLink,
     Thing,
+    ThingFields,
     Tombstone,
 )
 
@@ -69,6 +71,9 @@ class PushRequest(ApiModel):
     attachments: Batch[PushedAttachment] = Field(default_factory=list)
     tag_links: Batch[PushedTagLink] = Field(default_factory=list)
     tombstones: Batch[PushedTombstone] = Field(default_factory=list)
+    losing_edits: list[ThingFields | EntryFields] = Field(
+        default_factory=list, description="The `record` of each conflict that the server lost."
+    )
     dismissed_conflict_ids: list[Id] = Field(default_factory=list, max_length=MAX_PUSH_RECORDS)
 
     @model_validator(mode="before")
@@ -108,6 +113,9 @@ class SyncState(ApiModel):
 
 class PushResponse(SyncState):
     results: list[PushResult]
+    conflicts: list[Conflict] = Field(
+        default_factory=list, description="The open conflicts that the pushed records caused."
+    )
 
 
 class PullResponse(SyncState):

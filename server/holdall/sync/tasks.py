@@ -10,7 +10,7 @@ from holdall.database import create_session
 from holdall.logs import log_failure
 from holdall.media.files import release_files
 from holdall.sync.models import IS_PURGEABLE, RecordRow
-from holdall.sync.purge import purge_dependents
+from holdall.sync.purge import group_dependents, purge_dependents
 from holdall.sync.records import create_tombstone
 from holdall.sync.repository import RecordRepository
 
@@ -45,7 +45,10 @@ async def purge_account_records(session: AsyncSession, account: Account, cutoff:
     )
     repository = RecordRepository(session, account)
     records = await repository.load(due_ids.all())
-    tombstones = [create_tombstone(record) for record in records.values()]
+    dependents = await group_dependents(repository, records.keys())
+    tombstones = [
+        create_tombstone(record, dependents.get(record.id, ())) for record in records.values()
+    ]
     await repository.save(tombstones)
     await purge_dependents(repository, tombstones)
     await release_files(repository)

@@ -1,0 +1,36 @@
+import uniq from 'lodash/uniq';
+
+import type { RecordStamps } from '@data/records/RecordStamps';
+
+/** The server has the same two values, in sync/records.py. */
+const MAX_PRIOR_WRITE_COUNT = 50;
+const WRITE_PREFIX_LENGTH = 8;
+
+export type Write = Pick<RecordStamps, 'writeId'> &
+  Partial<Pick<RecordStamps, 'priorWrites'>>;
+
+function getPrefix({ writeId }: Write): string {
+  return writeId.slice(0, WRITE_PREFIX_LENGTH);
+}
+
+function listHistory(write: Write): string[] {
+  return [getPrefix(write), ...(write.priorWrites?.split(' ') ?? [])];
+}
+
+/** Returns the `priorWrites` of a save that replaces `previous`. */
+export function extendPriorWrites(previous: Write): string {
+  return listHistory(previous).slice(0, MAX_PRIOR_WRITE_COUNT).join(' ');
+}
+
+/** Returns the `priorWrites` of a tombstone that replaces all of `writes`. */
+export function mergePriorWrites(writes: Write[]): string {
+  return uniq(writes.flatMap(listHistory)).join(' ');
+}
+
+/** Whether `tombstone` lists what its purge replaced, and the list lacks `write`. */
+export function isUnknownToPurge(write: Write, tombstone: Write): boolean {
+  return (
+    Boolean(tombstone.priorWrites) &&
+    !listHistory(tombstone).includes(getPrefix(write))
+  );
+}
