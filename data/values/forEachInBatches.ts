@@ -1,3 +1,5 @@
+import { yieldToEventLoop } from './yieldToEventLoop';
+
 const BATCH_SIZE = 1_000;
 
 /** Receives the completed fraction, from 0 to 1. */
@@ -12,7 +14,7 @@ export async function forEachInBatches<Item>(
   for (let start = 0; start < items.length; start += BATCH_SIZE) {
     if (start > 0) {
       onProgress?.(start / items.length);
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      await yieldToEventLoop();
     }
     items.slice(start, start + BATCH_SIZE).forEach(item => processItem(item));
   }

@@ -115,6 +115,17 @@ describe('batches and pages', () => {
     expect(tablet.thingNames).toEqual(['Drill', 'Tent']);
   });
 
+  test('an interrupted push keeps the results of its earlier batches', async () => {
+    const { phone } = await createPair({ plan: 'plus' });
+    await addThings(phone, 1_100);
+
+    const state = await phone.sync(
+      interceptNextRequest('/sync/push', dropRequest, 1),
+    );
+
+    expect(state.unsyncedCount).toBe(100);
+  });
+
   test('an interrupted pull continues after its last stored page', async () => {
     const { phone, tablet } = await createPair({ plan: 'plus' });
     await addThings(phone, 2_100);
