@@ -25,7 +25,7 @@ export function App({ services }: { services: Services }): ReactElement {
       <Provider store={services.store}>
         <InventoryProvider inventory={services.inventory}>
           <SyncProvider client={services.syncClient}>
-            {/* The search field's value is in the URL, so navigation must render synchronously. */}
+            {/* Navigation renders synchronously, so that `/` can focus the search field of a new page. */}
             <BrowserRouter useTransitions={false}>
               <DialogProvider>
                 <SessionGate>

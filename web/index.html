@@ -4,8 +4,6 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="color-scheme" content="light dark" />
-    <!-- Without an element of this id, React Aria injects a style element that the Content-Security-Policy refuses. theme/global.css has its rule. -->
-    <template id="react-aria-pressable-style"></template>
     <link rel="icon" href="./theme/logomark.svg" type="image/svg+xml" />
     <link
       rel="preload"

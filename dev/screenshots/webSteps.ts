@@ -1,7 +1,10 @@
+import type { Browser } from '@playwright/test';
+
 import { API_URL } from '../../test/e2e/support/addresses';
+import { getSampleThingId } from '../sample/addHousehold';
 import type { AccountSeed } from '../sync/DevApi';
 import type { Step } from './Scene';
-import { createAccount, joinSteps, waitForText } from './steps';
+import { createAccount, fillInput, joinSteps, tapControl, waitForText } from './steps';
 
 export function visitPath(urlPath: string): Step {
   return ({ page }) => page.goto(API_URL + urlPath);
@@ -30,3 +33,28 @@ export const endSession: Step = ({ page }) =>
   page.request.delete(`${API_URL}/auth/session`, {
     headers: { Origin: API_URL },
   });
+
+/** Performs the steps in a second browser that is signed in to the flow's account. */
+export function onOtherDevice(...steps: Step[]): Step {
+  return async context => {
+    const browser = context.page.context().browser() as Browser;
+    const page = await browser.newPage();
+    await joinSteps(setSessionCookie, ...steps)({ ...context, page });
+    await page.close();
+  };
+}
+
+export function visitSampleThing(name: string): Step {
+  return visitSignedIn(`/thing/${getSampleThingId(name)}`);
+}
+
+/** Edits one field of the Thing whose details are open. */
+export function editField(label: string, text: string): Step {
+  return joinSteps(tapControl('Edit'), fillInput(label, text), tapControl('Save'));
+}
+
+/** The drawer's button exists only in a narrow window. */
+export const openNavigation: Step = joinSteps(
+  ({ page }) => page.setViewportSize({ width: 390, height: 844 }),
+  tapControl('Open navigation'),
+);

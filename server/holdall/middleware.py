@@ -1,3 +1,5 @@
+import base64
+import hashlib
 import logging
 import time
 
@@ -14,14 +16,34 @@ from holdall.logs import describe_exception
 
 logger = logging.getLogger(__name__)
 
+# The exact text of the <style> elements that React Aria injects: for every pressable element, and
+# for its scroll lock on iOS. An end-to-end test fails when an update of the library changes one.
+REACT_ARIA_STYLES = (
+    "@layer {\n  [data-react-aria-pressable] {\n    touch-action: pan-x pan-y pinch-zoom;\n  }\n}",
+    "@layer {\n  * {\n    overscroll-behavior: contain;\n  }\n}",
+)
+# The style attributes with which WebKitGTK sizes its PDF viewer, in a blob: page.
+PDF_VIEWER_STYLES = (
+    "margin: 0px;height: 100vh;",
+    "width: 100%; height: 100%; border: 0; display: block;",
+)
+
+
+def format_hash_sources(texts: tuple[str, ...]) -> str:
+    digests = (base64.b64encode(hashlib.sha256(text.encode()).digest()) for text in texts)
+    return " ".join(f"'sha256-{digest.decode()}'" for digest in digests)
+
+
 CONTENT_SECURITY_POLICY = "; ".join(
     [
         "default-src 'self'",
         "script-src 'self' 'wasm-unsafe-eval'",
+        f"style-src 'self' {format_hash_sources(REACT_ARIA_STYLES)}",
+        f"style-src-attr 'unsafe-hashes' {format_hash_sources(PDF_VIEWER_STYLES)}",
         "connect-src 'self' blob:",
         "img-src 'self' blob: data:",
         "frame-src blob:",
-        # A blob: page inherits this policy, and Chromium shows a PDF through an <embed>.
+        # The browser's PDF viewer. Its blob: page inherits this policy.
         "object-src blob:",
         "base-uri 'none'",
         "form-action 'self'",

@@ -1,3 +1,5 @@
+import re
+
 import pytest
 from fastapi.testclient import TestClient
 
@@ -33,6 +35,15 @@ def test_the_policy_allows_no_inline_or_foreign_script(client: TestClient) -> No
     assert {"default-src 'self'", "script-src 'self' 'wasm-unsafe-eval'"} <= set(directives)
 
 
+def test_the_policy_allows_inline_styles_by_hash_only(client: TestClient) -> None:
+    policy = client.get("/").headers["Content-Security-Policy"]
+
+    assert re.findall(r"style-src[^;]*", re.sub(r" 'sha256-\S+?'", "", policy)) == [
+        "style-src 'self'",
+        "style-src-attr 'unsafe-hashes'",
+    ]
+
+
 def test_a_browser_may_store_static_files_and_no_inventory(phone: Device) -> None:
     assert phone.client.get("/").headers["Cache-Control"] == "no-cache"
     assert phone.send_pull().headers["Cache-Control"] == "no-store"
@@ -48,3 +59,11 @@ def test_a_browser_keeps_an_asset_without_revalidation(
     response = client.get(f"/assets/{name}", headers=NAVIGATION_HEADERS)
 
     assert ("immutable" in response.headers["Cache-Control"]) == is_immutable
+
+
+@pytest.mark.parametrize("name", ["app-1a2b.js", "app-1a2b.css", "sql-1a2b.wasm"])
+def test_an_asset_is_compressed(client: TestClient, settings: Settings, name: str) -> None:
+    (settings.web_directory / "assets").mkdir()
+    (settings.web_directory / "assets" / name).write_text("a" * 10_000)
+
+    assert client.get(f"/assets/{name}").headers["Content-Encoding"] == "gzip"

@@ -79,3 +79,21 @@ test('a 360-pixel window reaches the details and the navigation without scrollin
     360,
   );
 });
+
+test("the Content-Security-Policy allows a dialog's scroll lock on iOS", async ({
+  web,
+}) => {
+  await web.addInitScript(() =>
+    Object.defineProperty(navigator, 'userAgentData', {
+      value: { platform: 'iPhone' },
+    }),
+  );
+  await launchWeb(web);
+
+  await tapControl(web, 'Plans');
+
+  await expect(web.getByRole('dialog')).toHaveCSS(
+    'overscroll-behavior',
+    'contain',
+  );
+});

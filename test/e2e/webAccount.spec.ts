@@ -178,3 +178,15 @@ test('an unreachable server shows an error, and Try again recovers', async ({
 
   await expect(getControl(web, 'Sign in', 'heading')).toBeVisible();
 });
+
+test('the app opens in a browser whose language tag is invalid', async ({
+  web,
+}) => {
+  await web.addInitScript(() =>
+    Object.defineProperty(navigator, 'language', { value: 'C' }),
+  );
+
+  await launchWeb(web);
+
+  await expect(getText(web, 'Violin')).toBeVisible();
+});

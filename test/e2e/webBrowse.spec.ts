@@ -146,3 +146,26 @@ test('the keyboard alone moves a Thing', async ({ web }) => {
   await expect(getText(web, 'Moved “Violin” to Attic')).toBeVisible();
   await expect(getControl(web, 'Move')).toBeFocused();
 });
+
+test('Escape closes the details while the focus is in the list', async ({
+  web,
+}) => {
+  await openThing(web, 'Violin');
+
+  await web.keyboard.press('Escape');
+
+  await expect(getDetailPanel(web)).toBeHidden();
+});
+
+for (const buttonName of ['Edit', 'More actions']) {
+  test(`Escape after ${buttonName} leaves the details open`, async ({
+    web,
+  }) => {
+    await openThing(web, 'Violin');
+    await tapControl(web, buttonName);
+
+    await web.keyboard.press('Escape');
+
+    await expect(getControl(web, buttonName)).toBeFocused();
+  });
+}

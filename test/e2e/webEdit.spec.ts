@@ -146,7 +146,28 @@ test('a PDF comes back from the server unchanged', async ({ web }) => {
   await getControl(web, /^manual\.pdf/).waitFor();
   await reloadWhenSynced(web);
 
-  expect(await downloadFile(web, /^manual\.pdf/)).toEqual(PDF.buffer);
+  await tapControl(web, /^manual\.pdf/);
+
+  expect(await downloadFile(web, 'Download')).toEqual(PDF.buffer);
+});
+
+test("a PDF opens in the browser's viewer", async ({ web }) => {
+  // Chromium's headless shell reports no viewer.
+  await web.evaluate(() =>
+    Object.defineProperty(navigator, 'pdfViewerEnabled', { value: true }),
+  );
+  await openThing(web, 'Violin');
+  await pickFiles(web, 'Add PDF', PDF);
+
+  await tapControl(web, /^manual\.pdf/);
+
+  const type = await web
+    .getByTitle('manual.pdf')
+    .evaluate(
+      async (viewer: HTMLObjectElement) =>
+        (await (await fetch(viewer.data)).blob()).type,
+    );
+  expect(type).toBe('application/pdf');
 });
 
 test('a duplicate has the photos of its original', async ({ web }) => {

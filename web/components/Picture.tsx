@@ -56,7 +56,7 @@ export function Picture({
       }}
     >
       <Icon path={THING_ICON_PATHS[icon]} size={size ? size * 0.56 : '40%'} />
-      {photo && <Photo photo={photo} variant={variant} />}
+      {photo && <Photo key={photo.id} photo={photo} variant={variant} />}
     </span>
   );
 }

@@ -38,7 +38,8 @@ export async function createServices(): Promise<Services> {
     database: createSqlJsDatabase(new sqlite.Database()),
     files: new BlobFileStore(),
     imageResizer: canvasImageResizer,
-    locale: navigator.language,
+    // navigator.language is "C" in some Linux browsers, and Intl throws on that tag.
+    locale: new Intl.DateTimeFormat().resolvedOptions().locale,
   });
   const store = configureStore({
     reducer: { session: sessionSlice.reducer, sync: syncSlice.reducer },

@@ -78,9 +78,6 @@
   [tabindex='-1']:focus:not([data-focus-visible], a, input) {
     outline: none;
   }
-  [data-react-aria-pressable] {
-    touch-action: pan-x pan-y pinch-zoom;
-  }
 }
 @media (prefers-reduced-motion: reduce) {
   * {

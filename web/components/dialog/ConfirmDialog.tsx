@@ -18,10 +18,10 @@ export function ConfirmDialog({
   confirmLabel,
   onConfirm,
 }: ConfirmDialogProps): ReactElement {
-  const close = useCloseDialog();
+  const closeDialog = useCloseDialog();
   const { mutate, isPending, error } = useMutation({
     mutationFn: () => onConfirm(),
-    onSuccess: close,
+    onSuccess: closeDialog,
   });
   return (
     <Dialog

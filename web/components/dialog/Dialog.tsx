@@ -53,9 +53,9 @@ export function Dialog({
   isLocked = false,
   children,
 }: DialogProps): ReactElement {
-  const close = useCloseDialog();
+  const closeDialog = useCloseDialog();
   const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
-  const requestClose = isDirty ? () => setIsAskingToDiscard(true) : close;
+  const requestClose = isDirty ? () => setIsAskingToDiscard(true) : closeDialog;
   useUnloadWarning(isDirty || isLocked);
 
   return (
@@ -123,7 +123,7 @@ export function Dialog({
             confirm={{
               label: 'Discard changes',
               variant: 'danger',
-              onPress: close,
+              onPress: closeDialog,
             }}
           >
             <p>Your changes haven’t been saved.</p>

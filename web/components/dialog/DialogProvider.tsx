@@ -15,7 +15,7 @@ import {
 interface OpenDialog {
   key: string;
   element: ReactElement;
-  close(): void;
+  closeDialog(): void;
 }
 
 export function DialogProvider({
@@ -26,17 +26,17 @@ export function DialogProvider({
   const [dialogs, setDialogs] = useState<OpenDialog[]>([]);
   const openDialog = useCallback((element: ReactElement) => {
     const key = uniqueId();
-    const close = (): void =>
+    const closeDialog = (): void =>
       setDialogs(current => current.filter(dialog => dialog.key !== key));
-    setDialogs(current => [...current, { key, element, close }]);
+    setDialogs(current => [...current, { key, element, closeDialog }]);
   }, []);
 
   return (
     <OpenDialogContext value={openDialog}>
       <OpenDialogsContext value={dialogs}>
         {children}
-        {dialogs.map(({ key, element, close }) => (
-          <CloseDialogContext key={key} value={close}>
+        {dialogs.map(({ key, element, closeDialog }) => (
+          <CloseDialogContext key={key} value={closeDialog}>
             {element}
           </CloseDialogContext>
         ))}

@@ -4,7 +4,7 @@ export const OpenDialogContext = createContext<(dialog: ReactElement) => void>(
   () => {},
 );
 export const CloseDialogContext = createContext<() => void>(() => {});
-export const OpenDialogsContext = createContext<{ close(): void }[]>([]);
+export const OpenDialogsContext = createContext<{ closeDialog(): void }[]>([]);
 
 /** Returns the function that shows a component which renders a Dialog. It outlives its opener. */
 export function useOpenDialog(): (dialog: ReactElement) => void {
@@ -22,5 +22,5 @@ export function useHasOpenDialog(): boolean {
 
 export function useCloseAllDialogs(): () => void {
   const dialogs = useContext(OpenDialogsContext);
-  return () => dialogs.forEach(({ close }) => close());
+  return () => dialogs.forEach(({ closeDialog }) => closeDialog());
 }

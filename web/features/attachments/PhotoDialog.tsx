@@ -9,7 +9,7 @@ import { Dialog } from '@web/components/dialog/Dialog';
 import { saveFile } from '@web/files/saveFile';
 import { useWindowEvent } from '@web/hooks/useWindowEvent';
 
-import styles from './PhotoDialog.module.css';
+import styles from './Viewer.module.css';
 
 interface PhotoDialogProps {
   title: string;
@@ -81,7 +81,7 @@ export function PhotoDialog({
           hasn’t uploaded it yet.
         </Banner>
       )}
-      <div className={styles.frame}>
+      <div className={styles.photo}>
         {uri && <img src={uri} alt={`Photo ${index + 1} of ${title}`} />}
       </div>
     </Dialog>

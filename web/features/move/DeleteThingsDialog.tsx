@@ -22,7 +22,7 @@ export function DeleteThingsDialog({
   onDeleted,
 }: DeleteThingsDialogProps): ReactElement {
   const inventory = useInventory();
-  const close = useCloseDialog();
+  const closeDialog = useCloseDialog();
   const { title, message, choices } = describeDeletion(useCatalog(), things);
   const { mutate, isPending, error } = useMutation({
     mutationFn: (destination: ChildDestination) =>
@@ -32,7 +32,7 @@ export function DeleteThingsDialog({
         destination,
       ),
     onSuccess(changes) {
-      close();
+      closeDialog();
       onDeleted();
       showToast({
         message: `Deleted ${describeThings(things)}`,

@@ -49,7 +49,7 @@ export function ParentDialog({
   onChoose,
 }: ParentDialogProps): ReactElement {
   const catalog = useCatalog();
-  const close = useCloseDialog();
+  const closeDialog = useCloseDialog();
   const [query, setQuery] = useState('');
   const options = useMemo(() => {
     const parents = listParentRows(catalog, query).map((row): Option => ({
@@ -72,7 +72,7 @@ export function ParentDialog({
     return query.trim() === '' ? [topLevel, ...parents] : parents;
   }, [catalog, movedThings, query]);
 
-  const { mutate: choose, error } = useMutation({
+  const { mutate: chooseParent, error } = useMutation({
     async mutationFn(key: string) {
       const parentId = key === TOP_LEVEL_KEY ? null : key;
       const problem = findMoveProblem(catalog, movedThings, parentId);
@@ -81,7 +81,7 @@ export function ParentDialog({
       }
       await onChoose(parentId);
     },
-    onSuccess: close,
+    onSuccess: closeDialog,
   });
 
   return (
@@ -102,7 +102,7 @@ export function ParentDialog({
                 className={styles.empty}
               >{`Nothing matches '${query.trim()}'`}</p>
             )}
-            onAction={key => choose(String(key))}
+            onAction={key => chooseParent(String(key))}
           >
             {({ id, name, description, row }) => (
               <ListBoxItem textValue={name} className={styles.option}>

@@ -28,7 +28,7 @@ interface SpaceTreeRowProps extends TreeRow {
   onExpandedChange(id: string, isExpanded: boolean): void;
 }
 
-function Row({
+function UnmemoizedRow({
   thing,
   lastSiblingFlags,
   thingCount,
@@ -79,4 +79,4 @@ function Row({
   );
 }
 
-export const SpaceTreeRow = memo(Row);
+export const SpaceTreeRow = memo(UnmemoizedRow);

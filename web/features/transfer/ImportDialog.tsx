@@ -39,7 +39,7 @@ function ImportSteps({
   table: CsvTable;
   onChangeFile(): void;
 }): ReactElement {
-  const close = useCloseDialog();
+  const closeDialog = useCloseDialog();
   const flow = useCsvImport(table, useDefaultCurrency());
   const { mapping, preview, result } = flow;
   const backButton = (
@@ -60,7 +60,7 @@ function ImportSteps({
             <Button onPress={flow.undoImport}>Undo</Button>
           )
         }
-        confirm={{ label: 'Done', onPress: close }}
+        confirm={{ label: 'Done', onPress: closeDialog }}
       >
         <EmptyState
           icon={isUndone ? mdiUndo : mdiCheck}

@@ -11,16 +11,16 @@ import { Banner } from '@web/components/Banner';
 import { Dialog } from '@web/components/dialog/Dialog';
 import { Checkbox } from '@web/components/form/Checkbox';
 
-import { useRestart } from '../hooks/useRestart';
+import { useReloadApp } from '../hooks/useReloadApp';
 
 export function DeleteAccountDialog(): ReactElement {
   const client = useSyncClient();
   const account = useMetadata('account');
-  const restart = useRestart();
+  const reloadApp = useReloadApp();
   const [isUnderstood, setIsUnderstood] = useState(false);
   const { mutate, isPending, error } = useMutation({
     mutationFn: () => client.deleteAccount('wipe'),
-    onSuccess: restart,
+    onSuccess: reloadApp,
   });
 
   return (

@@ -8,7 +8,7 @@ import { useHasOpenDialog } from '@web/components/dialog/useDialog';
 import { StandalonePage } from '@web/components/page/StandalonePage';
 import { showErrorToast } from '@web/components/toast/showToast';
 
-import { useRestart } from '../hooks/useRestart';
+import { useReloadApp } from '../hooks/useReloadApp';
 import { useUnsavedCount } from '../hooks/useUnsavedCount';
 import styles from './SignIn.module.css';
 import { SignInForm } from './SignInForm';
@@ -18,7 +18,7 @@ const TITLE = 'Sign in again';
 /** Covers the app, which keeps its unsaved changes and open forms. Without either, the inventory is wiped. */
 export function ExpiredSessionScreen(): ReactElement {
   const inventory = useInventory();
-  const restart = useRestart();
+  const reloadApp = useReloadApp();
   const hasOpenDialog = useHasOpenDialog();
   const unsavedCount = useUnsavedCount();
   const [hasUnsavedWork] = useState(hasOpenDialog || unsavedCount > 0);
@@ -47,7 +47,7 @@ export function ExpiredSessionScreen(): ReactElement {
               <Button
                 variant="link"
                 onPress={() =>
-                  wipeInventory(inventory).then(restart, showErrorToast)
+                  wipeInventory(inventory).then(reloadApp, showErrorToast)
                 }
               >
                 Discard my changes

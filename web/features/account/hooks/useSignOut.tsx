@@ -4,16 +4,16 @@ import { ConfirmDialog } from '@web/components/dialog/ConfirmDialog';
 import { useOpenDialog } from '@web/components/dialog/useDialog';
 import { showErrorToast } from '@web/components/toast/showToast';
 
-import { useRestart } from './useRestart';
+import { useReloadApp } from './useReloadApp';
 import { useUnsavedCount } from './useUnsavedCount';
 
 /** Returns the function that signs out. It asks first when changes would be lost. */
 export function useSignOut(): () => void {
   const client = useSyncClient();
   const openDialog = useOpenDialog();
-  const restart = useRestart();
+  const reloadApp = useReloadApp();
   const unsavedCount = useUnsavedCount();
-  const signOut = (): Promise<void> => client.signOut('wipe').then(restart);
+  const signOut = (): Promise<void> => client.signOut('wipe').then(reloadApp);
 
   return () => {
     if (unsavedCount === 0) {

@@ -7,10 +7,12 @@ import { useCatalog } from '@data/hooks/useInventory';
 import { useThing } from '@data/hooks/useThingQueries';
 import { Button } from '@web/components/Button';
 import { Drawer } from '@web/components/dialog/Drawer';
+import { useHasOpenDialog } from '@web/components/dialog/useDialog';
 import { ErrorState } from '@web/components/ErrorState';
 import { FirstSyncGate } from '@web/features/account/components/FirstSyncGate';
 import { useIsPanelDocked } from '@web/hooks/useIsPanelDocked';
 import { useThingPath } from '@web/hooks/useThingPath';
+import { useWindowEvent } from '@web/hooks/useWindowEvent';
 
 import styles from './DetailPanel.module.css';
 import { MissingThingState } from './MissingThingState';
@@ -54,14 +56,23 @@ export function DetailPanel(): ReactElement | null {
   const navigate = useNavigate();
   const getThingPath = useThingPath();
   const isDocked = useIsPanelDocked();
-  if (!thingId) {
-    return null;
-  }
+  const hasOpenDialog = useHasOpenDialog();
 
   function closePanel(): void {
     // The focus returns to the Thing's row, rather than to the top of the page.
     document.querySelector<HTMLElement>(`main a[aria-current=true]`)?.focus();
     void navigate(getThingPath(null));
+  }
+
+  // A dialog, a menu or a search field with text consumes the key before it reaches the window.
+  useWindowEvent('keydown', ({ key }) => {
+    if (key === 'Escape' && thingId && isDocked && !hasOpenDialog) {
+      closePanel();
+    }
+  });
+
+  if (!thingId) {
+    return null;
   }
 
   const content = (
@@ -76,18 +87,7 @@ export function DetailPanel(): ReactElement | null {
     </div>
   );
   return isDocked ? (
-    <section
-      aria-label={LABEL}
-      className={styles.panel}
-      onKeyDown={event => {
-        if (
-          event.key === 'Escape' &&
-          event.currentTarget.contains(event.target as Node)
-        ) {
-          closePanel();
-        }
-      }}
-    >
+    <section aria-label={LABEL} className={styles.panel}>
       {content}
     </section>
   ) : (

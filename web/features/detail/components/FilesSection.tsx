@@ -7,10 +7,9 @@ import { formatBytes } from '@data/values/formatCount';
 import { Button } from '@web/components/Button';
 import { useOpenDialog } from '@web/components/dialog/useDialog';
 import { Icon } from '@web/components/Icon';
-import { Spinner } from '@web/components/Spinner';
 import { DeleteAttachmentDialog } from '@web/features/attachments/DeleteAttachmentDialog';
 import { PDF_TYPES } from '@web/features/attachments/importBrowserFile';
-import { useDownloadAttachment } from '@web/features/attachments/useDownloadAttachment';
+import { PdfDialog } from '@web/features/attachments/PdfDialog';
 import textStyles from '@web/theme/text.module.css';
 
 import type { FileInput } from '../hooks/useAddFiles';
@@ -19,20 +18,16 @@ import styles from './ThingDetail.module.css';
 
 function FileRow({ file }: { file: Attachment }): ReactElement {
   const openDialog = useOpenDialog();
-  const download = useDownloadAttachment();
+
   return (
     <li className={styles.file}>
       <button
         type="button"
         className={styles.row}
-        onClick={() => download.mutate(file)}
+        onClick={() => openDialog(<PdfDialog file={file} />)}
       >
         <span className={styles.fileIcon}>
-          {download.isPending ? (
-            <Spinner label="Downloading" />
-          ) : (
-            <Icon path={mdiFileDocumentOutline} size={20} />
-          )}
+          <Icon path={mdiFileDocumentOutline} size={20} />
         </span>
         <span className={styles.rowText}>
           <span>{file.fileName}</span>

@@ -5,13 +5,13 @@ import { FormProvider } from 'react-hook-form';
 import { LABEL_FORMAT_OPTIONS } from '@data/documents/labels/labelFormats';
 import { useLabelForm } from '@data/documents/labels/useLabelForm';
 import { Dialog } from '@web/components/dialog/Dialog';
-import { NumberField } from '@web/components/form/NumberField';
+import { InputField } from '@web/components/form/InputField';
+import { SelectField } from '@web/components/form/SelectField';
 
 import { LINK_DOMAIN } from '../linkDomain';
 import { printDocument } from '../printDocument';
 import styles from './Documents.module.css';
 import { PagePreview } from './PagePreview';
-import { SelectField } from './SelectField';
 
 /** Without `thingIds`, the dialog offers a choice of Things. */
 export function LabelsDialog({
@@ -62,7 +62,11 @@ export function LabelsDialog({
               description={paperHint}
               options={LABEL_FORMAT_OPTIONS}
             />
-            <NumberField name="startPosition" label="Start at label" />
+            <InputField
+              type="number"
+              name="startPosition"
+              label="Start at label"
+            />
           </div>
           <PagePreview
             document={firstSheet}

@@ -10,6 +10,7 @@ import { ConfirmDialog } from '@web/components/dialog/ConfirmDialog';
 import { Dialog } from '@web/components/dialog/Dialog';
 import { useOpenDialog } from '@web/components/dialog/useDialog';
 import { FieldRow } from '@web/components/form/Field';
+import { SelectField } from '@web/components/form/SelectField';
 import { TextField } from '@web/components/form/TextField';
 import { LoadingState } from '@web/components/LoadingState';
 import { Meter } from '@web/components/Meter';
@@ -18,7 +19,6 @@ import { useIsInventoryLoaded } from '@web/features/account/hooks/useIsInventory
 
 import { printDocument } from '../printDocument';
 import { ReportSummary } from './ReportSummary';
-import { SelectField } from './SelectField';
 
 export function ReportDialog(initialScope: DocumentScope): ReactElement {
   const openDialog = useOpenDialog();

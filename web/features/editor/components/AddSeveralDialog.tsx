@@ -30,7 +30,7 @@ export function AddSeveralDialog({
   const inventory = useInventory();
   const currency = useDefaultCurrency();
   const availableCount = useAvailableThingCount();
-  const close = useCloseDialog();
+  const closeDialog = useCloseDialog();
   const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { names: '' },
@@ -51,7 +51,7 @@ export function AddSeveralDialog({
       showToast({ message: `Added ${formatCount(count, 'Thing')}` });
       form.setValue('names', names.slice(count).join('\n'));
       if (count === names.length) {
-        close();
+        closeDialog();
       }
     },
   });

@@ -38,14 +38,14 @@ function AppearanceDialog({
   initialAppearance,
   onDone,
 }: AppearanceDialogProps): ReactElement {
-  const close = useCloseDialog();
+  const closeDialog = useCloseDialog();
   const [icon, setIcon] = useState(initialAppearance.icon);
   const [color, setColor] = useState(initialAppearance.color);
   const [query, setQuery] = useState('');
 
   function confirmAppearance(): void {
     onDone({ icon, color });
-    close();
+    closeDialog();
   }
 
   return (

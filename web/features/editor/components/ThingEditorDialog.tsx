@@ -11,10 +11,9 @@ import {
   useCloseDialog,
   useOpenDialog,
 } from '@web/components/dialog/useDialog';
-import { DateField } from '@web/components/form/DateField';
 import { FieldRow } from '@web/components/form/Field';
+import { InputField } from '@web/components/form/InputField';
 import { MoneyField } from '@web/components/form/MoneyField';
-import { NumberField } from '@web/components/form/NumberField';
 import { TextField } from '@web/components/form/TextField';
 import { SegmentedControl } from '@web/components/SegmentedControl';
 import { AttachmentsField } from '@web/features/attachments/AttachmentsField';
@@ -38,14 +37,14 @@ export function ThingEditorDialog({
   const { thingId, form, attachments, submitForm, isSaving, error } =
     useThingEditor(draft);
   const openDialog = useOpenDialog();
-  const close = useCloseDialog();
+  const closeDialog = useCloseDialog();
   const availableCount = useAvailableThingCount();
   const quantity = useWatch({ control: form.control, name: 'quantity' });
   const isDirty = form.formState.isDirty || attachments.hasChanges;
   const isBlank = !isDirty && draft.fields.name === '';
 
   function switchToList(): void {
-    close();
+    closeDialog();
     openDialog(<AddSeveralDialog parentId={draft.fields.parentId} />);
   }
 
@@ -116,12 +115,20 @@ export function ThingEditorDialog({
               label={quantity > 1 ? 'Value each' : 'Value'}
             />
             <FieldRow>
-              <NumberField name="quantity" label="Quantity" />
+              <InputField type="number" name="quantity" label="Quantity" />
               <TextField name="serial" label="Serial" spellCheck={false} />
             </FieldRow>
             <FieldRow>
-              <DateField name="purchaseDate" label="Purchase date" />
-              <DateField name="warrantyEndDate" label="Warranty ends" />
+              <InputField
+                type="date"
+                name="purchaseDate"
+                label="Purchase date"
+              />
+              <InputField
+                type="date"
+                name="warrantyEndDate"
+                label="Warranty ends"
+              />
             </FieldRow>
             <TextField
               name="placeName"

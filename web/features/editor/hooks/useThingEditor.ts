@@ -41,7 +41,7 @@ export function useThingEditor({
   const inventory = useInventory();
   const navigate = useNavigate();
   const getThingPath = useThingPath();
-  const close = useCloseDialog();
+  const closeDialog = useCloseDialog();
   const showSavedToast = useSavedToast();
   const [thingId] = useState(() => stored?.id ?? createUuid());
   const [schema] = useState(() => createThingFormSchema(inventory.locale));
@@ -62,7 +62,7 @@ export function useThingEditor({
         attachments: attachments.getEdit(),
       }),
     onSuccess(thing) {
-      close();
+      closeDialog();
       showSavedToast(thing.id, thing.name);
       if (!stored) {
         void navigate(getThingPath(thing.id));

@@ -17,8 +17,8 @@ import {
   useCloseDialog,
   useOpenDialog,
 } from '@web/components/dialog/useDialog';
-import { DateField } from '@web/components/form/DateField';
 import { FieldRow } from '@web/components/form/Field';
+import { InputField } from '@web/components/form/InputField';
 import { MoneyField } from '@web/components/form/MoneyField';
 import { TextField } from '@web/components/form/TextField';
 import { AttachmentsField } from '@web/features/attachments/AttachmentsField';
@@ -36,7 +36,7 @@ export function EntryEditorDialog({
 }): ReactElement {
   const inventory = useInventory();
   const openDialog = useOpenDialog();
-  const close = useCloseDialog();
+  const closeDialog = useCloseDialog();
   const showSavedToast = useSavedToast();
   const isStored = draft.entryId !== undefined;
   const [id] = useState(() => draft.entryId ?? createUuid());
@@ -52,7 +52,7 @@ export function EntryEditorDialog({
         attachments: attachments.getEdit(),
       }),
     onSuccess(entry) {
-      close();
+      closeDialog();
       showSavedToast(entry.thingId, entry.title);
     },
   });
@@ -62,7 +62,7 @@ export function EntryEditorDialog({
       <ConfirmDialog
         {...describeEntryDeletion(draft)}
         confirmLabel="Delete"
-        onConfirm={() => deleteEntry(inventory, id).then(close)}
+        onConfirm={() => deleteEntry(inventory, id).then(closeDialog)}
       />,
     );
   }
@@ -99,8 +99,8 @@ export function EntryEditorDialog({
           autoFocus
         />
         <FieldRow>
-          <DateField name="date" label="Date" />
-          <DateField name="nextDue" label="Next due" />
+          <InputField type="date" name="date" label="Date" />
+          <InputField type="date" name="nextDue" label="Next due" />
         </FieldRow>
         <RepeatField />
         <MoneyField name="cost" label="Cost" />

@@ -12,8 +12,8 @@ import { formatCount } from '@data/values/formatCount';
 import { formatMoney } from '@data/values/formatMoney';
 import { useOpenDialog } from '@web/components/dialog/useDialog';
 import { Icon } from '@web/components/Icon';
+import { PdfDialog } from '@web/features/attachments/PdfDialog';
 import { PhotoDialog } from '@web/features/attachments/PhotoDialog';
-import { useDownloadAttachment } from '@web/features/attachments/useDownloadAttachment';
 import textStyles from '@web/theme/text.module.css';
 
 import { useOpenEntryEditor } from '../hooks/useOpenEntryEditor';
@@ -35,7 +35,6 @@ export function LogEntry({
   const today = useToday();
   const openEditor = useOpenEntryEditor();
   const openDialog = useOpenDialog();
-  const download = useDownloadAttachment();
   const photos = selectPhotos(attachments, entry.id);
   const { id, thingId, title, cost, currency, notes } = entry;
 
@@ -68,7 +67,10 @@ export function LogEntry({
           .filter(({ type }) => type === 'file')
           .map(file => (
             <span key={file.id}>
-              <button type="button" onClick={() => download.mutate(file)}>
+              <button
+                type="button"
+                onClick={() => openDialog(<PdfDialog file={file} />)}
+              >
                 <Icon path={mdiPaperclip} size={14} />
                 {file.fileName}
               </button>

@@ -4,7 +4,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import type { EntryFormValues } from '@data/maintenance/entryForm';
 import { REPEAT_UNITS, type RepeatInterval } from '@data/records/entry';
 import { FieldRow } from '@web/components/form/Field';
-import { NumberField } from '@web/components/form/NumberField';
+import { InputField } from '@web/components/form/InputField';
 import { Select } from '@web/components/form/Select';
 
 type Choice = RepeatInterval['unit'] | 'never';
@@ -35,7 +35,8 @@ export function RepeatField(): ReactElement {
         onChange={setUnit}
       />
       {interval && (
-        <NumberField
+        <InputField
+          type="number"
           name="repeatInterval.count"
           label={`Every how many ${interval.unit}s`}
         />

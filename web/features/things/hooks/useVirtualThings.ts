@@ -112,7 +112,9 @@ export function useVirtualThings({
       return;
     }
     event.preventDefault();
-    const index = clamp(tabStopIndex + offset, 0, things.length - 1);
+    // A sync may have moved the focused Thing since it took the focus.
+const focusedElement = (event.target as Element).closest<HTMLElement>('[data-index]');
+const index = clamp(Number(focusedElement?.dataset.index) + offset, 0, things.length - 1);
     flushSync(() => setFocusedIndex(index));
     const element = scrollerRef.current?.querySelector(
       `[data-index="${index}"]`,

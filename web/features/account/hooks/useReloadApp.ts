@@ -4,7 +4,7 @@ import { useCloseAllDialogs } from '@web/components/dialog/useDialog';
 import { toastQueue } from '@web/components/toast/showToast';
 
 /** Returns the function that replaces the page, and so frees what its memory still holds of the inventory. */
-export function useRestart(): () => void {
+export function useReloadApp(): () => void {
   const closeAllDialogs = useCloseAllDialogs();
   return () => {
     toastQueue.clear();

@@ -1,4 +1,4 @@
-.frame {
+.photo {
   height: min(640px, 100dvh - 240px);
   overflow: hidden;
   border-radius: var(--radius-group);
@@ -14,4 +14,17 @@
   align-items: center;
   gap: 12px;
   margin-right: auto;
+}
+
+.document {
+  display: flex;
+  height: min(1100px, 100dvh - 210px);
+  overflow: hidden;
+  border-radius: var(--radius-field);
+  background: var(--color-background);
+
+  & object {
+    width: 100%;
+    border: 0;
+  }
 }

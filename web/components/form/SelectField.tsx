@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
-import type { FieldProps } from '@web/components/form/Field';
-import { Select } from '@web/components/form/Select';
+import type { FieldProps } from './Field';
+import { Select } from './Select';
 
 interface SelectFieldProps extends FieldProps {
   /** The path of a string in the enclosing FormProvider's values. */
