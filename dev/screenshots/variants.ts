@@ -10,7 +10,14 @@ export interface Variant {
   fontScale: number;
 }
 
-const HEIGHTS_BY_WIDTH = { 320: 640, 390: 844, 430: 932, 1440: 900 };
+const HEIGHTS_BY_WIDTH = {
+  320: 640,
+  360: 740,
+  390: 844,
+  430: 932,
+  1440: 900,
+  2560: 1440,
+};
 
 function createVariant(
   platform: Platform,
@@ -38,7 +45,8 @@ export const VARIANTS = [
   createVariant('android', 'dark', 430, 2),
   createVariant('web', 'light', 1440),
   createVariant('web', 'dark', 1440),
-  createVariant('web', 'light', 390),
+  createVariant('web', 'light', 360),
+  createVariant('web', 'light', 2560),
 ];
 
 export function getBaseVariant(platform: Platform): Variant {

@@ -4,7 +4,13 @@ import { API_URL } from '../../test/e2e/support/addresses';
 import { getSampleThingId } from '../sample/addHousehold';
 import type { AccountSeed } from '../sync/DevApi';
 import type { Step } from './Scene';
-import { createAccount, fillInput, joinSteps, tapControl, waitForText } from './steps';
+import {
+  createAccount,
+  fillInput,
+  joinSteps,
+  tapControl,
+  waitForText,
+} from './steps';
 
 export function visitPath(urlPath: string): Step {
   return ({ page }) => page.goto(API_URL + urlPath);
@@ -50,11 +56,15 @@ export function visitSampleThing(name: string): Step {
 
 /** Edits one field of the Thing whose details are open. */
 export function editField(label: string, text: string): Step {
-  return joinSteps(tapControl('Edit'), fillInput(label, text), tapControl('Save'));
+  return joinSteps(
+    tapControl('Edit'),
+    fillInput(label, text),
+    tapControl('Save'),
+  );
 }
 
 /** The drawer's button exists only in a narrow window. */
 export const openNavigation: Step = joinSteps(
-  ({ page }) => page.setViewportSize({ width: 390, height: 844 }),
+  ({ page }) => page.setViewportSize({ width: 360, height: 740 }),
   tapControl('Open navigation'),
 );

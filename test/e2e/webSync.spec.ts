@@ -151,3 +151,18 @@ test('closing the tab with an unsaved edit asks first', async ({ web }) => {
   expect(dialog.type()).toBe('beforeunload');
   await dialog.dismiss();
 });
+
+test('the arrow keys continue from the focused Thing after a sync reorders the list', async ({
+  web,
+  page: phone,
+}) => {
+  await launchBothApps(web, phone);
+  await searchThings(web, '');
+  await getThingLink(web, 'Film camera').focus();
+  await editViolinOnPhone(phone, 'Name', 'Fiddle');
+  await expect(getThingLink(web, 'Fiddle')).toBeVisible();
+
+  await web.keyboard.press('ArrowDown');
+
+  await expect(getThingLink(web, 'Mantel clock')).toBeFocused();
+});

@@ -142,7 +142,10 @@ export const WEB_ACCOUNT_FLOWS: Flow[] = [
   [
     {
       name: 'web-plans-plus',
-      steps: [launchWeb({ hasHousehold: true, plan: 'plus' }), tapControl('Plans')],
+      steps: [
+        launchWeb({ hasHousehold: true, plan: 'plus' }),
+        tapControl('Plans'),
+      ],
     },
     {
       name: 'web-conflict',

@@ -16,7 +16,10 @@ import { AMBIGUOUS_CSV, PDF_FILE } from './inputs';
 
 export const WEB_SETTINGS_FLOWS: Flow[] = [
   [
-    { name: 'web-settings', steps: [launchWeb(), tapControl('Settings', 'link')] },
+    {
+      name: 'web-settings',
+      steps: [launchWeb(), tapControl('Settings', 'link')],
+    },
     { name: 'web-settings-about', steps: [], scrollTo: 'About' },
     { name: 'web-report', steps: [tapControl('Create report')] },
     { name: 'web-export', steps: [pressEscape, tapControl('Export ZIP')] },
@@ -55,7 +58,10 @@ export const WEB_SETTINGS_FLOWS: Flow[] = [
       name: 'web-import-done',
       steps: [tapControl(/^Import \d/), waitForText('Import complete')],
     },
-    { name: 'web-delete-account', steps: [tapControl('Done'), tapControl('Delete account')] },
+    {
+      name: 'web-delete-account',
+      steps: [tapControl('Done'), tapControl('Delete account')],
+    },
     { name: 'web-storage', steps: [visitSignedIn('/settings/storage')] },
     {
       name: 'web-deleted',

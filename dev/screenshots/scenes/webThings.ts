@@ -1,10 +1,10 @@
 import type { Flow } from '../Scene';
 import {
   chooseMenuItem,
+  enterQuery,
   fillInput,
   interceptRequests,
   pickFile,
-  enterQuery,
   tapControl,
   waitForText,
 } from '../steps';
@@ -35,9 +35,16 @@ export const WEB_THING_FLOWS: Flow[] = [
     { name: 'web-icon', steps: [tapControl('Icon and color')] },
     {
       name: 'web-entry',
-      steps: [tapControl('Cancel'), tapControl('Cancel'), tapControl('Add entry')],
+      steps: [
+        tapControl('Cancel'),
+        tapControl('Cancel'),
+        tapControl('Add entry'),
+      ],
     },
-    { name: 'web-discard', steps: [fillInput('Title', 'New strap'), pressEscape] },
+    {
+      name: 'web-discard',
+      steps: [fillInput('Title', 'New strap'), pressEscape],
+    },
     {
       name: 'web-move',
       steps: [tapControl('Discard changes'), tapControl('Move')],
@@ -76,10 +83,16 @@ export const WEB_THING_FLOWS: Flow[] = [
       name: 'web-no-match',
       steps: [enterQuery('zeppelin'), waitForText(/^Nothing matches/)],
     },
-    { name: 'web-filter-menu', steps: [visitSignedIn('/'), tapControl('Space')] },
+    {
+      name: 'web-filter-menu',
+      steps: [visitSignedIn('/'), tapControl('Space')],
+    },
     { name: 'web-cards', steps: [pressEscape, tapControl('Cards', 'radio')] },
     { name: 'web-navigation', steps: [openNavigation] },
-    { name: 'web-editor-invalid', steps: [tapControl('Add a Thing'), tapControl('Save')] },
+    {
+      name: 'web-editor-invalid',
+      steps: [tapControl('Add a Thing'), tapControl('Save')],
+    },
     {
       name: 'web-limit',
       steps: [

@@ -53,7 +53,7 @@ export function SpaceTree(): ReactElement {
       .map(row => ({
         ...row,
         isExpanded: isExpanded(row),
-        thingCount: catalog.getDescendants(row.thing.id).length,
+        thingCount: catalog.countDescendants(row.thing.id),
       }));
   }, [catalog, expansionById, isLoaded]);
 

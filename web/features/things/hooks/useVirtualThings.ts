@@ -113,8 +113,14 @@ export function useVirtualThings({
     }
     event.preventDefault();
     // A sync may have moved the focused Thing since it took the focus.
-const focusedElement = (event.target as Element).closest<HTMLElement>('[data-index]');
-const index = clamp(Number(focusedElement?.dataset.index) + offset, 0, things.length - 1);
+    const focusedElement = (event.target as Element).closest<HTMLElement>(
+      '[data-index]',
+    );
+    const index = clamp(
+      Number(focusedElement?.dataset.index) + offset,
+      0,
+      things.length - 1,
+    );
     flushSync(() => setFocusedIndex(index));
     const element = scrollerRef.current?.querySelector(
       `[data-index="${index}"]`,
