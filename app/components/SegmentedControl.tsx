@@ -59,7 +59,6 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-label={segment.label}
             aria-checked={isSelected}
-            hitSlop={{ top: 3, bottom: 3 }}
             onPress={() => {
               haptics.playFeedback('selection');
               onChange(segment.value);
@@ -67,11 +66,11 @@ export function SegmentedControl<Value extends string>({
             style={[
               styles.segment,
               !segment.icon && !isStacked && styles.stretched,
-              isAndroid ? styles.androidSegment : styles.iosSegment,
+              !isAndroid && styles.iosSegment,
               isAndroid &&
                 index > 0 &&
                 (isStacked ? styles.dividerAbove : styles.dividerBefore),
-              { borderColor: colors.outline },
+              { borderColor: isAndroid ? colors.outline : colors.fill },
               isSelected && { backgroundColor: selectedBackground },
             ]}
           >
@@ -101,19 +100,20 @@ export function SegmentedControl<Value extends string>({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  iosTrack: { padding: 3, borderRadius: 12 },
+  iosTrack: { borderRadius: 12 },
   androidTrack: { borderWidth: 1, borderRadius: 23, overflow: 'hidden' },
   segment: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    minWidth: 44,
+    minWidth: 48,
+    minHeight: 44,
     paddingVertical: SPACING.xs,
   },
   stretched: { flex: 1 },
-  iosSegment: { minHeight: 38, borderRadius: 9 },
-  androidSegment: { minHeight: 44 },
+  // The border insets the selection in its track, and is part of the touch target.
+  iosSegment: { borderWidth: 3, borderRadius: 12 },
   dividerBefore: { borderLeftWidth: 1 },
   dividerAbove: { borderTopWidth: 1 },
 });

@@ -1,20 +1,39 @@
 /** The `find` functions run in the page, so they use nothing from this module. */
+import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
-function findUnlabeledControls(): string[] {
+function findControlProblems(): string[] {
+  const minTargetSize = 44;
   const controls = document.querySelectorAll<HTMLElement>(
-    ':is(button, input, textarea, [tabindex="0"], [role=button]):not([role=presentation], [aria-hidden=true], [aria-hidden=true] *)',
+    ':is(button, input, textarea, [tabindex="0"], [role=button]):not([role=presentation], [aria-hidden=true], [aria-hidden=true] *, [data-testid=system-calendar] *)',
   );
-  return [...controls]
-    .filter(control => control.checkVisibility({ visibilityProperty: true }))
-    .filter(
-      control =>
-        // Icon glyphs are private-use characters, and are no label.
-        !control.ariaLabel && !/[\p{L}\p{N}]/u.test(control.innerText),
-    )
-    .map(
-      control => `control without a label: ${control.outerHTML.slice(0, 120)}`,
-    );
+  const problems: string[] = [];
+  for (const control of controls) {
+    if (!control.checkVisibility({ visibilityProperty: true })) {
+      continue;
+    }
+    // Icon glyphs are private-use characters, and are no label.
+    const hasLabel =
+      control.ariaLabel || /[\p{L}\p{N}]/u.test(control.innerText);
+    const name = hasLabel
+      ? (control.ariaLabel ?? control.innerText).slice(0, 60)
+      : control.outerHTML.slice(0, 120);
+    if (!hasLabel) {
+      problems.push(`control without a label: ${name}`);
+    }
+    if (!control.matches('button, input, textarea, [role]')) {
+      problems.push(`control without a role: ${name}`);
+    }
+    // A text field's row focuses it on a tap.
+    const { offsetWidth, offsetHeight } =
+      control.closest<HTMLElement>('[tabindex="-1"]') ?? control;
+    if (Math.min(offsetWidth, offsetHeight) < minTargetSize) {
+      problems.push(
+        `touch target of ${offsetWidth} × ${offsetHeight} pt: ${name}`,
+      );
+    }
+  }
+  return problems;
 }
 
 /** Skips the content of horizontal scroll views, and text that ends in an ellipsis. */
@@ -76,12 +95,30 @@ function findBrokenWords(): string[] {
   return problems;
 }
 
+async function checkContrast(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    // The default mode opens a second page, which a page-owned context forbids.
+    .setLegacyMode()
+    .options({ iframes: false, resultTypes: ['violations'] })
+    .withRules('color-contrast')
+    .exclude('[inert], .status-bar')
+    .analyze();
+  return violations
+    .flatMap(violation => violation.nodes)
+    .map(({ any: [check], html }) => {
+      const { contrastRatio, fgColor, bgColor } = check?.data ?? {};
+      const text = html.replace(/<[^>]*>/g, '').slice(0, 60);
+      return `contrast of ${contrastRatio} (${fgColor} on ${bgColor}): ${text}`;
+    });
+}
+
 /** Returns the problems of the phone screen that `page` shows. */
 export async function auditPage(page: Page): Promise<string[]> {
-  const problems = await Promise.all(
-    [findUnlabeledControls, findOverflowingText, findBrokenWords].map(find =>
+  const problems = await Promise.all([
+    ...[findControlProblems, findOverflowingText, findBrokenWords].map(find =>
       page.evaluate(find),
     ),
-  );
+    checkContrast(page),
+  ]);
   return [...new Set(problems.flat())];
 }

@@ -85,7 +85,7 @@ export function StepperField<Values extends FieldValues>({
                   styles.count,
                   {
                     width:
-                      Math.min(Math.max(text.length, 2), 7) *
+                      Math.min(Math.max(text.length, 4), 7) *
                       DIGIT_WIDTH *
                       fontScale,
                   },
@@ -121,5 +121,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  count: { alignSelf: 'stretch', textAlign: 'center', fontWeight: '500' },
+  count: {
+    minWidth: 44,
+    height: 44,
+    marginVertical: -5,
+    textAlign: 'center',
+    fontWeight: '500',
+  },
 });

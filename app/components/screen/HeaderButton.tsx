@@ -36,7 +36,6 @@ export function HeaderButton({
       aria-label={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      hitSlop={SPACING.xs}
       onPress={() => onPress()}
       style={[
         styles.button,
@@ -77,5 +76,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
   },
   chevron: { marginLeft: -14, marginRight: -2 },
-  filled: { minHeight: 40, paddingHorizontal: SPACING.xxl, borderRadius: 999 },
+  filled: { paddingHorizontal: SPACING.xxl, borderRadius: 999 },
 });

@@ -26,7 +26,7 @@ export function Calendar({
     month.add(index, 'day'),
   );
   return (
-    <View style={styles.calendar}>
+    <View testID="system-calendar" style={styles.calendar}>
       <View style={styles.header}>
         <Text variant="cardName" style={styles.month}>
           {month.format('MMM YYYY')}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import capitalize from 'lodash/capitalize';
 
 import { Touchable } from '@app/components/Touchable';
@@ -18,7 +18,15 @@ export function ColorPicker({
 }: ColorPickerProps): ReactElement {
   const { palette } = useTheme();
   return (
-    <View role="radiogroup" aria-label="Color" style={styles.row}>
+    <ScrollView
+      role="radiogroup"
+      aria-label="Color"
+      horizontal
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.row}
+    >
       {THING_COLORS.map(color => (
         <Touchable
           key={color}
@@ -46,14 +54,15 @@ export function ColorPicker({
           </View>
         </Touchable>
       ))}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  row: { flexGrow: 1 },
   target: {
-    flex: 1,
+    flexGrow: 1,
+    width: 44,
     height: 52,
     alignItems: 'center',
     justifyContent: 'center',

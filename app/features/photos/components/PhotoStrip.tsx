@@ -17,7 +17,7 @@ import { LIMITS } from '@data/records/limits';
 
 import { AddTile } from './AddTile';
 import { PhotoTile } from './PhotoTile';
-import { tileStyles } from './tileStyles';
+import { REMOVE_BUTTON_OVERHANG, tileStyles } from './tileStyles';
 
 interface PhotoStripProps {
   attachments: AttachmentDrafts;
@@ -76,7 +76,7 @@ export function PhotoStrip({
               pendingCount > 0 && scrollView.current?.scrollToEnd()
             }
             style={styles.photos}
-            contentContainerStyle={styles.row}
+            contentContainerStyle={[styles.row, styles.photosContent]}
           >
             {photos.map((photo, index) => (
               <PhotoTile
@@ -134,5 +134,11 @@ export function PhotoStrip({
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm },
   row: { flexDirection: 'row', gap: 7 },
-  photos: { flexGrow: 0, flexShrink: 1, borderRadius: 12 },
+  photos: {
+    flexGrow: 0,
+    flexShrink: 1,
+    marginTop: -REMOVE_BUTTON_OVERHANG,
+    marginRight: -7,
+  },
+  photosContent: { paddingTop: REMOVE_BUTTON_OVERHANG, paddingRight: 7 },
 });

@@ -8,7 +8,7 @@ import { useTheme } from '@app/theme/useTheme';
 import { useAttachmentUri } from '@data/hooks/useAttachmentUri';
 import type { AttachmentDraft } from '@data/records/attachment';
 
-import { tileStyles } from './tileStyles';
+import { REMOVE_BUTTON_OVERHANG, tileStyles } from './tileStyles';
 
 interface PhotoTileProps {
   photo: AttachmentDraft;
@@ -58,7 +58,6 @@ export function PhotoTile({
       )}
       <Touchable
         aria-label={`Remove photo ${photoNumber}`}
-        hitSlop={{ top: 12, right: 6, bottom: 2, left: 8 }}
         onPress={onRemove}
         style={styles.remove}
       >
@@ -79,5 +78,14 @@ const styles = StyleSheet.create({
     borderRadius: 11,
   },
   cover: { position: 'absolute', left: 4, bottom: 4 },
-  remove: { position: 'absolute', top: 0, right: 0, padding: 4 },
+  // 44 square. It overhangs the tile, whose middle stays free to choose the cover.
+  remove: {
+    position: 'absolute',
+    top: -REMOVE_BUTTON_OVERHANG,
+    right: -6,
+    paddingTop: REMOVE_BUTTON_OVERHANG + 4,
+    paddingRight: 10,
+    paddingBottom: 6,
+    paddingLeft: 12,
+  },
 });
