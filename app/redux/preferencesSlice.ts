@@ -9,6 +9,8 @@ export const preferencesSchema = z.object({
   currency: z.string().length(3).catch('USD'),
   hasFinishedOnboarding: z.boolean().catch(false),
   areRemindersEnabled: z.boolean().catch(true),
+  /** What Scan reads first: the user's last choice. */
+  scanSource: z.enum(['tag', 'label']).catch('tag'),
   /** The time of the last export, in ISO 8601 format. */
   lastExportAt: z.string().nullable().catch(null),
 });

@@ -15,7 +15,10 @@ export function AndroidDialog({
   onClose,
 }: DialogProps): ReactElement {
   const { colors } = useTheme();
-  const buttons = [{ id: null, label: dismissLabel }, ...actions];
+  const buttons = [
+    { id: null, label: dismissLabel },
+    ...[...actions].reverse(),
+  ];
   return (
     <View style={[styles.dialog, { backgroundColor: colors.surface }]}>
       <Text role="heading" style={styles.title}>
