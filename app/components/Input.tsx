@@ -4,7 +4,7 @@ import { StyleSheet, TextInput } from 'react-native';
 
 import { useTheme } from '@app/theme/useTheme';
 
-export interface InputProps extends TextInputProps {
+interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 

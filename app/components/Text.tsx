@@ -6,7 +6,7 @@ import { MAX_FONT_SCALES } from '@app/theme/createTheme';
 import { useTheme } from '@app/theme/useTheme';
 import type { ColorName, FontWeight, TypeVariant } from '@data/design/tokens';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TypeVariant;
   color?: ColorName;
   weight?: FontWeight;

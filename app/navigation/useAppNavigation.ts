@@ -3,7 +3,7 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
 import type { Routes } from './routes';
 
-export type AppNavigation = NativeStackNavigationProp<Routes>;
+type AppNavigation = NativeStackNavigationProp<Routes>;
 
 /**
  * Returns the typed navigation object. Open ThingDetail with `push`: from

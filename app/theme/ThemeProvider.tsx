@@ -12,7 +12,7 @@ import { createPaperTheme } from './createPaperTheme';
 import { createTheme } from './createTheme';
 import { ThemeContext } from './useTheme';
 
-export interface ThemeOverrides {
+interface ThemeOverrides {
   colorScheme?: ColorScheme;
   fontScale?: number;
 }

@@ -7,7 +7,7 @@ import type { Account, ApiSchemas } from './types';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
-export interface ApiOptions {
+interface ApiOptions {
   /** The server's absolute address, without a trailing slash. */
   apiUrl: string;
   /** Null before sign-in, and in the web app, whose token is in a cookie. */

@@ -57,7 +57,7 @@ export const OUTCOME_APPEARANCES = {
 
 const MAX_NAME_COUNT = 3;
 
-export interface OutcomeSummary {
+interface OutcomeSummary {
   outcome: RestoreOutcome;
   counts: string;
   /** "Drill, Saw, Tent and 4 more", or the empty string without Things. */

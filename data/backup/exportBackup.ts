@@ -30,7 +30,7 @@ export interface BackupExport {
   missingFiles: MissingFile[];
 }
 
-export interface ExportOptions {
+interface ExportOptions {
   /** Downloads the cloud-only files first. */
   syncClient?: Pick<SyncClient, 'downloadCloudOnlyFiles'>;
   onProgress?(label: string, fraction: number): void;

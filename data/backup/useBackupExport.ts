@@ -26,7 +26,7 @@ export function useBackupContents(): UseQueryResult<BackupContents> {
   });
 }
 
-export interface BackupExportFlow extends Omit<Task, 'runTask'> {
+interface BackupExportFlow extends Omit<Task, 'runTask'> {
   result: BackupExport | null;
   /** Calls `onComplete` unless files are missing: the user sees those first. */
   startExport(onComplete: (result: BackupExport) => void): Promise<void>;

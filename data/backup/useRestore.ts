@@ -17,7 +17,7 @@ interface RestorePreview {
   isRestored: boolean;
 }
 
-export interface RestoreFlow extends Pick<Task, 'progress' | 'errorMessage'> {
+interface RestoreFlow extends Pick<Task, 'progress' | 'errorMessage'> {
   /** Null until a backup is open. */
   preview: RestorePreview | null;
   /** Set when the plan has no room for the backup's Things. */

@@ -133,7 +133,7 @@ export function describeImportedDrafts(drafts: Draft[]): string {
     .join(' · ');
 }
 
-export interface ImportCount {
+interface ImportCount {
   label: string;
   count: string;
   color: 'accent' | 'danger' | 'textSecondary';

@@ -157,7 +157,7 @@ export async function buildThingsCsv(
   );
 }
 
-export interface ExportedFile {
+interface ExportedFile {
   uri: string;
   fileName: string;
   mime: string;

@@ -75,7 +75,7 @@ export function chooseCurrency(
     : (candidates?.[0] ?? defaultCurrency);
 }
 
-export interface AmountParts {
+interface AmountParts {
   numberText: string;
   /** Undefined when the cell names no currency. */
   currencies: string[] | undefined;

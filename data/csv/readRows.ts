@@ -17,7 +17,7 @@ import type { ImportRow, PathSegment, RowMessage } from './ImportRow';
 import { mergeDetails } from './mergeDetails';
 import type { CsvRow, CsvTable } from './parseTable';
 
-export interface ReadRowsOptions {
+interface ReadRowsOptions {
   table: CsvTable;
   columns: Column[];
   defaultCurrency: string;
@@ -26,7 +26,7 @@ export interface ReadRowsOptions {
   onProgress?: ProgressListener;
 }
 
-export interface ReadRowsResult {
+interface ReadRowsResult {
   rows: ImportRow[];
   /** A row with a problem is not among `rows`. */
   problems: RowMessage[];

@@ -20,7 +20,7 @@ import { type ColumnMappingState, useColumnMapping } from './useColumnMapping';
 
 type TaskState = Pick<Task, 'progress' | 'errorMessage'>;
 
-export interface CsvFileState extends TaskState {
+interface CsvFileState extends TaskState {
   table: CsvTable | null;
   /** Takes ownership of `source`, a temporary file. */
   openFile(source: SourceFile): Promise<void>;

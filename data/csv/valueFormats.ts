@@ -17,7 +17,7 @@ export interface Ambiguity {
   options: { format: ValueFormat; reading: string }[];
 }
 
-export interface ColumnFormat {
+interface ColumnFormat {
   /** Null when only the user can tell. */
   format: ValueFormat | null;
   ambiguity: Ambiguity | null;

@@ -8,7 +8,7 @@ export type ThingIconName = {
   [Category in keyof Catalog]: keyof Catalog[Category];
 }[keyof Catalog];
 
-export interface ThingIcon {
+interface ThingIcon {
   name: ThingIconName;
   label: string;
   category: string;

@@ -41,7 +41,7 @@ export function useMetadata<Key extends keyof Metadata>(
   return useInventoryState(inventory => inventory.metadata[key]);
 }
 
-export interface ThingUsage {
+interface ThingUsage {
   thingCount: number;
   /** Null on a plan without a limit. */
   thingLimit: number | null;

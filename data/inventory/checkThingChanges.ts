@@ -13,16 +13,13 @@ import type { RecordChange } from './Transaction';
 function checkThingLimit(
   catalog: Catalog,
   things: Thing[],
-  thingLimit: number | null,
+  thingLimit: number,
 ): void {
   const addedCount = things.filter(
     thing => thing.deletedAt === null && !catalog.getThing(thing.id),
   ).length;
-  const availableCount = Math.max(
-    (thingLimit ?? Infinity) - catalog.thingCount,
-    0,
-  );
-  if (thingLimit !== null && addedCount > availableCount) {
+  const availableCount = Math.max(thingLimit - catalog.thingCount, 0);
+  if (addedCount > availableCount) {
     throw new ThingLimitError(thingLimit, availableCount);
   }
 }
@@ -62,5 +59,7 @@ export function checkThingChanges(
       checkHierarchy(catalog, tree, thing);
     }
   }
-  checkThingLimit(catalog, things, thingLimit);
+  if (thingLimit !== null) {
+    checkThingLimit(catalog, things, thingLimit);
+  }
 }

@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 
 import { selectRecords } from '@data/database/selectRecords';
 import { type Attachment, getStoredNames } from '@data/records/attachment';
+import { DEPENDENT_COLLECTIONS } from '@data/records/collections';
 import { LIMITS } from '@data/records/limits';
 import { stageThingPurges } from '@data/things/deletedThings';
 
@@ -20,7 +21,7 @@ function purgeExpiredGuestRecords(inventory: Inventory): Promise<void> {
         .subtract(LIMITS.retentionDays, 'day')
         .toISOString(),
     ];
-    for (const collection of ['entries', 'attachments', 'tagLinks'] as const) {
+    for (const collection of DEPENDENT_COLLECTIONS) {
       const records = await selectRecords(database, collection, clause, cutoff);
       records.forEach(record => transaction.purgeRecord(collection, record));
     }

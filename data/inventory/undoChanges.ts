@@ -1,5 +1,6 @@
 import { selectRecordsIn } from '@data/database/selectRecords';
 import { getChangedFields } from '@data/records/changedFields';
+import { DEPENDENT_COLLECTIONS } from '@data/records/collections';
 import type { Thing } from '@data/records/thing';
 import { stageThingPurges } from '@data/things/deletedThings';
 import { listDescendants, overlayTree } from '@data/things/tree';
@@ -71,7 +72,7 @@ async function excludeThingsInUse(
 ): Promise<Thing[]> {
   const ids = [...candidates.keys()];
   const usedIds = new Set<string>();
-  for (const collection of ['entries', 'attachments', 'tagLinks'] as const) {
+  for (const collection of DEPENDENT_COLLECTIONS) {
     const records = await selectRecordsIn(database, collection, 'thingId', ids);
     records.forEach(record => usedIds.add(record.thingId));
   }

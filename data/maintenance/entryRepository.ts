@@ -12,7 +12,7 @@ import { type Edit, saveEdit } from '@data/inventory/saveEdit';
 import type { MaintenanceEntry } from '@data/records/entry';
 import { checkThingIsLive } from '@data/things/deletedThings';
 
-export interface EntryEdit extends Edit<'entries'> {
+interface EntryEdit extends Edit<'entries'> {
   attachments?: AttachmentEdit;
 }
 

@@ -32,13 +32,15 @@ export interface RecordByCollection {
 
 export type AnyRecord = RecordByCollection[Collection];
 
-/** Parents come before the records that refer to them. */
-export const COLLECTIONS: Collection[] = [
-  'things',
+/** The collections whose records belong to a Thing. */
+export const DEPENDENT_COLLECTIONS = [
   'entries',
   'attachments',
   'tagLinks',
-];
+] as const;
+
+/** Parents come before the records that refer to them. */
+export const COLLECTIONS: Collection[] = ['things', ...DEPENDENT_COLLECTIONS];
 
 /** Compiling evaluates code, which the web app's Content-Security-Policy forbids. */
 function compileSchema<Schema extends z.ZodType>(schema: Schema): Schema {

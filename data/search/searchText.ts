@@ -5,7 +5,7 @@ import { normalizeText } from './normalizeText';
 /** Cannot be typed, so a query never matches across two fields. */
 const FIELD_SEPARATOR = '\u001f';
 
-export interface SearchableField {
+interface SearchableField {
   label: string;
   text: string;
 }

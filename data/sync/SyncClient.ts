@@ -48,7 +48,7 @@ export type SignInResult =
     };
 
 /** What happens to the records on the device when a session ends. */
-export type LocalDataChoice = 'keep' | 'wipe';
+type LocalDataChoice = 'keep' | 'wipe';
 
 /** Sign-in, sync and cloud files for one inventory. Its state is in the Redux store. */
 export class SyncClient {

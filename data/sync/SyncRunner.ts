@@ -20,7 +20,7 @@ export enum SyncScope {
   Retry,
 }
 
-export interface SyncListener {
+interface SyncListener {
   onState(state: Partial<SyncState>): void;
   onSuccess(): void;
   onUnauthorized(): void;

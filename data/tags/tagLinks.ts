@@ -8,7 +8,7 @@ import { checkThingIsLive, lookUpThing } from '@data/things/deletedThings';
 
 import { parseThingUrl } from './thingLinks';
 
-export interface ScannedTag {
+interface ScannedTag {
   uid: string;
   uris: string[];
 }

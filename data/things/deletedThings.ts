@@ -12,6 +12,7 @@ import { UserError } from '@data/errors';
 import type { Inventory } from '@data/inventory/Inventory';
 import type { Write } from '@data/inventory/priorWrites';
 import type { Transaction } from '@data/inventory/Transaction';
+import { DEPENDENT_COLLECTIONS } from '@data/records/collections';
 import { LIMITS } from '@data/records/limits';
 import type { Thing } from '@data/records/thing';
 
@@ -79,7 +80,7 @@ export async function stageThingPurges(
 ): Promise<void> {
   const ids = things.map(thing => thing.id);
   const dependents: (Write & { thingId: string })[] = [];
-  for (const collection of ['entries', 'attachments', 'tagLinks'] as const) {
+  for (const collection of DEPENDENT_COLLECTIONS) {
     const records = await selectRecordsIn(database, collection, 'thingId', ids);
     for (const record of records) {
       transaction.purgeRecord(collection, record);

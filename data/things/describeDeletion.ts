@@ -5,7 +5,7 @@ import { LIMITS } from '@data/records/limits';
 import type { ChildDestination } from './deleteThings';
 import { describeThings } from './describeThing';
 
-export interface DeletionPrompt {
+interface DeletionPrompt {
   title: string;
   message: string;
   choices: { destination: ChildDestination; label: string }[];

@@ -158,7 +158,8 @@ describe('the Thing limit', () => {
   test('allows edits after a downgrade', async () => {
     const inventory = await createTestInventory();
     await removeThingLimit(inventory);
-    const [thing] = await createThings(inventory, createFieldsList(60));
+    await createThings(inventory, createFieldsList(59));
+    const thing = await addThing(inventory, 'Drill');
     await inventory.runTransaction(transaction =>
       transaction.setMetadata({ thingLimit: 50 }),
     );

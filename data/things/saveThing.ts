@@ -9,7 +9,7 @@ import type { Inventory } from '@data/inventory/Inventory';
 import { type Edit, saveEdit } from '@data/inventory/saveEdit';
 import type { Thing, ThingFields } from '@data/records/thing';
 
-export interface ThingEdit extends Edit<'things'> {
+interface ThingEdit extends Edit<'things'> {
   attachments?: AttachmentEdit;
 }
 

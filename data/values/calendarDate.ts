@@ -11,7 +11,7 @@ dayjs.extend(utc);
  */
 const DATE_FORMAT = 'YYYY-MM-DD';
 
-export type DateUnit = 'day' | 'week' | 'month' | 'year';
+type DateUnit = 'day' | 'week' | 'month' | 'year';
 
 function toUtcMidnight(date: string): Date {
   return new Date(`${date}T00:00:00Z`);

@@ -6,7 +6,7 @@ export interface Money {
   currency: string;
 }
 
-export interface Valued {
+interface Valued {
   /** The value of one unit. */
   value: string | null;
   currency: string;

@@ -2,7 +2,7 @@ import type { DialogOptions, Dialogs } from '@app/services/Dialogs';
 
 import { Emitter } from './Emitter';
 
-export interface OpenDialog {
+interface OpenDialog {
   kind: 'alert' | 'actionSheet';
   options: DialogOptions<string>;
   close(actionId: string | null): void;

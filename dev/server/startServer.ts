@@ -6,7 +6,7 @@ import { createInterface } from 'node:readline';
 const ROOT = path.resolve(__dirname, '../..');
 const READY_LINE = /^Server listening at (\S+)$/;
 
-export interface ServerOptions {
+interface ServerOptions {
   /** 0, the default, picks a free port. */
   port?: number;
   /** The default is an empty database and media directory, which `stop` removes. */

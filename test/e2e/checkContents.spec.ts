@@ -15,7 +15,7 @@ function getSampleUrl(name: string) {
   return createThingUrl(getSampleThingId(name), null);
 }
 
-test('workflow 6: a box is checked by tap, tag and label, and a mislocated Thing is moved into it', async ({
+test('a box is checked by tap, tag and label, and a mislocated Thing is moved into it', async ({
   page,
 }) => {
   await launchPhone(page, { sample: true });

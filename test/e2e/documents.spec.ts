@@ -37,7 +37,7 @@ async function createPdf(page: Page) {
   return readFile(pdfPath);
 }
 
-test('workflow 4: a label prints legibly at its start position, and its code opens the Thing', async ({
+test('a label prints legibly at its start position, and its code opens the Thing', async ({
   page,
 }) => {
   const fifthA4Label = { left: 73.25, top: 53.25, width: 63.5, height: 38.1 };
@@ -58,7 +58,7 @@ test('workflow 4: a label prints legibly at its start position, and its code ope
   await expect(getControl(page, '冬服 Зима', 'heading')).toBeVisible();
 });
 
-test('workflow 4: the smallest Letter label decodes', async ({ page }) => {
+test('the smallest Letter label decodes', async ({ page }) => {
   const lastLetterLabel = {
     left: 144.46,
     top: 241.3,
@@ -77,9 +77,7 @@ test('workflow 4: the smallest Letter label decodes', async ({ page }) => {
   );
 });
 
-test('workflow 4: a contents sheet lists a box and carries its code', async ({
-  page,
-}) => {
+test('a contents sheet lists a box and carries its code', async ({ page }) => {
   const topRightCorner = { left: 150, top: 0, width: 60, height: 70 };
   await launchPhone(page, { sample: true });
   await getControl(page, 'Search Things', 'searchbox').fill('Toolbox');
@@ -98,7 +96,7 @@ test('workflow 4: a contents sheet lists a box and carries its code', async ({
   );
 });
 
-test('workflow 5: the report shows what is missing, then prints totals, photos and receipts', async ({
+test('the report shows what is missing, then prints totals, photos and receipts', async ({
   page,
 }) => {
   // The sample's purchase dates are offsets from today.

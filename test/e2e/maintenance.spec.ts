@@ -65,7 +65,7 @@ test('two taps log an overdue job and clear Overdue', async ({ page }) => {
   await expect(getText(page, 'Nothing due')).toBeVisible();
 });
 
-test('workflow 3: the first due date asks for permission, and its reminder opens the Thing', async ({
+test('the first due date asks for permission, and its reminder opens the Thing', async ({
   page,
 }) => {
   const countRequests = () =>

@@ -16,9 +16,7 @@ const NAMES = [
   'Vise',
 ];
 
-test('workflow 1: ten photographed items take at most two taps each', async ({
-  page,
-}) => {
+test('ten photographed items take at most two taps each', async ({ page }) => {
   await page.setViewportSize({ width: 390, height: 1400 });
   await launchPhone(page);
   await addThing(page, 'Garage', 'Space');

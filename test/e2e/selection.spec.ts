@@ -8,7 +8,7 @@ import {
   tapTab,
 } from './support/phone';
 
-test('workflow 2: a selection on Home moves together, and Undo puts it back', async ({
+test('a selection on Home moves together, and Undo puts it back', async ({
   page,
 }) => {
   await launchPhone(page, { sample: true });
@@ -30,7 +30,7 @@ test('workflow 2: a selection on Home moves together, and Undo puts it back', as
   await expect(getControl(page, /^Violin, Living room/)).toBeVisible();
 });
 
-test('workflow 2: a selection in Contains is deleted together, and Undo restores it', async ({
+test('a selection in Contains is deleted together, and Undo restores it', async ({
   page,
 }) => {
   await launchPhone(page, { sample: true });

@@ -18,9 +18,7 @@ async function printToPdf(page: Page, buttonName: string) {
   return page.pdf({ preferCSSPageSize: true });
 }
 
-test('workflow 4: the web app prints a label whose code decodes', async ({
-  web,
-}) => {
+test('the web app prints a label whose code decodes', async ({ web }) => {
   const secondLetterLabel = {
     left: 74.61,
     top: 12.7,
@@ -45,9 +43,7 @@ test('workflow 4: the web app prints a label whose code decodes', async ({
   );
 });
 
-test('workflow 5: the web app prints the report with its cloud photos', async ({
-  web,
-}) => {
+test('the web app prints the report with its cloud photos', async ({ web }) => {
   await web.emulateMedia({ colorScheme: 'dark' });
   await launchWeb(web);
   await tapControl(web, 'Settings', 'link');

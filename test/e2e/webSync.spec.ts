@@ -69,7 +69,7 @@ test('the focus stays on its Thing when a change from the phone reorders the lis
   web,
   page: phone,
 }) => {
-  await launchBoth(web, phone);
+  await launchBothApps(web, phone);
   await searchThings(web, 'o');
   await getThingLink(web, 'Toolbox').focus();
 

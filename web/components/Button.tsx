@@ -12,10 +12,7 @@ import { Spinner } from './Spinner';
 export type ButtonVariant =
   'primary' | 'tonal' | 'neutral' | 'danger' | 'plain' | 'link';
 
-export interface ButtonProps extends Omit<
-  AriaButtonProps,
-  'children' | 'className'
-> {
+interface ButtonProps extends Omit<AriaButtonProps, 'children' | 'className'> {
   variant?: ButtonVariant;
   /** A path from @mdi/js. A button without children needs an `aria-label`. */
   icon?: string;

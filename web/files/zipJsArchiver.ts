@@ -9,7 +9,7 @@ import {
 import type { Archiver } from '@data/files/Archiver';
 
 /** Converts between the file store's URIs and Blobs. */
-export interface BlobAccess {
+interface BlobAccess {
   readBlob(uri: string): Promise<Blob>;
   writeTemporaryBlob(blob: Blob): Promise<string> | string;
   removeTemporaryFile(uri: string): Promise<void>;

@@ -6,7 +6,7 @@ export interface ToastOptions {
   action?: { label: string; onPress(): void | Promise<unknown> };
 }
 
-export type ShowToast = (options: ToastOptions) => void;
+type ShowToast = (options: ToastOptions) => void;
 
 export const ToastContext = createContext<ShowToast | null>(null);
 

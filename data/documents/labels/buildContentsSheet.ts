@@ -45,7 +45,7 @@ const COLUMNS: Block = {
   </div>`,
 };
 
-export interface ContentsSheetOptions {
+interface ContentsSheetOptions {
   paper: PaperName;
   linkDomain: string | null;
   today: string;

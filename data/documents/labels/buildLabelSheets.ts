@@ -19,7 +19,7 @@ const PATH_LINE_COUNT = 2;
 /** The white space beside the code, as a share of its size: four of its 33 modules. */
 const QUIET_ZONE_RATIO = 0.125;
 
-export interface LabelOptions {
+interface LabelOptions {
   format: LabelFormat;
   /** The first free label of the first sheet, counted from 1 along the rows. */
   startPosition: number;

@@ -32,7 +32,7 @@ const CLOSING: Block = {
     </div>`,
 };
 
-export interface ReportOptions extends CoverOptions {
+interface ReportOptions extends CoverOptions {
   paper: PaperName;
 }
 

@@ -22,7 +22,7 @@ const MAX_RECEIPT_NAME_LENGTH = 80;
 const DETAILS_WIDTH_MM = 57;
 const HEADING_WIDTH_MM = 150;
 
-export interface ItemContext {
+interface ItemContext {
   locale: string;
   /** Data URIs by attachment id. */
   photoUris: Map<string, string>;

@@ -28,7 +28,7 @@ const reportFormSchema = z.object({
   paper: z.custom<PaperName>(),
 });
 
-export interface ReportForm {
+interface ReportForm {
   form: UseFormReturn<z.infer<typeof reportFormSchema>>;
   /** Empty when the Things were chosen beforehand. */
   scopeOptions: { value: string; label: string }[];

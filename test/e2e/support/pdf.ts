@@ -6,7 +6,7 @@ const DOTS_PER_INCH = 200;
 const MM_PER_INCH = 25.4;
 
 /** A rectangle in millimeters from a page's top left corner. */
-export interface Region {
+interface Region {
   left: number;
   top: number;
   width: number;
