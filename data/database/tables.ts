@@ -5,7 +5,7 @@ import {
 import type { ConflictRecord } from '@data/records/conflict';
 import type { Tombstone } from '@data/records/RecordStamps';
 import { normalizeText } from '@data/search/normalizeText';
-import { buildSearchText } from '@data/search/searchText';
+import { getSearchText } from '@data/search/searchText';
 
 import type { SqlRow, SqlValue } from './Database';
 
@@ -44,7 +44,7 @@ export const TABLES: { [Name in TableName]: Table<RecordByTable[Name]> } = {
     columns: [...STAMP_COLUMNS, ...FIELD_NAMES.things],
     jsonColumns: ['details', 'geoPoint'],
     booleanColumns: ['isPending'],
-    derivedColumns: { searchText: buildSearchText },
+    derivedColumns: { searchText: getSearchText },
   },
   entries: {
     columns: [...STAMP_COLUMNS, ...FIELD_NAMES.entries],

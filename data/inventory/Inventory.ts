@@ -107,7 +107,11 @@ export class Inventory {
 
     const thingIds = [...transaction.thingIds];
     if (thingIds.length > 0) {
-      const summaries = await selectSummaries(this.database, thingIds);
+      const summaries = await selectSummaries(
+        this.database,
+        thingIds,
+        transaction.getWrittenThings(),
+      );
       this.index.updateSummaries(thingIds, summaries);
       this.catalog = new Catalog(this.index);
     }

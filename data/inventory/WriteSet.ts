@@ -55,6 +55,14 @@ export class WriteSet {
     Object.assign(this.metadata, changes);
   }
 
+  /** A null Thing was removed. */
+  getWrittenThings(): ReadonlyMap<string, RecordByTable['things'] | null> {
+    return (this.recordsByTable.get('things') ?? new Map()) as Map<
+      string,
+      RecordByTable['things'] | null
+    >;
+  }
+
   buildStatements(): SqlStatement[] {
     const recordStatements = [...this.recordsByTable].flatMap(
       ([tableName, records]) => [

@@ -22,10 +22,19 @@ export function getSearchableFields(thing: ThingFields): SearchableField[] {
   return fields.filter((field): field is SearchableField => !!field.text);
 }
 
-export function buildSearchText(thing: ThingFields): string {
+function buildSearchText(thing: ThingFields): string {
   return normalizeText(
     getSearchableFields(thing)
       .map(field => field.text)
       .join(FIELD_SEPARATOR),
   );
+}
+
+const searchTextByThing = new WeakMap<ThingFields, string>();
+
+/** Cached, because a write needs it for both the row and the summary. */
+export function getSearchText(thing: ThingFields): string {
+  const text = searchTextByThing.get(thing) ?? buildSearchText(thing);
+  searchTextByThing.set(thing, text);
+  return text;
 }

@@ -1,7 +1,7 @@
 import { createThingFields, type ThingFields } from '@data/records/thing';
 
 import { findMatchSnippet } from './matchSnippet';
-import { buildSearchText } from './searchText';
+import { getSearchText } from './searchText';
 import { searchThings } from './searchThings';
 
 function createFields(fields: Partial<ThingFields>) {
@@ -9,7 +9,7 @@ function createFields(fields: Partial<ThingFields>) {
 }
 
 function isFound(query: string, fields: Partial<ThingFields>) {
-  const thing = { searchText: buildSearchText(createFields(fields)) };
+  const thing = { searchText: getSearchText(createFields(fields)) };
   return searchThings([thing], query).length === 1;
 }
 
