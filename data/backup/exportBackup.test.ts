@@ -15,7 +15,7 @@ async function readManifest(zip: Buffer) {
   return JSON.parse(String((await readZipEntries(zip))['holdall.json']));
 }
 
-it('holds the manifest and each original file, but no thumbnail', async () => {
+test('holds the manifest and each original file, but no thumbnail', async () => {
   const { inventory, photo, pdf } = await createWorkshop();
 
   const entries = await readZipEntries(await exportZip(inventory));
@@ -25,7 +25,7 @@ it('holds the manifest and each original file, but no thumbnail', async () => {
   );
 });
 
-it('states its format and version', async () => {
+test('states its format and version', async () => {
   const { inventory } = await createWorkshop();
 
   expect(await readManifest(await exportZip(inventory))).toMatchObject({
@@ -34,7 +34,7 @@ it('states its format and version', async () => {
   });
 });
 
-it('holds no sync state', async () => {
+test('holds no sync state', async () => {
   const { inventory } = await createWorkshop();
 
   const manifest = await readManifest(await exportZip(inventory));
@@ -44,7 +44,7 @@ it('holds no sync state', async () => {
   );
 });
 
-it('holds Recently deleted, but no removed attachment', async () => {
+test('holds Recently deleted, but no removed attachment', async () => {
   const { inventory, drill, photo, pdf } = await createWorkshop();
   await deleteAttachments(inventory, [photo.id]);
   await deleteThings(inventory, [drill.id], 'parent');
@@ -57,7 +57,7 @@ it('holds Recently deleted, but no removed attachment', async () => {
   expect(manifest.attachments).toMatchObject([{ id: pdf.id }]);
 });
 
-it('downloads cloud-only files first and names those that it could not get', async () => {
+test('downloads cloud-only files first and names those that it could not get', async () => {
   const { inventory, photo, pdf } = await createWorkshop();
   const { files } = inventory;
   await files.removeFile(getStoredName(photo));
@@ -83,7 +83,7 @@ it('downloads cloud-only files first and names those that it could not get', asy
   ]);
 });
 
-it('stops when its signal aborts', async () => {
+test('stops when its signal aborts', async () => {
   const { inventory } = await createWorkshop();
 
   const result = exportBackup(inventory, createArchiver(inventory), {

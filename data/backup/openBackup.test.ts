@@ -91,7 +91,7 @@ const REFUSALS: [string, () => Buffer | Promise<Buffer>, string][] = [
   ['a wrong checksum', corruptPhoto, 'is damaged'],
 ];
 
-it.each(REFUSALS)(
+test.each(REFUSALS)(
   'refuses %s by name and changes nothing',
   async (_, createInput, reason) => {
     const { inventory } = await createWorkshop();
@@ -105,7 +105,7 @@ it.each(REFUSALS)(
   },
 );
 
-it('refuses an archive that expands past 20 GB in total', async () => {
+test('refuses an archive that expands past 20 GB in total', async () => {
   const inventory = await createTestInventory();
   const listEntries = async () =>
     Array.from({ length: 820 }, (_, index) => ({
@@ -125,7 +125,7 @@ it('refuses an archive that expands past 20 GB in total', async () => {
   );
 });
 
-it('opens a backup that was unpacked and compressed again', async () => {
+test('opens a backup that was unpacked and compressed again', async () => {
   const inventory = await createTestInventory();
   const nested = Object.entries(entries).map(([name, content]) => [
     `Backup/${name}`,

@@ -39,7 +39,7 @@ async function copyInventory(source: Inventory) {
 }
 
 describe('into an empty inventory', () => {
-  it('gives the same records and byte-identical files', async () => {
+  test('gives the same records and byte-identical files', async () => {
     const { inventory, garage } = await createWorkshop();
     await deleteThings(inventory, [garage.id], 'parent');
 
@@ -48,7 +48,7 @@ describe('into an empty inventory', () => {
     expect(await readContent(copy)).toEqual(await readContent(inventory));
   });
 
-  it('counts Recently deleted apart in the preview', async () => {
+  test('counts Recently deleted apart in the preview', async () => {
     const { inventory, garage } = await createWorkshop();
     await deleteThings(inventory, [garage.id], 'parent');
     const target = await createTestInventory();
@@ -63,7 +63,7 @@ describe('into an empty inventory', () => {
     );
   });
 
-  it('keeps two details with the same label', async () => {
+  test('keeps two details with the same label', async () => {
     const { inventory, drill } = await createWorkshop();
 
     const copy = await copyInventory(inventory);
@@ -76,7 +76,7 @@ describe('into an empty inventory', () => {
     ]);
   });
 
-  it('leaves the records and files ready to sync', async () => {
+  test('leaves the records and files ready to sync', async () => {
     const { inventory, photo } = await createWorkshop();
 
     const copy = await copyInventory(inventory);
@@ -92,7 +92,7 @@ describe('into an empty inventory', () => {
     });
   });
 
-  it('writes nothing the second time', async () => {
+  test('writes nothing the second time', async () => {
     const zip = await exportZip((await createWorkshop()).inventory);
     const inventory = await createTestInventory();
     await restoreZip(inventory, zip);
@@ -104,7 +104,7 @@ describe('into an empty inventory', () => {
     expect(onChange).not.toHaveBeenCalled();
   });
 
-  it('names a file that the backup lacks and restores the rest', async () => {
+  test('names a file that the backup lacks and restores the rest', async () => {
     const { inventory, photo, pdf } = await createWorkshop();
     await inventory.files.removeFile(getStoredName(pdf));
     const target = await createTestInventory();
@@ -121,7 +121,7 @@ describe('into an empty inventory', () => {
 });
 
 describe('into an inventory with Things', () => {
-  it('previews what is new, newer on each side and brought back', async () => {
+  test('previews what is new, newer on each side and brought back', async () => {
     const { inventory, garage, drill } = await createWorkshop();
     const saw = await addThing(inventory, 'Saw');
     const target = await copyInventory(inventory);
@@ -148,7 +148,7 @@ describe('into an inventory with Things', () => {
     ]);
   });
 
-  it('keeps the newer copy of each record', async () => {
+  test('keeps the newer copy of each record', async () => {
     const { inventory, garage, drill } = await createWorkshop();
     const target = await copyInventory(inventory);
     await editThing(inventory, garage, { name: 'Workshop' });
@@ -161,7 +161,7 @@ describe('into an inventory with Things', () => {
     ).toEqual(['Power drill', 'Workshop']);
   });
 
-  it('deletes nothing that the backup has in Recently deleted', async () => {
+  test('deletes nothing that the backup has in Recently deleted', async () => {
     const { inventory, drill } = await createWorkshop();
     const target = await copyInventory(inventory);
     await deleteThings(inventory, [drill.id], 'parent');
@@ -171,7 +171,7 @@ describe('into an inventory with Things', () => {
     expect(target.catalog.getThing(drill.id)).toBeDefined();
   });
 
-  it('brings a deleted Thing back with the edits made after the backup', async () => {
+  test('brings a deleted Thing back with the edits made after the backup', async () => {
     const { inventory, drill } = await createWorkshop();
     const zip = await exportZip(inventory);
     await editThing(inventory, drill, { name: 'Power drill' });
@@ -182,7 +182,7 @@ describe('into an inventory with Things', () => {
     expect(inventory.catalog.getThing(drill.id)?.name).toBe('Power drill');
   });
 
-  it('brings a purged Thing back with a stamp that outlasts its deletion', async () => {
+  test('brings a purged Thing back with a stamp that outlasts its deletion', async () => {
     const { inventory, drill } = await createWorkshop();
     const { files } = await readContent(inventory);
     const zip = await exportZip(inventory);
@@ -202,7 +202,7 @@ describe('into an inventory with Things', () => {
     expect((await readContent(inventory)).files).toEqual(files);
   });
 
-  it('brings a removed photo back', async () => {
+  test('brings a removed photo back', async () => {
     const { inventory, drill, photo } = await createWorkshop();
     const zip = await exportZip(inventory);
     await deleteAttachments(inventory, [photo.id]);
@@ -215,7 +215,7 @@ describe('into an inventory with Things', () => {
     });
   });
 
-  it('keeps a tag on the Thing that it is linked to here', async () => {
+  test('keeps a tag on the Thing that it is linked to here', async () => {
     const zip = await exportZip((await createWorkshop()).inventory);
     const target = await createTestInventory();
     const saw = await addThing(target, 'Saw');
@@ -228,7 +228,7 @@ describe('into an inventory with Things', () => {
     ]);
   });
 
-  it('resolves moves that together form a cycle', async () => {
+  test('resolves moves that together form a cycle', async () => {
     const inventory = await createTestInventory();
     const bag = await addThing(inventory, 'Bag', { kind: 'container' });
     const box = await addThing(inventory, 'Box', { kind: 'container' });
@@ -243,7 +243,7 @@ describe('into an inventory with Things', () => {
 });
 
 describe('a failed restore', () => {
-  it('leaves no file when the Things exceed the limit', async () => {
+  test('leaves no file when the Things exceed the limit', async () => {
     const zip = await exportZip((await createWorkshop()).inventory);
     const target = await createTestInventory();
     await target.runTransaction(transaction =>
@@ -258,7 +258,7 @@ describe('a failed restore', () => {
     });
   });
 
-  it('leaves no file when the disk fills up', async () => {
+  test('leaves no file when the disk fills up', async () => {
     const zip = await exportZip((await createWorkshop()).inventory);
     const target = await createTestInventory();
     jest

@@ -22,7 +22,7 @@ function buildCsv(rowCount: number) {
   ].join('\n');
 }
 
-it('writes nothing when the rows exceed the Free limit', async () => {
+test('writes nothing when the rows exceed the Free limit', async () => {
   const inventory = await createTestInventory();
   const plan = await planCsv(buildCsv(50), inventory);
 
@@ -33,7 +33,7 @@ it('writes nothing when the rows exceed the Free limit', async () => {
   expect(await listThings(inventory)).toEqual([]);
 });
 
-it('counts new locations among the rows that fit', async () => {
+test('counts new locations among the rows that fit', async () => {
   const plan = await planCsv(
     'Name,Location\nDrill,Garage\nSaw,Garage\nTent,Attic / Crate\nRope,',
   );
@@ -43,7 +43,7 @@ it('counts new locations among the rows that fit', async () => {
   expect(names).toEqual(['Garage', 'Drill', 'Saw']);
 });
 
-it('reports progress for a large file', async () => {
+test('reports progress for a large file', async () => {
   const inventory = await createTestInventory();
   await removeThingLimit(inventory);
   const plan = await planCsv(buildCsv(1_999), inventory);
@@ -54,7 +54,7 @@ it('reports progress for a large file', async () => {
   expect(onProgress.mock.calls).toEqual([[0.5]]);
 });
 
-it('can be undone', async () => {
+test('can be undone', async () => {
   const inventory = await createTestInventory();
   await addThing(inventory, 'Garage', { kind: 'space' });
   const before = await listThings(inventory);

@@ -6,7 +6,7 @@ import {
 } from '@test/support/testInventory';
 
 describe('locations', () => {
-  it.each([
+  test.each([
     'Garage / Box',
     'Garage/Box',
     'Garage > Box',
@@ -23,7 +23,7 @@ describe('locations', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['1/2 inch bits', '1/2 inch bits'],
     ['Study / A/V shelf', 'Study › A/V shelf'],
     ['A/V cabinet', 'A/V cabinet'],
@@ -36,19 +36,19 @@ describe('locations', () => {
     expect(getThing('Drill')?.path).toBe(expectedPath);
   });
 
-  it('finds a parent by name when the rows have IDs', async () => {
+  test('finds a parent by name when the rows have IDs', async () => {
     const { getThing } = await importCsv('ID,Name,Parent\n1,Box,\n2,Drill,Box');
 
     expect(getThing('Drill')?.path).toBe('Box');
   });
 
-  it('nests a box in a room whatever the order of their columns', async () => {
+  test('nests a box in a room whatever the order of their columns', async () => {
     const { getThing } = await importCsv('Box,Name,Room\nA,Drill,Garage');
 
     expect(getThing('Drill')?.path).toBe('Garage › A');
   });
 
-  it('reuses the spaces and containers that exist', async () => {
+  test('reuses the spaces and containers that exist', async () => {
     const inventory = await createTestInventory();
     const garage = await addThing(inventory, 'Garage', { kind: 'space' });
     const box = await addThing(inventory, 'Box', {
@@ -65,7 +65,7 @@ describe('locations', () => {
     expect(things).toHaveLength(3);
   });
 
-  it('uses the row that a path names as the container', async () => {
+  test('uses the row that a path names as the container', async () => {
     const { outline } = await importCsv(
       'Name,Location\nHammer,Garage / Toolbox\nToolbox,Garage',
     );
@@ -77,7 +77,7 @@ describe('locations', () => {
     ]);
   });
 
-  it('makes every new location above a space a space', async () => {
+  test('makes every new location above a space a space', async () => {
     const { outline } = await importCsv(
       'Name,Kind,Location\nPantry,Space,Home / Kitchen',
     );
@@ -89,7 +89,7 @@ describe('locations', () => {
     ]);
   });
 
-  it('warns about a Thing that is already there', async () => {
+  test('warns about a Thing that is already there', async () => {
     const inventory = await createTestInventory();
     await addThing(inventory, 'Drill');
 
@@ -102,7 +102,7 @@ describe('locations', () => {
 });
 
 describe('parents', () => {
-  it.each([
+  test.each([
     ['ID', 'ID,Name,Parent ID\n1,Bag,2\n2,Case,1'],
     ['name', 'Name,Parent\nBag,Case\nCase,Bag'],
   ])(
@@ -121,7 +121,7 @@ describe('parents', () => {
     },
   );
 
-  it('imports a row whose parent is missing, and says so', async () => {
+  test('imports a row whose parent is missing, and says so', async () => {
     const { outline, plan } = await importCsv('ID,Name,Parent ID\n1,Lens,9');
 
     expect(outline).toEqual(['Lens (item)']);
@@ -130,7 +130,7 @@ describe('parents', () => {
     ]);
   });
 
-  it('starts again at the top level below the deepest nesting', async () => {
+  test('starts again at the top level below the deepest nesting', async () => {
     const inventory = await createTestInventory();
     await removeThingLimit(inventory);
     const rows = Array.from(

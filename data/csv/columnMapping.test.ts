@@ -15,7 +15,7 @@ function listDecisions(text: string) {
 }
 
 describe('the suggested mapping', () => {
-  it.each([
+  test.each([
     [
       'ITEM ,room,Box,QTY,Cost,Serial No.,Purchased',
       [
@@ -38,11 +38,11 @@ describe('the suggested mapping', () => {
     expect(suggestFields(`${header}\n${row}`).fields).toEqual(expectedFields);
   });
 
-  it('takes the currency from the header', () => {
+  test('takes the currency from the header', () => {
     expect(suggestFields('Name,Price (EUR)\nDrill,5').currency).toBe('EUR');
   });
 
-  it('turns the former column into a detail when a field is reassigned', () => {
+  test('turns the former column into a detail when a field is reassigned', () => {
     const mapping = assignField(
       suggestFields('Name,Model\nDrill,X1'),
       1,
@@ -54,7 +54,7 @@ describe('the suggested mapping', () => {
 });
 
 describe('open decisions', () => {
-  it.each([
+  test.each([
     ['Colour,Size\nRed,L', 'Choose the column that holds the names.'],
     [
       'Name,Purchased\nDrill,03/04/2024',
@@ -80,11 +80,11 @@ describe('open decisions', () => {
     expect(listDecisions(text)).toEqual([expectedMessage]);
   });
 
-  it('asks nothing when both readings agree', () => {
+  test('asks nothing when both readings agree', () => {
     expect(listDecisions('Name,Purchased\nDrill,04/04/2024')).toEqual([]);
   });
 
-  it('applies the answer to the column', async () => {
+  test('applies the answer to the column', async () => {
     const { getThing } = await importCsv(
       'Name,Purchased\nDrill,03/04/2024',
       undefined,
@@ -94,7 +94,7 @@ describe('open decisions', () => {
     expect(getThing('Drill')?.purchaseDate).toBe('2024-03-04');
   });
 
-  it('decides each column by its other values', async () => {
+  test('decides each column by its other values', async () => {
     const { getThing } = await importCsv(
       'Name;Price;Purchased;Warranty ends\nDrill;1.850;03/04/2024;03/04/2026\nSaw;12,5;25/12/2023;12/25/2025',
     );

@@ -3,7 +3,7 @@ import { importCsv, readCsvFixture } from '@test/support/csvImport';
 describe('a Homebox file', () => {
   const text = readCsvFixture('homebox.csv');
 
-  it('builds the tree from location rows, paths and parent items', async () => {
+  test('builds the tree from location rows, paths and parent items', async () => {
     const { outline } = await importCsv(text);
 
     expect(outline).toEqual([
@@ -16,7 +16,7 @@ describe('a Homebox file', () => {
     ]);
   });
 
-  it('keeps every column that has a value', async () => {
+  test('keeps every column that has a value', async () => {
     const { getThing } = await importCsv(text);
 
     expect(getThing('Film camera')).toMatchObject({
@@ -35,7 +35,7 @@ describe('a Homebox file', () => {
     });
   });
 
-  it('reads a price of 0 as unset and removes the formula guard', async () => {
+  test('reads a price of 0 as unset and removes the formula guard', async () => {
     const { getThing } = await importCsv(text);
 
     expect(getThing('Lens')).toMatchObject({
@@ -44,7 +44,7 @@ describe('a Homebox file', () => {
     });
   });
 
-  it('reads the older columns, separated by tabs', async () => {
+  test('reads the older columns, separated by tabs', async () => {
     const { getThing } = await importCsv(
       'HB.name\tHB.labels\tHB.purchase_time\nSaw\ttools\t12/25/2023',
     );
@@ -55,7 +55,7 @@ describe('a Homebox file', () => {
     });
   });
 
-  it('moves a long name to the notes', async () => {
+  test('moves a long name to the notes', async () => {
     const name = 'n'.repeat(255);
 
     const { things } = await importCsv(`HB.name\n${name}`);
@@ -69,7 +69,7 @@ describe('a Homebox file', () => {
 describe('a Sortly file', () => {
   const text = readCsvFixture('sortly.csv');
 
-  it('builds the tree from folders', async () => {
+  test('builds the tree from folders', async () => {
     const { outline } = await importCsv(text);
 
     expect(outline).toEqual([
@@ -81,13 +81,13 @@ describe('a Sortly file', () => {
     ]);
   });
 
-  it('takes the price of one unit as the value', async () => {
+  test('takes the price of one unit as the value', async () => {
     const { getThing } = await importCsv(text);
 
     expect(getThing('Tent')).toMatchObject({ value: '240.00', quantity: 2 });
   });
 
-  it('keeps a quantity of 0 as a detail', async () => {
+  test('keeps a quantity of 0 as a detail', async () => {
     const { getThing } = await importCsv(text);
 
     expect(getThing('Gas canister')?.details).toContainEqual({
@@ -100,7 +100,7 @@ describe('a Sortly file', () => {
 describe('an Inventory file', () => {
   const text = readCsvFixture('inventory.csv');
 
-  it('places children that precede their container', async () => {
+  test('places children that precede their container', async () => {
     const { outline } = await importCsv(text);
 
     expect(outline).toEqual([
@@ -110,7 +110,7 @@ describe('an Inventory file', () => {
     ]);
   });
 
-  it('reads epoch dates and each row’s currency', async () => {
+  test('reads epoch dates and each row’s currency', async () => {
     const { getThing } = await importCsv(text);
 
     expect(getThing('Travel adapter')).toMatchObject({
@@ -120,7 +120,7 @@ describe('an Inventory file', () => {
     });
   });
 
-  it('does not take the copy number for a serial', async () => {
+  test('does not take the copy number for a serial', async () => {
     const { getThing } = await importCsv(text);
 
     expect(getThing('Travel adapter')).toMatchObject({
@@ -130,13 +130,13 @@ describe('an Inventory file', () => {
   });
 });
 
-it("keeps Sortly's total as a detail when the file has no price", async () => {
+test("keeps Sortly's total as a detail when the file has no price", async () => {
   const { getThing } = await importCsv('Entry Name,Quantity,Value\nSaw,2,20');
 
   expect(getThing('Saw')?.details).toEqual([{ label: 'Value', value: '20' }]);
 });
 
-it('recognizes spreadsheet headers with a number sign', async () => {
+test('recognizes spreadsheet headers with a number sign', async () => {
   const { getThing } = await importCsv('Name,Serial#,Box #\nSaw,007,A3');
 
   expect(getThing('Saw')).toMatchObject({ serial: '007', path: 'A3' });

@@ -53,7 +53,7 @@ async function createHousehold() {
 }
 
 describe('the exported file', () => {
-  it('starts with a byte order mark, so that Excel reads UTF-8', async () => {
+  test('starts with a byte order mark, so that Excel reads UTF-8', async () => {
     const { inventory } = await createHousehold();
 
     expect(await buildThingsCsv(inventory)).toMatch(
@@ -61,7 +61,7 @@ describe('the exported file', () => {
     );
   });
 
-  it('holds only the selection, with paths and details', async () => {
+  test('holds only the selection, with paths and details', async () => {
     const { inventory, drill } = await createHousehold();
 
     const rows = parseRows(await buildThingsCsv(inventory, [drill.id]));
@@ -76,19 +76,24 @@ describe('the exported file', () => {
     ]);
   });
 
-  it.each(['=1+1', '+1', '-1', '@SUM(A1)', '007', '1234567890123456', '12E3'])(
-    'keeps %s as text',
-    async name => {
-      const inventory = await createTestInventory();
-      await addThing(inventory, name);
+  test.each([
+    '=1+1',
+    '+1',
+    '-1',
+    '@SUM(A1)',
+    '007',
+    '1234567890123456',
+    '12E3',
+  ])('keeps %s as text', async name => {
+    const inventory = await createTestInventory();
+    await addThing(inventory, name);
 
-      expect(parseRows(await buildThingsCsv(inventory))).toMatchObject([
-        { Name: `'${name}` },
-      ]);
-    },
-  );
+    expect(parseRows(await buildThingsCsv(inventory))).toMatchObject([
+      { Name: `'${name}` },
+    ]);
+  });
 
-  it('has at most 100 detail columns and still holds every detail', async () => {
+  test('has at most 100 detail columns and still holds every detail', async () => {
     const inventory = await createTestInventory();
     const createDetails = (prefix: string) =>
       Array.from({ length: 80 }, (_, index) => ({
@@ -108,7 +113,7 @@ describe('the exported file', () => {
 });
 
 describe('importing an export', () => {
-  it('changes nothing', async () => {
+  test('changes nothing', async () => {
     const { inventory } = await createHousehold();
     await addThing(inventory, 'Cafe\u0301\u00a0set', {
       value: '140',
@@ -129,7 +134,7 @@ describe('importing an export', () => {
     });
   });
 
-  it('gives an empty inventory the same Things', async () => {
+  test('gives an empty inventory the same Things', async () => {
     const { inventory } = await createHousehold();
     const toFieldsById = (things: { id: string }[]) =>
       new Map(things.map(thing => [thing.id, thingSchema.parse(thing)]));
@@ -141,7 +146,7 @@ describe('importing an export', () => {
     );
   });
 
-  it('updates only the edited cells', async () => {
+  test('updates only the edited cells', async () => {
     const { inventory, drill } = await createHousehold();
     const text = (await buildThingsCsv(inventory)).replace('"A1"', '"A2"');
 
@@ -154,7 +159,7 @@ describe('importing an export', () => {
     });
   });
 
-  it('moves a Thing whose location was edited', async () => {
+  test('moves a Thing whose location was edited', async () => {
     const { inventory } = await createHousehold();
     const text = (await buildThingsCsv(inventory)).replace(
       '"Garage › Box › A"',
@@ -166,7 +171,7 @@ describe('importing an export', () => {
     expect(getThing('Drill')?.path).toBe('Attic');
   });
 
-  it('keeps the contents of a space that was renamed', async () => {
+  test('keeps the contents of a space that was renamed', async () => {
     const { inventory } = await createHousehold();
     const text = (await buildThingsCsv(inventory)).replace(
       '"Garage","Space"',
@@ -178,7 +183,7 @@ describe('importing an export', () => {
     expect(getThing('Drill')?.path).toBe('Workshop › Box › A');
   });
 
-  it('keeps the fields whose columns were deleted', async () => {
+  test('keeps the fields whose columns were deleted', async () => {
     const { inventory, drill } = await createHousehold();
 
     const { getThing } = await importCsv(
@@ -191,7 +196,7 @@ describe('importing an export', () => {
     );
   });
 
-  it('keeps an edit made between the preview and the import', async () => {
+  test('keeps an edit made between the preview and the import', async () => {
     const { inventory, drill } = await createHousehold();
     const plan = await planCsv(
       `Holdall ID,Name\n${drill.id},Power drill`,
@@ -209,7 +214,7 @@ describe('importing an export', () => {
     );
   });
 
-  it('reports a copied row', async () => {
+  test('reports a copied row', async () => {
     const { inventory, drill } = await createHousehold();
 
     const plan = await planCsv(
@@ -226,7 +231,7 @@ describe('importing an export', () => {
     ]);
   });
 
-  it('works again after an undo', async () => {
+  test('works again after an undo', async () => {
     const text = await buildThingsCsv((await createHousehold()).inventory);
     const { inventory, changes } = await importCsv(text);
     await undoChanges(inventory, changes);

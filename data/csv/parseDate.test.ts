@@ -1,7 +1,7 @@
 import { parseDate, parseEpochDate } from './parseDate';
 
 describe('parseDate', () => {
-  it.each([
+  test.each([
     '2024-03-01',
     '2024/3/1',
     '20240301',
@@ -18,11 +18,11 @@ describe('parseDate', () => {
     expect(parseDate(text, 'dayFirst')).toBe('2024-03-01');
   });
 
-  it('reads the month first when told to', () => {
+  test('reads the month first when told to', () => {
     expect(parseDate('01/03/2024', 'monthFirst')).toBe('2024-01-03');
   });
 
-  it.each([
+  test.each([
     '2023-02-29',
     '31/04/2024',
     '01/13/2024',
@@ -37,11 +37,11 @@ describe('parseDate', () => {
 });
 
 describe('parseEpochDate', () => {
-  it('rejects epoch seconds', () => {
+  test('rejects epoch seconds', () => {
     expect(parseEpochDate('1709251200')).toBeNull();
   });
 
-  it.each(['-10:00', '-05:00', 'Z', '+05:30', '+09:00', '+13:00'])(
+  test.each(['-10:00', '-05:00', 'Z', '+05:30', '+09:00', '+13:00'])(
     'reads a midnight at UTC offset %s',
     offset => {
       const time = Date.parse(`2024-03-01T00:00:00${offset}`);

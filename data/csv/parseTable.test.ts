@@ -7,7 +7,7 @@ import { CSV_LIMITS, parseTable } from './parseTable';
 import { readCsvFile } from './readCsvFile';
 
 describe('parseTable', () => {
-  it.each([
+  test.each([
     ['commas', 'Name,Notes\nCafé,"a, b"\nSaw,c\n'],
     ['semicolons', 'Name;Notes\nCafé;a, b\nSaw;c\n'],
     ['tabs', 'Name\tNotes\nCafé\ta, b\nSaw\tc'],
@@ -30,7 +30,7 @@ describe('parseTable', () => {
     ]);
   });
 
-  it('numbers rows as a spreadsheet does', () => {
+  test('numbers rows as a spreadsheet does', () => {
     const { rows } = parseTable(
       'things.csv',
       'Title\n\nName,Notes\nDrill,"a\nb"\n\nSaw,c',
@@ -39,7 +39,7 @@ describe('parseTable', () => {
     expect(rows.map(row => row.rowNumber)).toEqual([4, 6]);
   });
 
-  it('does not take a Thing called Box for the header', () => {
+  test('does not take a Thing called Box for the header', () => {
     const { headers } = parseTable(
       'things.csv',
       'Gegenstand,Ort\nSäge,Keller\nBox,Keller',
@@ -48,7 +48,7 @@ describe('parseTable', () => {
     expect(headers).toEqual(['Gegenstand', 'Ort']);
   });
 
-  it('accepts the largest number of rows', () => {
+  test('accepts the largest number of rows', () => {
     const { rows } = parseTable(
       'things.csv',
       `Name\n${'a\n'.repeat(CSV_LIMITS.rowCount)}`,
@@ -57,7 +57,7 @@ describe('parseTable', () => {
     expect(rows).toHaveLength(CSV_LIMITS.rowCount);
   });
 
-  it.each([
+  test.each([
     ['is empty', '\n\n'],
     ['has no rows below its column names', 'Name,Notes\n'],
     [
@@ -80,7 +80,7 @@ describe('parseTable', () => {
 });
 
 describe('readCsvFile', () => {
-  it.each([
+  test.each([
     ['Windows-1252', Buffer.from('Name\nCafé', 'latin1')],
     ['UTF-16', Buffer.from('\ufeffName\nCafé', 'utf16le')],
   ])('refuses %s text and says how to save it', async (_, content) => {
@@ -92,7 +92,7 @@ describe('readCsvFile', () => {
     );
   });
 
-  it('refuses a file over 50 MB without reading it', async () => {
+  test('refuses a file over 50 MB without reading it', async () => {
     const source = {
       uri: 'file:///missing',
       fileName: 'big.csv',
@@ -105,7 +105,7 @@ describe('readCsvFile', () => {
   });
 });
 
-it('skips a header that repeats among the rows', () => {
+test('skips a header that repeats among the rows', () => {
   const { rows } = parseTable(
     'things.csv',
     'Name,Room\nDrill,Garage\nName,Room\nSaw,Shed',

@@ -4,7 +4,7 @@ import { importCsv, planCsv } from '@test/support/csvImport';
 import { createTestInventory } from '@test/support/testInventory';
 
 describe('amounts', () => {
-  it.each([
+  test.each([
     ['1084.5', '1084.50', 'USD'],
     ['1.084,50', '1084.50', 'USD'],
     ['$1,084.50', '1084.50', 'USD'],
@@ -20,7 +20,7 @@ describe('amounts', () => {
     expect(getThing('Drill')).toMatchObject({ value, currency });
   });
 
-  it('reads $ as the chosen currency when that is a dollar', async () => {
+  test('reads $ as the chosen currency when that is a dollar', async () => {
     const { getThing } = await importCsv('Name,Price\nDrill,$5', undefined, {
       currency: 'CAD',
     });
@@ -28,7 +28,7 @@ describe('amounts', () => {
     expect(getThing('Drill')?.currency).toBe('CAD');
   });
 
-  it('keeps 84.50 on a German device', async () => {
+  test('keeps 84.50 on a German device', async () => {
     const inventory = await createTestInventory({ locale: 'de-DE' });
 
     const { getThing } = await importCsv('Name,Price\nDrill,84.50', inventory);
@@ -37,7 +37,7 @@ describe('amounts', () => {
   });
 });
 
-it('keeps 2024-03-01 on that day in Honolulu', () => {
+test('keeps 2024-03-01 on that day in Honolulu', () => {
   // Jest cannot change its own time zone, so this runs the importer's command.
   const output = execFileSync(
     'npm',
@@ -64,7 +64,7 @@ it('keeps 2024-03-01 on that day in Honolulu', () => {
 });
 
 describe('problems', () => {
-  it('reports a 600-character serial in row 3 of 5 before anything is written', async () => {
+  test('reports a 600-character serial in row 3 of 5 before anything is written', async () => {
     const inventory = await createTestInventory();
 
     const plan = await planCsv(
@@ -82,7 +82,7 @@ describe('problems', () => {
     expect(inventory.catalog.thingCount).toBe(0);
   });
 
-  it.each([
+  test.each([
     ['Price', 'about 40', 'isn’t an amount'],
     ['Price', '-5', 'Must be 0 or more'],
     ['Price', '0.125', 'USD has at most 2 decimals'],
@@ -102,7 +102,7 @@ describe('problems', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['Name,Price\n,5', 'Every Thing needs a name'],
     ['Name,Price\nDrill,1,5', 'more cells than there are columns'],
     ['Name,Price\nTotal,5', 'row of totals'],
@@ -116,7 +116,7 @@ describe('problems', () => {
     ]);
   });
 
-  it.each(['$ -', '- €'])(
+  test.each(['$ -', '- €'])(
     'reads the accounting format %s as no value',
     async text => {
       const { getThing } = await importCsv(`Name,Price\nDrill,${text}`);
@@ -125,7 +125,7 @@ describe('problems', () => {
     },
   );
 
-  it('creates no location for a row that is skipped', async () => {
+  test('creates no location for a row that is skipped', async () => {
     const { outline } = await importCsv(
       'Name,Room,Qty\nDrill,Garage,many\nSaw,Shed,1',
     );
@@ -135,7 +135,7 @@ describe('problems', () => {
 });
 
 describe('columns without a field', () => {
-  it('become details, also when a header repeats or is blank', async () => {
+  test('become details, also when a header repeats or is blank', async () => {
     const { getThing } = await importCsv('Name,Key,Key,\nBike,A1,B2,spare');
 
     expect(getThing('Bike')?.details).toEqual([
@@ -145,7 +145,7 @@ describe('columns without a field', () => {
     ]);
   });
 
-  it('go to the notes when they are too long for a detail', async () => {
+  test('go to the notes when they are too long for a detail', async () => {
     const story = 'x'.repeat(201);
 
     const { getThing } = await importCsv(

@@ -46,7 +46,7 @@ function selectSchema(database: Database) {
   return database.query('SELECT sql FROM sqlite_master ORDER BY name');
 }
 
-it('restores a version 1 backup with every record and file', async () => {
+test('restores a version 1 backup with every record and file', async () => {
   const inventory = await createTestInventory();
 
   await restoreZip(inventory, readFixture('backup.zip'));
@@ -56,7 +56,7 @@ it('restores a version 1 backup with every record and file', async () => {
   );
 });
 
-it('opens a version 1 phone database with every record', async () => {
+test('opens a version 1 phone database with every record', async () => {
   const inventory = await openVersion1Inventory();
 
   expect((await readContent(inventory)).records).toMatchObject(
@@ -67,7 +67,7 @@ it('opens a version 1 phone database with every record', async () => {
   ).toEqual(['Café chairs', 'Drill', 'Garage']);
 });
 
-it('migrates a version 1 phone database to the schema of a new one', async () => {
+test('migrates a version 1 phone database to the schema of a new one', async () => {
   const [migrated, created] = await Promise.all([
     openVersion1Inventory(),
     createTestInventory(),

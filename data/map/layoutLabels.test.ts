@@ -16,7 +16,7 @@ function layOutTowns(towns: Town[]) {
 }
 
 describe('layoutLabels', () => {
-  it('keeps the larger of two towns whose labels would collide', () => {
+  test('keeps the larger of two towns whose labels would collide', () => {
     const labels = layOutTowns([
       ['Small', 100, 2, 30],
       ['Large', 104, 0, 50],
@@ -25,7 +25,7 @@ describe('layoutLabels', () => {
     expect(labels.map(label => label.name)).toEqual(['Large']);
   });
 
-  it.each([
+  test.each([
     ['the pin', -50],
     ['the right edge', 290],
   ])('moves a label to the left of its dot to avoid %s', (_, x) => {
@@ -34,7 +34,7 @@ describe('layoutLabels', () => {
     expect(label?.textAnchor).toBe('end');
   });
 
-  it('omits a town outside the viewport', () => {
+  test('omits a town outside the viewport', () => {
     expect(layOutTowns([['Distant', 0, 500, 50]])).toEqual([]);
   });
 });

@@ -27,7 +27,7 @@ async function getGroundColor(options: MapOptions): Promise<string> {
 }
 
 describe('renderMapSvg', () => {
-  it.each([
+  test.each([
     ['Denver', 39.74, -104.99, 'land'],
     ['Lake Michigan', 43.5, -87, 'water'],
     ['the Caspian Sea', 42, 51, 'water'],
@@ -42,7 +42,7 @@ describe('renderMapSvg', () => {
     expect(color).toBe(MAP_COLORS.light[ground]);
   });
 
-  it('uses the dark colors in the dark color scheme', async () => {
+  test('uses the dark colors in the dark color scheme', async () => {
     const options = { ...SEATTLE, lat: -30, lng: -140 };
 
     const color = await getGroundColor({ ...options, colorScheme: 'dark' });
@@ -50,36 +50,36 @@ describe('renderMapSvg', () => {
     expect(color).toBe(MAP_COLORS.dark.water);
   });
 
-  it('names the town at the pin', async () => {
+  test('names the town at the pin', async () => {
     expect(await renderMapSvg(SEATTLE)).toContain('>Seattle</text>');
   });
 
-  it('names a town on the other side of the antimeridian', async () => {
+  test('names a town on the other side of the antimeridian', async () => {
     const svg = await renderMapSvg({ ...SEATTLE, lat: -16.8, lng: -179.98 });
 
     expect(svg).toContain('>Labasa</text>');
   });
 
-  it('zooms out to a town, with a scale bar, at a remote position', async () => {
+  test('zooms out to a town, with a scale bar, at a remote position', async () => {
     const svg = await renderMapSvg({ ...SEATTLE, lat: -22.5, lng: 128 });
 
     expect(svg).toMatch(/>Alice Springs<.*>200 km</);
   });
 
-  it('draws a large accuracy radius to scale', async () => {
+  test('draws a large accuracy radius to scale', async () => {
     const svg = await renderMapSvg({ ...SEATTLE, accuracyM: 10_000 });
 
     expect(svg).toContain('<circle r="20"');
   });
 
-  it('contains no script, style or external reference', async () => {
+  test('contains no script, style or external reference', async () => {
     const svg = await renderMapSvg(SEATTLE);
 
     expect(svg).not.toMatch(/<script|style|href|url\((?!#)/);
   });
 });
 
-it('escapes a label', () => {
+test('escapes a label', () => {
   const markup = drawLabels(
     [
       {
@@ -97,7 +97,7 @@ it('escapes a label', () => {
   expect(markup).toContain('>&lt;b&gt;R&amp;D</text>');
 });
 
-it('bundles at most 5 MB of tiles', () => {
+test('bundles at most 5 MB of tiles', () => {
   const directory = path.join(__dirname, 'tiles');
 
   const byteCount = readdirSync(directory)

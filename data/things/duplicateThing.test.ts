@@ -11,7 +11,7 @@ import { readThingDraft } from './thingDraft';
 
 const CLOUD_ONLY = { hasFile: false, hasThumbnail: false, remoteKey: 'key' };
 
-it('lists a cloud-only photo among those that a duplicate copies', async () => {
+test('lists a cloud-only photo among those that a duplicate copies', async () => {
   const inventory = await createTestInventory();
   const thing = await addThing(inventory, 'Chair');
   const photo = { ...(await createPhotoDraft(inventory)), ...CLOUD_ONLY };
@@ -22,7 +22,7 @@ it('lists a cloud-only photo among those that a duplicate copies', async () => {
   expect(draft?.photosToCopy).toMatchObject([{ id: photo.id, hasFile: false }]);
 });
 
-it('downloads a cloud-only photo before it copies it', async () => {
+test('downloads a cloud-only photo before it copies it', async () => {
   const inventory = await createTestInventory();
   const remote = await createPhotoDraft(inventory);
   const photo = { ...remote, ...CLOUD_ONLY, id: 'cloud-only' };
@@ -34,7 +34,7 @@ it('downloads a cloud-only photo before it copies it', async () => {
   expect(await inventory.files.listNames()).toContain(getStoredName(copy));
 });
 
-it.each([
+test.each([
   ['the device is offline', null],
   ['the download fails', () => Promise.reject(new Error('timeout'))],
 ])('reports a cloud-only photo when %s', async (_condition, download) => {

@@ -5,7 +5,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { pressControl, renderApp } from '@test/support/renderApp';
 import { addThing, createTestInventory } from '@test/support/testInventory';
 
-it('shares only the selected Things', async () => {
+test('shares only the selected Things', async () => {
   const inventory = await createTestInventory();
   const drill = await addThing(inventory, 'Drill');
   await addThing(inventory, 'Saw');
@@ -25,7 +25,7 @@ it('shares only the selected Things', async () => {
   expect(text).not.toContain('Saw');
 });
 
-it('has nothing to export without Things', async () => {
+test('has nothing to export without Things', async () => {
   await renderApp({ route: ['ExportCsv'] });
 
   expect(

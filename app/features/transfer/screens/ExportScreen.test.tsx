@@ -6,7 +6,7 @@ import { createWorkshop } from '@test/support/backups';
 import { createTestServices } from '@test/support/createTestServices';
 import { pressControl, pressTab, renderApp } from '@test/support/renderApp';
 
-it('tells a guest in Settings that this device holds the only copy', async () => {
+test('tells a guest in Settings that this device holds the only copy', async () => {
   await renderApp({
     preferences: { lastExportAt: '2026-03-01T12:00:00.000Z' },
   });
@@ -19,7 +19,7 @@ it('tells a guest in Settings that this device holds the only copy', async () =>
   ).toBeOnTheScreen();
 });
 
-it('hands the backup to the share sheet and records the date', async () => {
+test('hands the backup to the share sheet and records the date', async () => {
   const { inventory } = await createWorkshop();
   const { services, store } = await renderApp({ inventory, route: ['Export'] });
 
@@ -36,7 +36,7 @@ it('hands the backup to the share sheet and records the date', async () => {
   ]);
 });
 
-it('records no date when the share sheet is dismissed', async () => {
+test('records no date when the share sheet is dismissed', async () => {
   const { services, store } = await renderApp({ route: ['Export'] });
   services.sharing.isDismissed = true;
 
@@ -48,7 +48,7 @@ it('records no date when the share sheet is dismissed', async () => {
   expect(store.getState().preferences.lastExportAt).toBeNull();
 });
 
-it('names a missing file before anything is shared', async () => {
+test('names a missing file before anything is shared', async () => {
   const { inventory, pdf } = await createWorkshop();
   await inventory.files.removeFile(getStoredName(pdf));
   const { services } = await renderApp({ inventory, route: ['Export'] });
@@ -59,7 +59,7 @@ it('names a missing file before anything is shared', async () => {
   expect(services.sharing.sharedFiles).toEqual([]);
 });
 
-it('says when the device is out of storage', async () => {
+test('says when the device is out of storage', async () => {
   const { inventory } = await createWorkshop();
   const services = createTestServices(inventory);
   jest
@@ -72,7 +72,7 @@ it('says when the device is out of storage', async () => {
   expect(await screen.findByText(/out of storage/)).toBeOnTheScreen();
 });
 
-it('shows progress and can be stopped', async () => {
+test('shows progress and can be stopped', async () => {
   const { services } = await renderApp({ route: ['Export'] });
   jest.spyOn(services.archiver, 'createArchive').mockImplementation(
     (_fileName, _sources, { onProgress, signal }) =>

@@ -19,7 +19,7 @@ async function confirmImport(label: string) {
   await screen.findByRole('heading', { name: 'Import complete' });
 }
 
-it('imports a spreadsheet with the suggested columns', async () => {
+test('imports a spreadsheet with the suggested columns', async () => {
   const inventory = await chooseFile(readCsvFixture('spreadsheet.csv'));
 
   await confirmImport('Import 6 Things');
@@ -33,7 +33,7 @@ it('imports a spreadsheet with the suggested columns', async () => {
   );
 });
 
-it('undoes an import', async () => {
+test('undoes an import', async () => {
   const inventory = await chooseFile('Name,Room\nDrill,Garage');
   await confirmImport('Import 2 Things');
 
@@ -45,7 +45,7 @@ it('undoes an import', async () => {
   expect(inventory.catalog.thingCount).toBe(0);
 });
 
-it('lets the user choose the column of names', async () => {
+test('lets the user choose the column of names', async () => {
   const inventory = await chooseFile('Gegenstand\nSäge');
   expect(await screen.findByRole('button', { name: 'Preview' })).toBeDisabled();
 
@@ -56,7 +56,7 @@ it('lets the user choose the column of names', async () => {
   expect(await listThings(inventory)).toMatchObject([{ name: 'Säge' }]);
 });
 
-it('asks about an ambiguous date', async () => {
+test('asks about an ambiguous date', async () => {
   const inventory = await chooseFile('Name,Purchased\nDrill,03/04/2024');
   expect(await screen.findByRole('button', { name: 'Preview' })).toBeDisabled();
 
@@ -68,7 +68,7 @@ it('asks about an ambiguous date', async () => {
   ]);
 });
 
-it('shows each problem by row and column', async () => {
+test('shows each problem by row and column', async () => {
   await chooseFile('Name,Price\nDrill,5\nSaw,cheap');
 
   await pressControl('Preview');
@@ -79,7 +79,7 @@ it('shows each problem by row and column', async () => {
   ).toBeEnabled();
 });
 
-it('says how many Things fit the Free plan, and imports those', async () => {
+test('says how many Things fit the Free plan, and imports those', async () => {
   const inventory = await chooseFile(`Name\n${'Cup\n'.repeat(60)}`);
   await pressControl('Preview');
   await screen.findByText(/^50 of 60 new Things fit in the Free plan/);
@@ -90,7 +90,7 @@ it('says how many Things fit the Free plan, and imports those', async () => {
   expect(inventory.catalog.thingCount).toBe(50);
 });
 
-it('refuses a file that is not UTF-8', async () => {
+test('refuses a file that is not UTF-8', async () => {
   await chooseFile(Buffer.from('Name\nCafé', 'latin1'));
 
   expect(

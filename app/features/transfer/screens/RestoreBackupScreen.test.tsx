@@ -20,7 +20,7 @@ async function exportWorkshop() {
   return exportZip((await createWorkshop()).inventory);
 }
 
-it('previews a backup without writing', async () => {
+test('previews a backup without writing', async () => {
   const inventory = await createTestInventory();
 
   await chooseBackup(inventory, await exportWorkshop());
@@ -33,7 +33,7 @@ it('previews a backup without writing', async () => {
   expect(inventory.catalog.thingCount).toBe(0);
 });
 
-it('restores after the preview', async () => {
+test('restores after the preview', async () => {
   const inventory = await createTestInventory();
   await chooseBackup(inventory, await exportWorkshop());
 
@@ -45,7 +45,7 @@ it('restores after the preview', async () => {
   expect(inventory.catalog.thingCount).toBe(2);
 });
 
-it('says when there is nothing to restore', async () => {
+test('says when there is nothing to restore', async () => {
   const { inventory } = await createWorkshop();
 
   await chooseBackup(inventory, await exportZip(inventory));
@@ -53,7 +53,7 @@ it('says when there is nothing to restore', async () => {
   expect(await screen.findByText('Nothing to restore')).toBeOnTheScreen();
 });
 
-it('names a file that it refuses', async () => {
+test('names a file that it refuses', async () => {
   await chooseBackup(
     await createTestInventory(),
     (await exportWorkshop()).subarray(0, 200),
@@ -64,7 +64,7 @@ it('names a file that it refuses', async () => {
   ).toBeOnTheScreen();
 });
 
-it('holds back a backup that exceeds the Free limit', async () => {
+test('holds back a backup that exceeds the Free limit', async () => {
   const inventory = await createTestInventory();
   await inventory.runTransaction(transaction =>
     transaction.setMetadata({ thingLimit: 1 }),
