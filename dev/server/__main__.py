@@ -108,7 +108,7 @@ def main() -> None:
         port = listener.getsockname()[1]
         database_url, media_directory = prepare_storage(stack, arguments.temporary)
         inbox = Inbox(on_code=None if arguments.temporary else print_code)
-        smtp_port = stack.enter_context(inbox.listen())
+        smtp_port = stack.enter_context(inbox.listen_for_mail())
         os.environ.update(
             build_environment(database_url, media_directory.as_uri(), port, smtp_port)
         )

@@ -19,13 +19,13 @@ class AccountBackup:
         self._rows: dict[str, list[dict[str, Any]]] = {}
         self._version = 0
 
-    async def save(self, session: AsyncSession) -> None:
+    async def save_rows(self, session: AsyncSession) -> None:
         self._version = (await lock_account(session, self._account_id)).version
         for table in TABLES:
             result = await session.execute(select(table).filter_by(owner_id=self._account_id))
             self._rows[table.name] = [dict(row) for row in result.mappings()]
 
-    async def restore(self, session: AsyncSession, storage: MediaStorage) -> None:
+    async def restore_rows(self, session: AsyncSession, storage: MediaStorage) -> None:
         account = await lock_account(session, self._account_id)
         account.version = self._version
         for table in TABLES:

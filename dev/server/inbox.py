@@ -17,7 +17,7 @@ class Inbox:
         self.messages: dict[str, EmailMessage] = {}
         self._on_code = on_code
 
-    async def send(self, message: EmailMessage, recipient: str) -> None:
+    async def send_message(self, message: EmailMessage, recipient: str) -> None:
         """Receive `message` directly, as a `Mailer`."""
         self.messages.pop(recipient, None)
         self.messages[recipient] = message
@@ -27,14 +27,14 @@ class Inbox:
     async def handle_DATA(self, _server: SMTP, _session: Session, envelope: Envelope) -> str:  # noqa: N802 (aiosmtpd's hook name)
         content = envelope.original_content or b""
         message = email.message_from_bytes(content, policy=email.policy.default)
-        await self.send(message, envelope.rcpt_tos[0])
+        await self.send_message(message, envelope.rcpt_tos[0])
         return "250 OK"
 
     def get_code(self, address: str) -> str:
         return str(self.messages[address]["Subject"]).split()[0]
 
     @contextmanager
-    def listen(self) -> Iterator[int]:
+    def listen_for_mail(self) -> Iterator[int]:
         """Receive mail on a free loopback port, and yield that port."""
         loop = asyncio.new_event_loop()
         server = loop.run_until_complete(

@@ -67,13 +67,13 @@ def create_dev_router(inbox: Inbox, media_directory: Path) -> APIRouter:
 
     @router.post("/accounts/{account_id}/backup", status_code=204)
     async def back_up_account(account_id: Id, session: Transaction) -> None:
-        await backups.setdefault(account_id, AccountBackup(account_id)).save(session)
+        await backups.setdefault(account_id, AccountBackup(account_id)).save_rows(session)
 
     @router.post("/accounts/{account_id}/restore", status_code=204)
     async def restore_account(account_id: Id, session: Transaction, storage: Storage) -> None:
         if account_id not in backups:
             raise ApiError(ErrorCode.NOT_FOUND, "account_id has no backup.")
-        await backups[account_id].restore(session, storage)
+        await backups[account_id].restore_rows(session, storage)
 
     @router.post("/accounts/{account_id}/purge", status_code=204)
     async def purge_deleted_records(account_id: Id, session: Transaction) -> None:

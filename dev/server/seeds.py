@@ -102,7 +102,7 @@ class Seeder:
             await asyncio.to_thread(write_sparse_pdf, path, pdf["bytes"])
 
         repository = RecordRepository(self.session, account)
-        records = await repository.load([pdf["id"] for pdf in pdfs])
+        records = await repository.load_records([pdf["id"] for pdf in pdfs])
         await register_files(repository, [(records[pdf["id"]], pdf["bytes"]) for pdf in pdfs])
 
 

@@ -103,7 +103,7 @@ def create_routed_app() -> FastAPI:
 
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
-    async with app.state.hub.listen(app.state.settings.database_url):
+    async with app.state.hub.listen_for_events(app.state.settings.database_url):
         yield
     await app.state.engine.dispose()
     await app.state.autocommit_engine.dispose()

@@ -14,14 +14,14 @@ SMTP_TIMEOUT_SECONDS = 15
 
 
 class Mailer(Protocol):
-    async def send(self, message: EmailMessage, recipient: str) -> None: ...
+    async def send_message(self, message: EmailMessage, recipient: str) -> None: ...
 
 
 class SmtpMailer:
     def __init__(self, settings: Settings) -> None:
         self._settings = settings
 
-    async def send(self, message: EmailMessage, recipient: str) -> None:
+    async def send_message(self, message: EmailMessage, recipient: str) -> None:
         settings = self._settings
         password = settings.smtp_password
         try:

@@ -141,5 +141,5 @@ def environment(
     database: Connection, database_url: str, media_directory: Path, inbox: Inbox
 ) -> Iterator[dict[str, str]]:
     """The settings of a child process, whose mail reaches `inbox` by SMTP."""
-    with inbox.listen() as smtp_port:
+    with inbox.listen_for_mail() as smtp_port:
         yield build_environment(database_url, media_directory.as_uri(), 80, smtp_port)

@@ -75,9 +75,9 @@ def test_a_second_device_pulls_the_records_unchanged(phone: Device, tablet: Devi
     )
     records = [thing, build_entry(thing), build_tag_link(thing)]
 
-    phone.push(things=records[:1], entries=records[1:2], tagLinks=records[2:])
+    phone.push_changes(things=records[:1], entries=records[1:2], tagLinks=records[2:])
 
-    assert [tablet.pull()[record["id"]] | {"baseWriteId": None} for record in records] == [
+    assert [tablet.pull_changes()[record["id"]] | {"baseWriteId": None} for record in records] == [
         record | {"version": version} for version, record in enumerate(records, start=1)
     ]
 
@@ -103,7 +103,9 @@ def test_an_earlier_edit_is_superseded_and_kept(phone: Device, tablet: Device) -
 def test_the_fifty_first_thing_is_blocked(phone: Device) -> None:
     things = [build_thing() for _ in range(51)]
 
-    assert get_statuses(phone.push(things=things), *things) == ["accepted"] * 50 + ["thingLimit"]
+    assert get_statuses(phone.push_changes(things=things), *things) == ["accepted"] * 50 + [
+        "thingLimit"
+    ]
 
 
 def test_the_tree_is_repaired(phone: Device) -> None:
@@ -116,7 +118,7 @@ def test_a_purge_reaches_the_dependent_records(phone: Device, tablet: Device) ->
     thing = phone.add_thing()
     pdf = phone.add_file(create_pdf(), thing)
 
-    phone.push(tombstones=[build_tombstone(thing)])
+    phone.push_changes(tombstones=[build_tombstone(thing)])
 
     assert {item["id"] for item in tablet.pull_page()["tombstones"]} == {thing["id"], pdf["id"]}
 
@@ -130,13 +132,13 @@ def test_a_malformed_cursor_is_refused(phone: Device) -> None:
 def test_a_second_device_downloads_an_upload(phone: Device, tablet: Device) -> None:
     photo = phone.add_file(create_jpeg())
 
-    assert tablet.download(tablet.pull()[photo["id"]]).content == create_jpeg()
+    assert tablet.download_file(tablet.pull_changes()[photo["id"]]).content == create_jpeg()
 
 
 def test_a_repeated_upload_counts_once(phone: Device) -> None:
     pdf = phone.add_file(create_pdf())
 
-    body = phone.upload(pdf, create_pdf()).json()
+    body = phone.upload_file(pdf, create_pdf()).json()
 
     assert body["remoteKey"] == pdf["remoteKey"]
     assert body["account"]["storageUsedBytes"] == pdf["bytes"]
@@ -148,7 +150,7 @@ def test_removing_an_attachment_frees_its_bytes_at_once(phone: Device) -> None:
     body = phone.send_push(attachments=[soft_delete(pdf)]).json()
 
     assert body["account"]["storageUsedBytes"] == 0
-    assert get_error(phone.download(pdf)) == (404, "not_found")
+    assert get_error(phone.download_file(pdf)) == (404, "not_found")
 
 
 def test_a_push_reaches_the_socket_of_a_second_device(phone: Device, tablet: Device) -> None:
@@ -160,7 +162,7 @@ def test_a_push_reaches_the_socket_of_a_second_device(phone: Device, tablet: Dev
 
 def test_sign_out_ends_the_session_and_its_socket(phone: Device) -> None:
     with phone.open_socket() as socket:
-        phone.request("DELETE", "/auth/session").raise_for_status()
+        phone.send_request("DELETE", "/auth/session").raise_for_status()
 
         assert socket.receive()["code"] == 4401
     assert get_error(phone.send_pull()) == (401, "unauthorized")
@@ -168,7 +170,7 @@ def test_sign_out_ends_the_session_and_its_socket(phone: Device) -> None:
 
 def test_account_deletion_ends_every_session(phone: Device, tablet: Device) -> None:
     with tablet.open_socket() as socket:
-        phone.request("DELETE", "/account").raise_for_status()
+        phone.send_request("DELETE", "/account").raise_for_status()
 
         assert socket.receive()["code"] == 4401
     assert get_error(tablet.send_pull()) == (401, "unauthorized")
@@ -178,6 +180,6 @@ def test_an_address_starts_empty_after_account_deletion(
     client: TestClient, inbox: Inbox, phone: Device
 ) -> None:
     phone.add_file(create_pdf())
-    phone.request("DELETE", "/account").raise_for_status()
+    phone.send_request("DELETE", "/account").raise_for_status()
 
-    assert Device(client, start_session(client, inbox)).pull() == {}
+    assert Device(client, start_session(client, inbox)).pull_changes() == {}

@@ -55,7 +55,10 @@ def test_an_account_at_249_megabytes_cannot_upload_three_more(phone: Device) -> 
     phone.client.post("/dev/accounts", json={"email": phone.user.email, "usedMegabytes": 249})
     content = create_pdf(3 * MEGABYTE)
 
-    assert get_error(phone.upload(phone.add_attachment(content), content)) == (413, "over_quota")
+    assert get_error(phone.upload_file(phone.add_attachment(content), content)) == (
+        413,
+        "over_quota",
+    )
 
 
 @pytest.mark.parametrize(

@@ -65,4 +65,4 @@ def test_a_commit_on_a_full_database_disk_is_not_acknowledged(
         database.execute(text("DROP FUNCTION fail CASCADE"))
 
     assert get_error(response) == (503, "unavailable")
-    assert phone.pull() == {}
+    assert phone.pull_changes() == {}

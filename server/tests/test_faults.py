@@ -69,7 +69,7 @@ def test_a_process_killed_during_a_push(
         api.process.wait()
 
     phone.client = client
-    assert phone.pull().keys() == {acknowledged["id"]}
+    assert phone.pull_changes().keys() == {acknowledged["id"]}
     assert phone.push_thing(interrupted)["status"] == "accepted"
 
 
@@ -79,15 +79,18 @@ def test_a_process_killed_during_an_upload(
     acknowledged, interrupted = phone.add_file(create_pdf()), phone.add_attachment(create_jpeg())
 
     with stall_before_commit(
-        database, database_url, lambda: phone.upload(interrupted, create_jpeg())
+        database, database_url, lambda: phone.upload_file(interrupted, create_jpeg())
     ):
         api.process.kill()
         api.process.wait()
 
     phone.client = client
-    assert phone.download(acknowledged).content == create_pdf()
+    assert phone.download_file(acknowledged).content == create_pdf()
     assert phone.get_account()["storageUsedBytes"] == acknowledged["bytes"]
-    assert phone.download(phone.upload(interrupted, create_jpeg()).json()).content == create_jpeg()
+    assert (
+        phone.download_file(phone.upload_file(interrupted, create_jpeg()).json()).content
+        == create_jpeg()
+    )
 
 
 def test_all_database_connections_terminated_during_a_push(
@@ -107,7 +110,7 @@ def test_all_database_connections_terminated_during_a_push(
             assert get_error(response.result()) == (503, "unavailable")
         assert receive_event(socket) == "changed"
 
-    assert phone.pull().keys() == {acknowledged["id"]}
+    assert phone.pull_changes().keys() == {acknowledged["id"]}
     assert phone.push_thing(interrupted)["status"] == "accepted"
 
 
@@ -122,13 +125,15 @@ def test_a_disk_that_is_full_during_uploads(
     limits = resource.prlimit(api.process.pid, resource.RLIMIT_FSIZE)
 
     resource.prlimit(api.process.pid, resource.RLIMIT_FSIZE, (100_000, limits[1]))
-    errors = [get_error(phone.upload(*upload)) for upload in uploads]
+    errors = [get_error(phone.upload_file(*upload)) for upload in uploads]
     resource.prlimit(api.process.pid, resource.RLIMIT_FSIZE, limits)
 
     assert errors == [(503, "unavailable")] * 2
     assert [path.stem for path in list_files(media_directory)] == [acknowledged["id"]]
     assert phone.get_account()["storageUsedBytes"] == acknowledged["bytes"]
-    assert [phone.download(phone.upload(*upload).json()).content for upload in uploads] == contents
+    assert [
+        phone.download_file(phone.upload_file(*upload).json()).content for upload in uploads
+    ] == contents
 
 
 @pytest.fixture
@@ -162,7 +167,7 @@ def test_two_processes_share_events_and_an_s3_store(
             assert receive_event(socket) == "changed"
         first.process.kill()
 
-        assert tablet.download(tablet.pull()[pdf["id"]]).content == content
+        assert tablet.download_file(tablet.pull_changes()[pdf["id"]]).content == content
     assert list_files(media_directory) == []
 
 
@@ -172,7 +177,7 @@ def test_the_sweeps_work_on_an_s3_store(
     for name, value in s3_environment.items():
         monkeypatch.setenv(name, value)
     storage, owner_id = MediaStorage(s3_environment["MEDIA_URL"]), create_id()
-    asyncio.run(storage.write(owner_id, create_id(), "original", create_pdf()))
+    asyncio.run(storage.write_object(owner_id, create_id(), "original", create_pdf()))
     asyncio.run(change_all_epochs(job_engine, storage))
 
     with time_machine.travel(get_now() + RESTORE_GRACE):

@@ -47,7 +47,7 @@ def targets(phone: Device, tablet: Device) -> Targets:
     box = phone.add_thing(kind="container")
     drill = phone.add_thing(parentId=box["id"])
     link = build_tag_link(drill)
-    phone.push(tagLinks=[link], things=[edit_record(drill, name="Later", delay_ms=2)])
+    phone.push_changes(tagLinks=[link], things=[edit_record(drill, name="Later", delay_ms=2)])
     tablet.push_thing(edit_record(drill, name="Earlier"))
     pdf = phone.add_file(OWNER_FILE, drill)
     [conflict] = phone.pull_conflicts()
@@ -56,42 +56,42 @@ def targets(phone: Device, tablet: Device) -> Targets:
 
 def try_push(other_device: Device, targets: Targets) -> None:
     child, entry = build_thing(parentId=targets.box["id"]), build_entry(targets.drill)
-    results = other_device.push(things=[child], entries=[entry])
+    results = other_device.push_changes(things=[child], entries=[entry])
     assert get_statuses(results, child, entry) == ["parentUnknown"] * 2
 
-    other_device.push(dismissedConflictIds=[targets.conflict["id"]])
-    other_device.push(
+    other_device.push_changes(dismissedConflictIds=[targets.conflict["id"]])
+    other_device.push_changes(
         things=[soft_delete(targets.box), edit_record(targets.drill, name="Mine", delay_ms=9)]
     )
-    other_device.push(
+    other_device.push_changes(
         tagLinks=[build_tag_link(targets.drill)], attachments=[soft_delete(targets.pdf)]
     )
-    other_device.push(tombstones=[build_tombstone(targets.drill, delay_ms=10)])
-    assert targets.link["id"] not in other_device.pull()
-    assert targets.conflict["id"] not in other_device.pull()
+    other_device.push_changes(tombstones=[build_tombstone(targets.drill, delay_ms=10)])
+    assert targets.link["id"] not in other_device.pull_changes()
+    assert targets.conflict["id"] not in other_device.pull_changes()
 
 
 def try_pull(other_device: Device, targets: Targets) -> None:
-    assert other_device.pull() == {}
+    assert other_device.pull_changes() == {}
     other_device.cursor = targets.owner_cursor
     assert other_device.send_pull().status_code == 400
 
 
 def try_upload(other_device: Device, targets: Targets) -> None:
-    assert other_device.upload(targets.pdf, OTHER_FILE).status_code == 404
-    other_device.push(
+    assert other_device.upload_file(targets.pdf, OTHER_FILE).status_code == 404
+    other_device.push_changes(
         things=[targets.box, targets.drill],
         attachments=[targets.pdf | {"bytes": len(OTHER_FILE)}],
     )
-    uploaded = other_device.upload(targets.pdf, OTHER_FILE).json()
-    assert other_device.download(uploaded).content == OTHER_FILE
-    assert other_device.download(targets.pdf).status_code == 404
+    uploaded = other_device.upload_file(targets.pdf, OTHER_FILE).json()
+    assert other_device.download_file(uploaded).content == OTHER_FILE
+    assert other_device.download_file(targets.pdf).status_code == 404
 
 
 def try_download(other_device: Device, targets: Targets) -> None:
     forged_key = targets.pdf["remoteKey"].replace(targets.owner_id, other_device.user.account_id)
-    assert other_device.download(targets.pdf).status_code == 404
-    assert other_device.download({"remoteKey": forged_key}).status_code == 404
+    assert other_device.download_file(targets.pdf).status_code == 404
+    assert other_device.download_file({"remoteKey": forged_key}).status_code == 404
 
 
 def try_get_account(other_device: Device, _: Targets) -> None:
@@ -101,17 +101,19 @@ def try_get_account(other_device: Device, _: Targets) -> None:
 
 def try_delete_account(other_device: Device, targets: Targets) -> None:
     try_upload(other_device, targets)
-    other_device.request("DELETE", "/account").raise_for_status()
+    other_device.send_request("DELETE", "/account").raise_for_status()
 
 
 def try_sign_out(other_device: Device, _: Targets) -> None:
-    other_device.request("DELETE", "/auth/session").raise_for_status()
+    other_device.send_request("DELETE", "/auth/session").raise_for_status()
 
 
 def try_purchase(other_device: Device, _: Targets) -> None:
     proof = f"fake:{other_device.user.account_id}:holdall.plus.annual:1"
     body = {"store": Store.APP_STORE, "productId": "holdall.plus.annual", "proof": proof}
-    assert other_device.request("POST", "/billing/purchases", json=body).json()["plan"] == "plus"
+    assert (
+        other_device.send_request("POST", "/billing/purchases", json=body).json()["plan"] == "plus"
+    )
 
 
 ATTEMPTS: dict[str, Callable[[Device, Targets], None]] = {
@@ -131,8 +133,8 @@ def test_another_account_changes_nothing(
     client: TestClient, phone: Device, other_user: User, targets: Targets, route: str
 ) -> None:
     def read_owner_data() -> list[object]:
-        records = Device(client, phone.user).pull()
-        return [records, phone.get_account(), phone.download(targets.pdf).content]
+        records = Device(client, phone.user).pull_changes()
+        return [records, phone.get_account(), phone.download_file(targets.pdf).content]
 
     expected = read_owner_data()
 

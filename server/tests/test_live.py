@@ -13,7 +13,7 @@ from tests.support.files import create_pdf
 def test_the_device_that_pushed_gets_no_event(phone: Device) -> None:
     with phone.open_socket() as socket:
         phone.add_thing()
-        phone.request("DELETE", "/auth/session")
+        phone.send_request("DELETE", "/auth/session")
 
         assert socket.receive()["type"] == "websocket.close"
 
@@ -22,7 +22,7 @@ def test_another_account_gets_no_event(client: TestClient, phone: Device, other_
     other_device = Device(client, other_user)
     with other_device.open_socket() as socket:
         phone.add_thing()
-        other_device.request("DELETE", "/auth/session")
+        other_device.send_request("DELETE", "/auth/session")
 
         assert socket.receive()["type"] == "websocket.close"
 
@@ -30,14 +30,14 @@ def test_another_account_gets_no_event(client: TestClient, phone: Device, other_
 def test_an_upload_sends_an_event(phone: Device, tablet: Device) -> None:
     pdf = phone.add_attachment(create_pdf())
     with tablet.open_socket() as socket:
-        phone.upload(pdf, create_pdf())
+        phone.upload_file(pdf, create_pdf())
 
         assert socket.receive_json() == {"type": "changed"}
 
 
 def test_sign_out_leaves_the_sockets_of_other_sessions_open(phone: Device, tablet: Device) -> None:
     with tablet.open_socket() as socket:
-        phone.request("DELETE", "/auth/session")
+        phone.send_request("DELETE", "/auth/session")
         Device(tablet.client, tablet.user).add_thing()
 
         assert socket.receive_json() == {"type": "changed"}

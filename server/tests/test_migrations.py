@@ -55,5 +55,5 @@ def test_a_version_1_database_is_readable_and_writable(
     version_1_path = media_directory / phone.user.account_id / f"{pdf['id']}.original"
     version_1_path.parent.mkdir()
     version_1_path.write_bytes(create_pdf())
-    assert phone.download(pdf).content == create_pdf()
+    assert phone.download_file(pdf).content == create_pdf()
     assert phone.push_thing(edit_record(drill, name="Drill"))["status"] == "accepted"

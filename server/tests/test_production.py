@@ -33,11 +33,11 @@ def test_an_account_from_sign_in_to_deletion(
             photo = phone.add_file(create_jpeg(), thing)
             assert receive_event(socket) == "changed"
 
-        records = laptop.pull()
+        records = laptop.pull_changes()
         assert records[thing["id"]]["name"] == "Cordless drill"
-        assert laptop.download(records[photo["id"]]).content == create_jpeg()
+        assert laptop.download_file(records[photo["id"]]).content == create_jpeg()
 
-        phone.request("DELETE", "/account").raise_for_status()
+        phone.send_request("DELETE", "/account").raise_for_status()
 
     assert list_files(media_directory)
     with start_module(["holdall", "worker"], environment):
@@ -56,7 +56,9 @@ def test_logs_hold_no_private_data(
         phone = Device(api.client, sign_in(api.client, inbox, EMAIL))
         with api.open_socket(phone) as socket:
             client_address = "{}:{}".format(*socket.local_address)
-            phone.push(things=[build_thing(name="Heirloom"), build_thing(name="Heirloom\0")])
+            phone.push_changes(
+                things=[build_thing(name="Heirloom"), build_thing(name="Heirloom\0")]
+            )
         api.client.get("/geocode?lat=52.5678&lng=13.4321").raise_for_status()
         wait_until(lambda: "GET /geocode 200" in log_path.read_text())
 
@@ -77,7 +79,7 @@ def test_a_fake_purchase_is_refused(environment: dict[str, str], inbox: Inbox) -
         proof = f"fake:{phone.user.account_id}:holdall.plus.annual:1"
         body = {"store": Store.APP_STORE, "productId": "holdall.plus.annual", "proof": proof}
 
-        response = phone.request("POST", "/billing/purchases", json=body)
+        response = phone.send_request("POST", "/billing/purchases", json=body)
 
         assert get_error(response) == (409, "store_not_configured")
         assert phone.get_account()["plan"] == "free"

@@ -29,7 +29,7 @@ class MemoryRepository(RecordRepository):
         self.saved = {}
         self._records = inventory.records
 
-    async def load(self, ids: Collection[str]) -> dict[str, Record]:
+    async def load_records(self, ids: Collection[str]) -> dict[str, Record]:
         return {key: self._records[key] for key in ids if key in self._records}
 
     async def load_dependents(self, thing_ids: Collection[str]) -> dict[str, Record]:

@@ -122,7 +122,7 @@ async def upload_file(
         check_upload(inventory.account, attachment, content)
         inventory.files[attachment_id] = (content, data)
         inventory.update_usage()
-        await repository.save([attachment.with_fields({"remoteKey": key})])
+        await repository.save_records([attachment.with_fields({"remoteKey": key})])
         await state.publish_change(inventory)
     return UploadResponse(remote_key=key, account=AccountResponse.from_account(inventory.account))
 

@@ -18,7 +18,7 @@ async def send_code(engine: AsyncEngine, settings: Settings, mailer: Mailer, ema
     code = generate_code()
     async with engine.connect() as connection:
         await store_code(connection, settings, email, code)
-    await mailer.send(build_code_message(settings, email, code), email)
+    await mailer.send_message(build_code_message(settings, email, code), email)
 
 
 async def sign_in(

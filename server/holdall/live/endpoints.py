@@ -10,4 +10,4 @@ router = APIRouter()
 async def stream_events(
     websocket: WebSocket, engine: AutocommitEngine, settings: AppSettings
 ) -> None:
-    await LiveSocket(websocket, engine, settings).serve(websocket.app.state.hub)
+    await LiveSocket(websocket, engine, settings).serve_socket(websocket.app.state.hub)

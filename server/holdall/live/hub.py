@@ -42,7 +42,7 @@ class Hub:
         self._subscribers: defaultdict[str, set[Subscriber]] = defaultdict(set)
 
     @contextmanager
-    def subscribe(self, account_id: str, device_id: str) -> Iterator[Subscriber]:
+    def subscribe_to_account(self, account_id: str, device_id: str) -> Iterator[Subscriber]:
         subscriber = Subscriber(device_id)
         self._subscribers[account_id].add(subscriber)
         try:
@@ -58,7 +58,7 @@ class Hub:
                 subscriber.add_event(event.kind)
 
     @asynccontextmanager
-    async def listen(self, database_url: str) -> AsyncIterator[None]:
+    async def listen_for_events(self, database_url: str) -> AsyncIterator[None]:
         """Receive events in the background. Entering waits for the first connection attempt."""
         has_attempted = asyncio.Event()
         task = asyncio.create_task(self._listen_forever(build_dsn(database_url), has_attempted))

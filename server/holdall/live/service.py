@@ -26,13 +26,13 @@ class LiveSocket:
     engine: AsyncEngine
     settings: Settings
 
-    async def serve(self, hub: Hub) -> None:
+    async def serve_socket(self, hub: Hub) -> None:
         await self.websocket.accept()
         try:
             hello = await self._receive_hello()
             token = hello.token or read_session_cookie(self.websocket, self.settings)
             principal = await authenticate_token(self.engine, self.settings, token)
-            with hub.subscribe(principal.account_id, hello.device_id) as subscriber:
+            with hub.subscribe_to_account(principal.account_id, hello.device_id) as subscriber:
                 # The session may have ended between the check above and the subscription.
                 subscriber.add_event("revocation")
                 await self.websocket.send_json(SocketEvent(type="ready").model_dump())

@@ -29,7 +29,7 @@ async def register_files(repository: RecordRepository, files: list[tuple[Record,
         for attachment, size_bytes in files
     ]
     await repository.session.execute(insert(MediaFile), rows)
-    await repository.save(
+    await repository.save_records(
         attachment.with_fields({"remoteKey": build_remote_key(owner_id, attachment.id)})
         for attachment, _ in files
     )
@@ -76,10 +76,12 @@ async def reconcile_files(repository: RecordRepository, storage: MediaStorage) -
     # Without its remoteKey, a device that has the file uploads it again.
     missing_ids = registered_ids - sizes.keys()
     await _delete_rows(repository, missing_ids)
-    attachments = await repository.load(missing_ids)
-    await repository.save(item.with_fields({"remoteKey": None}) for item in attachments.values())
+    attachments = await repository.load_records(missing_ids)
+    await repository.save_records(
+        item.with_fields({"remoteKey": None}) for item in attachments.values()
+    )
 
-    unregistered = await repository.load(sizes.keys() - registered_ids)
+    unregistered = await repository.load_records(sizes.keys() - registered_ids)
     await _register_stored_files(repository, filter(_lacks_file, unregistered.values()), sizes)
 
 

@@ -37,8 +37,8 @@ async def store_upload(
     if attachment.document["remoteKey"] is None:
         check_upload(account, attachment, content)
         if content.thumbnail is not None:
-            await storage.write(owner_id, attachment_id, "thumbnail", content.thumbnail)
-        await storage.write(owner_id, attachment_id, "original", file)
+            await storage.write_object(owner_id, attachment_id, "thumbnail", content.thumbnail)
+        await storage.write_object(owner_id, attachment_id, "original", file)
         await register_files(repository, [(attachment, content.size_bytes)])
     return UploadResponse(
         remote_key=build_remote_key(owner_id, attachment_id),
@@ -47,7 +47,7 @@ async def store_upload(
 
 
 async def load_attachment(repository: RecordRepository, attachment_id: str) -> Record:
-    attachment = (await repository.load([attachment_id])).get(attachment_id)
+    attachment = (await repository.load_records([attachment_id])).get(attachment_id)
     if attachment is None or attachment.collection != "attachments" or not attachment.is_live:
         raise ApiError(ErrorCode.NOT_FOUND, "attachmentId does not name a live attachment.")
     return attachment
@@ -77,6 +77,6 @@ async def open_download(
     if key_owner_id != owner_id or mime is None or (variant == "thumbnail" and mime != JPEG):
         raise ApiError(ErrorCode.NOT_FOUND, f"key has no {variant}.")
     try:
-        return Download(mime, *await storage.read(owner_id, attachment_id, variant))
+        return Download(mime, *await storage.read_object(owner_id, attachment_id, variant))
     except FileNotFoundError:
         raise ApiError(ErrorCode.NOT_FOUND, f"The storage lacks the {variant} of key.") from None

@@ -31,7 +31,7 @@ class MediaStorage:
         )
         self._directory = self._store.prefix if isinstance(self._store, LocalStore) else None
 
-    async def write(
+    async def write_object(
         self, owner_id: str, attachment_id: str, variant: Variant, content: BinaryIO | bytes
     ) -> None:
         path = build_object_path(owner_id, attachment_id, variant)
@@ -39,7 +39,7 @@ class MediaStorage:
         if self._directory:
             await asyncio.to_thread(_flush_to_disk, self._directory / path)
 
-    async def read(
+    async def read_object(
         self, owner_id: str, attachment_id: str, variant: Variant
     ) -> tuple[int, AsyncIterable[bytes]]:
         """Return an object's size and chunks, or raise FileNotFoundError."""
@@ -47,14 +47,14 @@ class MediaStorage:
         size = result.meta["size"]
         return size, (bytes(chunk) async for chunk in result.stream(DOWNLOAD_CHUNK_BYTES))
 
-    async def delete(self, owner_id: str, attachment_id: str) -> None:
+    async def delete_object(self, owner_id: str, attachment_id: str) -> None:
         for variant in VARIANTS:
             with suppress(FileNotFoundError):
                 await self._store.delete_async(build_object_path(owner_id, attachment_id, variant))
 
     async def delete_all(self, owner_id: str) -> None:
         for attachment_id in await self.list_attachment_ids(owner_id):
-            await self.delete(owner_id, attachment_id)
+            await self.delete_object(owner_id, attachment_id)
         # A killed write leaves a staging file, which obstore neither lists nor deletes.
         if self._directory:
             with suppress(FileNotFoundError):

@@ -67,4 +67,4 @@ async def _delete_unregistered(
         select(MediaFile.attachment_id).where(MediaFile.owner_id == owner_id)
     )
     for attachment_id in attachment_ids - set(registered_ids):
-        await storage.delete(owner_id, attachment_id)
+        await storage.delete_object(owner_id, attachment_id)

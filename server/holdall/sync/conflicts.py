@@ -13,7 +13,7 @@ async def keep_conflicts(
     """
     conflicts = {conflict.id: conflict for conflict in map(create_conflict, losers)}
     thing_ids = {conflict.document["thingId"] for conflict in conflicts.values()}
-    stored = await repository.load(conflicts.keys() | thing_ids)
+    stored = await repository.load_records(conflicts.keys() | thing_ids)
     unpurged_thing_ids = {
         record.id
         for record in stored.values()
@@ -24,7 +24,7 @@ async def keep_conflicts(
         for record in stored.values()
         if reopens_dismissed and record.collection == "conflicts" and record.is_purged
     }
-    await repository.save(
+    await repository.save_records(
         conflict
         for conflict in conflicts.values()
         if (conflict.id not in stored or conflict.id in reopened_ids)
@@ -35,8 +35,8 @@ async def keep_conflicts(
 
 
 async def dismiss_conflicts(repository: RecordRepository, conflict_ids: Collection[str]) -> None:
-    records = await repository.load(conflict_ids)
-    await repository.save(
+    records = await repository.load_records(conflict_ids)
+    await repository.save_records(
         create_tombstone(record)
         for record in records.values()
         if record.collection == "conflicts" and not record.is_purged

@@ -29,7 +29,7 @@ async def purge_dependents(repository: RecordRepository, writes: Iterable[Record
     purged_ids = {tombstone.id for tombstone in tombstones}
     # The attachments of a purged entry can have conflicts of their own.
     purged_ids |= {record.id for record in dependents.values() if _belongs_to(record, purged_ids)}
-    await repository.save(
+    await repository.save_records(
         create_tombstone(record)
         for record in dependents.values()
         if _belongs_to(record, purged_ids)

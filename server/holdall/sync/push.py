@@ -47,7 +47,7 @@ async def apply_batch(repository: RecordRepository, batch: Batch) -> AppliedBatc
     client_version = parse_cursor(account, batch.since)
     was_client_current = client_version == account.version
 
-    previous = await repository.load(batch.get_referenced_ids())
+    previous = await repository.load_records(batch.get_referenced_ids())
     purged_ids = [record.id for record in batch.records if record.is_purged]
     dependents = await group_dependents(repository, purged_ids)
     free_slot_count = await _count_free_slots(repository, batch, previous)
@@ -59,7 +59,7 @@ async def apply_batch(repository: RecordRepository, batch: Batch) -> AppliedBatc
     writes = plan.writes.values()
     # First, so that no page of a pull replaces an edit before the device has its conflict.
     conflicts = await keep_conflicts(repository, plan.losers.values())
-    await repository.save(writes)
+    await repository.save_records(writes)
     await keep_conflicts(repository, batch.losing_edits, reopens_dismissed=True)
     await dismiss_conflicts(repository, batch.dismissed_conflict_ids)
     await purge_dependents(repository, writes)
@@ -88,7 +88,7 @@ async def _resend_dependents_of_refused_purges(
         for record in batch.records
         if record.is_purged and plan.statuses[record.id] == "superseded"
     ]
-    await repository.save((await repository.load_dependents(thing_ids)).values())
+    await repository.save_records((await repository.load_dependents(thing_ids)).values())
 
 
 def build_push_response(repository: RecordRepository, applied: AppliedBatch) -> bytes:

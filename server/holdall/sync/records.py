@@ -11,7 +11,7 @@ from holdall.sync.record_schemas import MAX_PURGED_WRITE_COUNT, Collection
 
 SERVER_OWNED_KEYS = ("version", "remoteKey")
 STAMP_KEYS = ("createdAt", "updatedAt", "deletedAt", "writeId", "priorWrites")
-BOOKKEEPING_KEYS = (*STAMP_KEYS, *SERVER_OWNED_KEYS)
+METADATA_KEYS = (*STAMP_KEYS, *SERVER_OWNED_KEYS)
 
 # The client has the same two values, in data/inventory/priorWrites.ts.
 MAX_PRIOR_WRITE_COUNT = 50
@@ -87,8 +87,7 @@ class Record:
 
     def has_same_content(self, other: Self) -> bool:
         return self.is_live == other.is_live and (
-            omit_keys(self.document, BOOKKEEPING_KEYS)
-            == omit_keys(other.document, BOOKKEEPING_KEYS)
+            omit_keys(self.document, METADATA_KEYS) == omit_keys(other.document, METADATA_KEYS)
         )
 
 

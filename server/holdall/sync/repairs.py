@@ -23,8 +23,10 @@ async def repair_tree(
         return
     nodes = await repository.load_relatives(changed_ids)
     parent_ids = await run_computation(partial(find_repairs, nodes), len(nodes))
-    things = await repository.load(parent_ids)
-    await repository.save(thing.with_parent(parent_ids[thing.id]) for thing in things.values())
+    things = await repository.load_records(parent_ids)
+    await repository.save_records(
+        thing.with_parent(parent_ids[thing.id]) for thing in things.values()
+    )
 
 
 def _get_structure(thing: Record | None) -> tuple[str | None, str | None, bool] | None:
@@ -49,7 +51,7 @@ async def repair_tag_links(repository: RecordRepository, writes: Iterable[Record
         if keys & seen_keys:
             older_links.append(link.with_fields({"deletedAt": now}))
         seen_keys |= keys
-    await repository.save(older_links)
+    await repository.save_records(older_links)
 
 
 def _get_link_order(link: Record) -> tuple[str, str, str]:
@@ -69,7 +71,7 @@ async def repair_attachments(repository: RecordRepository, writes: Iterable[Reco
     }
     dependents = (await repository.load_dependents(thing_ids)).values()
     live_ids = {record.id for record in dependents if record.is_live}
-    await repository.save(
+    await repository.save_records(
         record.with_fields({"maintenanceId": None})
         for record in dependents
         if _is_entry_attachment(record) and record.document["maintenanceId"] not in live_ids

@@ -112,7 +112,7 @@ class RecordRepository:
         # The latest state of each record that this transaction wrote.
         self.saved: dict[str, Record] = {}
 
-    async def save(self, records: Iterable[Record]) -> None:
+    async def save_records(self, records: Iterable[Record]) -> None:
         """Write `records` with the account's next versions, and tell its devices to pull.
 
         This is the only write path.
@@ -128,7 +128,7 @@ class RecordRepository:
             self.saved |= versioned
             await self._upsert_records(list(versioned.values()))
 
-    async def load(self, ids: Collection[str]) -> dict[str, Record]:
+    async def load_records(self, ids: Collection[str]) -> dict[str, Record]:
         if not ids:
             return {}
         parameters = {"owner_id": self.account.id, "ids": list(ids)}

@@ -44,11 +44,11 @@ async def purge_account_records(session: AsyncSession, account: Account, cutoff:
         )
     )
     repository = RecordRepository(session, account)
-    records = await repository.load(due_ids.all())
+    records = await repository.load_records(due_ids.all())
     dependents = await group_dependents(repository, records.keys())
     tombstones = [
         create_tombstone(record, dependents.get(record.id, ())) for record in records.values()
     ]
-    await repository.save(tombstones)
+    await repository.save_records(tombstones)
     await purge_dependents(repository, tombstones)
     await release_files(repository)

@@ -34,12 +34,12 @@ def sign_in_by_cookie(client: TestClient, inbox: Inbox, origin: str = PUBLIC_URL
 def test_a_session_in_regular_use_does_not_expire(phone: Device) -> None:
     for month_count in range(3, 25, 3):
         with time_machine.travel(get_now() + timedelta(days=30 * month_count)):
-            assert phone.request("GET", "/account").status_code == 200
+            assert phone.send_request("GET", "/account").status_code == 200
 
 
 def test_an_idle_session_expires_without_the_job(phone: Device) -> None:
     with time_machine.travel(get_now() + timedelta(days=181)):
-        assert get_error(phone.request("GET", "/account")) == (401, "unauthorized")
+        assert get_error(phone.send_request("GET", "/account")) == (401, "unauthorized")
 
 
 @pytest.mark.parametrize(("age_days", "row_count"), [(179, 1), (181, 0)])
@@ -135,7 +135,7 @@ def test_an_ended_session_does_not_use_the_accounts_rate_limit(
     phone: Device, tablet: Device, settings: Settings
 ) -> None:
     settings.requests_per_account_per_minute = 2
-    tablet.request("DELETE", "/auth/session").raise_for_status()
+    tablet.send_request("DELETE", "/auth/session").raise_for_status()
 
     tablet.send_pull()
 

@@ -30,7 +30,7 @@ def test_only_the_objects_of_a_removed_attachment_are_deleted(
     phone: Device, sweep_queue: Sweep, media_directory: Path
 ) -> None:
     removed, kept = phone.add_file(create_jpeg()), phone.add_file(create_pdf())
-    phone.push(attachments=[soft_delete(removed)])
+    phone.push_changes(attachments=[soft_delete(removed)])
 
     sweep_queue()
 
@@ -40,13 +40,13 @@ def test_only_the_objects_of_a_removed_attachment_are_deleted(
 def test_a_file_uploaded_again_before_the_sweep_stays(phone: Device, sweep_queue: Sweep) -> None:
     pdf = phone.add_file(create_pdf())
     removed = soft_delete(pdf)
-    phone.push(attachments=[removed])
-    phone.push(attachments=[edit_record(removed, deletedAt=None)])
-    phone.upload(pdf, create_pdf()).raise_for_status()
+    phone.push_changes(attachments=[removed])
+    phone.push_changes(attachments=[edit_record(removed, deletedAt=None)])
+    phone.upload_file(pdf, create_pdf()).raise_for_status()
 
     sweep_queue()
 
-    assert phone.download(pdf).content == create_pdf()
+    assert phone.download_file(pdf).content == create_pdf()
 
 
 def test_a_failure_for_one_account_does_not_stop_the_sweep(
@@ -57,9 +57,9 @@ def test_a_failure_for_one_account_does_not_stop_the_sweep(
     monkeypatch: pytest.MonkeyPatch,
 ) -> None:
     for device in (phone, Device(phone.client, other_user)):
-        device.push(attachments=[soft_delete(device.add_file(create_pdf()))])
+        device.push_changes(attachments=[soft_delete(device.add_file(create_pdf()))])
     delete = AsyncMock(side_effect=[PermissionError, None])
-    monkeypatch.setattr(storage, "delete", delete)
+    monkeypatch.setattr(storage, "delete_object", delete_object)
 
     sweep_queue()
 
@@ -70,7 +70,7 @@ def test_only_an_object_without_a_row_is_an_orphan(
     phone: Device, storage: MediaStorage, sweep_orphans: Sweep, media_directory: Path
 ) -> None:
     kept = phone.add_file(create_pdf())
-    asyncio.run(storage.write(phone.user.account_id, create_id(), "original", create_pdf()))
+    asyncio.run(storage.write_object(phone.user.account_id, create_id(), "original", create_pdf()))
 
     sweep_orphans()
 
@@ -80,7 +80,7 @@ def test_only_an_object_without_a_row_is_an_orphan(
 def test_the_objects_of_an_unknown_account_are_not_orphans(
     storage: MediaStorage, sweep_orphans: Sweep, media_directory: Path
 ) -> None:
-    asyncio.run(storage.write(create_id(), create_id(), "original", create_pdf()))
+    asyncio.run(storage.write_object(create_id(), create_id(), "original", create_pdf()))
 
     sweep_orphans()
 

@@ -37,15 +37,18 @@ def test_usage_is_split_and_excludes_thumbnails(phone: Device) -> None:
 def test_a_thumbnail_fits_512_pixels(phone: Device) -> None:
     photo = phone.add_file(create_jpeg(2048, 1024))
 
-    assert Image.open(io.BytesIO(phone.download(photo, "thumbnail").content)).size == (512, 256)
+    assert Image.open(io.BytesIO(phone.download_file(photo, "thumbnail").content)).size == (
+        512,
+        256,
+    )
 
 
 def test_a_pdf_has_no_thumbnail(phone: Device) -> None:
-    assert phone.download(phone.add_file(create_pdf()), "thumbnail").status_code == 404
+    assert phone.download_file(phone.add_file(create_pdf()), "thumbnail").status_code == 404
 
 
 def test_a_download_is_private_and_not_sniffed(phone: Device) -> None:
-    headers = phone.download(phone.add_file(create_pdf())).headers
+    headers = phone.download_file(phone.add_file(create_pdf())).headers
 
     assert headers["Content-Type"] == "application/pdf"
     assert headers["X-Content-Type-Options"] == "nosniff"
@@ -55,9 +58,9 @@ def test_a_download_is_private_and_not_sniffed(phone: Device) -> None:
 def test_an_edit_of_an_attachment_keeps_its_file(phone: Device) -> None:
     pdf = phone.add_file(create_pdf())
 
-    phone.push(attachments=[edit_record(pdf, sortIndex=1, remoteKey=None)])
+    phone.push_changes(attachments=[edit_record(pdf, sortIndex=1, remoteKey=None)])
 
-    assert phone.pull()[pdf["id"]]["remoteKey"] == pdf["remoteKey"]
+    assert phone.pull_changes()[pdf["id"]]["remoteKey"] == pdf["remoteKey"]
 
 
 def test_the_files_of_a_deleted_thing_still_count(phone: Device) -> None:
@@ -84,16 +87,16 @@ def test_unsupported_content_is_refused(
     phone: Device, media_directory: Path, content: bytes
 ) -> None:
     photo = build_photo(phone.add_thing(), len(content))
-    phone.push(attachments=[photo])
+    phone.push_changes(attachments=[photo])
 
-    assert get_error(phone.upload(photo, content)) == (415, "unsupported_media")
+    assert get_error(phone.upload_file(photo, content)) == (415, "unsupported_media")
     assert list_files(media_directory) == []
 
 
 def test_a_truncated_pdf_is_refused(phone: Device) -> None:
     pdf = phone.add_attachment(create_pdf(1_000))
 
-    assert get_error(phone.upload(pdf, create_pdf(600))) == (422, "invalid_request")
+    assert get_error(phone.upload_file(pdf, create_pdf(600))) == (422, "invalid_request")
 
 
 def test_a_truncated_multipart_body_is_refused(phone: Device, media_directory: Path) -> None:
@@ -114,22 +117,22 @@ def test_a_truncated_multipart_body_is_refused(phone: Device, media_directory: P
 )
 def test_a_file_may_have_25_megabytes(phone: Device, size_bytes: int, status: int) -> None:
     pdf = build_pdf_attachment(phone.add_thing(), MAX_FILE_BYTES)
-    phone.push(attachments=[pdf])
+    phone.push_changes(attachments=[pdf])
 
-    assert phone.upload(pdf, create_pdf(size_bytes)).status_code == status
+    assert phone.upload_file(pdf, create_pdf(size_bytes)).status_code == status
 
 
 def test_too_large_differs_from_over_quota(phone: Device) -> None:
     pdf = phone.add_attachment(create_pdf())
 
-    assert get_error(phone.upload(pdf, create_pdf(MAX_FILE_BYTES + 1))) == (413, "too_large")
+    assert get_error(phone.upload_file(pdf, create_pdf(MAX_FILE_BYTES + 1))) == (413, "too_large")
 
 
 @pytest.mark.usefixtures("small_quota")
 def test_an_upload_over_the_quota_is_refused(phone: Device, media_directory: Path) -> None:
     pdf = phone.add_attachment(create_pdf(5_001))
 
-    assert get_error(phone.upload(pdf, create_pdf(5_001))) == (413, "over_quota")
+    assert get_error(phone.upload_file(pdf, create_pdf(5_001))) == (413, "over_quota")
     assert list_files(media_directory) == []
 
 
@@ -137,7 +140,7 @@ def test_an_upload_over_the_quota_is_refused(phone: Device, media_directory: Pat
 def test_a_retry_succeeds_when_the_quota_is_full(phone: Device) -> None:
     pdf = phone.add_file(create_pdf(5_000))
 
-    assert phone.upload(pdf, create_pdf(5_000)).status_code == 200
+    assert phone.upload_file(pdf, create_pdf(5_000)).status_code == 200
 
 
 @pytest.mark.usefixtures("small_quota")
@@ -146,7 +149,7 @@ def test_twenty_parallel_uploads_cannot_pass_the_quota(phone: Device) -> None:
     pdfs = [phone.add_attachment(content, thing) for _ in range(20)]
 
     with ThreadPoolExecutor(20) as pool:
-        statuses = Counter(pool.map(lambda pdf: phone.upload(pdf, content).status_code, pdfs))
+        statuses = Counter(pool.map(lambda pdf: phone.upload_file(pdf, content).status_code, pdfs))
 
     assert statuses == {200: 5, 413: 15}
     assert phone.get_account()["storageUsedBytes"] == 5_000
@@ -154,13 +157,13 @@ def test_twenty_parallel_uploads_cannot_pass_the_quota(phone: Device) -> None:
 
 def test_a_deleted_attachment_takes_no_upload(phone: Device) -> None:
     pdf = phone.add_attachment(create_pdf())
-    phone.push(attachments=[soft_delete(pdf)])
+    phone.push_changes(attachments=[soft_delete(pdf)])
 
-    assert get_error(phone.upload(pdf, create_pdf())) == (404, "not_found")
+    assert get_error(phone.upload_file(pdf, create_pdf())) == (404, "not_found")
 
 
 def test_a_pdf_is_not_compressed_again(phone: Device) -> None:
-    response = phone.download(phone.add_file(create_pdf(100_000)))
+    response = phone.download_file(phone.add_file(create_pdf(100_000)))
 
     assert "Content-Encoding" not in response.headers
     assert response.headers["Content-Length"] == "100000"

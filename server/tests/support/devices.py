@@ -28,22 +28,22 @@ class Device:
         # The latest pulled state of each record, tombstone and open conflict.
         self.records: dict[str, Document] = {}
 
-    def request(self, method: str, path: str, **options: Any) -> Response:
+    def send_request(self, method: str, path: str, **options: Any) -> Response:
         return self.client.request(method, path, headers=self.user.headers, **options)
 
     def send_push(self, **lists: Any) -> Response:
         # `json.dumps` can write NaN and lone surrogates, which the HTTP client refuses to.
         body = json.dumps({"deviceId": self.id, "since": self.cursor, **lists})
-        return self.request("POST", "/sync/push", content=body)
+        return self.send_request("POST", "/sync/push", content=body)
 
-    def push(self, **lists: Any) -> dict[str, Document]:
+    def push_changes(self, **lists: Any) -> dict[str, Document]:
         """Push, and return the results by id. The cursor does not move."""
         body = self.send_push(**lists).raise_for_status().json()
         PushResponse.model_validate(body)
         return {result["id"]: result for result in body["results"]}
 
     def push_thing(self, thing: Document) -> Document:
-        return self.push(things=[thing])[thing["id"]]
+        return self.push_changes(things=[thing])[thing["id"]]
 
     def add_thing(self, **fields: Any) -> Document:
         thing = build_thing(**fields)
@@ -51,7 +51,7 @@ class Device:
         return thing
 
     def send_pull(self) -> Response:
-        return self.request(
+        return self.send_request(
             "GET", "/sync/pull", params={"since": self.cursor} if self.cursor else {}
         )
 
@@ -64,37 +64,41 @@ class Device:
             self.records.pop(conflict_id, None)
         return page
 
-    def pull(self) -> dict[str, Document]:
+    def pull_changes(self) -> dict[str, Document]:
         while self.pull_page()["hasMore"]:
             pass
         return self.records
 
     def pull_conflicts(self) -> list[Document]:
-        return [record for record in self.pull().values() if "recordId" in record]
+        return [record for record in self.pull_changes().values() if "recordId" in record]
 
     def get_account(self) -> Document:
-        account: Document = self.request("GET", "/account").raise_for_status().json()
+        account: Document = self.send_request("GET", "/account").raise_for_status().json()
         return account
 
-    def upload(self, attachment: Document, content: bytes) -> Response:
+    def upload_file(self, attachment: Document, content: bytes) -> Response:
         files = {"file": ("upload", content)}
-        return self.request("POST", "/media", data={"attachmentId": attachment["id"]}, files=files)
+        return self.send_request(
+            "POST", "/media", data={"attachmentId": attachment["id"]}, files=files
+        )
 
     def add_attachment(self, content: bytes, thing: Document | None = None) -> Document:
         """Push an attachment for `content`, without uploading it."""
         build = build_pdf_attachment if content.startswith(b"%PDF") else build_photo
         attachment = build(thing or self.add_thing(), len(content))
-        assert self.push(attachments=[attachment])[attachment["id"]]["status"] == "accepted"
+        assert self.push_changes(attachments=[attachment])[attachment["id"]]["status"] == "accepted"
         return attachment
 
     def add_file(self, content: bytes, thing: Document | None = None) -> Document:
         """Push and upload an attachment, and return it with its `remoteKey`."""
         attachment = self.add_attachment(content, thing)
-        remote_key = self.upload(attachment, content).raise_for_status().json()["remoteKey"]
+        remote_key = self.upload_file(attachment, content).raise_for_status().json()["remoteKey"]
         return attachment | {"remoteKey": remote_key}
 
-    def download(self, attachment: Document, variant: str = "original") -> Response:
-        return self.request("GET", f"/media/{attachment['remoteKey']}", params={"variant": variant})
+    def download_file(self, attachment: Document, variant: str = "original") -> Response:
+        return self.send_request(
+            "GET", f"/media/{attachment['remoteKey']}", params={"variant": variant}
+        )
 
     @contextmanager
     def open_socket(self) -> Iterator[WebSocketTestSession]:

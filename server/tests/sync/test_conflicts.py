@@ -17,7 +17,7 @@ def test_a_replaced_concurrent_edit_is_kept(phone: Device, tablet: Device, thing
     phone.push_thing(edit_record(thing, name="Earlier"))
     tablet.push_thing(edit_record(thing, name="Later", delay_ms=2))
 
-    assert phone.pull()[thing["id"]]["name"] == "Later"
+    assert phone.pull_changes()[thing["id"]]["name"] == "Later"
     assert get_lost_names(phone) == ["Earlier"]
 
 
@@ -75,8 +75,8 @@ def test_the_conflict_of_an_entry_names_its_thing(
     phone: Device, tablet: Device, thing: Document
 ) -> None:
     entry = build_entry(thing)
-    phone.push(entries=[edit_record(entry, title="Earlier")])
-    tablet.push(entries=[edit_record(entry, title="Later", delay_ms=2)])
+    phone.push_changes(entries=[edit_record(entry, title="Earlier")])
+    tablet.push_changes(entries=[edit_record(entry, title="Later", delay_ms=2)])
 
     [conflict] = phone.pull_conflicts()
 
@@ -92,16 +92,16 @@ def test_a_dismissed_conflict_stays_dismissed_after_a_retry(
     tablet.push_thing(earlier)
     [conflict] = tablet.pull_conflicts()
 
-    phone.push(dismissedConflictIds=[conflict["id"]])
+    phone.push_changes(dismissedConflictIds=[conflict["id"]])
     tablet.push_thing(earlier)
 
     assert tablet.pull_conflicts() == []
 
 
 def test_a_dismissal_cannot_remove_a_record(phone: Device, thing: Document) -> None:
-    phone.push(dismissedConflictIds=[thing["id"]])
+    phone.push_changes(dismissedConflictIds=[thing["id"]])
 
-    assert phone.pull()[thing["id"]]["name"] == thing["name"]
+    assert phone.pull_changes()[thing["id"]]["name"] == thing["name"]
 
 
 def test_a_purge_dismisses_the_conflicts(phone: Device, tablet: Device, thing: Document) -> None:
@@ -110,6 +110,6 @@ def test_a_purge_dismisses_the_conflicts(phone: Device, tablet: Device, thing: D
     tablet.push_thing(edit_record(thing, name="Earlier"))
     assert tablet.pull_conflicts()
 
-    phone.push(tombstones=[build_tombstone(later)])
+    phone.push_changes(tombstones=[build_tombstone(later)])
 
     assert tablet.pull_conflicts() == []

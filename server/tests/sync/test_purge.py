@@ -25,11 +25,11 @@ def test_the_job_purges_after_thirty_days(
 ) -> None:
     thing = phone.add_thing(deletedAt=get_timestamp())
     attachment = phone.add_file(create_pdf(), thing)
-    phone.pull()
+    phone.pull_changes()
 
     run_purge_job(job_engine, age_days)
 
-    records = phone.pull()
+    records = phone.pull_changes()
     assert ["purgedAt" in records[item["id"]] for item in (thing, attachment)] == [is_purged] * 2
     assert phone.get_account()["storageUsedBytes"] == (0 if is_purged else attachment["bytes"])
 
@@ -44,7 +44,7 @@ def test_retention_starts_when_the_deletion_arrives(
 
     run_purge_job(job_engine, delay_days)
 
-    assert ("purgedAt" in phone.pull()[thing["id"]]) == is_purged
+    assert ("purgedAt" in phone.pull_changes()[thing["id"]]) == is_purged
 
 
 def test_an_edit_of_a_deleted_thing_does_not_extend_its_retention(
@@ -56,7 +56,7 @@ def test_an_edit_of_a_deleted_thing_does_not_extend_its_retention(
 
     run_purge_job(job_engine, 31)
 
-    assert "purgedAt" in phone.pull()[thing["id"]]
+    assert "purgedAt" in phone.pull_changes()[thing["id"]]
 
 
 def test_a_second_run_of_the_job_changes_nothing(phone: Device, job_engine: AsyncEngine) -> None:
@@ -72,9 +72,9 @@ def test_a_second_run_of_the_job_changes_nothing(phone: Device, job_engine: Asyn
 def test_a_purge_leaves_no_content(phone: Device, database: Connection) -> None:
     thing = phone.add_thing(name="Secret")
     entry, link = build_entry(thing, title="Secret"), build_tag_link(thing)
-    phone.push(entries=[entry], tagLinks=[link])
+    phone.push_changes(entries=[entry], tagLinks=[link])
 
-    phone.push(tombstones=[build_tombstone(thing)])
+    phone.push_changes(tombstones=[build_tombstone(thing)])
 
     documents = database.scalars(select(cast(RecordRow.document, Text))).all()
     assert len(documents) == 3
@@ -83,7 +83,7 @@ def test_a_purge_leaves_no_content(phone: Device, database: Connection) -> None:
 
 def test_a_later_edit_does_not_undo_a_purge(phone: Device, tablet: Device) -> None:
     thing = phone.add_thing()
-    phone.push(tombstones=[build_tombstone(thing)])
+    phone.push_changes(tombstones=[build_tombstone(thing)])
 
     result = tablet.push_thing(edit_record(thing, name="Edited offline", delay_ms=60_000))
 
@@ -99,26 +99,26 @@ def test_an_offline_restore_does_not_undo_the_job(phone: Device, job_engine: Asy
 
 def test_a_new_entry_of_a_purged_thing_waits(phone: Device, tablet: Device) -> None:
     thing = phone.add_thing()
-    phone.push(tombstones=[build_tombstone(thing)])
+    phone.push_changes(tombstones=[build_tombstone(thing)])
     entry = build_entry(thing)
 
-    assert get_statuses(tablet.push(entries=[entry]), entry) == ["parentUnknown"]
+    assert get_statuses(tablet.push_changes(entries=[entry]), entry) == ["parentUnknown"]
 
 
 def test_edits_based_on_the_tombstones_restore_the_records(phone: Device, tablet: Device) -> None:
     thing = phone.add_thing()
     entry = build_entry(thing)
-    phone.push(entries=[entry])
-    phone.push(tombstones=[build_tombstone(thing)])
-    tombstones = tablet.pull()
+    phone.push_changes(entries=[entry])
+    phone.push_changes(tombstones=[build_tombstone(thing)])
+    tombstones = tablet.pull_changes()
     restored_thing, restored_entry = (
         edit_record(record, delay_ms=2, baseWriteId=tombstones[record["id"]]["writeId"])
         for record in (thing, entry)
     )
 
-    tablet.push(things=[restored_thing], entries=[restored_entry])
+    tablet.push_changes(things=[restored_thing], entries=[restored_entry])
 
-    records = phone.pull()
+    records = phone.pull_changes()
     assert records[thing["id"]]["name"] == thing["name"]
     assert records[entry["id"]]["title"] == entry["title"]
 
@@ -126,10 +126,10 @@ def test_edits_based_on_the_tombstones_restore_the_records(phone: Device, tablet
 def test_a_purge_skips_a_thing_that_another_device_restored(phone: Device, tablet: Device) -> None:
     deleted = soft_delete(phone.add_thing())
     entry = build_entry(deleted)
-    phone.push(things=[deleted], entries=[entry])
+    phone.push_changes(things=[deleted], entries=[entry])
     tablet.push_thing(edit_record(deleted, deletedAt=None))
 
-    results = phone.push(
+    results = phone.push_changes(
         tombstones=[build_tombstone(deleted, delay_ms=9), build_tombstone(entry, "entries")]
     )
 
@@ -139,11 +139,11 @@ def test_a_purge_skips_a_thing_that_another_device_restored(phone: Device, table
 def test_a_refused_purge_resends_the_dependent_records(phone: Device, tablet: Device) -> None:
     thing = phone.add_thing()
     entry = build_entry(thing)
-    phone.push(entries=[entry])
-    phone.pull()
+    phone.push_changes(entries=[entry])
+    phone.pull_changes()
     tablet.push_thing(edit_record(thing, name="Hammer drill"))
 
-    phone.push(tombstones=[build_tombstone(thing)])
+    phone.push_changes(tombstones=[build_tombstone(thing)])
 
     assert [record["id"] for record in phone.pull_page()["entries"]] == [entry["id"]]
 
@@ -151,7 +151,7 @@ def test_a_refused_purge_resends_the_dependent_records(phone: Device, tablet: De
 def test_a_retried_purge_is_accepted(phone: Device) -> None:
     tombstone = build_tombstone(phone.add_thing())
 
-    first, second = (phone.push(tombstones=[tombstone]) for _ in range(2))
+    first, second = (phone.push_changes(tombstones=[tombstone]) for _ in range(2))
 
     assert first == second
     assert get_statuses(second, tombstone) == ["accepted"]

@@ -66,17 +66,17 @@ def test_a_record_stays_editable_after_the_servers_clock_is_set_back(
 def test_an_invalid_record_is_refused_alone(phone: Device, changes: dict[str, Any]) -> None:
     invalid, valid = build_thing(**changes), build_thing()
 
-    results = phone.push(things=[invalid, valid])
+    results = phone.push_changes(things=[invalid, valid])
 
     assert get_statuses(results, invalid, valid) == ["invalid", "accepted"]
     assert next(iter(changes)) in results[invalid["id"]]["message"]
-    assert phone.pull().keys() == {valid["id"]}
+    assert phone.pull_changes().keys() == {valid["id"]}
 
 
 def test_an_id_cannot_move_to_another_collection(phone: Device) -> None:
     thing = phone.add_thing()
 
-    results = phone.push(entries=[edit_record(build_entry(thing, id=thing["id"]))])
+    results = phone.push_changes(entries=[edit_record(build_entry(thing, id=thing["id"]))])
 
     assert get_statuses(results, thing) == ["invalid"]
 
@@ -86,7 +86,7 @@ def test_records_wait_for_an_unknown_ancestor(phone: Device) -> None:
     drill = build_thing(parentId=box["id"])
     entry = build_entry(drill)
 
-    results = phone.push(things=[box, drill], entries=[entry])
+    results = phone.push_changes(things=[box, drill], entries=[entry])
 
     assert get_statuses(results, box, drill, entry) == ["parentUnknown"] * 3
 
@@ -94,16 +94,16 @@ def test_records_wait_for_an_unknown_ancestor(phone: Device) -> None:
 def test_an_attachment_waits_for_its_entry(phone: Device) -> None:
     photo = build_photo(phone.add_thing(), 1, maintenanceId=create_id())
 
-    assert get_statuses(phone.push(attachments=[photo]), photo) == ["parentUnknown"]
+    assert get_statuses(phone.push_changes(attachments=[photo]), photo) == ["parentUnknown"]
 
 
 def test_a_child_may_precede_its_parent_in_a_batch(phone: Device) -> None:
     box = build_thing(kind="container")
     drill = build_thing(parentId=box["id"])
 
-    phone.push(things=[drill, box])
+    phone.push_changes(things=[drill, box])
 
-    assert phone.pull()[drill["id"]]["parentId"] == box["id"]
+    assert phone.pull_changes()[drill["id"]]["parentId"] == box["id"]
 
 
 def test_a_deletion_does_not_wait_for_an_unknown_parent(phone: Device) -> None:
@@ -116,15 +116,15 @@ def test_a_merge_keeps_more_than_thirty_photos(phone: Device) -> None:
     thing = phone.add_thing()
     photos = [build_photo(thing, 1) for _ in range(31)]
 
-    assert set(get_statuses(phone.push(attachments=photos), *photos)) == {"accepted"}
+    assert set(get_statuses(phone.push_changes(attachments=photos), *photos)) == {"accepted"}
 
 
 def test_a_client_cannot_set_a_remote_key(phone: Device) -> None:
     photo = build_photo(phone.add_thing(), 1, remoteKey="forged")
 
-    phone.push(attachments=[photo])
+    phone.push_changes(attachments=[photo])
 
-    assert phone.pull()[photo["id"]]["remoteKey"] is None
+    assert phone.pull_changes()[photo["id"]]["remoteKey"] is None
 
 
 def test_a_current_client_need_not_pull_its_own_push(phone: Device) -> None:
@@ -132,7 +132,7 @@ def test_a_current_client_need_not_pull_its_own_push(phone: Device) -> None:
     phone.cursor = body["cursor"]
 
     assert body["hasMore"] is False
-    assert phone.pull() == {}
+    assert phone.pull_changes() == {}
 
 
 def test_the_cursor_of_a_push_skips_no_other_change(phone: Device, tablet: Device) -> None:
@@ -142,7 +142,7 @@ def test_the_cursor_of_a_push_skips_no_other_change(phone: Device, tablet: Devic
     phone.cursor = body["cursor"]
 
     assert body["hasMore"] is True
-    assert unseen["id"] in phone.pull()
+    assert unseen["id"] in phone.pull_changes()
 
 
 @pytest.mark.parametrize(
@@ -156,16 +156,22 @@ def test_the_cursor_of_a_push_skips_no_other_change(phone: Device, tablet: Devic
 )
 def test_a_malformed_batch_changes_nothing(phone: Device, build_things: Callable[[], Any]) -> None:
     assert get_error(phone.send_push(things=build_things())) == (422, "invalid_request")
-    assert phone.pull() == {}
+    assert phone.pull_changes() == {}
 
 
 @pytest.mark.parametrize("body", [b"", b"{", b"\xff\xfe\xfd", b"[" * 100_000], ids=len)
 def test_a_body_that_is_not_json_is_refused(phone: Device, body: bytes) -> None:
-    assert get_error(phone.request("POST", "/sync/push", content=body)) == (422, "invalid_request")
+    assert get_error(phone.send_request("POST", "/sync/push", content=body)) == (
+        422,
+        "invalid_request",
+    )
 
 
 def test_a_body_over_the_limit_is_refused(phone: Device) -> None:
-    assert phone.request("POST", "/sync/push", content=b" " * (8 * 1024**2 + 1)).status_code == 413
+    assert (
+        phone.send_request("POST", "/sync/push", content=b" " * (8 * 1024**2 + 1)).status_code
+        == 413
+    )
 
 
 @pytest.mark.usefixtures("plus_plan")
@@ -178,7 +184,7 @@ def test_500_records_take_as_many_statements_as_one(app: FastAPI, phone: Device)
 
     def count_statements(thing_count: int) -> int:
         statements.clear()
-        phone.push(things=[build_thing() for _ in range(thing_count)])
+        phone.push_changes(things=[build_thing() for _ in range(thing_count)])
         return len(statements)
 
     assert count_statements(500) == count_statements(1)
@@ -188,10 +194,10 @@ def test_500_records_take_as_many_statements_as_one(app: FastAPI, phone: Device)
 def test_an_edit_reads_few_rows_of_an_account_that_the_statistics_lack(
     app: FastAPI, phone: Device, other_user: User, database: Connection
 ) -> None:
-    Device(phone.client, other_user).push(things=[build_thing() for _ in range(20)])
+    Device(phone.client, other_user).push_changes(things=[build_thing() for _ in range(20)])
     database.execute(text("ANALYZE records"))
     box, drill = phone.add_thing(kind="container"), phone.add_thing()
-    phone.push(things=[build_thing() for _ in range(1_000)])
+    phone.push_changes(things=[build_thing() for _ in range(1_000)])
     row_counts: list[int] = []
 
     @event.listens_for(app.state.engine.sync_engine, "before_cursor_execute", named=True)
@@ -199,7 +205,9 @@ def test_an_edit_reads_few_rows_of_an_account_that_the_statistics_lack(
         cursor.execute("SELECT pg_stat_get_xact_tuples_fetched('pk_records'::regclass)")
         row_counts.append(cursor.fetchone()[0])
 
-    phone.push(things=[edit_record(drill, parentId=box["id"])], tagLinks=[build_tag_link(drill)])
+    phone.push_changes(
+        things=[edit_record(drill, parentId=box["id"])], tagLinks=[build_tag_link(drill)]
+    )
 
     increments = [after - before for before, after in pairwise(row_counts)]
     assert 0 < max(increments) < 50

@@ -16,12 +16,12 @@ def add_chain(device: Device, *kinds: str) -> list[Document]:
     chain: list[Document] = []
     for kind in kinds:
         chain.append(build_thing(kind=kind, parentId=chain[-1]["id"] if chain else None))
-    device.push(things=chain)
+    device.push_changes(things=chain)
     return chain
 
 
 def pull_parent_id(device: Device, thing: Document) -> str | None:
-    parent_id: str | None = device.pull()[thing["id"]]["parentId"]
+    parent_id: str | None = device.pull_changes()[thing["id"]]["parentId"]
     return parent_id
 
 
@@ -45,11 +45,11 @@ def test_a_thing_inside_itself_moves_to_the_top(phone: Device) -> None:
 
 def test_a_repair_changes_the_version_and_not_the_stamp(phone: Device) -> None:
     box, drill = add_chain(phone, "container", "item")
-    before = phone.pull()[drill["id"]]
+    before = phone.pull_changes()[drill["id"]]
 
     phone.push_thing(soft_delete(box))
 
-    after = phone.pull()[drill["id"]]
+    after = phone.pull_changes()[drill["id"]]
     assert after["version"] > before["version"]
     assert (after["updatedAt"], after["writeId"]) == (drill["updatedAt"], drill["writeId"])
 
@@ -57,7 +57,7 @@ def test_a_repair_changes_the_version_and_not_the_stamp(phone: Device) -> None:
 def test_a_child_of_deleted_parents_moves_to_the_nearest_live_one(phone: Device) -> None:
     garage, crate, box, drill = add_chain(phone, "space", "container", "container", "item")
 
-    phone.push(things=[soft_delete(crate), soft_delete(box)])
+    phone.push_changes(things=[soft_delete(crate), soft_delete(box)])
 
     assert pull_parent_id(phone, drill) == garage["id"]
 
@@ -74,7 +74,7 @@ def test_a_thing_added_to_a_deleted_parent_moves_up(phone: Device, tablet: Devic
 def test_a_child_of_a_purged_parent_moves_up(phone: Device) -> None:
     garage, box, drill = add_chain(phone, "space", "container", "item")
 
-    phone.push(tombstones=[build_tombstone(box)])
+    phone.push_changes(tombstones=[build_tombstone(box)])
 
     assert pull_parent_id(phone, drill) == garage["id"]
 
@@ -109,9 +109,9 @@ def test_the_newest_tag_link_wins(phone: Device, shared_field: str, is_newer_fir
     newer = build_tag_link(phone.add_thing(), tagUid="BB") | {shared_field: older[shared_field]}
 
     for link in [newer, older] if is_newer_first else [older, newer]:
-        phone.push(tagLinks=[link])
+        phone.push_changes(tagLinks=[link])
 
-    records = phone.pull()
+    records = phone.pull_changes()
     assert records[older["id"]]["deletedAt"] is not None
     assert records[newer["id"]]["deletedAt"] is None
 
@@ -123,13 +123,13 @@ def test_an_attachment_of_a_deleted_entry_moves_to_the_thing(
     thing = phone.add_thing()
     entry = build_entry(thing)
     photo = build_photo(thing, 1, maintenanceId=entry["id"])
-    phone.push(entries=[entry])
+    phone.push_changes(entries=[entry])
     pushes = [{"entries": [soft_delete(entry)]}, {"attachments": [photo]}]
 
     for lists in pushes if is_deletion_first else reversed(pushes):
-        phone.push(**lists)
+        phone.push_changes(**lists)
 
-    assert phone.pull()[photo["id"]]["maintenanceId"] is None
+    assert phone.pull_changes()[photo["id"]]["maintenanceId"] is None
 
 
 def test_an_attachment_of_a_live_entry_stays_with_it(phone: Device) -> None:
@@ -137,6 +137,6 @@ def test_an_attachment_of_a_live_entry_stays_with_it(phone: Device) -> None:
     entry = build_entry(thing)
     photo = build_photo(thing, 1, maintenanceId=entry["id"])
 
-    phone.push(things=[thing], entries=[entry], attachments=[photo])
+    phone.push_changes(things=[thing], entries=[entry], attachments=[photo])
 
-    assert phone.pull()[photo["id"]]["maintenanceId"] == entry["id"]
+    assert phone.pull_changes()[photo["id"]]["maintenanceId"] == entry["id"]

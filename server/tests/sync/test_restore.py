@@ -32,11 +32,11 @@ def back_up(phone: Device, job_engine: AsyncEngine, storage: MediaStorage) -> Ba
 
     async def save_account() -> None:
         async with create_session(job_engine) as session:
-            await backup.save(session)
+            await backup.save_rows(session)
 
     async def restore_account() -> None:
         async with create_session(job_engine) as session, session.begin():
-            await backup.restore(session, storage)
+            await backup.restore_rows(session, storage)
 
     def run_backup() -> Restore:
         asyncio.run(save_account())
@@ -46,7 +46,7 @@ def back_up(phone: Device, job_engine: AsyncEngine, storage: MediaStorage) -> Ba
 
 
 def test_the_command_invalidates_every_cursor(phone: Device, environment: dict[str, str]) -> None:
-    phone.pull()
+    phone.pull_changes()
 
     run_module(["holdall", "change-epoch"], environment).check_returncode()
 
@@ -67,7 +67,7 @@ def test_replays_restore_the_latest_edit_without_conflicts(
     for device, record in reversed(pushes) if is_newer_first else pushes:
         device.push_thing(build_replay(record))
 
-    assert phone.pull()[thing["id"]]["name"] == "Newer"
+    assert phone.pull_changes()[thing["id"]]["name"] == "Newer"
     assert phone.pull_conflicts() == []
 
 
@@ -120,9 +120,9 @@ def test_a_replayed_attachment_reclaims_its_file(
     restore()
     asyncio.run(delete_orphaned_media(job_engine, storage))
 
-    result = phone.push(attachments=[build_replay(attachment)])[attachment["id"]]
+    result = phone.push_changes(attachments=[build_replay(attachment)])[attachment["id"]]
 
-    assert phone.download(result["record"]).content == create_pdf()
+    assert phone.download_file(result["record"]).content == create_pdf()
     assert phone.get_account()["storageUsedBytes"] == attachment["bytes"]
 
 
@@ -131,11 +131,11 @@ def test_an_attachment_in_the_backup_reclaims_a_file_uploaded_after_it(
 ) -> None:
     attachment = phone.add_attachment(create_pdf())
     restore = back_up()
-    phone.upload(attachment, create_pdf()).raise_for_status()
+    phone.upload_file(attachment, create_pdf()).raise_for_status()
 
     restore()
 
-    assert phone.download(phone.pull()[attachment["id"]]).content == create_pdf()
+    assert phone.download_file(phone.pull_changes()[attachment["id"]]).content == create_pdf()
 
 
 @pytest.mark.parametrize("path", ["lost+found/1", "{owner_id}/copy.original"])
@@ -154,11 +154,11 @@ def test_a_file_that_the_storage_lacks_loses_its_remote_key(
 ) -> None:
     attachment = phone.add_file(create_pdf())
     restore = back_up()
-    asyncio.run(storage.delete(phone.user.account_id, attachment["id"]))
+    asyncio.run(storage.delete_object(phone.user.account_id, attachment["id"]))
 
     restore()
 
-    assert phone.pull()[attachment["id"]]["remoteKey"] is None
+    assert phone.pull_changes()[attachment["id"]]["remoteKey"] is None
     assert phone.get_account()["storageUsedBytes"] == 0
 
 
@@ -169,7 +169,7 @@ def test_the_purge_job_pauses(phone: Device, back_up: BackUp, job_engine: AsyncE
 
     asyncio.run(purge_deleted_records(job_engine))
 
-    assert "purgedAt" not in phone.pull()[thing["id"]]
+    assert "purgedAt" not in phone.pull_changes()[thing["id"]]
 
 
 @pytest.mark.parametrize(("age_days", "file_count"), [(29, 1), (31, 0)])

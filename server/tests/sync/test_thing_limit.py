@@ -12,7 +12,7 @@ from tests.support.devices import Device, edit_record, get_statuses, soft_delete
 
 def push_things(device: Device, thing_count: int) -> list[Document]:
     things = [build_thing() for _ in range(thing_count)]
-    device.push(things=things)
+    device.push_changes(things=things)
     return things
 
 
@@ -21,7 +21,7 @@ def test_merging_forty_things_into_forty_leaves_thirty_blocked(
 ) -> None:
     push_things(tablet, 40)
 
-    results = phone.push(things=[build_thing() for _ in range(40)])
+    results = phone.push_changes(things=[build_thing() for _ in range(40)])
 
     statuses = Counter(result["status"] for result in results.values())
     assert statuses == {"accepted": 10, "thingLimit": 30}
@@ -30,7 +30,7 @@ def test_merging_forty_things_into_forty_leaves_thirty_blocked(
 def test_a_deletion_frees_a_slot_in_the_same_batch(phone: Device) -> None:
     old, new = push_things(phone, 50)[0], build_thing()
 
-    results = phone.push(things=[new, soft_delete(old)])
+    results = phone.push_changes(things=[new, soft_delete(old)])
 
     assert get_statuses(results, new, old) == ["accepted", "accepted"]
 
@@ -46,7 +46,7 @@ def test_restoring_a_thing_counts_as_adding_one(phone: Device) -> None:
 def test_a_move_into_a_blocked_container_waits_for_it(phone: Device) -> None:
     drill, box = push_things(phone, 50)[0], build_thing(kind="container")
 
-    results = phone.push(things=[box, edit_record(drill, parentId=box["id"])])
+    results = phone.push_changes(things=[box, edit_record(drill, parentId=box["id"])])
 
     assert get_statuses(results, box, drill) == ["thingLimit", "parentUnknown"]
 
@@ -57,7 +57,9 @@ def test_after_plus_expires_only_additions_are_blocked(phone: Device, database: 
     set_account_columns(database, phone.user, plus_expires_at=get_now())
     new = build_thing()
 
-    results = phone.push(things=[edit_record(edited, name="Saw"), soft_delete(deleted), new])
+    results = phone.push_changes(
+        things=[edit_record(edited, name="Saw"), soft_delete(deleted), new]
+    )
 
     assert get_statuses(results, edited, deleted, new) == ["accepted", "accepted", "thingLimit"]
 
@@ -66,4 +68,4 @@ def test_twenty_parallel_pushes_cannot_pass_the_limit(phone: Device) -> None:
     with ThreadPoolExecutor(20) as pool:
         list(pool.map(lambda _: push_things(phone, 4), range(20)))
 
-    assert len(phone.pull()) == 50
+    assert len(phone.pull_changes()) == 50
