@@ -58,12 +58,12 @@ def test_a_failure_for_one_account_does_not_stop_the_sweep(
 ) -> None:
     for device in (phone, Device(phone.client, other_user)):
         device.push_changes(attachments=[soft_delete(device.add_file(create_pdf()))])
-    delete = AsyncMock(side_effect=[PermissionError, None])
+    delete_object = AsyncMock(side_effect=[PermissionError, None])
     monkeypatch.setattr(storage, "delete_object", delete_object)
 
     sweep_queue()
 
-    assert len({call.args[0] for call in delete.call_args_list}) == 2
+    assert len({call.args[0] for call in delete_object.call_args_list}) == 2
 
 
 def test_only_an_object_without_a_row_is_an_orphan(
