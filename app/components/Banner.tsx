@@ -58,7 +58,10 @@ export function Banner({
       )}
       <View style={styles.text}>
         {title ? (
-          <Text variant="cardName" color={foreground}>
+          <Text
+            variant="cardName"
+            color={tone === 'neutral' ? 'text' : foreground}
+          >
             {title}
           </Text>
         ) : null}

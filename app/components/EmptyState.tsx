@@ -1,19 +1,20 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '@app/theme/useTheme';
 import { SPACING } from '@data/design/tokens';
 
 import type { ButtonProps } from './Button';
 import { Button } from './Button';
+import { Heading, type HeadingProps } from './Heading';
 import type { IconName } from './Icon';
 import type { IconTileProps } from './IconTile';
 import { IconTile } from './IconTile';
-import { Text } from './Text';
 
-interface EmptyStateProps {
-  title: string;
-  message?: string;
+/** In a lower window, large text needs the picture's room. */
+const MIN_WINDOW_HEIGHT = 700;
+
+interface EmptyStateProps extends HeadingProps {
   icon?: IconName;
   iconColor?: IconTileProps['color'];
   illustration?: ReactNode;
@@ -31,10 +32,12 @@ export function EmptyState({
   secondaryAction,
 }: EmptyStateProps): ReactElement {
   const { isLargeText } = useTheme();
+  const { height } = useWindowDimensions();
+  const hasPicture = !isLargeText || height >= MIN_WINDOW_HEIGHT;
   return (
     <View style={[styles.container, isLargeText && styles.fullWidth]}>
-      {illustration}
-      {icon && (
+      {hasPicture && illustration}
+      {hasPicture && icon && (
         <IconTile
           icon={icon}
           color={iconColor}
@@ -43,20 +46,7 @@ export function EmptyState({
           style={styles.tile}
         />
       )}
-      <Text
-        role="heading"
-        variant="title"
-        align="center"
-        numberOfLines={4}
-        style={styles.title}
-      >
-        {title}
-      </Text>
-      {message ? (
-        <Text color="textSecondary" align="center">
-          {message}
-        </Text>
-      ) : null}
+      <Heading title={title} message={message} style={styles.heading} />
       {action && <Button {...action} style={styles.action} />}
       {secondaryAction && <Button variant="text" {...secondaryAction} />}
     </View>
@@ -73,6 +63,6 @@ const styles = StyleSheet.create({
   },
   fullWidth: { paddingHorizontal: SPACING.xs },
   tile: { borderRadius: 26 },
-  title: { marginTop: SPACING.lg, maxWidth: '100%' },
+  heading: { marginTop: SPACING.lg },
   action: { marginTop: SPACING.lg, minWidth: 200 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useTheme } from '@app/theme/useTheme';
 import type { ColorName } from '@data/design/tokens';
@@ -29,6 +29,15 @@ export function ProgressBar({
     return total > 0 ? (amount / total) * 100 : 0;
   }
 
+  function getSegmentStyle(amount: number, colorName: ColorName): ViewStyle {
+    return {
+      flexShrink: 1,
+      width: `${toPercent(amount)}%`,
+      minWidth: amount > 0 ? height : 0,
+      backgroundColor: colors[colorName],
+    };
+  }
+
   return (
     <View
       accessible
@@ -42,16 +51,11 @@ export function ProgressBar({
       <View
         style={[
           secondaryValue === 0 && styles.rounded,
-          { width: `${toPercent(value)}%`, backgroundColor: colors[color] },
+          getSegmentStyle(value, color),
         ]}
       />
       {secondaryValue > 0 && (
-        <View
-          style={{
-            width: `${toPercent(secondaryValue)}%`,
-            backgroundColor: colors.accentMuted,
-          }}
-        />
+        <View style={getSegmentStyle(secondaryValue, 'accentMuted')} />
       )}
     </View>
   );

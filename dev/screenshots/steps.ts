@@ -11,6 +11,7 @@ type Name = Parameters<typeof getControl>[1];
 type Role = Parameters<typeof getControl>[2];
 
 const devApi = new DevApi(API_URL);
+let accountCount = 0;
 
 export function tapControl(name: Name, role?: Role): Step {
   return ({ page }) => getControl(page, name, role).click();
@@ -77,7 +78,13 @@ export function joinSteps(...steps: Step[]): Step {
 
 export function createAccount(seed: AccountSeed = {}): Step {
   return async ({ session }) =>
-    Object.assign(session, await devApi.createAccount(seed));
+    Object.assign(
+      session,
+      await devApi.createAccount({
+        email: `sam${++accountCount}@example.com`,
+        ...seed,
+      }),
+    );
 }
 
 function getEmail({ session }: StepContext): string {

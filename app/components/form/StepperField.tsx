@@ -36,7 +36,7 @@ export function StepperField<Values extends FieldValues>({
   const [typedText, setTypedText] = useState('');
   const text = Object.is(parseCount(typedText), field.value)
     ? typedText
-    : String(field.value);
+    : String(field.value ?? '');
   const count: number = field.value || 0;
   const canDecrease = count > MIN_COUNT;
   const TypedInput = isAndroid ? OutlinedInput : RowInput;
@@ -84,10 +84,7 @@ export function StepperField<Values extends FieldValues>({
                 style={[
                   styles.count,
                   {
-                    width:
-                      Math.min(Math.max(text.length, 4), 7) *
-                      DIGIT_WIDTH *
-                      fontScale,
+                    width: Math.min(text.length, 7) * DIGIT_WIDTH * fontScale,
                   },
                 ]}
               />

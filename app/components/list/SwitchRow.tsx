@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 
 import { useTheme } from '@app/theme/useTheme';
 import { MEDIA_COLORS } from '@data/design/tokens';
@@ -15,6 +15,7 @@ interface SwitchRowProps extends Pick<
   onChange(isOn: boolean): void;
 }
 
+/** The whole row is the control, since the platform's switch is lower than a touch target. */
 export function SwitchRow({
   isOn,
   onChange,
@@ -24,22 +25,25 @@ export function SwitchRow({
   return (
     <ListRow
       {...props}
+      role="switch"
+      aria-checked={isOn}
+      accessibilityLabel={props.title}
+      onPress={() => onChange(!isOn)}
       trailing={
-        <Switch
-          aria-label={props.title}
-          value={isOn}
-          onValueChange={onChange}
-          disabled={props.isDisabled}
-          hitSlop={12}
-          trackColor={{ false: colors.outline, true: colors.accentMuted }}
-          thumbColor={MEDIA_COLORS.foreground}
-          style={styles.switch}
-        />
+        <View aria-hidden style={styles.switch}>
+          {' '}
+          <Switch
+            value={isOn}
+            disabled={props.isDisabled}
+            trackColor={{ false: colors.outline, true: colors.accentMuted }}
+            thumbColor={MEDIA_COLORS.foreground}
+          />
+        </View>
       }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  switch: { alignSelf: 'center' },
+  switch: { pointerEvents: 'none' },
 });

@@ -5,6 +5,7 @@ import type { ParamListBase } from '@react-navigation/native';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
+import { useBackButton } from '@app/hooks/useBackButton';
 import { useLatestCallback } from '@app/hooks/useLatestCallback';
 import { useTheme } from '@app/theme/useTheme';
 import { SPACING } from '@data/design/tokens';
@@ -49,6 +50,7 @@ export function ModalScreen({
   );
   const handleConfirm = useLatestCallback(() => confirm?.onPress());
   const { label: confirmLabel, isDisabled, isLoading } = confirm ?? {};
+  useBackButton(isLaterStep, handleCancel);
 
   useLayoutEffect(() => {
     navigation.setOptions({

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode, RefObject } from 'react';
-import { useCallback, useContext, useRef } from 'react';
+import { useCallback, useContext, useRef, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
@@ -29,7 +29,7 @@ export function ScreenBody({
   contentStyle,
   scrollRef,
 }: ScreenBodyProps): ReactElement {
-  const { isAndroid } = useTheme();
+  const { colors, isAndroid } = useTheme();
   const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
   const safeInset = useSafeAreaInsets().bottom;
   const keyboardInset = Math.max(0, useKeyboardInset() - tabBarHeight);
@@ -41,6 +41,9 @@ export function ScreenBody({
   const ownScrollRef = useRef<ScrollView>(null);
   const scrollView = scrollRef ?? ownScrollRef;
   const scrollOffset = useRef(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = Math.round(contentHeight - viewportHeight) > 0;
 
   const revealView = useCallback(
     (view: View) => {
@@ -72,6 +75,8 @@ export function ScreenBody({
           onScroll={event => {
             scrollOffset.current = event.nativeEvent.contentOffset.y;
           }}
+          onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
           automaticallyAdjustKeyboardInsets={isInsetNative}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode={isInsetNative ? 'interactive' : 'none'}
@@ -88,7 +93,14 @@ export function ScreenBody({
       )}
       {footer ? (
         <View
-          style={[styles.footer, { paddingBottom: SPACING.md + bottomInset }]}
+          style={[
+            styles.footer,
+            {
+              paddingBottom: SPACING.md + bottomInset,
+              borderColor: colors.separator,
+            },
+            isOverflowing && styles.divider,
+          ]}
         >
           {footer}
         </View>
@@ -110,4 +122,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.md,
   },
+  divider: { borderTopWidth: StyleSheet.hairlineWidth },
 });

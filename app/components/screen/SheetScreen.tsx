@@ -1,24 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@app/theme/useTheme';
 import { SPACING } from '@data/design/tokens';
 
+import { Heading, type HeadingProps } from '../Heading';
 import { StatusBar } from '../StatusBar';
-import { Text } from '../Text';
 
 const MAX_HEIGHT_RATIO = 0.85;
 
-interface SheetScreenProps {
-  title: string;
-  message?: string;
+interface SheetScreenProps extends HeadingProps {
   children: ReactNode;
 }
 
@@ -46,16 +39,7 @@ export function SheetScreen({
     >
       {/* The sheet's backdrop darkens what is behind the status bar. */}
       {isFocused && <StatusBar barStyle="light-content" />}
-      <View style={styles.heading}>
-        <Text role="heading" variant="title" align="center">
-          {title}
-        </Text>
-        {message ? (
-          <Text color="textSecondary" align="center">
-            {message}
-          </Text>
-        ) : null}
-      </View>
+      <Heading title={title} message={message} style={styles.heading} />
       {children}
     </ScrollView>
   );
@@ -67,5 +51,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.xxxl,
   },
-  heading: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  heading: { paddingHorizontal: SPACING.lg },
 });

@@ -27,10 +27,12 @@ async function launchWithDueMower(permission: NotificationPermission) {
 
 async function setSwitch(isOn: boolean) {
   await pressTab('Settings');
-  // Testing Library does not find Android's native switch by its role.
-  const toggle = await screen.findByLabelText('Reminders');
+  const toggle = await screen.findByRole('switch', {
+    name: 'Reminders',
+    checked: !isOn,
+  });
   await act(async () => {
-    fireEvent(toggle, 'valueChange', isOn);
+    fireEvent.press(toggle);
   });
 }
 

@@ -1,9 +1,7 @@
-import { useCallback, useMemo, useState } from 'react';
-import { BackHandler } from 'react-native';
-import { useFocusEffect } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
 
+import { useBackButton } from '@app/hooks/useBackButton';
 import { useServices } from '@app/services/useServices';
-import { useTheme } from '@app/theme/useTheme';
 import { getThings } from '@data/catalog/getThings';
 import type { ThingSummary } from '@data/catalog/ThingSummary';
 import { useCatalog } from '@data/hooks/useInventory';
@@ -22,25 +20,10 @@ export interface Selection {
 export function useSelection(): Selection {
   const catalog = useCatalog();
   const { haptics } = useServices();
-  const { isAndroid } = useTheme();
   const [selectedIds, setSelectedIds] = useState<Set<string> | null>(null);
   const isActive = selectedIds !== null;
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isAndroid || !isActive) {
-        return undefined;
-      }
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          setSelectedIds(null);
-          return true;
-        },
-      );
-      return () => subscription.remove();
-    }, [isAndroid, isActive]),
-  );
+  useBackButton(isActive, () => setSelectedIds(null));
 
   return useMemo(
     () => ({
