@@ -1,4 +1,5 @@
 import { accountFeature } from '@app/features/account/feature';
+import { autosaveFeature } from '@app/features/autosave/feature';
 import { checkContentsFeature } from '@app/features/checkContents/feature';
 import { documentsFeature } from '@app/features/documents/feature';
 import { editorFeature } from '@app/features/editor/feature';
@@ -19,6 +20,7 @@ import type { Feature } from './Feature';
 
 export const FEATURES: Feature[] = [
   accountFeature,
+  autosaveFeature,
   checkContentsFeature,
   documentsFeature,
   editorFeature,

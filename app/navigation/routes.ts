@@ -4,6 +4,7 @@ import type {
   AccountResults,
   AccountRoutes,
 } from '@app/features/account/routes';
+import type { AutosaveRoutes } from '@app/features/autosave/routes';
 import type { CheckContentsRoutes } from '@app/features/checkContents/routes';
 import type { DocumentsRoutes } from '@app/features/documents/routes';
 import type { EditorResults, EditorRoutes } from '@app/features/editor/routes';
@@ -24,6 +25,7 @@ import type { TransferRoutes } from '@app/features/transfer/routes';
 
 /** The params of every route. Params are serializable: they hold no callbacks. */
 export type Routes = { Tabs: undefined } & AccountRoutes &
+  AutosaveRoutes &
   CheckContentsRoutes &
   DocumentsRoutes &
   EditorRoutes &

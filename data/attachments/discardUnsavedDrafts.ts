@@ -4,7 +4,7 @@ import type { AttachmentDraft } from '@data/records/attachment';
 
 import { discardDrafts } from './importFiles';
 
-/** Deletes the files of the drafts that have no record, after any save in progress. */
+/** Deletes the files of the drafts that have no record and are in no autosave, after any save in progress. */
 export function discardUnsavedDrafts(
   inventory: Inventory,
   drafts: AttachmentDraft[],
@@ -16,7 +16,10 @@ export function discardUnsavedDrafts(
       'id',
       drafts.map(draft => draft.id),
     );
-    const savedIds = new Set(saved.map(attachment => attachment.id));
+    const autosaved = inventory.metadata.autosaves.flatMap(
+      autosave => autosave.attachments,
+    );
+    const savedIds = new Set([...saved, ...autosaved].map(({ id }) => id));
     await discardDrafts(
       inventory,
       drafts.filter(draft => !savedIds.has(draft.id)),

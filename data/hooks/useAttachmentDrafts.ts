@@ -36,14 +36,17 @@ export interface AttachmentDrafts {
 /** Holds an editor's attachments. On unmount, it deletes the imported files that were not saved. */
 export function useAttachmentDrafts(
   storedAttachments: AttachmentDraft[],
+  restoredDrafts = storedAttachments,
 ): AttachmentDrafts {
   const inventory = useInventory();
   const [initialDrafts] = useState(storedAttachments);
-  const [drafts, setDrafts] = useState(initialDrafts);
+  const [drafts, setDrafts] = useState(restoredDrafts);
   const [pendingCount, setPendingCount] = useState(0);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const latestDrafts = useRef(drafts);
-  const [importedDrafts] = useState<AttachmentDraft[]>([]);
+  const [importedDrafts] = useState(
+    () => diffAttachments(initialDrafts, drafts).added,
+  );
   const isMounted = useRef(true);
 
   useEffect(() => {

@@ -30,16 +30,20 @@ function purgeExpiredGuestRecords(inventory: Inventory): Promise<void> {
   });
 }
 
-/** Removes the files of drafts whose editor was open when the app was killed. */
+/** Removes the files that neither an attachment nor an autosave refers to. */
 async function removeUnreferencedFiles({
   database,
   files,
+  metadata,
 }: Inventory): Promise<void> {
   const names = await files.listNames();
   const attachments = await database.query<Pick<Attachment, 'id' | 'type'>>(
     'SELECT id, type FROM attachments WHERE deletedAt IS NULL',
   );
-  const referencedNames = new Set(attachments.flatMap(getStoredNames));
+  const drafts = metadata.autosaves.flatMap(autosave => autosave.attachments);
+  const referencedNames = new Set(
+    [...attachments, ...drafts].flatMap(getStoredNames),
+  );
   await Promise.all(
     names
       .filter(name => !referencedNames.has(name))

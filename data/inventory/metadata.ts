@@ -1,4 +1,5 @@
 import type { Account } from '@data/api/types';
+import type { Autosave } from '@data/autosave/Autosave';
 import type { Database, SqlStatement } from '@data/database/Database';
 import { FREE_THING_LIMIT } from '@data/records/limits';
 
@@ -17,6 +18,8 @@ export interface Metadata {
   /** Where the next pull continues. Null starts from the beginning. */
   cursor: string | null;
   lastSyncAt: string | null;
+  /** The phone's editors that have unsaved changes, the latest change last. */
+  autosaves: Autosave[];
 }
 
 export const DEFAULT_METADATA: Metadata = {
@@ -27,6 +30,7 @@ export const DEFAULT_METADATA: Metadata = {
   deviceId: null,
   cursor: null,
   lastSyncAt: null,
+  autosaves: [],
 };
 
 export async function selectMetadata(database: Database): Promise<Metadata> {

@@ -14,11 +14,15 @@ import { computeNextDue } from './repeatEntry';
 export type EntryForm = UseFormReturn<EntryFormValues, unknown, EntryFields>;
 
 /** An entry's form. A change of `date` or `repeatInterval` fills in `nextDue`. */
-export function useEntryForm(fields: EntryFields, locale: string): EntryForm {
+export function useEntryForm(
+  fields: EntryFields,
+  locale: string,
+  restoredValues?: Partial<EntryFormValues>,
+): EntryForm {
   const [schema] = useState(() => createEntryFormSchema(locale));
   const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: toEntryFormValues(fields, locale),
+    defaultValues: { ...toEntryFormValues(fields, locale), ...restoredValues },
   });
 
   useEffect(() => {

@@ -5,6 +5,7 @@ import { useController } from 'react-hook-form';
 
 import { ModalScreen } from '@app/components/screen/ModalScreen';
 import { PhotoStrip } from '@app/features/photos/components/PhotoStrip';
+import type { ThingAutosave } from '@data/autosave/Autosave';
 import type { ThingDraft } from '@data/things/thingDraft';
 
 import { useThingEditor } from '../hooks/useThingEditor';
@@ -19,12 +20,15 @@ import { ThingLocationSection } from './ThingLocationSection';
 interface ThingFormProps {
   title: string;
   draft: ThingDraft;
+  /** The unsaved changes to open with. */
+  autosave?: ThingAutosave;
   onSaved(thingId: string): void;
 }
 
 export function ThingForm({
   title,
   draft,
+  autosave,
   onSaved,
 }: ThingFormProps): ReactElement {
   const scrollView = useRef<ScrollView>(null);
@@ -36,6 +40,7 @@ export function ThingForm({
     save,
   } = useThingEditor({
     draft,
+    autosave,
     onSaved,
     onRefused: () => scrollView.current?.scrollTo({ y: 0 }),
   });
@@ -62,7 +67,7 @@ export function ThingForm({
         coverPhotoId={coverField.value}
         onChooseCover={coverField.onChange}
       />
-      <NameSection control={control} autoFocus={!draft.stored} />
+      <NameSection control={control} autoFocus={!draft.stored && !autosave} />
       <KindField control={control} />
       <OverviewSection control={control} thingId={thingId} />
       <ThingLocationSection control={control} />

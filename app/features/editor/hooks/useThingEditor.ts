@@ -5,9 +5,10 @@ import type { UseFormReturn } from 'react-hook-form';
 import { useForm } from 'react-hook-form';
 import { v4 as createUuid } from 'uuid';
 
+import { useAutosave } from '@app/features/autosave/hooks/useAutosave';
 import type { Action } from '@app/hooks/useAction';
 import { useAction } from '@app/hooks/useAction';
-import { useDiscardConfirmation } from '@app/hooks/useDiscardConfirmation';
+import type { ThingAutosave } from '@data/autosave/Autosave';
 import type { ThingLimitError } from '@data/errors';
 import { ValidationError } from '@data/errors';
 import type { AttachmentDrafts } from '@data/hooks/useAttachmentDrafts';
@@ -27,6 +28,7 @@ import { useThingLimitGuard } from './useThingLimitGuard';
 
 interface ThingEditorOptions {
   draft: ThingDraft;
+  autosave?: ThingAutosave;
   onSaved(thingId: string): void;
   /** Called when a rule that spans Things refuses the save. */
   onRefused(): void;
@@ -42,23 +44,37 @@ interface ThingEditor {
 
 export function useThingEditor({
   draft,
+  autosave,
   onSaved,
   onRefused,
 }: ThingEditorOptions): ThingEditor {
   const inventory = useInventory();
   const [{ fields: initialFields, stored, photosToCopy }] = useState(draft);
-  const [thingId] = useState(() => stored?.id ?? createUuid());
+  const [autosaveId] = useState(() => autosave?.id ?? createUuid());
+  const thingId = stored?.id ?? autosaveId;
   const [schema] = useState(() => createThingFormSchema(inventory.locale));
 
   const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: toThingFormValues(initialFields, inventory.locale),
+    defaultValues: {
+      ...toThingFormValues(initialFields, inventory.locale),
+      ...autosave?.values,
+    },
   });
-  const attachments = useAttachmentDrafts(stored?.photos ?? []);
-  const { limitError, writeWithinLimit } = useThingLimitGuard();
-  const { allowRemoval } = useDiscardConfirmation(
-    form.formState.isDirty || attachments.hasChanges,
+  const attachments = useAttachmentDrafts(
+    stored?.photos ?? [],
+    autosave?.attachments,
   );
+  const { limitError, writeWithinLimit } = useThingLimitGuard();
+  const { allowRemoval } = useAutosave({
+    id: autosaveId,
+    editor: 'thing',
+    // Without photosToCopy: the copies are among the attachments.
+    draft: { fields: initialFields, stored },
+    form,
+    attachments,
+    isRestored: Boolean(autosave),
+  });
 
   useCopyPhotos(photosToCopy, attachments);
 

@@ -9,6 +9,7 @@ import { TextField } from '@app/components/form/TextField';
 import { ModalScreen } from '@app/components/screen/ModalScreen';
 import { FileDraftGroup } from '@app/features/files/components/FileDraftGroup';
 import { PhotoStrip } from '@app/features/photos/components/PhotoStrip';
+import type { EntryAutosave } from '@data/autosave/Autosave';
 import type { EntryDraft } from '@data/maintenance/entryDraft';
 
 import { useEntryEditor } from '../hooks/useEntryEditor';
@@ -18,15 +19,21 @@ import { RepeatField } from './RepeatField';
 interface EntryFormProps {
   title: string;
   draft: EntryDraft;
+  /** The unsaved changes to open with. */
+  autosave?: EntryAutosave;
 }
 
-export function EntryForm({ title, draft }: EntryFormProps): ReactElement {
+export function EntryForm({
+  title,
+  draft,
+  autosave,
+}: EntryFormProps): ReactElement {
   const {
     form: { control },
     attachments,
     save,
-    remove,
-  } = useEntryEditor(draft);
+    deletion,
+  } = useEntryEditor(draft, autosave);
   const date = useWatch({ control, name: 'date' });
 
   return (
@@ -48,7 +55,7 @@ export function EntryForm({ title, draft }: EntryFormProps): ReactElement {
           label="Title"
           placeholder="What was done"
           isProminent
-          autoFocus={draft.fields.title === ''}
+          autoFocus={draft.fields.title === '' && !autosave}
         />
         <DateField control={control} name="date" label="Date" isRequired />
         <MoneyField
@@ -84,7 +91,7 @@ export function EntryForm({ title, draft }: EntryFormProps): ReactElement {
           label="Delete entry"
           variant="danger"
           isDisabled={save.isRunning}
-          onPress={remove.runAction}
+          onPress={deletion.runAction}
         />
       )}
     </ModalScreen>

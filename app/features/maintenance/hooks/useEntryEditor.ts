@@ -3,10 +3,11 @@ import { Keyboard } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
 import { useToast } from '@app/components/toast/useToast';
+import { useAutosave } from '@app/features/autosave/hooks/useAutosave';
 import { type Action, useAction } from '@app/hooks/useAction';
-import { useDiscardConfirmation } from '@app/hooks/useDiscardConfirmation';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { useServices } from '@app/services/useServices';
+import type { EntryAutosave } from '@data/autosave/Autosave';
 import {
   type AttachmentDrafts,
   useAttachmentDrafts,
@@ -23,22 +24,34 @@ interface EntryEditor {
   form: EntryForm;
   attachments: AttachmentDrafts;
   save: Action<[]>;
-  remove: Action<[]>;
+  deletion: Action<[]>;
 }
 
-export function useEntryEditor(draft: EntryDraft): EntryEditor {
+export function useEntryEditor(
+  draft: EntryDraft,
+  autosave?: EntryAutosave,
+): EntryEditor {
   const inventory = useInventory();
   const navigation = useAppNavigation();
   const showToast = useToast();
   const { dialogs, locale } = useServices();
-  const [id] = useState(() => draft.entryId ?? createUuid());
+  const [autosaveId] = useState(() => autosave?.id ?? createUuid());
+  const id = draft.entryId ?? autosaveId;
   const [initialFields] = useState(draft.fields);
   const [isClosing, setIsClosing] = useState(false);
-  const form = useEntryForm(initialFields, locale);
-  const attachments = useAttachmentDrafts(draft.attachments);
-  const { allowRemoval } = useDiscardConfirmation(
-    form.formState.isDirty || attachments.hasChanges,
+  const form = useEntryForm(initialFields, locale, autosave?.values);
+  const attachments = useAttachmentDrafts(
+    draft.attachments,
+    autosave?.attachments,
   );
+  const { allowRemoval } = useAutosave({
+    id: autosaveId,
+    editor: 'entry',
+    draft,
+    form,
+    attachments,
+    isRestored: Boolean(autosave),
+  });
 
   function closeEditor(): void {
     setIsClosing(true);
@@ -67,7 +80,7 @@ export function useEntryEditor(draft: EntryDraft): EntryEditor {
     'Couldn’t save',
   );
 
-  const remove = useAction(async () => {
+  const deletion = useAction(async () => {
     const choice = await dialogs.showActionSheet({
       ...describeEntryDeletion(draft),
       actions: [{ id: 'delete', label: 'Delete', isDestructive: true }],
@@ -82,7 +95,7 @@ export function useEntryEditor(draft: EntryDraft): EntryEditor {
   return {
     form,
     attachments,
-    remove,
+    deletion,
     save: { runAction: save.runAction, isRunning: save.isRunning || isClosing },
   };
 }

@@ -6,10 +6,10 @@ import { useForm } from 'react-hook-form';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 
+import { useAutosave } from '@app/features/autosave/hooks/useAutosave';
 import { useThingLimitGuard } from '@app/features/editor/hooks/useThingLimitGuard';
 import type { Action } from '@app/hooks/useAction';
 import { useAction } from '@app/hooks/useAction';
-import { useDiscardConfirmation } from '@app/hooks/useDiscardConfirmation';
 import { usePreferences } from '@app/redux/hooks';
 import { useServices } from '@app/services/useServices';
 import { PHOTO_LIMIT_MESSAGE } from '@data/attachments/attachmentRepository';
@@ -49,7 +49,15 @@ export function useRapidAdd(parentId: string | null): RapidAdd {
   const { limitError, writeWithinLimit } = useThingLimitGuard();
   const [addedIds, setAddedIds] = useState<string[]>([]);
   const photoImport = useRef<Promise<void>>(undefined);
-  useDiscardConfirmation(form.formState.isDirty || attachments.hasChanges);
+  const [autosaveId] = useState(() => createUuid());
+  const fields = createThingFields({ parentId, currency });
+  useAutosave({
+    id: autosaveId,
+    editor: 'thing',
+    draft: { fields },
+    form,
+    attachments,
+  });
 
   async function importCapture(photo: Promise<SourceFile>): Promise<void> {
     const source = await photo;
@@ -71,7 +79,7 @@ export function useRapidAdd(parentId: string | null): RapidAdd {
     await Promise.allSettled([photoImport.current]);
     const edit = {
       id: createUuid(),
-      fields: createThingFields({ name, parentId, currency }),
+      fields: { ...fields, name },
       attachments: attachments.getEdit(),
     };
     if (await writeWithinLimit(() => saveThing(inventory, edit))) {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { LargeTitle } from '@app/components/screen/LargeTitle';
 import { HomeNotices } from '@app/features/account/components/notices/HomeNotices';
+import { AutosaveBanner } from '@app/features/autosave/components/AutosaveBanner';
 import { ScanButton } from '@app/features/tags/components/ScanButton';
 import { SPACING } from '@data/design/tokens';
 import { useThingUsage } from '@data/hooks/useInventory';
@@ -35,6 +36,7 @@ export function HomeHeader({
           </>
         }
       />
+      <AutosaveBanner />
       <HomeNotices />
       {hasThings && (
         <View>

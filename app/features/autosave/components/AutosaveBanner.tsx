@@ -1,0 +1,51 @@
+import { type ReactElement, useState } from 'react';
+
+import { Banner } from '@app/components/Banner';
+import { useAction } from '@app/hooks/useAction';
+import { confirmDiscard } from '@app/hooks/useDiscardConfirmation';
+import { useAppNavigation } from '@app/navigation/useAppNavigation';
+import { useServices } from '@app/services/useServices';
+import type { Autosave } from '@data/autosave/Autosave';
+import { discardAutosave } from '@data/autosave/autosaveRepository';
+import { describeAutosave } from '@data/autosave/describeAutosave';
+import { useInventory, useInventoryState } from '@data/hooks/useInventory';
+
+/** Offers the editors that were open when the app ended, the topmost first. */
+export function AutosaveBanner(): ReactElement | null {
+  const inventory = useInventory();
+  const navigation = useAppNavigation();
+  const { dialogs } = useServices();
+  // A later autosave belongs to an editor that is still open.
+  const [initialIds] = useState(() =>
+    inventory.metadata.autosaves.map(({ id }) => id),
+  );
+  const autosave = useInventoryState(({ metadata }) =>
+    metadata.autosaves.filter(({ id }) => initialIds.includes(id)).at(-1),
+  );
+  const discard = useAction(async (discarded: Autosave) => {
+    if (await confirmDiscard(dialogs, 'Cancel')) {
+      await discardAutosave(inventory, discarded);
+    }
+  }, 'Couldn’t discard the changes');
+
+  if (!autosave) {
+    return null;
+  }
+  return (
+    <Banner
+      tone="accent"
+      icon="pencil-outline"
+      title={describeAutosave(autosave)}
+      message="Holdall closed while you were editing."
+      actions={[
+        {
+          label: 'Continue',
+          onPress: () =>
+            navigation.navigate('RestoredEditor', { autosaveId: autosave.id }),
+          isDisabled: discard.isRunning,
+        },
+        { label: 'Discard', onPress: () => discard.runAction(autosave) },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export type AutosaveRoutes = {
+  RestoredEditor: { autosaveId: string };
+};
