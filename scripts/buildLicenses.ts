@@ -43,7 +43,7 @@ const licenses = [
     name: 'Fluent Emoji',
     license: 'MIT',
     text: readFileSync(
-      path.join(PROJECT_DIRECTORY, 'dev/sample/pictures/LICENSE.md'),
+      path.join(PROJECT_DIRECTORY, 'app/assets/pictures/LICENSE.md'),
       'utf8',
     )
       .replace(/^.*(?=MIT License)/s, '')

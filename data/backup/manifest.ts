@@ -74,7 +74,7 @@ export function serializeManifest(manifest: Manifest): string {
 }
 
 /** Returns the error that refuses the backup `fileName`. */
-export function refuseBackup(fileName: string, reason: string): UserError {
+export function createBackupError(fileName: string, reason: string): UserError {
   return new UserError(`“${fileName}” ${reason}`);
 }
 
@@ -98,7 +98,7 @@ async function parseRecords(
     if (!stamps.success || !fields.success || recordsById.has(stamps.data.id)) {
       const field =
         (stamps.error ?? fields.error)?.issues[0]?.path.join('.') ?? 'id';
-      throw refuseBackup(
+      throw createBackupError(
         fileName,
         `is damaged: record ${recordsById.size + 1} of “${collection}” has an invalid “${field}”.`,
       );
@@ -116,14 +116,14 @@ export async function parseManifest(
   const json = parseJson(text);
   const header = headerSchema.safeParse(json);
   if (header.success && header.data.version > FORMAT_VERSION) {
-    throw refuseBackup(
+    throw createBackupError(
       fileName,
       'was made by a newer version of Holdall. Update the app, then try again.',
     );
   }
   const body = bodySchema.safeParse(json);
   if (!header.success || !body.success) {
-    throw refuseBackup(
+    throw createBackupError(
       fileName,
       `is damaged: its ${MANIFEST_NAME} can’t be read.`,
     );

@@ -17,7 +17,7 @@ import {
   type Manifest,
   MANIFEST_NAME,
   parseManifest,
-  refuseBackup,
+  createBackupError,
 } from './manifest';
 
 /** Uncompressed sizes. Any other entry has the limit of an attachment. */
@@ -53,30 +53,33 @@ function checkEntries(fileName: string, entries: ArchiveEntry[]): void {
       ? BACKUP_LIMITS.manifestBytes
       : LIMITS.fileBytes;
     if (OUTSIDE_PATH.test(path)) {
-      throw refuseBackup(
+      throw createBackupError(
         fileName,
         `isn’t safe to open: “${path}” points outside the archive.`,
       );
     }
     if (bytes > maxBytes) {
-      throw refuseBackup(
+      throw createBackupError(
         fileName,
         `is too large: “${path}” expands to more than ${formatBytes(maxBytes)}.`,
       );
     }
     if (isEncrypted) {
-      throw refuseBackup(
+      throw createBackupError(
         fileName,
         'has a password. Unpack it and compress it again without one.',
       );
     }
     if (paths.has(path)) {
-      throw refuseBackup(fileName, `is damaged: it holds “${path}” twice.`);
+      throw createBackupError(
+        fileName,
+        `is damaged: it holds “${path}” twice.`,
+      );
     }
     paths.add(path);
   }
   if (sumBy(entries, 'bytes') > BACKUP_LIMITS.totalBytes) {
-    throw refuseBackup(
+    throw createBackupError(
       fileName,
       `is too large: it expands to more than ${formatBytes(BACKUP_LIMITS.totalBytes)}.`,
     );
@@ -94,7 +97,10 @@ export async function extractBackup(
   } catch (error) {
     throw error instanceof StorageFullError
       ? error
-      : refuseBackup(source.fileName, 'is damaged. Copy or download it again.');
+      : createBackupError(
+          source.fileName,
+          'is damaged. Copy or download it again.',
+        );
   }
 }
 
@@ -106,12 +112,12 @@ export async function openBackup(
 ): Promise<Backup> {
   const { fileName } = source;
   const entries = await archiver.listEntries(source.uri).catch(() => {
-    throw refuseBackup(fileName, DAMAGED_REASON);
+    throw createBackupError(fileName, DAMAGED_REASON);
   });
   checkEntries(fileName, entries);
   const path = entries.find(isManifest)?.path;
   if (path === undefined) {
-    throw refuseBackup(
+    throw createBackupError(
       fileName,
       `isn’t a Holdall backup: it has no ${MANIFEST_NAME}.`,
     );
@@ -129,7 +135,7 @@ export async function openBackup(
   for (const attachment of manifest.attachments) {
     const entry = entriesByPath.get(directory + getStoredName(attachment));
     if (entry && entry.bytes !== attachment.bytes) {
-      throw refuseBackup(
+      throw createBackupError(
         fileName,
         `is damaged: “${entry.path}” was changed after the export.`,
       );

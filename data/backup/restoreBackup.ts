@@ -15,7 +15,7 @@ import type { AnyRecord } from '@data/records/collections';
 import type { Collection } from '@data/records/RecordStamps';
 import { forEachInBatches } from '@data/values/forEachInBatches';
 
-import { type BackupRecord, refuseBackup } from './manifest';
+import { type BackupRecord, createBackupError } from './manifest';
 import { type Backup, extractBackup } from './openBackup';
 import {
   isWrite,
@@ -71,7 +71,7 @@ async function storeFiles(
         getStoredName(attachment),
       );
       if (bytes !== attachment.bytes) {
-        throw refuseBackup(
+        throw createBackupError(
           source.fileName,
           `is damaged: “${path}” doesn’t have its stated size.`,
         );
@@ -112,7 +112,7 @@ function stageStep(
         { ...record, ...storage } as NewRecord<Collection>,
         tombstone,
       );
-  // A revival keeps its new stamp, which must be later than the deletion's.
+  // An undeleted record keeps its new stamp, which must be later than the deletion's.
   const keepsBackupStamp =
     outcome !== 'undeleted' &&
     saved !== stored &&

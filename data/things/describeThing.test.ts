@@ -12,7 +12,7 @@ test.each([
   ['house', 'Space · 4 Things'],
   ['box', 'House › Garage · 1 Thing'],
   ['drill', 'House › Garage › Box A'],
-] as const)('describes the placement of %s', async (name, expected) => {
+] as const)('formats the subtitle of %s', async (name, expected) => {
   const fixture = await createGarage();
   const { catalog } = fixture.inventory;
 
