@@ -162,7 +162,7 @@ test("a PDF opens in the browser's viewer", async ({ web }) => {
   await tapControl(web, /^manual\.pdf/);
 
   const type = await web
-    .getByTitle('manual.pdf')
+    .getByTitle('manual.pdf', { exact: true })
     .evaluate(
       async (viewer: HTMLObjectElement) =>
         (await (await fetch(viewer.data)).blob()).type,

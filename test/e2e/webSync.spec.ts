@@ -5,8 +5,10 @@ import { saveEditor } from './support/editor';
 import {
   fillField,
   getControl,
+  getSamplePicturePath,
   getText,
   launchPhone,
+  pickFiles,
   setAirplaneMode,
   tapControl,
 } from './support/phone';
@@ -165,4 +167,15 @@ test('the arrow keys continue from the focused Thing after a sync reorders the l
   await web.keyboard.press('ArrowDown');
 
   await expect(getThingLink(web, 'Mantel clock')).toBeFocused();
+});
+
+test('a photo that the quota blocks is not reported as synced', async ({
+  web,
+}) => {
+  await launchWeb(web, { hasHousehold: true, usedMegabytes: 250 });
+  await openThing(web, 'Violin');
+
+  await pickFiles(web, 'Add photos', getSamplePicturePath('radio.jpg'));
+
+  await expect(getSyncStatus(web)).toHaveText('Not all saved');
 });

@@ -7,6 +7,7 @@
     align-items: center;
     justify-content: center;
     gap: 7px;
+    min-width: 44px;
     max-width: 100%;
     min-height: 44px;
     padding: 0 16px;

@@ -14,7 +14,7 @@ export type ButtonVariant =
 
 interface ButtonProps extends Omit<AriaButtonProps, 'children' | 'className'> {
   variant?: ButtonVariant;
-  /** A path from @mdi/js. A button without children needs an `aria-label`. */
+  /** A path from @mdi/js. A button without children needs an `aria-label`, which is also its tooltip. */
   icon?: string;
   className?: string;
   children?: ReactNode;
@@ -38,6 +38,12 @@ export function Button({
         onPress: undefined,
       })}
 
+      render={domProps => (
+        <button
+          {...domProps}
+          title={children ? undefined : domProps['aria-label']}
+        />
+      )}
       className={clsx(
         styles.button,
         styles[variant],

@@ -7,6 +7,7 @@
   gap: 16px;
   padding: 40px 24px;
   text-align: center;
+  text-wrap: balance;
   & h2 {
     max-width: 480px;
     margin-bottom: 6px;

@@ -14,6 +14,15 @@
   &[data-empty] button {
     display: none;
   }
+  & kbd {
+    margin-right: 12px;
+    padding-inline: 7px;
+  }
+
+  &:is(:focus-within, :not([data-empty])) kbd {
+    display: none;
+  }
+
   & input {
     flex: 1;
     width: 0;
@@ -23,5 +32,16 @@
   }
   & input::-webkit-search-cancel-button {
     display: none;
+  }
+}
+
+@media (pointer: coarse), (width < 600px) {
+  .field kbd {
+    display: none;
+  }
+
+  /* iOS zooms in on a focused field whose text is smaller. */
+  .field input {
+    font-size: 1rem;
   }
 }

@@ -14,11 +14,14 @@ interface SearchFieldProps extends AriaSearchFieldProps {
   label: string;
   /** For a field in an Autocomplete, whose arrow keys move through the list below it. */
   isCombobox?: boolean;
+  /** The key that focuses the field. */
+  shortcut?: string;
 }
 
 export function SearchField({
   label,
   isCombobox,
+  shortcut,
   ...props
 }: SearchFieldProps): ReactElement {
   return (
@@ -26,8 +29,10 @@ export function SearchField({
       <Icon path={mdiMagnify} size={20} />
       <Input
         placeholder={label}
+        aria-keyshortcuts={shortcut}
         {...(isCombobox && { role: 'combobox', 'aria-expanded': true })}
       />
+      {shortcut && <kbd aria-hidden>{shortcut}</kbd>}
       <Button variant="plain" icon={mdiClose} />
     </AriaSearchField>
   );

@@ -14,16 +14,32 @@
   }
 }
 .row {
+  position: relative;
+  isolation: isolate;
   display: flex;
   flex-wrap: wrap;
   align-items: center;
   gap: 8px 16px;
   min-height: 68px;
   padding: 12px 16px;
+
+  &:first-child {
+    border-start-start-radius: inherit;
+    border-start-end-radius: inherit;
+  }
+
+  &:last-child {
+    border-end-start-radius: inherit;
+    border-end-end-radius: inherit;
+  }
+
+  &:has(a:hover) {
+    background: var(--color-hover);
+  }
 }
 .content {
   display: flex;
-  flex: 1 1 170px;
+  flex: 1 1 150px;
   align-items: center;
   gap: 12px;
   min-width: 0;
@@ -46,6 +62,15 @@
   font-weight: 600;
   & a {
     color: inherit;
+    text-decoration: none;
+  }
+
+  /* A link in the title covers its row, except for the row's buttons. */
+  & a::after {
+    content: '';
+    position: absolute;
+    z-index: 1;
+    inset: 0;
   }
 }
 .description,
@@ -63,6 +88,10 @@
   justify-content: end;
   gap: 8px;
   margin-left: auto;
+
+  & button {
+    z-index: 1;
+  }
 }
 .more {
   padding: 4px 16px;

@@ -66,6 +66,13 @@
   a:hover {
     text-decoration: underline;
   }
+  kbd {
+    padding: 0 5px;
+    border: 1px solid var(--color-connector);
+    border-radius: 5px;
+    font: inherit;
+  }
+
   ::placeholder {
     color: var(--color-text-secondary);
     opacity: 1;

@@ -91,7 +91,11 @@ export const WEB_THING_FLOWS: Flow[] = [
     { name: 'web-navigation', steps: [openNavigation] },
     {
       name: 'web-editor-invalid',
-      steps: [tapControl('Add a Thing'), tapControl('Save')],
+      steps: [
+        visitSignedIn('/'),
+        tapControl('Add a Thing'),
+        tapControl('Save'),
+      ],
     },
     {
       name: 'web-limit',

@@ -18,8 +18,7 @@
   background: var(--color-surface);
   outline-offset: -1px;
   resize: vertical;
-  &[aria-invalid='true'],
-  &[data-invalid='true'] {
+  &[aria-invalid='true'] {
     border-color: var(--color-danger);
     outline-color: var(--color-danger);
   }

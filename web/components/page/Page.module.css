@@ -45,7 +45,7 @@
     column-gap: 6px;
     & h1 {
       margin: 0;
-      font-size: 1.5rem;
+      font-size: clamp(1.25rem, 5.6vw, 1.5rem);
     }
   }
 }

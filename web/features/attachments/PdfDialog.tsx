@@ -6,15 +6,15 @@ import type { Attachment } from '@data/records/attachment';
 import { Button } from '@web/components/Button';
 import { Dialog } from '@web/components/dialog/Dialog';
 import { EmptyState } from '@web/components/EmptyState';
-import { ErrorState } from '@web/components/ErrorState';
-import { LoadingState } from '@web/components/LoadingState';
 import { saveFile } from '@web/files/saveFile';
 
+import { AttachmentPlaceholder } from './AttachmentPlaceholder';
 import styles from './Viewer.module.css';
 
 /** Shows a PDF in the browser's own viewer. Chrome on Android has none. */
 export function PdfDialog({ file }: { file: Attachment }): ReactElement {
-  const { uri, status, retryDownload } = useAttachmentUri(file, 'original');
+  const download = useAttachmentUri(file, 'original');
+  const { uri } = download;
   const hasViewer = navigator.pdfViewerEnabled;
 
   return (
@@ -41,15 +41,8 @@ export function PdfDialog({ file }: { file: Attachment }): ReactElement {
         )
       }
     >
-      <div className={hasViewer ? styles.document : undefined}>
-        {status === 'downloading' && <LoadingState message="Opening the PDF" />}
-        {status === 'unavailable' && (
-          <ErrorState
-            title="This PDF isn’t available"
-            message="You may be offline, or its phone hasn’t uploaded it yet."
-            onRetry={retryDownload}
-          />
-        )}
+      <div className={hasViewer ? styles.frame : undefined}>
+        {!uri && <AttachmentPlaceholder noun="PDF" download={download} />}
         {uri && hasViewer && (
           <object
             type="application/pdf"

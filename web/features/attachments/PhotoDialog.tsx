@@ -9,6 +9,7 @@ import { Dialog } from '@web/components/dialog/Dialog';
 import { saveFile } from '@web/files/saveFile';
 import { useWindowEvent } from '@web/hooks/useWindowEvent';
 
+import { AttachmentPlaceholder } from './AttachmentPlaceholder';
 import styles from './Viewer.module.css';
 
 interface PhotoDialogProps {
@@ -24,7 +25,8 @@ export function PhotoDialog({
 }: PhotoDialogProps): ReactElement {
   const [index, setIndex] = useState(initialIndex);
   const photo = photos[index] as Attachment;
-  const { uri, status, retryDownload } = useAttachmentUri(photo, 'original');
+  const download = useAttachmentUri(photo, 'original');
+  const { uri, status, retryDownload } = download;
   const moveIndex = (offset: number): void =>
     setIndex((index + offset + photos.length) % photos.length);
   useWindowEvent('keydown', ({ key }) => {
@@ -68,7 +70,7 @@ export function PhotoDialog({
         </>
       }
     >
-      {status === 'unavailable' && (
+      {uri && status === 'unavailable' && (
         <Banner
           tone="warning"
           actions={
@@ -81,8 +83,12 @@ export function PhotoDialog({
           hasn’t uploaded it yet.
         </Banner>
       )}
-      <div className={styles.photo}>
-        {uri && <img src={uri} alt={`Photo ${index + 1} of ${title}`} />}
+      <div className={styles.frame}>
+        {uri ? (
+          <img src={uri} alt={`Photo ${index + 1} of ${title}`} />
+        ) : (
+          <AttachmentPlaceholder noun="photo" download={download} />
+        )}
       </div>
     </Dialog>
   );

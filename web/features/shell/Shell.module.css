@@ -23,10 +23,14 @@
   flex-direction: column;
   gap: 8px;
   max-height: 40%;
-  padding: 12px 12px 8px 8px;
+  padding: 12px 20px 8px 8px;
   overflow-y: auto;
   &:empty {
     display: none;
+  }
+
+  @media (width < 900px) {
+    padding: 12px 12px 0;
   }
 }
 .content {

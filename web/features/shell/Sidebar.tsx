@@ -80,9 +80,11 @@ export function Sidebar(): ReactElement {
           currentIcon={mdiShape}
           isCurrent={section === '' || section === 'thing'}
         >
-          <span className={styles.count}>
-            {thingCount.toLocaleString('en')}
-          </span>
+          {thingCount > 0 && (
+            <span className={styles.count}>
+              {thingCount.toLocaleString('en')}
+            </span>
+          )}
         </NavigationLink>
         <NavigationLink
           to="/maintenance"

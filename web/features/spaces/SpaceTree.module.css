@@ -67,3 +67,32 @@
   font-size: 0.8125rem;
   font-weight: 400;
 }
+
+.placeholder {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  height: 44px;
+  padding-left: 30px;
+
+  & span {
+    height: 10px;
+    border-radius: 6px;
+    background: var(--color-fill);
+  }
+
+  & span:first-child {
+    width: 26px;
+    height: 26px;
+  }
+}
+
+@media (pointer: coarse), (width < 600px) {
+  .toggle {
+    width: 44px;
+  }
+
+  .link {
+    width: calc(100% - 44px);
+  }
+}

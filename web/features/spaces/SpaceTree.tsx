@@ -20,6 +20,21 @@ import { SpaceTreeRow } from './SpaceTreeRow';
 /** A tree with more spaces and containers than this starts collapsed. */
 const MAX_EXPANDED_ROW_COUNT = 24;
 
+const PLACEHOLDER_WIDTHS = ['45%', '60%', '35%'];
+
+function TreePlaceholder(): ReactElement {
+  return (
+    <div aria-hidden>
+      {PLACEHOLDER_WIDTHS.map(width => (
+        <div key={width} className={styles.placeholder}>
+          <span />
+          <span style={{ width }} />
+        </div>
+      ))}
+    </div>
+  );
+}
+
 export function SpaceTree(): ReactElement {
   const catalog = useCatalog();
   const isLoaded = useIsInventoryLoaded();
@@ -68,6 +83,7 @@ export function SpaceTree(): ReactElement {
           onPress={() => addThing({ kind: 'space' })}
         />
       </div>
+      {!isLoaded && <TreePlaceholder />}
       {rows.length === 0 && isLoaded ? (
         <p className={textStyles.caption}>
           Add a room or a shed, then drag Things onto it.

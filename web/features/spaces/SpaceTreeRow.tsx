@@ -28,7 +28,7 @@ interface SpaceTreeRowProps extends TreeRow {
   onExpandedChange(id: string, isExpanded: boolean): void;
 }
 
-function UnmemoizedRow({
+function Row({
   thing,
   lastSiblingFlags,
   thingCount,
@@ -79,4 +79,4 @@ function UnmemoizedRow({
   );
 }
 
-export const SpaceTreeRow = memo(UnmemoizedRow);
+export const SpaceTreeRow = memo(Row);

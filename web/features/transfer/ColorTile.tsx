@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { ThingColor } from '@data/records/thing';
 import { Icon } from '@web/components/Icon';
-
-import styles from './Transfer.module.css';
+import sectionStyles from '@web/components/Section.module.css';
 
 export function ColorTile({
   icon,
@@ -14,7 +13,7 @@ export function ColorTile({
 }): ReactElement {
   return (
     <span
-      className={styles.tile}
+      className={sectionStyles.tile}
       style={{
         background: `var(--${color}-tile)`,
         color: `var(--${color}-glyph)`,

@@ -37,14 +37,7 @@
   composes: caption from '../../theme/text.module.css';
   margin-top: 8px;
 }
-.tile {
-  display: grid;
-  flex: none;
-  place-items: center;
-  width: 36px;
-  height: 36px;
-  border-radius: var(--radius-thumbnail);
-}
+
 .select {
   width: 200px;
 }
@@ -52,7 +45,6 @@
   display: grid;
   grid-template-columns: repeat(3, 1fr);
   gap: 8px;
-  margin: 0;
   & > div {
     display: flex;
     flex-direction: column-reverse;
@@ -62,7 +54,6 @@
     background: var(--color-background);
   }
   & dd {
-    margin: 0;
     font-size: 1.5rem;
     font-weight: 700;
   }
@@ -71,13 +62,9 @@
   display: flex;
   flex-wrap: wrap;
   gap: 8px;
-  min-width: 0;
-  margin: 0;
-  padding: 0;
-  border: 0;
+
   & legend {
     margin-bottom: 8px;
-    padding: 0;
     font-weight: 600;
   }
   & label {
@@ -98,9 +85,15 @@
     width: 18px;
     height: 18px;
     margin: 0;
-    accent-color: var(--color-accent);
   }
   & label > span {
     display: grid;
+  }
+}
+
+@media (width < 600px) {
+  .select,
+  .rows :has(> .select) {
+    width: 100%;
   }
 }

@@ -9,12 +9,12 @@ import { describeRenewal, PLAN_LABELS } from '@data/account/describePlan';
 import { useInventory, useMetadata } from '@data/hooks/useInventory';
 import { useToday } from '@data/hooks/useToday';
 import { describeInstant } from '@data/sync/describeSync';
-import { SYNC_STATUS_LABELS } from '@data/sync/syncSlice';
 import { useSyncClient, useSyncState } from '@data/sync/useSync';
 import { Button } from '@web/components/Button';
 import { useOpenDialog } from '@web/components/dialog/useDialog';
 import { Section, SectionRow } from '@web/components/Section';
 
+import { useSaveStatus } from '../hooks/useSaveStatus';
 import { useSignOut } from '../hooks/useSignOut';
 import styles from './AccountSection.module.css';
 import { PlansDialog } from './PlansDialog';
@@ -24,7 +24,8 @@ export function AccountSection(): ReactElement | null {
   const { locale } = useInventory();
   const account = useMetadata('account');
   const client = useSyncClient();
-  const { status, lastSyncAt } = useSyncState(state => state);
+  const { status, label } = useSaveStatus();
+  const lastSyncAt = useSyncState(state => state.lastSyncAt);
   const openDialog = useOpenDialog();
   const today = useToday();
   const signOut = useSignOut();
@@ -43,7 +44,7 @@ export function AccountSection(): ReactElement | null {
       </SectionRow>
       <SectionRow
         icon={mdiCloudSyncOutline}
-        title={SYNC_STATUS_LABELS[status]}
+        title={label}
         description={
           lastSyncAt &&
           `Last sync: ${describeInstant(lastSyncAt, today, locale)}`

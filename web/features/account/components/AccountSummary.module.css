@@ -13,6 +13,7 @@
   font-size: 0.8125rem;
   font-weight: 600;
   & button {
+    justify-content: end;
     margin-block: -13px;
   }
 }

@@ -8,13 +8,13 @@ import {
 
 import { PLAN_LABELS } from '@data/account/describePlan';
 import { useMetadata } from '@data/hooks/useInventory';
-import { SYNC_STATUS_LABELS, type SyncStatus } from '@data/sync/syncSlice';
-import { useSyncState } from '@data/sync/useSync';
+import { type SyncStatus } from '@data/sync/syncSlice';
 import { Button } from '@web/components/Button';
 import { useOpenDialog } from '@web/components/dialog/useDialog';
 import { Icon } from '@web/components/Icon';
 import textStyles from '@web/theme/text.module.css';
 
+import { useSaveStatus } from '../hooks/useSaveStatus';
 import styles from './AccountSummary.module.css';
 import { PlansDialog } from './PlansDialog';
 import { UsageMeters } from './UsageMeters';
@@ -30,7 +30,7 @@ const STATUS_ICONS: Record<SyncStatus, string> = {
 /** The foot of the sidebar: the plan, its usage, the owner and the sync status. */
 export function AccountSummary(): ReactElement | null {
   const account = useMetadata('account');
-  const status = useSyncState(state => state.status);
+  const { status, label } = useSaveStatus();
   const openDialog = useOpenDialog();
   if (!account) {
     return null;
@@ -59,7 +59,7 @@ export function AccountSummary(): ReactElement | null {
             data-status={status}
           >
             <Icon path={STATUS_ICONS[status]} size={15} />
-            {SYNC_STATUS_LABELS[status]}
+            {label}
           </div>
         </div>
       </div>

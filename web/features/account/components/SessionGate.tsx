@@ -11,6 +11,7 @@ import { useUnloadWarning } from '@web/hooks/useUnloadWarning';
 
 import { useUnsavedCount } from '../hooks/useUnsavedCount';
 import { ExpiredSessionScreen } from './ExpiredSessionScreen';
+import styles from './SignIn.module.css';
 import { SignInForm } from './SignInForm';
 
 /** Renders its children for a signed-in owner. They stay mounted while the session is expired. */
@@ -38,7 +39,7 @@ export function SessionGate({
   }
   if (status === 'loading' && !error) {
     return (
-      <main>
+      <main className={styles.opening}>
         <LoadingState message="Opening Holdall" />
       </main>
     );

@@ -35,3 +35,8 @@
   inset: 0;
   overflow-y: auto;
 }
+
+.opening {
+  display: flex;
+  min-height: 100dvh;
+}

@@ -4,9 +4,12 @@ import { describeStorage } from '@data/account/describePlan';
 import { useMetadata, useThingUsage } from '@data/hooks/useInventory';
 import { Meter } from '@web/components/Meter';
 
+import { useIsInventoryLoaded } from '../hooks/useIsInventoryLoaded';
+
 export function UsageMeters(): ReactElement | null {
   const account = useMetadata('account');
   const { thingCount, thingLimit } = useThingUsage();
+  const isLoaded = useIsInventoryLoaded();
   if (!account) {
     return null;
   }
@@ -19,7 +22,7 @@ export function UsageMeters(): ReactElement | null {
           label="Things"
           value={thingCount}
           maxValue={thingLimit}
-          valueLabel={`${thingCount} / ${thingLimit}`}
+          valueLabel={`${isLoaded ? thingCount : '–'} / ${thingLimit}`}
           isCritical={thingCount >= thingLimit}
         />
       )}

@@ -144,3 +144,20 @@
   -webkit-box-orient: vertical;
   -webkit-line-clamp: 8;
 }
+
+@media (pointer: coarse), (width < 600px) {
+  .breadcrumb {
+    margin-block: -10px -8px;
+
+    & a {
+      position: relative;
+      padding-block: 13px;
+    }
+
+    & a::after {
+      content: '';
+      position: absolute;
+      inset: 0 -6px;
+    }
+  }
+}

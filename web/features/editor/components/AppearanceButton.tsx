@@ -34,6 +34,10 @@ interface AppearanceDialogProps {
   onDone(appearance: ThingAppearance): void;
 }
 
+function scrollToCenter(element: HTMLElement | null): void {
+  element?.scrollIntoView({ block: 'center' });
+}
+
 function AppearanceDialog({
   initialAppearance,
   onDone,
@@ -95,6 +99,7 @@ function AppearanceDialog({
             <ListBoxItem
               key={name}
               id={name}
+              ref={name === initialAppearance.icon ? scrollToCenter : undefined}
               aria-label={label}
               textValue={label}
               className={styles.option}

@@ -41,6 +41,13 @@
     min-height: 24px;
     font-weight: 500;
   }
+
+  /* The title's button covers the entry, except for its attachments. */
+  & button::after {
+    content: '';
+    position: absolute;
+    inset: 0;
+  }
   & span {
     flex: none;
     color: var(--color-text-secondary);
@@ -53,6 +60,7 @@
     content: ' · ';
   }
   & button {
+    position: relative;
     min-height: 24px;
   }
   & svg {
@@ -76,4 +84,10 @@
   min-width: 96px;
   margin-right: 8px;
   text-align: right;
+}
+
+@media (pointer: coarse), (width < 600px) {
+  .entryFacts button {
+    min-height: 44px;
+  }
 }

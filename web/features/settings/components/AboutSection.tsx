@@ -2,10 +2,12 @@ import type { ReactElement } from 'react';
 import {
   mdiFileDocumentOutline,
   mdiKeyboardOutline,
+  mdiOpenInNew,
   mdiShieldLockOutline,
 } from '@mdi/js';
 
 import { MAP_CREDITS } from '@data/map/credits';
+import { Icon } from '@web/components/Icon';
 import { Section, SectionRow } from '@web/components/Section';
 
 export function AboutSection(): ReactElement {
@@ -30,7 +32,13 @@ export function AboutSection(): ReactElement {
       <SectionRow
         icon={mdiKeyboardOutline}
         title="Keyboard"
-        description="/ searches. In a list, the arrow keys move, Enter opens and Space selects. Esc closes."
+        description={
+          <>
+            <kbd>/</kbd> searches. In a list, the arrow keys move,{' '}
+            <kbd>Enter</kbd> opens and <kbd>Space</kbd> selects. <kbd>Esc</kbd>{' '}
+            closes.
+          </>
+        }
       />
       <SectionRow
         icon={mdiFileDocumentOutline}
@@ -39,8 +47,9 @@ export function AboutSection(): ReactElement {
             Terms of use
           </a>
         }
-        description="Opens in a new tab"
-      />
+      >
+        <Icon path={mdiOpenInNew} label="Opens in a new tab" />
+      </SectionRow>
       <SectionRow
         icon={mdiShieldLockOutline}
         title={
@@ -48,8 +57,9 @@ export function AboutSection(): ReactElement {
             Privacy policy
           </a>
         }
-        description="Opens in a new tab"
-      />
+      >
+        <Icon path={mdiOpenInNew} label="Opens in a new tab" />
+      </SectionRow>
     </Section>
   );
 }

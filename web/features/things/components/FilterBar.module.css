@@ -70,3 +70,10 @@
     text-align: left;
   }
 }
+
+@media (pointer: coarse), (width < 600px) {
+  .chip .clear {
+    padding-inline: 10px;
+    margin-left: -6px;
+  }
+}

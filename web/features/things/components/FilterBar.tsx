@@ -6,6 +6,7 @@ import { joinPhrases } from '@data/things/describeThing';
 import { formatCount } from '@data/values/formatCount';
 import { formatTotals } from '@data/values/formatMoney';
 import { sumValues } from '@data/values/money';
+import { useIsInventoryLoaded } from '@web/features/account/hooks/useIsInventoryLoaded';
 import { useDebouncedValue } from '@web/hooks/useDebouncedValue';
 
 import { useListParams } from '../hooks/useListParams';
@@ -24,6 +25,7 @@ function Totals({
   noun: string;
 }): ReactElement {
   const { locale } = useInventory();
+  const isLoaded = useIsInventoryLoaded();
   const summedThings = useDebouncedValue(things, TOTALS_DELAY_MS);
   const text = useMemo(
     () =>
@@ -35,7 +37,7 @@ function Totals({
   );
   return (
     <div role="status" aria-label="Totals" className={styles.totals}>
-      {text}
+      {(isLoaded || summedThings.length > 0) && text}
     </div>
   );
 }

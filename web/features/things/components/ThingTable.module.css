@@ -16,12 +16,14 @@
   z-index: 2;
   top: 0;
   background: var(--color-surface);
+  box-shadow: 0 1px var(--color-separator);
   font-size: 0.8125rem;
   font-weight: 500;
   & button {
     display: inline-flex;
     align-items: center;
     gap: 2px;
+    min-width: 44px;
     height: 44px;
     border-radius: 6px;
     outline-offset: -2px;
@@ -38,8 +40,11 @@
     justify-content: center;
     outline-offset: -6px;
   }
-  box-shadow: 0 1px var(--color-separator);
 }
+.header :is(.quantity, .value) button {
+  justify-content: end;
+}
+
 .body {
   position: relative;
 }
@@ -98,7 +103,7 @@
   width: 108px;
   padding-left: 8px;
   text-align: right;
-  & span {
+  & > span {
     color: var(--color-text);
     font-weight: 500;
   }

@@ -57,7 +57,6 @@ export function ThingTableRow({
             <div className={styles.inlinePath}>{path}</div>
           )}
         </div>
-        <span className={styles.inlineBadge}>{overdueBadge}</span>
       </div>
       <div role="cell" className={styles.path}>
         {path || BLANK}
@@ -70,6 +69,9 @@ export function ThingTableRow({
           BLANK
         ) : (
           <span>{formatValue({ amount: value, currency }, locale)}</span>
+        )}
+        {overdueBadge && (
+          <div className={styles.inlineBadge}>{overdueBadge}</div>
         )}
       </div>
       <div role="cell" className={styles.nextDue}>

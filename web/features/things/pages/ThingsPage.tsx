@@ -48,6 +48,7 @@ function ThingListPage(): ReactElement {
             <SearchField
               id={SEARCH_FIELD_ID}
               label="Search Things"
+              shortcut="/"
               value={query}
               onChange={setQuery}
               onBlur={flushQuery}
