@@ -31,6 +31,14 @@ test('an alert lists Cancel first and resolves with the pressed action', async (
   ]);
 });
 
+test('an Android alert has the first action in the primary position', () => {
+  setPlatform('android');
+
+  void dialogs.showAlert(OPTIONS);
+
+  expect(alert.mock.lastCall?.[2]?.at(-1)?.text).toBe('Move contents');
+});
+
 test('an alert without actions has one OK button', () => {
   void dialogs.showAlert({ title: 'Saved' });
 

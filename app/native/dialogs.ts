@@ -24,10 +24,13 @@ function showAlert<Id extends string>(
       style: action.isDestructive ? 'destructive' : 'default',
       onPress: () => resolve(action.id),
     }));
+    if (Platform.OS === 'android') {
+      // The last button is the primary one, and no style marks a destructive one.
+      actionButtons.reverse();
+    }
     Alert.alert(
       title,
       message,
-      // Android puts the last button in the primary position.
       [
         {
           text: getDismissLabel(options),

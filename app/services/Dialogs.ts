@@ -7,6 +7,7 @@ export interface DialogAction<Id extends string> {
 export interface DialogOptions<Id extends string> {
   title: string;
   message?: string;
+  /** The first action is the primary one. */
   actions?: DialogAction<Id>[];
   /** The label of the dismissing button. Defaults to "Cancel", or "OK" without actions. */
   dismissLabel?: string;
