@@ -40,6 +40,11 @@ export const settingsFeature: Feature = {
       presentation: 'push',
       options: { title: 'Licenses' },
     },
-    { name: 'License', component: LicenseScreen, presentation: 'push' },
+    {
+      name: 'License',
+      component: LicenseScreen,
+      presentation: 'push',
+      options: { title: 'License' },
+    },
   ],
 };

@@ -61,6 +61,7 @@ export function AccountSettingsGroup(): ReactElement {
             label="Things used"
             value={thingCount}
             max={thingLimit}
+            color={thingCount >= thingLimit ? 'warning' : 'accent'}
           />
         )}
       </ListGroup.LinkRow>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ListGroup } from '@app/components/list/ListGroup';
 import { ProgressBar } from '@app/components/ProgressBar';
+import { useAnnouncement } from '@app/hooks/useAnnouncement';
 import { formatCount } from '@data/values/formatCount';
 
 import type { Download } from '../hooks/useLocalDataCheck';
@@ -11,6 +12,7 @@ export function DownloadProgress({
 }: {
   download: Download;
 }): ReactElement {
+  useAnnouncement(`Downloading ${formatCount(totalCount, 'file')}`);
   return (
     <ListGroup>
       <ListGroup.Row

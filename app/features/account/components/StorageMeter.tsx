@@ -10,7 +10,7 @@ import { SPACING } from '@data/design/tokens';
 import { formatBytes } from '@data/values/formatCount';
 
 export function StorageMeter({ account }: { account: Account }): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const { used, quota } = describeStorage(account);
   const series = [
     { label: 'Photos', bytes: account.photoBytes, color: colors.accent },
@@ -20,7 +20,10 @@ export function StorageMeter({ account }: { account: Account }): ReactElement {
     <View style={styles.meter}>
       <Text variant="title">
         {used}
-        <Text color="textSecondary"> / {quota}</Text>
+        <Text color="textSecondary" variant={isLargeText ? 'caption' : 'body'}>
+          {' '}
+          / {quota}
+        </Text>
       </Text>
       <ProgressBar
         label="Cloud storage used"

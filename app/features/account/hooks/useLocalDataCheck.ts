@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { useServices } from '@app/services/useServices';
@@ -30,9 +30,13 @@ export function useLocalDataCheck(): LocalDataCheck {
   const isSignedIn = useSession().status === 'signedIn';
   const [download, setDownload] = useState<Download | null>(null);
 
-  /** Returns false when the user cancels. */
+  const controllerRef = useRef<AbortController>(null);
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  /** Returns false when the user cancels or leaves the screen. */
   async function downloadFiles(): Promise<boolean> {
     const controller = new AbortController();
+    controllerRef.current = controller;
     const cancelDownload = (): void => controller.abort();
     try {
       await client.downloadCloudOnlyFiles({

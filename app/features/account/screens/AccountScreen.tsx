@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '@app/components/EmptyState';
 import { ListGroup } from '@app/components/list/ListGroup';
 import { Screen } from '@app/components/screen/Screen';
+import { WebLinkRow } from '@app/features/settings/components/WebLinkRow';
 import type { ScreenProps } from '@app/navigation/routes';
+import { useServices } from '@app/services/useServices';
 import { PLAN_LABELS } from '@data/account/describePlan';
 import { useThingUsage } from '@data/hooks/useInventory';
 import { useSession } from '@data/sync/useSync';
 
 import { PlanLimitBanners } from '../components/notices/PlanLimitBanners';
 import { RefusedRecordsGroup } from '../components/RefusedRecordsGroup';
+import { SignInOffer } from '../components/SignInOffer';
 import { SignOutGroup } from '../components/SignOutGroup';
 import { StorageMeter } from '../components/StorageMeter';
 import { SyncGroup } from '../components/SyncGroup';
@@ -18,23 +20,12 @@ import { SyncProgressBar } from '../components/SyncProgressBar';
 export function AccountScreen({
   navigation,
 }: ScreenProps<'Account'>): ReactElement {
+  const { apiUrl } = useServices().config;
   const { account } = useSession();
   const { thingCount, thingLimit } = useThingUsage();
 
   if (!account) {
-    return (
-      <Screen>
-        <EmptyState
-          icon="cloud-sync-outline"
-          title="Back up your Things"
-          message="Sign in to keep a private copy in the cloud, for your other devices and the web app."
-          action={{
-            label: 'Sign in',
-            onPress: () => navigation.navigate('SignIn'),
-          }}
-        />
-      </Screen>
-    );
+    return <SignInOffer />;
   }
 
   const usage = thingLimit === null ? '' : ` · ${thingCount} / ${thingLimit}`;
@@ -56,6 +47,13 @@ export function AccountScreen({
       <SyncGroup />
       <SyncProgressBar />
       <RefusedRecordsGroup />
+      <ListGroup>
+        <WebLinkRow
+          title="Open the web app"
+          subtitle={apiUrl.replace(/^https?:\/\//, '')}
+          url={apiUrl}
+        />
+      </ListGroup>
       <SignOutGroup email={account.email} />
     </Screen>
   );

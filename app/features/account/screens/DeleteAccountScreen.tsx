@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Banner } from '@app/components/Banner';
 import { Button } from '@app/components/Button';
+import { Hero } from '@app/components/Hero';
 import { ListGroup } from '@app/components/list/ListGroup';
 import { ModalScreen } from '@app/components/screen/ModalScreen';
 import { useToast } from '@app/components/toast/useToast';
@@ -33,7 +34,7 @@ export function DeleteAccountScreen({
     if (keepsData) {
       // The kept copy must include what other devices added.
       await client.resumeSync();
-      if (!(await confirmKeep())) {
+      if (!navigation.isFocused() || !(await confirmKeep())) {
         return;
       }
     }
@@ -46,17 +47,19 @@ export function DeleteAccountScreen({
     });
     if (choice) {
       await client.deleteAccount(keepsData ? 'keep' : 'wipe');
-      navigation.goBack();
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
       showToast({ message: 'Your account was deleted' });
     }
   }, 'Couldn’t delete your account');
 
   return (
     <ModalScreen title="Delete account">
-      <Banner
-        tone="danger"
-        icon="alert-circle-outline"
-        title={account?.email}
+      <Hero
+        icon="account-remove-outline"
+        color="danger"
+        title="Before you go"
         message={ACCOUNT_DELETION_MESSAGE}
       />
       {account?.plan === 'plus' && (
@@ -70,9 +73,11 @@ export function DeleteAccountScreen({
         />
       )}
       <ListGroup footer="Holdall keeps working without an account.">
+        {account && <ListGroup.Row overline="Account" title={account.email} />}
         <ListGroup.SwitchRow
           title="Keep data on this device"
           isOn={keepsData}
+          isDisabled={deleteAccount.isRunning}
           onChange={setKeepsData}
         />
         <ListGroup.LinkRow

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '@app/components/Badge';
+import { FormGroup } from '@app/components/form/FormGroup';
 import type { IconName } from '@app/components/Icon';
 import { IconTile } from '@app/components/IconTile';
 import { ListGroup } from '@app/components/list/ListGroup';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
+import { useTheme } from '@app/theme/useTheme';
 import {
   EVIDENCE_KINDS,
   type EvidenceKind,
@@ -34,34 +37,47 @@ export function EvidenceGroup({
   scope,
 }: EvidenceGroupProps): ReactElement {
   const navigation = useAppNavigation();
+  const { colors, radii, isAndroid } = useTheme();
   return (
-    <ListGroup header="What an insurer looks for">
-      {EVIDENCE_KINDS.map(kind => {
-        const items = listItemsWithout(report, kind);
-        return items.length === 0 ? (
-          <ListGroup.Row
-            key={kind}
-            title={`Every Thing has a ${kind}`}
-            leading={<IconTile icon="check" color="accent" size={32} />}
-          />
-        ) : (
-          <ListGroup.LinkRow
-            key={kind}
-            title={`No ${kind}`}
-            subtitle={formatNames(
-              items.map(({ name }) => name),
-              NAMED_THING_COUNT,
-            )}
-            numberOfLines={2}
-            accessibilityLabel={`No ${kind}, ${formatCount(items.length, 'Thing')}`}
-            leading={<IconTile icon={ICONS[kind]} color="yellow" size={32} />}
-            trailing={<Badge label={String(items.length)} tone="warning" />}
-            onPress={() =>
-              navigation.navigate('MissingEvidence', { scope, kind })
-            }
-          />
-        );
-      })}
-    </ListGroup>
+    <FormGroup header="What an insurer looks for">
+      <ListGroup
+        style={
+          isAndroid && [
+            styles.outline,
+            { borderColor: colors.separator, borderRadius: radii.group },
+          ]
+        }
+      >
+        {EVIDENCE_KINDS.map(kind => {
+          const items = listItemsWithout(report, kind);
+          return items.length === 0 ? (
+            <ListGroup.Row
+              key={kind}
+              title={`Every Thing has a ${kind}`}
+              leading={<IconTile icon="check" color="accent" size={32} />}
+            />
+          ) : (
+            <ListGroup.LinkRow
+              key={kind}
+              title={`No ${kind}`}
+              subtitle={formatNames(
+                items.map(({ name }) => name),
+                NAMED_THING_COUNT,
+              )}
+              numberOfLines={2}
+              accessibilityLabel={`No ${kind}, ${formatCount(items.length, 'Thing')}`}
+              leading={<IconTile icon={ICONS[kind]} color="yellow" size={32} />}
+              trailing={<Badge label={String(items.length)} tone="warning" />}
+              onPress={() =>
+                navigation.navigate('MissingEvidence', { scope, kind })
+              }
+            />
+          );
+        })}
+      </ListGroup>
+    </FormGroup>
   );
 }
+
+// An Android form's background is the color of a group's surface.
+const styles = StyleSheet.create({ outline: { borderWidth: 1 } });

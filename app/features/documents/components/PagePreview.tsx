@@ -15,19 +15,19 @@ import {
 interface PagePreviewProps {
   document: PrintDocument;
   caption: string;
+  maxWidth: number;
 }
-
-const MAX_WIDTH = 270;
 
 /** A miniature of a document's first page. */
 export function PagePreview({
   document,
   caption,
+  maxWidth,
 }: PagePreviewProps): ReactElement {
   const { HtmlView } = useServices().views;
   const { colors } = useTheme();
   const width = Math.min(
-    MAX_WIDTH,
+    maxWidth,
     useWindowDimensions().width - 2 * SPACING.xxxl,
   );
   const { widthPt, heightPt } = PAPERS[document.paper];

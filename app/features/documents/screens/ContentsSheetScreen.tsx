@@ -45,6 +45,7 @@ export function ContentsSheetScreen({
           />
           <PagePreview
             document={document}
+            maxWidth={366}
             caption={formatCount(document.pages.length, 'page')}
           />
         </>

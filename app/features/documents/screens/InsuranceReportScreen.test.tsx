@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { addAttachments } from '@data/attachments/attachmentRepository';
 import { getThumbnailName } from '@data/records/attachment';
 import { getPageTexts } from '@test/support/documents';
 import { typeText } from '@test/support/editor';
+import { createPhoneWithThing } from '@test/support/phoneWithThing';
 import { pressControl, renderApp } from '@test/support/renderApp';
 import {
   addThing,
@@ -66,4 +67,14 @@ test('an empty inventory has nothing to report', async () => {
   await renderApp({ route: ['InsuranceReport'] });
 
   expect(await screen.findByText('Nothing to report')).toBeOnTheScreen();
+});
+
+test('asks before closing drops the text of the cover', async () => {
+  const { inventory } = await createPhoneWithThing('Drill');
+  await renderApp({ inventory, route: ['InsuranceReport'] });
+  fireEvent.changeText(await screen.findByLabelText('Policyholder'), 'Sam');
+
+  await pressControl('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

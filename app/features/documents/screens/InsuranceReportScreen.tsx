@@ -1,18 +1,19 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { EmptyState } from '@app/components/EmptyState';
 import { ErrorState } from '@app/components/ErrorState';
 import { FormGroup } from '@app/components/form/FormGroup';
 import { SelectField } from '@app/components/form/SelectField';
-import { TextField } from '@app/components/form/TextField';
 import { LoadingState } from '@app/components/LoadingState';
 import { ModalScreen } from '@app/components/screen/ModalScreen';
+import { useDiscardConfirmation } from '@app/hooks/useDiscardConfirmation';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useServices } from '@app/services/useServices';
-import { PAPER_OPTIONS } from '@data/documents/paper';
 import { describeUnavailablePhotos } from '@data/documents/report/describeReport';
 import { useReportForm } from '@data/documents/report/useReportForm';
 
+import { CoverFields } from '../components/CoverFields';
 import { CreatePdfButton } from '../components/CreatePdfButton';
 import { EvidenceGroup } from '../components/EvidenceGroup';
 import { ReportProgress } from '../components/ReportProgress';
@@ -21,6 +22,7 @@ import { useCreatePdf } from '../hooks/useCreatePdf';
 
 export function InsuranceReportScreen({
   route,
+  navigation,
 }: ScreenProps<'InsuranceReport'>): ReactElement {
   const { dialogs } = useServices();
   const {
@@ -32,6 +34,9 @@ export function InsuranceReportScreen({
     buildDocument,
   } = useReportForm(route.params ?? {});
   const hasItems = Boolean(report.data?.items.length);
+  const coverTexts = useWatch({ control, name: ['ownerName', 'reference'] });
+  const [hasBuiltReport, setHasBuiltReport] = useState(false);
+  useDiscardConfirmation(coverTexts.some(Boolean) && !hasBuiltReport);
 
   async function confirmWithoutPhotos(count: number): Promise<boolean> {
     const choice = await dialogs.showAlert({
@@ -45,6 +50,7 @@ export function InsuranceReportScreen({
 
   const createPdf = useCreatePdf(async () => {
     const result = await buildDocument();
+    setHasBuiltReport(result !== null);
     const count = result?.unavailablePhotoCount ?? 0;
     return result && (count === 0 || (await confirmWithoutPhotos(count)))
       ? result.document
@@ -83,36 +89,17 @@ export function InsuranceReportScreen({
           icon="shield-home-outline"
           title="Nothing to report"
           message="Add Things with their photos and values, then make the report."
+          action={{
+            label: 'Add Thing',
+            onPress: () => navigation.navigate('ThingEditor'),
+          }}
         />
       )}
       {report.data && hasItems && (
         <>
           <ReportTotals report={report.data} />
           <EvidenceGroup report={report.data} scope={scope} />
-          <FormGroup header="On the cover">
-            <TextField
-              control={control}
-              name="ownerName"
-              label="Policyholder"
-              placeholder="Optional"
-              autoComplete="name"
-              autoCapitalize="words"
-            />
-            <TextField
-              control={control}
-              name="reference"
-              label="Policy or claim number"
-              placeholder="Optional"
-              autoCapitalize="characters"
-              autoCorrect={false}
-            />
-            <SelectField
-              control={control}
-              name="paper"
-              label="Paper"
-              options={PAPER_OPTIONS}
-            />
-          </FormGroup>
+          <CoverFields control={control} />
         </>
       )}
     </ModalScreen>

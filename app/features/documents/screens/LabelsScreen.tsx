@@ -9,12 +9,16 @@ import type { ScreenProps } from '@app/navigation/routes';
 import { useServices } from '@app/services/useServices';
 import { LABEL_FORMAT_OPTIONS } from '@data/documents/labels/labelFormats';
 import { useLabelForm } from '@data/documents/labels/useLabelForm';
+import { useCatalog } from '@data/hooks/useInventory';
 
 import { CreatePdfButton } from '../components/CreatePdfButton';
 import { PagePreview } from '../components/PagePreview';
 import { useCreatePdf } from '../hooks/useCreatePdf';
 
-export function LabelsScreen({ route }: ScreenProps<'Labels'>): ReactElement {
+export function LabelsScreen({
+  route,
+  navigation,
+}: ScreenProps<'Labels'>): ReactElement {
   const { config } = useServices();
   const {
     form,
@@ -30,6 +34,7 @@ export function LabelsScreen({ route }: ScreenProps<'Labels'>): ReactElement {
     (await form.trigger()) ? buildDocument() : null,
   );
   const hasThings = things.length > 0;
+  const isInventoryEmpty = useCatalog().thingCount === 0;
 
   return (
     <ModalScreen
@@ -38,34 +43,40 @@ export function LabelsScreen({ route }: ScreenProps<'Labels'>): ReactElement {
       cancelLabel="Close"
       footer={hasThings && <CreatePdfButton action={createPdf} />}
     >
-      <FormGroup footer={paperHint}>
-        {scopeOptions.length > 0 && (
+      {!isInventoryEmpty && (
+        <FormGroup footer={paperHint}>
+          {scopeOptions.length > 0 && (
+            <SelectField
+              control={control}
+              name="scope"
+              label="Labels for"
+              options={scopeOptions}
+            />
+          )}
           <SelectField
             control={control}
-            name="scope"
-            label="Labels for"
-            options={scopeOptions}
+            name="formatName"
+            label="Sheet"
+            options={LABEL_FORMAT_OPTIONS}
           />
-        )}
-        <SelectField
-          control={control}
-          name="formatName"
-          label="Sheet"
-          options={LABEL_FORMAT_OPTIONS}
-        />
-        <StepperField
-          control={control}
-          name="startPosition"
-          label="Start at label"
-        />
-      </FormGroup>
+          <StepperField
+            control={control}
+            name="startPosition"
+            label="Start at label"
+          />
+        </FormGroup>
+      )}
       {hasThings ? (
-        <PagePreview document={firstSheet} caption={summary} />
+        <PagePreview document={firstSheet} caption={summary} maxWidth={270} />
       ) : (
         <EmptyState
           icon="qrcode"
           title="Nothing to label"
           message="Add a Thing first. Its label opens it when you scan the code."
+          action={{
+            label: 'Add Thing',
+            onPress: () => navigation.navigate('ThingEditor'),
+          }}
         />
       )}
     </ModalScreen>

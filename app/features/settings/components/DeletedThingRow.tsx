@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@app/components/Button';
 import { IconButton } from '@app/components/IconButton';
@@ -21,6 +21,8 @@ interface DeletedThingRowProps {
 }
 
 const URGENT_DAY_COUNT = 3;
+/** On a narrower screen, buttons beside the name would leave it a few letters. */
+const MIN_INLINE_WIDTH = 360;
 
 export function DeletedThingRow({
   thing,
@@ -29,6 +31,8 @@ export function DeletedThingRow({
   onPurge,
 }: DeletedThingRowProps): ReactElement {
   const { isLargeText } = useTheme();
+  const { width } = useWindowDimensions();
+  const isStacked = isLargeText || width < MIN_INLINE_WIDTH;
   const dayCount = countDaysUntilPurge(thing.deletedAt ?? thing.updatedAt);
   const [cover = null] = selectPhotos(
     photos,
@@ -36,7 +40,7 @@ export function DeletedThingRow({
     thing.coverPhotoId ?? undefined,
   );
   const actions = (
-    <View style={[styles.actions, isLargeText && styles.stackedActions]}>
+    <View style={[styles.actions, isStacked && styles.stackedActions]}>
       <Button
         label="Restore"
         accessibilityLabel={`Restore ${thing.name}`}
@@ -62,9 +66,9 @@ export function DeletedThingRow({
       leading={
         !isLargeText && <ThingPicture thing={{ ...thing, cover }} size={48} />
       }
-      trailing={!isLargeText && actions}
+      trailing={!isStacked && actions}
     >
-      {isLargeText && actions}
+      {isStacked && actions}
     </ListRow>
   );
 }
@@ -76,5 +80,5 @@ const styles = StyleSheet.create({
     marginRight: -SPACING.md,
     paddingVertical: 10,
   },
-  stackedActions: { justifyContent: 'space-between' },
+  stackedActions: { justifyContent: 'space-between', paddingVertical: 0 },
 });

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { Icon } from '@app/components/Icon';
 import { ListGroup } from '@app/components/list/ListGroup';
 import { Screen } from '@app/components/screen/Screen';
-import { useAction } from '@app/hooks/useAction';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useServices } from '@app/services/useServices';
 import { type Credit, MAP_CREDITS } from '@data/map/credits';
 
 import { AppSignature } from '../components/AppSignature';
+import { WebLinkRow } from '../components/WebLinkRow';
 
 const CREDITS: Credit[] = [
   ...MAP_CREDITS,
@@ -29,40 +28,23 @@ const CREDITS: Credit[] = [
 export function AboutScreen({
   navigation,
 }: ScreenProps<'About'>): ReactElement {
-  const { config, links } = useServices();
-  const openUrl = useAction(
-    (url: string) => links.openUrl(url),
-    'Couldn’t open the page',
-  );
-
-  function renderWebRow(
-    title: string,
-    url: string,
-    subtitle?: string,
-  ): ReactElement {
-    return (
-      <ListGroup.Row
-        key={url}
-        role="link"
-        title={title}
-        subtitle={subtitle}
-        trailing={<Icon name="open-in-new" size={18} />}
-        onPress={() => openUrl.runAction(url)}
-      />
-    );
-  }
-
+  const { apiUrl } = useServices().config;
   return (
     <Screen>
       <AppSignature logoSize={80} />
       <ListGroup footer="Without an account, your inventory stays on this device.">
-        {renderWebRow('Privacy policy', `${config.apiUrl}/privacy`)}
-        {renderWebRow('Terms of use', `${config.apiUrl}/terms`)}
+        <WebLinkRow title="Privacy policy" url={`${apiUrl}/privacy`} />
+        <WebLinkRow title="Terms of use" url={`${apiUrl}/terms`} />
       </ListGroup>
       <ListGroup header="Credits">
-        {CREDITS.map(({ name, description, license, url }) =>
-          renderWebRow(name, url, `${description} · ${license}`),
-        )}
+        {CREDITS.map(({ name, description, license, url }) => (
+          <WebLinkRow
+            key={url}
+            title={name}
+            subtitle={`${description} · ${license}`}
+            url={url}
+          />
+        ))}
         <ListGroup.LinkRow
           title="Open-source licenses"
           onPress={() => navigation.navigate('Licenses')}

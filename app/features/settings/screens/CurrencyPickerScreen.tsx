@@ -1,5 +1,8 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { Icon } from '@app/components/Icon';
+import { ListRow } from '@app/components/list/ListRow';
 import { SearchableList } from '@app/components/list/SearchableList';
 import { ModalScreen } from '@app/components/screen/ModalScreen';
 import { useReturnResult } from '@app/navigation/results';
@@ -9,8 +12,7 @@ import { useServices } from '@app/services/useServices';
 import { includesText } from '@data/search/normalizeText';
 import { CURRENCIES, type Currency } from '@data/values/currencies';
 
-import { ChoiceRow } from '../components/ChoiceRow';
-
+const CHECK_SIZE = 24;
 const COMMON_CODES = ['USD', 'EUR', 'GBP'];
 
 /** Returns the currencies that match `query`: those of `leadingCodes` first, then by code. */
@@ -46,10 +48,18 @@ export function CurrencyPickerScreen({
         ])}
         getKey={currency => currency.code}
         renderRow={({ code, name }) => (
-          <ChoiceRow
+          <ListRow
             title={name}
             value={code}
-            isSelected={code === selectedCode}
+            role="radio"
+            aria-checked={code === selectedCode}
+            trailing={
+              <View style={styles.check}>
+                {code === selectedCode && (
+                  <Icon name="check-circle" size={CHECK_SIZE} color="accent" />
+                )}
+              </View>
+            }
             onPress={() => returnResult(code)}
           />
         )}
@@ -57,3 +67,6 @@ export function CurrencyPickerScreen({
     </ModalScreen>
   );
 }
+
+// Every row reserves the width, so that the codes line up.
+const styles = StyleSheet.create({ check: { width: CHECK_SIZE } });

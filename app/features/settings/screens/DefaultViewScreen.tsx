@@ -1,36 +1,44 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { IconTile } from '@app/components/IconTile';
-import { ListGroup } from '@app/components/list/ListGroup';
+import { GroupCaption } from '@app/components/list/GroupCaption';
 import { Screen } from '@app/components/screen/Screen';
 import { usePreferences, useUpdatePreferences } from '@app/redux/hooks';
+import { useTheme } from '@app/theme/useTheme';
+import { SPACING } from '@data/design/tokens';
 
-import { ChoiceRow } from '../components/ChoiceRow';
-import { LIST_VIEWS } from '../listViews';
+import { ListViewOption } from '../components/ListViewOption';
 
 export function DefaultViewScreen(): ReactElement {
+  const { isLargeText } = useTheme();
   const preferences = usePreferences();
   const updatePreferences = useUpdatePreferences();
   return (
     <Screen>
-      <ListGroup footer="You can also switch beside the search field in Things.">
-        {(['cards', 'compact'] as const).map(listView => (
-          <ChoiceRow
-            key={listView}
-            title={LIST_VIEWS[listView].label}
-            subtitle={LIST_VIEWS[listView].description}
-            leading={
-              <IconTile
-                icon={LIST_VIEWS[listView].icon}
-                color="blue"
-                size={40}
-              />
-            }
-            isSelected={listView === preferences.listView}
-            onPress={() => updatePreferences({ listView })}
-          />
-        ))}
-      </ListGroup>
+      <View>
+        <View
+          role="radiogroup"
+          aria-label="Default view"
+          style={[styles.options, !isLargeText && styles.row]}
+        >
+          {(['cards', 'compact'] as const).map(listView => (
+            <ListViewOption
+              key={listView}
+              listView={listView}
+              isSelected={listView === preferences.listView}
+              onSelect={() => updatePreferences({ listView })}
+            />
+          ))}
+        </View>
+        <GroupCaption position="footer">
+          You can also switch beside the search field in Things.
+        </GroupCaption>
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  options: { gap: SPACING.md },
+  row: { flexDirection: 'row' },
+});

@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { ListGroup } from '@app/components/list/ListGroup';
 import { Screen } from '@app/components/screen/Screen';
 import { Text } from '@app/components/Text';
 import type { ScreenProps } from '@app/navigation/routes';
+import { SPACING } from '@data/design/tokens';
 
 import licenses from '../licenses.generated.json';
 
@@ -10,12 +13,13 @@ export function LicenseScreen({ route }: ScreenProps<'License'>): ReactElement {
   const { packageName } = route.params;
   return (
     <Screen>
-      <Text role="heading" variant="section">
-        {packageName}
-      </Text>
-      <Text selectable variant="subtitle">
-        {licenses.find(({ name }) => name === packageName)?.text}
-      </Text>
+      <ListGroup header={packageName}>
+        <Text selectable variant="subtitle" style={styles.text}>
+          {licenses.find(({ name }) => name === packageName)?.text}
+        </Text>
+      </ListGroup>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ text: { padding: SPACING.lg } });

@@ -15,7 +15,8 @@ export function LicensesScreen({
         {licenses.map(({ name, license }) => (
           <ListGroup.LinkRow
             key={name}
-            title={name}
+            // A zero-width space lets a line break after the package's scope.
+            title={name.replace('/', '/\u200b')}
             subtitle={license}
             onPress={() =>
               navigation.navigate('License', { packageName: name })

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { IconTile, type IconTileProps } from '@app/components/IconTile';
 import { ListGroup } from '@app/components/list/ListGroup';
+import { useTheme } from '@app/theme/useTheme';
 
 interface FileCardProps extends Pick<IconTileProps, 'icon' | 'color'> {
   fileName: string;
@@ -15,6 +16,7 @@ export function FileCard({
   icon,
   color,
 }: FileCardProps): ReactElement {
+  const { isLargeText } = useTheme();
   return (
     <ListGroup>
       <ListGroup.Row
@@ -22,7 +24,9 @@ export function FileCard({
         titleWeight="600"
         subtitle={description}
         style={styles.row}
-        leading={<IconTile icon={icon} color={color} size={48} />}
+        leading={
+          !isLargeText && <IconTile icon={icon} color={color} size={48} />
+        }
       />
     </ListGroup>
   );

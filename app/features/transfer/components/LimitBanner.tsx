@@ -8,6 +8,7 @@ export function LimitBanner({ message }: { message: string }): ReactElement {
   return (
     <Banner
       tone="warning"
+      icon="lock-outline"
       title="Not everything fits"
       message={message}
       actions={[

@@ -7,9 +7,9 @@ import { describeTable } from '@data/csv/describeImport';
 import { IMPORT_MESSAGES } from '@data/csv/importMessages';
 import type { CsvImportFlow } from '@data/csv/useCsvImport';
 
-import { ColumnRow } from './ColumnRow';
 import { FileCard } from './FileCard';
 import { FormatQuestionGroup } from './FormatQuestionGroup';
+import { MenuRow } from './MenuRow';
 import { TransferScreen } from './TransferScreen';
 
 interface MappingStepProps {
@@ -68,9 +68,13 @@ export function MappingStep({
         footer={IMPORT_MESSAGES.locations}
       >
         {mapping.choices.map(choice => (
-          <ColumnRow
+          <MenuRow
             key={choice.index}
-            choice={choice}
+            title={choice.header}
+            subtitle={choice.example}
+            options={choice.options}
+            value={choice.field}
+            isMuted={choice.field === 'detail' || choice.field === 'ignore'}
             onChange={field => mapping.setField(choice.index, field)}
           />
         ))}

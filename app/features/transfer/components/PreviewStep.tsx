@@ -45,10 +45,7 @@ export function PreviewStep({ flow, preview }: PreviewStepProps): ReactElement {
         onPress: flow.confirmImport,
         isDisabled: preview.fittingDrafts.length === 0,
       }}
-      secondaryAction={{
-        label: 'Back to the columns',
-        onPress: flow.showMapping,
-      }}
+      onBack={flow.showMapping}
     >
       <ImportCounts preview={preview} />
       {preview.limitMessage && <LimitBanner message={preview.limitMessage} />}

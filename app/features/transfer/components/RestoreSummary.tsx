@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { IconTile } from '@app/components/IconTile';
 import { ListGroup, type ListGroupProps } from '@app/components/list/ListGroup';
 import { Text } from '@app/components/Text';
+import { useTheme } from '@app/theme/useTheme';
 import {
   OUTCOME_APPEARANCES,
   summarizeRestore,
@@ -18,6 +19,7 @@ export function RestoreSummary({
   ListGroupProps,
   'header' | 'footer'
 >): ReactElement {
+  const { isLargeText } = useTheme();
   return (
     <>
       <ListGroup {...groupProps}>
@@ -30,7 +32,9 @@ export function RestoreSummary({
               titleWeight="600"
               subtitle={counts}
               subtitleColor="text"
-              leading={<IconTile icon={icon} color={color} size={40} />}
+              leading={
+                !isLargeText && <IconTile icon={icon} color={color} size={40} />
+              }
             >
               {thingNames ? (
                 <Text variant="caption" color="textSecondary" numberOfLines={3}>

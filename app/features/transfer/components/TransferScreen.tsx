@@ -8,6 +8,7 @@ import { ProgressBar } from '@app/components/ProgressBar';
 import { ModalScreen } from '@app/components/screen/ModalScreen';
 import { Text } from '@app/components/Text';
 import { useAnnouncement } from '@app/hooks/useAnnouncement';
+import { useServices } from '@app/services/useServices';
 import { useTheme } from '@app/theme/useTheme';
 import { SPACING } from '@data/design/tokens';
 import type { Task, TaskProgress } from '@data/hooks/useTask';
@@ -19,6 +20,8 @@ interface TransferScreenProps {
     Partial<Pick<Task, 'cancelTask'>>;
   primaryAction?: ButtonProps;
   secondaryAction?: ButtonProps;
+  /** Returns to the previous step, in place of closing the modal. */
+  onBack?(): void;
   children: ReactNode;
 }
 
@@ -45,12 +48,20 @@ export function TransferScreen({
   task,
   primaryAction,
   secondaryAction,
+  onBack,
   children,
 }: TransferScreenProps): ReactElement {
+  const { dialogs } = useServices();
   const { isLargeText } = useTheme();
   const { progress = null, errorMessage, cancelTask } = task ?? {};
 
-  usePreventRemove(progress !== null && !cancelTask, () => {});
+  usePreventRemove(progress !== null && !cancelTask, () =>
+    dialogs.showAlert({
+      title: `${progress?.label}…`,
+      message: 'You can close this as soon as it finishes.',
+    }),
+  );
+  const goBack = progress ? undefined : onBack;
 
   const actions = progress ? (
     cancelTask && <Button label="Stop" variant="tonal" onPress={cancelTask} />
@@ -69,7 +80,9 @@ export function TransferScreen({
     <ModalScreen
       key={progress ? 'progress' : 'content'}
       title={title}
-      cancelLabel="Close"
+      cancelLabel={goBack ? 'Back' : 'Close'}
+      isLaterStep={goBack !== undefined}
+      onCancel={goBack}
       footer={isPinned && actions}
     >
       {errorMessage && !progress ? (

@@ -1,15 +1,22 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
+import { Hero } from '@app/components/Hero';
 import { IconTile } from '@app/components/IconTile';
 import { ListGroup } from '@app/components/list/ListGroup';
 import { useAction } from '@app/hooks/useAction';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useServices } from '@app/services/useServices';
 import { exportCsv } from '@data/csv/exportCsv';
+import {
+  EVERYTHING,
+  listScopeOptions,
+  listScopeThings,
+  toScope,
+} from '@data/documents/scope';
 import { useCatalog, useInventory } from '@data/hooks/useInventory';
 import { formatCount } from '@data/values/formatCount';
 
-import { Hero } from '../components/Hero';
+import { MenuRow } from '../components/MenuRow';
 import { TransferScreen } from '../components/TransferScreen';
 
 export function ExportCsvScreen({
@@ -19,9 +26,15 @@ export function ExportCsvScreen({
   const { sharing } = useServices();
   const inventory = useInventory();
   const catalog = useCatalog();
-  const thingIds = route.params?.thingIds.filter(id => catalog.getThing(id));
+  const [scope, setScope] = useState(EVERYTHING);
+  const selectedIds = route.params?.thingIds.filter(id => catalog.getThing(id));
+  const scopeOptions = selectedIds ? [] : listScopeOptions(catalog);
+  const thingIds =
+    scope === EVERYTHING
+      ? selectedIds
+      : listScopeThings(catalog, toScope(scope)).map(thing => thing.id);
   const thingCount = thingIds?.length ?? catalog.thingCount;
-  const share = useAction(async () => {
+  const shareCsv = useAction(async () => {
     const isShared = await sharing.shareFile(
       await exportCsv(inventory, thingIds),
     );
@@ -35,8 +48,8 @@ export function ExportCsvScreen({
       title="Export"
       primaryAction={{
         label: 'Export CSV',
-        onPress: share.runAction,
-        isLoading: share.isRunning,
+        onPress: shareCsv.runAction,
+        isLoading: shareCsv.isRunning,
         isDisabled: thingCount === 0,
       }}
     >
@@ -46,7 +59,7 @@ export function ExportCsvScreen({
         title={
           thingCount === 0
             ? 'No Things yet'
-            : formatCount(thingCount, thingIds ? 'selected Thing' : 'Thing')
+            : formatCount(thingCount, selectedIds ? 'selected Thing' : 'Thing')
         }
         message={
           thingCount === 0
@@ -54,6 +67,16 @@ export function ExportCsvScreen({
             : 'A CSV file that opens in Excel, Numbers and Google Sheets.'
         }
       />
+      {scopeOptions.length > 1 && (
+        <ListGroup>
+          <MenuRow
+            title="Include"
+            options={scopeOptions}
+            value={scope}
+            onChange={setScope}
+          />
+        </ListGroup>
+      )}
       <ListGroup footer="Photos, files and maintenance are only in the ZIP export.">
         <ListGroup.Row
           title="One row for each Thing"

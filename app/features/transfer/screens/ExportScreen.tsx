@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from '@app/components/Banner';
+import { Hero } from '@app/components/Hero';
 import { ListGroup } from '@app/components/list/ListGroup';
 import { useAction } from '@app/hooks/useAction';
 import { useUpdatePreferences } from '@app/redux/hooks';
@@ -17,7 +18,6 @@ import { useIsFirstSyncRunning, useSyncState } from '@data/sync/useSync';
 import { formatBytes } from '@data/values/formatCount';
 
 import { FileCard } from '../components/FileCard';
-import { Hero } from '../components/Hero';
 import { MissingFilesGroup } from '../components/MissingFilesGroup';
 import { TransferScreen } from '../components/TransferScreen';
 import { useLastExportLabel } from '../hooks/useLastExportLabel';
@@ -71,6 +71,7 @@ function ExportResult({ file, missingFiles }: BackupExport): ReactElement {
     <>
       {missingFiles.length === 0 ? (
         <Hero
+          isAlert
           icon="check"
           color="accent"
           title="Your backup is ready"
@@ -78,6 +79,7 @@ function ExportResult({ file, missingFiles }: BackupExport): ReactElement {
         />
       ) : (
         <Hero
+          isAlert
           icon="cloud-alert-outline"
           color="yellow"
           title="Some files are missing"
@@ -99,14 +101,15 @@ export function ExportScreen(): ReactElement {
   const { archiver, sharing } = useServices();
   const updatePreferences = useUpdatePreferences();
   const flow = useBackupExport(archiver);
-  const share = useAction(async ({ file }: BackupExport) => {
+  const shareBackup = useAction(async ({ file }: BackupExport) => {
     if (await sharing.shareFile({ ...file, mime: 'application/zip' })) {
       updatePreferences({ lastExportAt: new Date().toISOString() });
     }
   }, 'Couldn’t share the backup');
   const isReceiving = useIsFirstSyncRunning();
   const { result } = flow;
-  const exportAndShare = (): Promise<void> => flow.startExport(share.runAction);
+  const exportAndShare = (): Promise<void> =>
+    flow.startExport(shareBackup.runAction);
 
   return (
     <TransferScreen
@@ -114,7 +117,10 @@ export function ExportScreen(): ReactElement {
       task={flow}
       primaryAction={
         result
-          ? { label: 'Save or share', onPress: () => share.runAction(result) }
+          ? {
+              label: 'Save or share',
+              onPress: () => shareBackup.runAction(result),
+            }
           : {
               label: 'Export backup',
               onPress: exportAndShare,

@@ -97,3 +97,22 @@ test('refuses a file that is not UTF-8', async () => {
     await screen.findByText(/“things.csv” isn’t UTF-8 text/),
   ).toBeOnTheScreen();
 });
+
+test('returns from the preview to the columns', async () => {
+  await chooseFile('Name\nDrill');
+  await pressControl('Preview');
+
+  await pressControl('Back');
+
+  expect(await screen.findByText('Import each column as')).toBeOnTheScreen();
+});
+
+test('asks before closing drops a changed column', async () => {
+  await chooseFile('Name,Room\nDrill,Garage');
+  await pressControl('Room, Location');
+  await pressControl('Notes', 'menuitem');
+
+  await pressControl('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});

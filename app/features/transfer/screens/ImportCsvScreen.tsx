@@ -1,14 +1,16 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import isEqual from 'lodash/isEqual';
 
+import { Hero } from '@app/components/Hero';
 import { IconTile } from '@app/components/IconTile';
 import { ListGroup } from '@app/components/list/ListGroup';
+import { useDiscardConfirmation } from '@app/hooks/useDiscardConfirmation';
 import { usePreferences } from '@app/redux/hooks';
 import { IMPORT_MESSAGES } from '@data/csv/importMessages';
 import { IMPORT_SOURCES } from '@data/csv/importSources';
 import type { CsvTable } from '@data/csv/parseTable';
 import { useCsvFile, useCsvImport } from '@data/csv/useCsvImport';
 
-import { Hero } from '../components/Hero';
 import { ImportResultStep } from '../components/ImportResultStep';
 import { MappingStep } from '../components/MappingStep';
 import { PreviewStep } from '../components/PreviewStep';
@@ -23,6 +25,12 @@ function ImportSteps({
   onChangeFile(): void;
 }): ReactElement {
   const flow = useCsvImport(table, usePreferences().currency);
+  const fields = flow.mapping.choices.map(choice => choice.field);
+  const [suggestedFields] = useState(fields);
+  useDiscardConfirmation(
+    !flow.result && !flow.progress && !isEqual(fields, suggestedFields),
+  );
+
   if (flow.result) {
     return <ImportResultStep flow={flow} result={flow.result} />;
   }
@@ -35,7 +43,7 @@ function ImportSteps({
 
 export function ImportCsvScreen(): ReactElement {
   const file = useCsvFile();
-  const pick = usePickDocument('csv', file.openFile);
+  const pickFile = usePickDocument('csv', file.openFile);
 
   if (file.table) {
     return <ImportSteps table={file.table} onChangeFile={file.closeFile} />;
@@ -46,8 +54,8 @@ export function ImportCsvScreen(): ReactElement {
       task={file}
       primaryAction={{
         label: 'Choose a CSV file',
-        onPress: pick.runAction,
-        isLoading: pick.isRunning,
+        onPress: pickFile.runAction,
+        isLoading: pickFile.isRunning,
       }}
     >
       <Hero

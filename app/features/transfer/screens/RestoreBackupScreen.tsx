@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from '@app/components/Banner';
+import { Hero } from '@app/components/Hero';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useServices } from '@app/services/useServices';
 import { BACKUP_MESSAGES } from '@data/backup/backupMessages';
@@ -9,7 +10,6 @@ import { hasChanges } from '@data/backup/planRestore';
 import { useRestore } from '@data/backup/useRestore';
 
 import { FileCard } from '../components/FileCard';
-import { Hero } from '../components/Hero';
 import { LimitBanner } from '../components/LimitBanner';
 import { RestoreSummary } from '../components/RestoreSummary';
 import { TransferScreen } from '../components/TransferScreen';
@@ -22,7 +22,7 @@ export function RestoreBackupScreen({
 }: ScreenProps<'RestoreBackup'>): ReactElement {
   const { archiver, locale } = useServices();
   const flow = useRestore(archiver);
-  const pick = usePickDocument('zip', flow.openFile);
+  const pickBackup = usePickDocument('zip', flow.openFile);
   const { preview, limitMessage } = flow;
   const doneAction = { label: 'Done', onPress: navigation.goBack };
 
@@ -33,8 +33,8 @@ export function RestoreBackupScreen({
         task={flow}
         primaryAction={{
           label: 'Choose a backup',
-          onPress: pick.runAction,
-          isLoading: pick.isRunning,
+          onPress: pickBackup.runAction,
+          isLoading: pickBackup.isRunning,
         }}
       >
         <Hero
@@ -56,6 +56,7 @@ export function RestoreBackupScreen({
     return (
       <TransferScreen title={TITLE} task={flow} primaryAction={doneAction}>
         <Hero
+          isAlert
           icon="check"
           color="accent"
           title="Backup restored"
@@ -82,8 +83,8 @@ export function RestoreBackupScreen({
       }
       secondaryAction={{
         label: 'Choose another file',
-        onPress: pick.runAction,
-        isLoading: pick.isRunning,
+        onPress: pickBackup.runAction,
+        isLoading: pickBackup.isRunning,
       }}
     >
       <FileCard

@@ -25,14 +25,14 @@ export function ConflictNotice({
   const { locale } = useServices();
   const editedAt = describeInstant(conflict.editedAt, useToday(), locale);
   const [skippedLabels, setSkippedLabels] = useState<string[]>([]);
-  const chosen = conflict.differences.filter(
+  const chosenDifferences = conflict.differences.filter(
     ({ label }) => !skippedLabels.includes(label),
   );
-  const restore = useAction(
-    () => restoreConflict(inventory, conflict, chosen),
+  const restoreEdit = useAction(
+    () => restoreConflict(inventory, conflict, chosenDifferences),
     'Couldn’t restore',
   );
-  const dismiss = useAction(() => dismissConflict(inventory, conflict.id));
+  const dismissEdit = useAction(() => dismissConflict(inventory, conflict.id));
   const subject =
     conflict.collection === 'things'
       ? 'Edited'
@@ -47,10 +47,10 @@ export function ConflictNotice({
       actions={[
         {
           label: 'Restore',
-          onPress: restore.runAction,
-          isDisabled: chosen.length === 0,
+          onPress: restoreEdit.runAction,
+          isDisabled: chosenDifferences.length === 0,
         },
-        { label: 'Dismiss', onPress: dismiss.runAction },
+        { label: 'Dismiss', onPress: dismissEdit.runAction },
       ]}
     >
       <ListGroup header={editedAt}>

@@ -14,11 +14,11 @@ export function DeletionOfferBanner({ thing }: { thing: Thing }): ReactElement {
   const inventory = useInventory();
   const { dialogs } = useServices();
   const { writeWithinLimit } = useThingLimitGuard();
-  const restore = useAction(
+  const keepChanges = useAction(
     () => writeWithinLimit(() => restoreThing(inventory, thing.id)),
     'Couldn’t restore',
   );
-  const discard = useAction(async () => {
+  const discardChanges = useAction(async () => {
     const choice = await dialogs.showAlert({
       title: `Discard your changes to “${thing.name}”?`,
       actions: [{ id: 'discard', label: 'Discard', isDestructive: true }],
@@ -33,8 +33,8 @@ export function DeletionOfferBanner({ thing }: { thing: Thing }): ReactElement {
       icon="delete-restore"
       {...describeDeletionOffer(thing.name)}
       actions={[
-        { label: 'Restore', onPress: restore.runAction },
-        { label: 'Discard', onPress: discard.runAction },
+        { label: 'Restore', onPress: keepChanges.runAction },
+        { label: 'Discard', onPress: discardChanges.runAction },
       ]}
     />
   );

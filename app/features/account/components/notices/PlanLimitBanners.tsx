@@ -22,11 +22,11 @@ export function PlanLimitBanners(): ReactElement | null {
   }
 
   const [firstFile] = blockedFiles;
-  const upgrade = {
+  const upgradeAction = {
     label: 'Upgrade',
     onPress: () => navigation.navigate('Plans'),
   };
-  const freeUpSpace = {
+  const freeUpSpaceAction = {
     label: 'Free up space',
     onPress: () => navigation.navigate('FreeUpSpace'),
   };
@@ -38,7 +38,9 @@ export function PlanLimitBanners(): ReactElement | null {
           {...describeBlockedFiles(blockedFiles)}
           leading={<BlockedThumbnail attachment={firstFile} />}
           actions={
-            account.plan === 'free' ? [upgrade, freeUpSpace] : [freeUpSpace]
+            account.plan === 'free'
+              ? [upgradeAction, freeUpSpaceAction]
+              : [freeUpSpaceAction]
           }
         />
       )}
@@ -47,7 +49,7 @@ export function PlanLimitBanners(): ReactElement | null {
           tone="warning"
           icon="cloud-off-outline"
           {...describeBlockedThings(blockedThingCount)}
-          actions={[upgrade]}
+          actions={[upgradeAction]}
         />
       )}
     </>

@@ -39,32 +39,32 @@ export function EmailStep({
       setError('email', { message: getErrorMessage(error) });
     }
   }
-  const submit = useAction(() => handleSubmit(requestCode)());
+  const submitEmail = useAction(() => handleSubmit(requestCode)());
 
   return (
     <>
       <SignInHeading title="Back up and sync">
-        We’ll email you a code to sign in or create your account. No password
-        needed.
+        We’ll email you a code to sign in or create your account.
       </SignInHeading>
       <FormGroup>
         <TextField
           control={control}
           name="email"
           label="Email"
+          placeholder="you@example.com"
           autoFocus
           inputMode="email"
           autoComplete="email"
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="send"
-          onSubmitEditing={() => submit.runAction()}
+          onSubmitEditing={() => submitEmail.runAction()}
         />
       </FormGroup>
       <Button
         label="Send code"
-        isLoading={submit.isRunning}
-        onPress={submit.runAction}
+        isLoading={submitEmail.isRunning}
+        onPress={submitEmail.runAction}
       />
       <LegalLinks />
     </>

@@ -31,6 +31,7 @@ const styles = StyleSheet.create({
   heading: {
     alignItems: 'center',
     gap: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.md,
   },
   message: { alignSelf: 'stretch' },
