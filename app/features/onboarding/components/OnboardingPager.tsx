@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Text } from '@app/components/Text';
 import { useReduceMotion } from '@app/hooks/useReduceMotion';
+import { useTheme } from '@app/theme/useTheme';
 import { SPACING } from '@data/design/tokens';
 
 import { Illustration } from './Illustration';
@@ -44,6 +45,7 @@ export function OnboardingPager({
 }: OnboardingPagerProps): ReactElement {
   const pager = useRef<ScrollView>(null);
   const [pageIndex, setPageIndex] = useState(0);
+  const { isLargeText } = useTheme();
   const isMotionReduced = useReduceMotion();
 
   return (
@@ -70,7 +72,7 @@ export function OnboardingPager({
                 align="center"
                 maxFontSizeMultiplier={1.1}
               >
-                {title}
+                {isLargeText ? title.replace('\n', ' ') : title}
               </Text>
               <Text color="textSecondary" align="center">
                 {message}

@@ -18,22 +18,46 @@ import { BRAND_COLORS, SPACING } from '@data/design/tokens';
 import { OnboardingPager } from '../components/OnboardingPager';
 
 const WORDMARK_HEIGHT = 56;
-/** The height of a panel's text, the dots and the buttons at the default text size. */
-const LOWER_CONTENT_HEIGHT = 322;
+/** Below the illustration: the height that stays, and the height that scales with text. */
+const LOWER_FIXED_HEIGHT = 132;
+const LOWER_TEXT_HEIGHT = 190;
 const MIN_ILLUSTRATION_HEIGHT = 160;
 
 export function OnboardingScreen(): ReactElement {
-  const { colors, fontScale } = useTheme();
+  const { colors, fontScale, isLargeText } = useTheme();
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const finishOnboarding = useFinishOnboarding();
-  const illustrationHeight = Math.max(
-    MIN_ILLUSTRATION_HEIGHT,
+  const freeHeight =
     height -
-      insets.top -
-      insets.bottom -
-      WORDMARK_HEIGHT -
-      LOWER_CONTENT_HEIGHT * Math.max(fontScale, 1),
+    insets.top -
+    insets.bottom -
+    WORDMARK_HEIGHT -
+    LOWER_FIXED_HEIGHT -
+    LOWER_TEXT_HEIGHT * Math.max(fontScale, 1);
+  const illustrationHeight = Math.max(MIN_ILLUSTRATION_HEIGHT, freeHeight);
+  // Pinned buttons would leave no room for large text, so they scroll with it.
+  const isOverflowing = isLargeText && freeHeight < MIN_ILLUSTRATION_HEIGHT;
+  const buttons = (
+    <View
+      style={[
+        styles.buttons,
+        {
+          backgroundColor: colors.background,
+          paddingBottom: insets.bottom + SPACING.sm,
+        },
+      ]}
+    >
+      <Button
+        label="Start without account"
+        onPress={() => finishOnboarding({ opensSignIn: false })}
+      />
+      <Button
+        label="Sign in"
+        variant="text"
+        onPress={() => finishOnboarding({ opensSignIn: true })}
+      />
+    </View>
   );
 
   return (
@@ -59,26 +83,9 @@ export function OnboardingScreen(): ReactElement {
           width={width}
           illustrationHeight={illustrationHeight}
         />
+        {isOverflowing && buttons}
       </ScrollView>
-      <View
-        style={[
-          styles.buttons,
-          {
-            backgroundColor: colors.background,
-            paddingBottom: insets.bottom + SPACING.sm,
-          },
-        ]}
-      >
-        <Button
-          label="Start without account"
-          onPress={() => finishOnboarding({ opensSignIn: false })}
-        />
-        <Button
-          label="Sign in"
-          variant="text"
-          onPress={() => finishOnboarding({ opensSignIn: true })}
-        />
-      </View>
+      {!isOverflowing && buttons}
     </View>
   );
 }

@@ -37,10 +37,10 @@ function Cell({
   );
 }
 
-function describeAllowance({ free, plus }: Feature): string {
+function describeAllowance({ free, plus }: Feature, separator = ', '): string {
   return free === true
     ? 'Included in both plans'
-    : `${free} on Free, ${plus} on Plus`;
+    : `${free} on Free${separator}${plus} on Plus`;
 }
 
 export function PlanComparison(): ReactElement {
@@ -53,7 +53,7 @@ export function PlanComparison(): ReactElement {
             key={feature.label}
             title={feature.label}
             titleWeight="600"
-            subtitle={describeAllowance(feature)}
+            subtitle={describeAllowance(feature, '\n')}
           />
         ))}
       </ListGroup>

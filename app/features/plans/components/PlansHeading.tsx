@@ -7,12 +7,16 @@ import mantelClock from '@app/assets/pictures/mantel-clock.jpg';
 import violin from '@app/assets/pictures/violin.jpg';
 import { Logomark } from '@app/components/Logomark';
 import { Text } from '@app/components/Text';
+import { useTheme } from '@app/theme/useTheme';
 import { SPACING } from '@data/design/tokens';
 
 const LOGO_SIZE = 82;
 
 /** The width that the pictures need, with the screen's gutters. */
 const FULL_WIDTH = 360;
+/** On a shorter screen, the pictures would push the buy button out of view. */
+const MIN_WINDOW_HEIGHT = 700;
+
 const PICTURES = [
   { source: violin, size: 60, x: -126, y: 10, rotate: '-10deg' },
   { source: mantelClock, size: 60, x: 126, y: 10, rotate: '10deg' },
@@ -27,28 +31,32 @@ export function PlansHeading({
   title: string;
   message: string;
 }): ReactElement {
-  const scale = Math.min(1, useWindowDimensions().width / FULL_WIDTH);
+  const { width, height } = useWindowDimensions();
+  const hasPictures = !useTheme().isLargeText && height >= MIN_WINDOW_HEIGHT;
+  const scale = Math.min(1, width / FULL_WIDTH);
   return (
     <View style={styles.heading}>
-      <View aria-hidden style={[styles.pictures, { transform: [{ scale }] }]}>
-        {PICTURES.map(({ source, size, x, y, rotate }) => (
-          <Image
-            key={x}
-            source={source}
-            style={[
-              styles.picture,
-              {
-                width: size,
-                height: size,
-                transform: [{ translateX: x }, { translateY: y }, { rotate }],
-              },
-            ]}
-          />
-        ))}
-        <View>
-          <Logomark size={LOGO_SIZE} />
+      {hasPictures && (
+        <View aria-hidden style={[styles.pictures, { transform: [{ scale }] }]}>
+          {PICTURES.map(({ source, size, x, y, rotate }) => (
+            <Image
+              key={x}
+              source={source}
+              style={[
+                styles.picture,
+                {
+                  width: size,
+                  height: size,
+                  transform: [{ translateX: x }, { translateY: y }, { rotate }],
+                },
+              ]}
+            />
+          ))}
+          <View>
+            <Logomark size={LOGO_SIZE} />
+          </View>
         </View>
-      </View>
+      )}
       <Text role="heading" variant="title" align="center">
         {title}
       </Text>

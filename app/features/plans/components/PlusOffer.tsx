@@ -30,10 +30,11 @@ export function PlusOffer(): ReactElement {
   });
 
   const packages = sortBy(data, 'period');
-  const selected = packages.find(item => item.period === period) ?? packages[0];
-  if (!selected) {
+  const selectedPackage =
+    packages.find(item => item.period === period) ?? packages[0];
+  if (!selectedPackage) {
     return isFetching ? (
-      <LoadingState />
+      <LoadingState message="Getting prices…" />
     ) : (
       <Banner
         isAlert
@@ -47,7 +48,7 @@ export function PlusOffer(): ReactElement {
   }
 
   const signIn = (): Promise<unknown> => openForResult('SignIn', undefined);
-  const price = `${selected.displayPrice} a ${PERIOD_LABELS[selected.period].unit}`;
+  const price = `${selectedPackage.displayPrice} a ${PERIOD_LABELS[selectedPackage.period].unit}`;
   return (
     <>
       <View
@@ -62,7 +63,7 @@ export function PlusOffer(): ReactElement {
             savingPercent={
               item.period === 'annual' ? getSavingPercent(packages) : 0
             }
-            isSelected={item === selected}
+            isSelected={item === selectedPackage}
             onSelect={() => setPeriod(item.period)}
           />
         ))}
@@ -75,7 +76,7 @@ export function PlusOffer(): ReactElement {
           isDisabled={restorePurchase.isRunning}
           onPress={() =>
             account
-              ? buyPackage.runAction(selected.id, account.userId)
+              ? buyPackage.runAction(selectedPackage.id, account.userId)
               : signIn()
           }
         />

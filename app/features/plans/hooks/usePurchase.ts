@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import type { IconName } from '@app/components/Icon';
 import type { Tone } from '@app/components/tones';
 import { type Action, useAction } from '@app/hooks/useAction';
 import type { Entitlement } from '@app/services/Billing';
@@ -10,30 +11,35 @@ import { useSyncClient } from '@data/sync/useSync';
 
 interface PurchaseNotice {
   tone: Tone;
+  icon: IconName;
   title: string;
   message: string;
 }
 
 const NOTICES = {
   pending: {
+    icon: 'clock-outline',
     tone: 'warning',
     title: 'Your purchase is waiting for approval',
     message: 'Plus starts as soon as the store confirms it.',
   },
   creditedLater: {
+    icon: 'cloud-sync-outline',
     tone: 'warning',
     title: 'Your purchase went through',
     message: 'We couldn’t confirm it yet. Plus starts as soon as we can.',
   },
   storeFailed: {
+    icon: 'alert-circle-outline',
     tone: 'danger',
     title: 'The store couldn’t complete that',
     message: 'Your plan hasn’t changed. Please try again.',
   },
   nothingToRestore: {
+    icon: 'information-outline',
     tone: 'neutral',
     title: 'No subscription to restore',
-    message: 'This store account has no active Holdall Plus subscription.',
+    message: 'Check that this phone uses the store account that bought Plus.',
   },
 } satisfies Record<string, PurchaseNotice>;
 
@@ -47,6 +53,7 @@ function describeCreditFailure(error: unknown): PurchaseNotice {
   return isTransient
     ? NOTICES.creditedLater
     : {
+        icon: 'alert-circle-outline',
         tone: 'danger',
         title: 'Your plan hasn’t changed',
         message: getErrorMessage(error),

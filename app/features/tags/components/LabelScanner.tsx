@@ -58,12 +58,17 @@ export function LabelScanner({
   }
   if (access === 'unavailable' || hasFailed) {
     return (
-      <TagNotice
-        icon="camera-off-outline"
-        color="gray"
-        title="The camera isn’t available"
-        advice="Search for the name on the label instead."
-      />
+      <>
+        <TagNotice
+          icon="camera-off-outline"
+          color="gray"
+          title="The camera isn’t available"
+          advice="Search for the name on the label instead."
+        />
+        {hasFailed && (
+          <Button label="Try again" onPress={() => setHasFailed(false)} />
+        )}
+      </>
     );
   }
   return (
@@ -100,5 +105,7 @@ const styles = StyleSheet.create({
     borderWidth: 3,
     borderRadius: 20,
     borderColor: MEDIA_COLORS.foreground,
+    // Dims the picture outside the target.
+    boxShadow: '0 0 0 400px rgba(0, 0, 0, 0.35)',
   },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconTile, type IconTileProps } from '@app/components/IconTile';
 import { Text } from '@app/components/Text';
 import { useAnnouncement } from '@app/hooks/useAnnouncement';
+import { useTheme } from '@app/theme/useTheme';
 import { SPACING } from '@data/design/tokens';
 
 interface TagNoticeProps extends Pick<IconTileProps, 'icon' | 'color'> {
@@ -20,16 +21,19 @@ export function TagNotice({
   title,
   advice,
 }: TagNoticeProps): ReactElement {
+  const { isLargeText } = useTheme();
   useAnnouncement(`${title}. ${advice}`);
   return (
     <View role="alert" style={styles.notice}>
-      <IconTile
-        icon={icon}
-        color={color}
-        size={TILE_SIZE}
-        glyphSize={36}
-        style={styles.tile}
-      />
+      {!isLargeText && (
+        <IconTile
+          icon={icon}
+          color={color}
+          size={TILE_SIZE}
+          glyphSize={36}
+          style={styles.tile}
+        />
+      )}
       <Text weight="600" align="center">
         {title}
       </Text>

@@ -26,7 +26,7 @@ export function TagSection({
   const { dialogs, locale } = useServices();
   const { data: link, isPending } = useTagLink(thing.id);
 
-  const unlink = useAction(async () => {
+  const confirmUnlink = useAction(async () => {
     const choice = await dialogs.showActionSheet({
       title: 'Unlink this tag?',
       message: `Scan will no longer find “${thing.name}” by it. You can link the tag to any Thing again.`,
@@ -35,7 +35,7 @@ export function TagSection({
     if (choice === 'unlink') {
       await unlinkTag(inventory, thing.id);
     }
-  }, 'Couldn’t unlink the tag');
+  }, 'Couldn’t confirmUnlink the tag');
 
   return (
     <>
@@ -45,7 +45,7 @@ export function TagSection({
           <Touchable
             feedback="highlight"
             aria-label="Tag linked · Unlink"
-            onPress={() => unlink.runAction()}
+            onPress={() => confirmUnlink.runAction()}
             style={styles.row}
           >
             <IconTile icon="tag-outline" color="accent" size={32} />

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { useAnnouncement } from '@app/hooks/useAnnouncement';
 import { useLatestCallback } from '@app/hooks/useLatestCallback';
 import type { NfcTag } from '@app/services/Nfc';
 import { useServices } from '@app/services/useServices';
@@ -30,7 +31,7 @@ export interface TagSession {
 export function useTagSession<Result>(
   options: TagSessionOptions<Result>,
 ): TagSession {
-  const { nfc } = useServices();
+  const { nfc, platform } = useServices();
   const { prompt } = options;
   const handleTag = useLatestCallback(options.handleTag);
   const onResult = useLatestCallback(options.onResult);
@@ -39,6 +40,10 @@ export function useTagSession<Result>(
     'waiting',
   );
   const problem = typeof state === 'string' ? null : state;
+  // On iOS, the screen reader reads the prompt from the system sheet.
+  useAnnouncement(
+    platform === 'android' && state === 'waiting' ? prompt : null,
+  );
 
   const restartSession = useCallback(() => {
     setState('waiting');

@@ -11,6 +11,7 @@ export function InvalidLinkScreen({
     <Screen>
       <EmptyState
         icon="link-variant-off"
+        iconColor="gray"
         title="This link doesn’t work"
         message="It doesn’t point to a Thing. If it came from a tag or a label, link the tag again or print a new label."
         action={{ label: 'Go back', onPress: () => navigation.goBack() }}

@@ -1,33 +1,27 @@
 import { act, screen } from '@testing-library/react-native';
 
-import type { Inventory } from '@data/inventory/Inventory';
 import {
-  createTestServices,
-  type TestServices,
-} from '@test/support/createTestServices';
+  createPhoneWithThing,
+  type PhoneWithThing,
+} from '@test/support/phoneWithThing';
 import { pressControl, renderApp } from '@test/support/renderApp';
 import {
   createBlankTag,
   createLinkedTag,
   presentTag,
 } from '@test/support/tags';
-import { addThing, createTestInventory } from '@test/support/testInventory';
+import { addThing } from '@test/support/testInventory';
 
-let inventory: Inventory;
-let services: TestServices;
-let thingId: string;
+let phone: PhoneWithThing;
 
 beforeEach(async () => {
-  inventory = await createTestInventory();
-  services = createTestServices(inventory);
-  thingId = (await addThing(inventory, 'Saw')).id;
+  phone = await createPhoneWithThing('Saw');
 });
 
 function openDetail() {
   return renderApp({
-    inventory,
-    services,
-    route: ['ThingDetail', { thingId }],
+    ...phone,
+    route: ['ThingDetail', { thingId: phone.thingId }],
   });
 }
 
@@ -40,12 +34,12 @@ test('writes the link to a blank tag and shows it on Detail', async () => {
   const tag = createBlankTag();
   await openLinkSheet();
 
-  await presentTag(services, tag);
+  await presentTag(phone.services, tag);
 
   expect(
     await screen.findByRole('button', { name: 'Tag linked · Unlink' }),
   ).toBeOnTheScreen();
-  expect(tag.uris).toEqual([`holdall://thing/${thingId}`]);
+  expect(tag.uris).toEqual([`holdall://thing/${phone.thingId}`]);
 });
 
 test.each([
@@ -57,10 +51,10 @@ test.each([
   async (writeError, message) => {
     await openLinkSheet();
 
-    await presentTag(services, { ...createBlankTag(), writeError });
+    await presentTag(phone.services, { ...createBlankTag(), writeError });
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
-    expect(inventory.catalog.getThing(thingId)?.hasTag).toBe(false);
+    expect(phone.inventory.catalog.getThing(phone.thingId)?.hasTag).toBe(false);
   },
 );
 
@@ -68,7 +62,7 @@ test.each([
   ['unavailable', 'NFC not available on this device'],
   ['disabled', 'NFC is switched off'],
 ] as const)('explains that NFC is %s', async (availability, message) => {
-  services.nfc.availability = availability;
+  phone.services.nfc.availability = availability;
 
   await openLinkSheet();
 
@@ -77,11 +71,11 @@ test.each([
 
 test('waits again after the system sheet was cancelled', async () => {
   await openLinkSheet();
-  await act(() => services.nfc.cancelSession());
+  await act(() => phone.services.nfc.cancelSession());
 
   await pressControl('Try again');
 
-  expect(services.nfc.isWaiting).toBe(true);
+  expect(phone.services.nfc.isWaiting).toBe(true);
 });
 
 test('ends the session when the sheet closes', async () => {
@@ -89,15 +83,15 @@ test('ends the session when the sheet closes', async () => {
 
   await pressControl('Cancel');
 
-  expect(services.nfc.isWaiting).toBe(false);
+  expect(phone.services.nfc.isWaiting).toBe(false);
 });
 
 test('asks before it overwrites the tag of another Thing', async () => {
-  const drill = await addThing(inventory, 'Drill');
-  const tag = await createLinkedTag(inventory, drill.id);
+  const drill = await addThing(phone.inventory, 'Drill');
+  const tag = await createLinkedTag(phone.inventory, drill.id);
   await openLinkSheet();
 
-  await presentTag(services, tag);
+  await presentTag(phone.services, tag);
 
   expect(
     await screen.findByText("Tag already linked to 'Drill' — relink?"),
@@ -107,32 +101,32 @@ test('asks before it overwrites the tag of another Thing', async () => {
 
 test('relinks the tag after confirmation', async () => {
   const tag = await createLinkedTag(
-    inventory,
-    (await addThing(inventory, 'Drill')).id,
+    phone.inventory,
+    (await addThing(phone.inventory, 'Drill')).id,
   );
   await openLinkSheet();
-  await presentTag(services, tag);
+  await presentTag(phone.services, tag);
 
   await pressControl('Relink');
-  await presentTag(services, tag);
+  await presentTag(phone.services, tag);
 
   expect(await screen.findByText('Tag linked to “Saw”')).toBeOnTheScreen();
 });
 
 test('asks again when a third Thing’s tag follows the confirmation', async () => {
   const drillTag = await createLinkedTag(
-    inventory,
-    (await addThing(inventory, 'Drill')).id,
+    phone.inventory,
+    (await addThing(phone.inventory, 'Drill')).id,
   );
   const tentTag = await createLinkedTag(
-    inventory,
-    (await addThing(inventory, 'Tent')).id,
+    phone.inventory,
+    (await addThing(phone.inventory, 'Tent')).id,
   );
   await openLinkSheet();
-  await presentTag(services, drillTag);
+  await presentTag(phone.services, drillTag);
 
   await pressControl('Relink');
-  await presentTag(services, tentTag);
+  await presentTag(phone.services, tentTag);
 
   expect(
     await screen.findByText("Tag already linked to 'Tent' — relink?"),
@@ -140,7 +134,7 @@ test('asks again when a third Thing’s tag follows the confirmation', async () 
 });
 
 test('unlinks a tag from Detail', async () => {
-  await createLinkedTag(inventory, thingId);
+  await createLinkedTag(phone.inventory, phone.thingId);
   await openDetail();
 
   await pressControl('Tag linked · Unlink');

@@ -1,68 +1,62 @@
 import { act, screen } from '@testing-library/react-native';
 
-import type { Inventory } from '@data/inventory/Inventory';
 import { createThingUrl } from '@data/tags/thingLinks';
 import { deleteThings } from '@data/things/deleteThings';
 import {
-  createTestServices,
-  type TestServices,
-} from '@test/support/createTestServices';
+  createPhoneWithThing,
+  type PhoneWithThing,
+} from '@test/support/phoneWithThing';
 import { pressControl, renderApp } from '@test/support/renderApp';
 import {
   createBlankTag,
   createLinkedTag,
   presentTag,
 } from '@test/support/tags';
-import { addThing, createTestInventory } from '@test/support/testInventory';
 
-let inventory: Inventory;
-let services: TestServices;
-let thingId: string;
+let phone: PhoneWithThing;
 
 beforeEach(async () => {
-  inventory = await createTestInventory();
-  services = createTestServices(inventory);
-  thingId = (await addThing(inventory, 'Drill')).id;
+  phone = await createPhoneWithThing('Drill');
 });
 
 async function openScanSheet() {
-  const app = await renderApp({ inventory, services });
+  const app = await renderApp(phone);
   await pressControl('Scan');
   return app;
 }
 
 async function showCode(text: string) {
   await screen.findByTestId('code-scanner');
-  await act(async () => services.camera.showCode(text));
+  await act(async () => phone.services.camera.showCode(text));
 }
 
 test('opens the Thing of a linked tag', async () => {
-  const tag = await createLinkedTag(inventory, thingId);
+  const tag = await createLinkedTag(phone.inventory, phone.thingId);
   const { navigation } = await openScanSheet();
 
-  await presentTag(services, tag);
+  await presentTag(phone.services, tag);
 
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: 'ThingDetail',
-    params: { thingId },
+    params: { thingId: phone.thingId },
   });
 });
 
 test('leaves no session open after a scan', async () => {
-  const tag = await createLinkedTag(inventory, thingId);
+  const tag = await createLinkedTag(phone.inventory, phone.thingId);
   await openScanSheet();
 
-  await presentTag(services, tag);
+  await presentTag(phone.services, tag);
 
-  expect(services.nfc.isWaiting).toBe(false);
+  expect(phone.services.nfc.isWaiting).toBe(false);
 });
 
 test('says that the Thing of a tag was deleted', async () => {
-  const tag = await createLinkedTag(inventory, thingId);
-  await deleteThings(inventory, [thingId], 'topLevel');
+  const tag = await createLinkedTag(phone.inventory, phone.thingId);
+  await deleteThings(phone.inventory, [phone.thingId], 'topLevel');
   await openScanSheet();
 
-  await presentTag(services, tag);
+  await presentTag(phone.services, tag);
 
   expect(await screen.findByText('This Thing was deleted')).toBeOnTheScreen();
 });
@@ -70,28 +64,28 @@ test('says that the Thing of a tag was deleted', async () => {
 test('links an unknown tag to the chosen Thing', async () => {
   const tag = createBlankTag();
   await openScanSheet();
-  await presentTag(services, tag);
+  await presentTag(phone.services, tag);
 
   await pressControl('Choose a Thing');
   await pressControl(/^Drill/);
-  await presentTag(services, tag);
+  await presentTag(phone.services, tag);
 
   expect(await screen.findByText('Tag linked to “Drill”')).toBeOnTheScreen();
 });
 
 describe('without NFC', () => {
   beforeEach(() => {
-    services.nfc.availability = 'unavailable';
+    phone.services.nfc.availability = 'unavailable';
   });
 
   test('opens the Thing of a QR label', async () => {
     const { navigation } = await openScanSheet();
 
-    await showCode(createThingUrl(thingId, null));
+    await showCode(createThingUrl(phone.thingId, null));
 
     expect(navigation.getCurrentRoute()).toMatchObject({
       name: 'ThingDetail',
-      params: { thingId },
+      params: { thingId: phone.thingId },
     });
   });
 
@@ -106,11 +100,11 @@ describe('without NFC', () => {
   });
 
   test('offers the system settings when camera access is denied', async () => {
-    services.camera.access = 'denied';
+    phone.services.camera.access = 'denied';
     await openScanSheet();
 
     await pressControl('Open Settings');
 
-    expect(services.links.openedUrls).toEqual(['app-settings:']);
+    expect(phone.services.links.openedUrls).toEqual(['app-settings:']);
   });
 });
