@@ -1,5 +1,6 @@
 import { getSamplePicturePath } from '../../../test/e2e/support/phone';
 import {
+  addBooks,
   editNotes,
   goBack,
   launchPhone,
@@ -37,8 +38,18 @@ export const ACCOUNT_FLOWS: Flow[] = [
       steps: [fillInput('Email', 'sam'), tapControl('Send code')],
     },
     {
+      name: 'sign-in-offline',
+      steps: [
+        switchAirplaneMode(true),
+        fillInput('Email', 'sam@example.com'),
+        tapControl('Send code'),
+        waitForText(/^Can’t reach/),
+      ],
+    },
+    {
       name: 'sign-in-code',
       steps: [
+        switchAirplaneMode(false),
         createAccount({ hasHousehold: true }),
         requestCode,
         fillInput('Code', '4827'),
@@ -56,12 +67,26 @@ export const ACCOUNT_FLOWS: Flow[] = [
       steps: [tapControl('Keep data'), waitForText(/^Download \d+ files/)],
     },
     {
+      name: 'account-downloading',
+      steps: [
+        interceptRequests('**/media/**', 'pending'),
+        tapControl('Download'),
+        waitForText('Cancel download'),
+      ],
+      scrollTo: 'Downloading',
+    },
+    {
       name: 'account-offline',
       steps: [
-        tapControl('Cancel'),
+        stopIntercepting,
+        launchPhone(),
+        tapTab('Settings'),
+        tapControl(/^Account & Sync/),
+        waitForText('Synced'),
         switchAirplaneMode(true),
         waitForText('Offline'),
       ],
+      scrollTo: 'Status',
     },
     {
       name: 'account-settings',
@@ -90,8 +115,13 @@ export const ACCOUNT_FLOWS: Flow[] = [
     },
     { name: 'account-storage', steps: [tapControl('Free up space')] },
     {
+      name: 'account-storage-delete',
+      steps: [tapControl('Delete Manual 1.pdf')],
+    },
+    {
       name: 'sync-error',
       steps: [
+        tapControl('Cancel'),
         interceptRequests('**/sync/p*', 500),
         goBack,
         tapControl('Sync now'),
@@ -173,6 +203,47 @@ export const ACCOUNT_FLOWS: Flow[] = [
         requestCode,
         enterCode,
         waitForText('Remove them'),
+      ],
+    },
+  ],
+  [
+    {
+      name: 'account-storage-empty',
+      steps: [launchPhone(), createAccount(), signIn, openRoute('FreeUpSpace')],
+    },
+    {
+      name: 'account-sign-out-unsynced',
+      steps: [
+        goBack,
+        switchAirplaneMode(true),
+        addBooks(2),
+        openRoute('Account'),
+        tapControl('Sign out'),
+        tapControl('Remove data'),
+        waitForText('Remove anyway'),
+      ],
+    },
+    {
+      name: 'account-error',
+      steps: [
+        tapControl('Cancel'),
+        interceptRequests('**/sync/p*', 500),
+        launchPhone(),
+        openRoute('Account'),
+        waitForText('Error'),
+      ],
+      scrollTo: 'Status',
+    },
+  ],
+  [
+    {
+      name: 'sync-blocked-things',
+      steps: [
+        launchPhone(),
+        addBooks(40),
+        createAccount({ hasHousehold: true }),
+        signIn,
+        waitForText('Upgrade'),
       ],
     },
   ],

@@ -5,6 +5,7 @@ import {
   launchPhone,
   openRoute,
   signIn,
+  tapTab,
 } from '../phoneSteps';
 import type { Flow } from '../Scene';
 import {
@@ -35,6 +36,7 @@ export const PLAN_FLOWS: Flow[] = [
         openRoute('Plans'),
         waitForText('Can’t reach the store'),
       ],
+      scrollTo: 'Can’t reach the store',
     },
     {
       name: 'plans',
@@ -67,9 +69,11 @@ export const PLAN_FLOWS: Flow[] = [
         evaluateScript(() => (window.preview.billing.outcome = 'succeeds')),
         tapControl(/^Get Plus/),
         waitForText('Welcome to Holdall Plus'),
+        launchPhone(),
         openRoute('Plans'),
       ],
     },
+    { name: 'plans-plus-account', steps: [goBack, openRoute('Account')] },
     {
       name: 'plans-plus-delete-account',
       steps: [goBack, openRoute('DeleteAccount')],
@@ -77,9 +81,11 @@ export const PLAN_FLOWS: Flow[] = [
   ],
   [
     { name: 'limit-home', steps: [launchPhone(), addBooks(50)] },
+    { name: 'limit-settings', steps: [launchPhone(), tapTab('Settings')] },
     {
       name: 'limit-plans',
       steps: [
+        launchPhone(),
         tapControl('Add Thing'),
         fillInput('Name', 'Drill'),
         tapControl('Save'),
@@ -94,6 +100,15 @@ export const PLAN_FLOWS: Flow[] = [
         openRoute('ImportCsv'),
         pickFile('Choose a CSV file', getFixturePath('csv/spreadsheet.csv')),
         tapControl('Preview'),
+      ],
+    },
+    {
+      name: 'limit-restore',
+      steps: [
+        launchPhone(),
+        openRoute('RestoreBackup'),
+        pickFile('Choose a backup', getFixturePath('version1/backup.zip')),
+        waitForText('Not everything fits'),
       ],
     },
   ],

@@ -8,7 +8,7 @@ import {
   tapTab,
 } from '../phoneSteps';
 import type { Flow } from '../Scene';
-import { chooseMenuItem, tapControl, waitForText } from '../steps';
+import { chooseMenuItem, enterQuery, tapControl, waitForText } from '../steps';
 
 export const SETTINGS_FLOWS: Flow[] = [
   [
@@ -21,10 +21,12 @@ export const SETTINGS_FLOWS: Flow[] = [
         ),
         tapControl('Reminders', 'switch'),
       ],
+      scrollTo: 'Reminders',
     },
     { name: 'settings-end', steps: [], scrollTo: 'About' },
     { name: 'settings-default-view', steps: [tapControl(/^Default view/)] },
     { name: 'settings-currency', steps: [goBack, tapControl(/^Currency/)] },
+    { name: 'settings-currency-no-match', steps: [enterQuery('doubloon')] },
     { name: 'settings-about', steps: [goBack, tapControl(/^About/)] },
     { name: 'settings-licenses', steps: [tapControl(/^Open-source/)] },
     {
@@ -66,5 +68,6 @@ export const SETTINGS_FLOWS: Flow[] = [
       name: 'deleted-list',
       steps: [goBack, tapTab('Settings'), tapControl(/^Recently deleted/)],
     },
+    { name: 'deleted-purge', steps: [tapControl('Delete all permanently')] },
   ],
 ];

@@ -7,10 +7,12 @@ import {
   openRoute,
   openThing,
   presentTag,
+  saveForm,
   waitForTagSession,
 } from '../phoneSteps';
 import type { Flow } from '../Scene';
-import { tapControl, waitForText } from '../steps';
+import { fillInput, tapControl, waitForText } from '../steps';
+import { LONG_NAME } from './inputs';
 
 const BLANK_TAG = { uid: '04B00000000001', uris: [] };
 
@@ -65,8 +67,19 @@ export const TAG_FLOWS: Flow[] = [
       steps: [launchSample, tapControl('Scan'), waitForTagSession],
     },
     {
+      name: 'scan-timeout',
+      steps: [
+        evaluateScript(() => window.preview.nfc.failSession('timeout')),
+        waitForText('No tag found'),
+      ],
+    },
+    {
       name: 'scan-unlinked',
-      steps: [presentTag(BLANK_TAG), waitForText(/^This tag isn/)],
+      steps: [
+        tapControl('Try again'),
+        presentTag(BLANK_TAG),
+        waitForText(/^This tag isn/),
+      ],
     },
     { name: 'scan-choose-thing', steps: [tapControl('Choose a Thing')] },
     {
@@ -75,6 +88,16 @@ export const TAG_FLOWS: Flow[] = [
         launchPhone(),
         tapControl('Scan'),
         tapControl('QR label', 'radio'),
+      ],
+    },
+    {
+      name: 'scan-foreign-code',
+      steps: [
+        waitForText('Point the camera at a label.'),
+        evaluateScript(() =>
+          window.preview.camera.showCode('https://example.com/'),
+        ),
+        waitForText(/^That code isn/),
       ],
     },
   ],
@@ -86,6 +109,40 @@ export const TAG_FLOWS: Flow[] = [
         evaluateScript(() => (window.preview.camera.access = 'denied')),
         tapControl('Scan'),
         tapControl('QR label', 'radio'),
+      ],
+    },
+    {
+      name: 'scan-camera-unavailable',
+      steps: [
+        launchPhone(),
+        evaluateScript(() => (window.preview.camera.access = 'unavailable')),
+        tapControl('Scan'),
+        tapControl('QR label', 'radio'),
+      ],
+    },
+  ],
+  [
+    {
+      name: 'tag-long-name',
+      steps: [
+        launchPhone(),
+        tapControl('Add Thing'),
+        fillInput('Name', LONG_NAME),
+        saveForm,
+        tapControl('Link tag'),
+        waitForTagSession,
+      ],
+    },
+    {
+      name: 'tag-linked',
+      steps: [presentTag(BLANK_TAG), waitForText(/^Tag linked to/)],
+    },
+    {
+      name: 'tag-unlink',
+      steps: [
+        launchPhone(),
+        tapControl(/^Grandmother/),
+        tapControl('Tag linked · Unlink'),
       ],
     },
   ],

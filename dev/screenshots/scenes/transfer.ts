@@ -1,6 +1,16 @@
 import { goBack, launchPhone, launchSample, openRoute } from '../phoneSteps';
 import type { Flow } from '../Scene';
-import { getFixturePath, pickFile, tapControl, waitForText } from '../steps';
+import {
+  createAccount,
+  enterCode,
+  getFixturePath,
+  interceptRequests,
+  pickFile,
+  requestCode,
+  stopIntercepting,
+  tapControl,
+  waitForText,
+} from '../steps';
 import { AMBIGUOUS_CSV } from './inputs';
 
 export const TRANSFER_FLOWS: Flow[] = [
@@ -29,7 +39,22 @@ export const TRANSFER_FLOWS: Flow[] = [
       name: 'restore-done',
       steps: [tapControl('Restore'), waitForText('Backup restored')],
     },
+    {
+      name: 'restore-unchanged',
+      steps: [
+        tapControl('Done'),
+        openRoute('RestoreBackup'),
+        pickFile('Choose a backup', getFixturePath('version1/backup.zip')),
+        waitForText('Nothing to restore'),
+      ],
+    },
     { name: 'import', steps: [tapControl('Done'), openRoute('ImportCsv')] },
+    {
+      name: 'import-invalid',
+      steps: [
+        pickFile('Choose a CSV file', getFixturePath('version1/backup.zip')),
+      ],
+    },
     {
       name: 'import-columns',
       steps: [pickFile('Choose a CSV file', AMBIGUOUS_CSV)],
@@ -41,6 +66,51 @@ export const TRANSFER_FLOWS: Flow[] = [
     {
       name: 'import-done',
       steps: [tapControl(/^Import \d/), waitForText('Done')],
+    },
+    {
+      name: 'import-undone',
+      steps: [tapControl('Undo'), waitForText('Import undone')],
+    },
+  ],
+  [
+    { name: 'export-empty', steps: [launchPhone(), openRoute('Export')] },
+    { name: 'export-csv-empty', steps: [goBack, openRoute('ExportCsv')] },
+    {
+      name: 'export-first-sync',
+      steps: [
+        goBack,
+        createAccount({ hasHousehold: true }),
+        interceptRequests('**/sync/p*', 'pending'),
+        openRoute('SignIn'),
+        requestCode,
+        enterCode,
+        waitForText('Loading your Things…'),
+        openRoute('Export'),
+      ],
+      scrollTo: 'Your Things are still arriving',
+    },
+    {
+      name: 'export-progress',
+      steps: [
+        stopIntercepting,
+        interceptRequests('**/media/**', 'pending'),
+        launchPhone(),
+        waitForText('Synced'),
+        openRoute('Export'),
+        tapControl('Export backup'),
+        waitForText('Stop'),
+      ],
+    },
+    {
+      name: 'export-missing-files',
+      steps: [
+        stopIntercepting,
+        interceptRequests('**/media/**', 'abort'),
+        launchPhone(),
+        openRoute('Export'),
+        tapControl('Export backup'),
+        waitForText('Some files are missing'),
+      ],
     },
   ],
 ];
