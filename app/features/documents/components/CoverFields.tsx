@@ -4,11 +4,13 @@ import { FormGroup } from '@app/components/form/FormGroup';
 import { SelectField } from '@app/components/form/SelectField';
 import { TextField } from '@app/components/form/TextField';
 import { PAPER_OPTIONS } from '@data/documents/paper';
-import type { ReportForm } from '@data/documents/report/useReportForm';
+import type { useReportForm } from '@data/documents/report/useReportForm';
+
+type ReportForm = ReturnType<typeof useReportForm>['form'];
 
 export function CoverFields({
   control,
-}: Pick<ReportForm['form'], 'control'>): ReactElement {
+}: Pick<ReportForm, 'control'>): ReactElement {
   return (
     <FormGroup header="On the cover">
       <TextField

@@ -2,6 +2,8 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SegmentedControl } from '@app/components/SegmentedControl';
+import { usePreferences, useUpdatePreferences } from '@app/redux/hooks';
+import type { Preferences } from '@app/redux/preferencesSlice';
 import { useServices } from '@app/services/useServices';
 import { SPACING } from '@data/design/tokens';
 
@@ -14,28 +16,35 @@ interface ScannerProps {
   onUnlinkedTag(): void;
 }
 
-type Source = 'tag' | 'label';
+type Source = Preferences['scanSource'];
 
 const SOURCES = [
   { value: 'tag', label: 'NFC tag' },
   { value: 'label', label: 'QR label' },
 ] satisfies { value: Source; label: string }[];
 
-/** Reads tags or labels while it is mounted. A phone without NFC starts on labels. */
+/** Reads tags or labels while it is mounted. It starts on the last choice, or on labels without NFC. */
 export function Scanner({
   onThing,
   onUnlinkedTag,
 }: ScannerProps): ReactElement {
   const { nfc } = useServices();
+  const [initialSource] = useState(usePreferences().scanSource);
+  const updatePreferences = useUpdatePreferences();
   const [source, setSource] = useState<Source | null>(null);
 
   useEffect(() => {
     nfc.getAvailability().then(
       availability =>
-        setSource(availability === 'unavailable' ? 'label' : 'tag'),
+        setSource(availability === 'unavailable' ? 'label' : initialSource),
       () => setSource('label'),
     );
-  }, [nfc]);
+  }, [nfc, initialSource]);
+
+  function chooseSource(scanSource: Source): void {
+    setSource(scanSource);
+    updatePreferences({ scanSource });
+  }
 
   return (
     <View style={styles.scanner}>
@@ -44,7 +53,7 @@ export function Scanner({
           label="What to scan"
           segments={SOURCES}
           value={source}
-          onChange={setSource}
+          onChange={chooseSource}
         />
       )}
       {source === 'tag' && (

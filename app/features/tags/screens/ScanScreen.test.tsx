@@ -73,6 +73,16 @@ test('links an unknown tag to the chosen Thing', async () => {
   expect(await screen.findByText('Tag linked to “Drill”')).toBeOnTheScreen();
 });
 
+test('starts on labels after the user chose them', async () => {
+  await openScanSheet();
+  await pressControl('QR label', 'radio');
+  await pressControl('Cancel');
+
+  await pressControl('Scan');
+
+  expect(await screen.findByRole('radio', { name: 'QR label' })).toBeChecked();
+});
+
 describe('without NFC', () => {
   beforeEach(() => {
     phone.services.nfc.availability = 'unavailable';
