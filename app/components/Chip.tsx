@@ -77,7 +77,7 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  target: { paddingVertical: 6, maxWidth: 240 },
+  target: { paddingVertical: 6, maxWidth: 240, flexShrink: 1 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -11,13 +11,15 @@ import type { IconName } from './Icon';
 import type { IconTileProps } from './IconTile';
 import { IconTile } from './IconTile';
 
-/** In a lower window, large text needs the picture's room. */
+/** In a lower window, the picture can push the action out of view. */
 const MIN_WINDOW_HEIGHT = 700;
 
 interface EmptyStateProps extends HeadingProps {
   icon?: IconName;
   iconColor?: IconTileProps['color'];
   illustration?: ReactNode;
+  /** Set it when controls take the top of the screen, as a search's do. */
+  isBelowControls?: boolean;
   action?: ButtonProps;
   secondaryAction?: ButtonProps;
 }
@@ -28,12 +30,14 @@ export function EmptyState({
   icon,
   iconColor = 'accent',
   illustration,
+  isBelowControls = false,
   action,
   secondaryAction,
 }: EmptyStateProps): ReactElement {
   const { isLargeText } = useTheme();
   const { height } = useWindowDimensions();
-  const hasPicture = !isLargeText || height >= MIN_WINDOW_HEIGHT;
+  const hasPicture =
+    height >= MIN_WINDOW_HEIGHT || !(isLargeText || isBelowControls);
   return (
     <View style={[styles.container, isLargeText && styles.fullWidth]}>
       {hasPicture && illustration}
@@ -46,7 +50,11 @@ export function EmptyState({
           style={styles.tile}
         />
       )}
-      <Heading title={title} message={message} style={styles.heading} />
+      <Heading
+        title={title}
+        message={message}
+        style={hasPicture && styles.heading}
+      />
       {action && <Button {...action} style={styles.action} />}
       {secondaryAction && <Button variant="text" {...secondaryAction} />}
     </View>

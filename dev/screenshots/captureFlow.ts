@@ -34,6 +34,10 @@ async function scrollToText(page: Page, text: string | RegExp): Promise<void> {
   await waitUntilSettled(page);
 }
 
+async function waitForPdfPages(page: Page): Promise<void> {
+  await page.locator('.pdf-pages:empty').waitFor({ state: 'detached' });
+}
+
 async function captureScene(
   { page, platform }: StepContext,
   scene: Scene,
@@ -91,6 +95,7 @@ export async function captureFlow(
     try {
       await joinSteps(...scene.steps)(context);
       if (scenePattern.test(scene.name)) {
+        await waitForPdfPages(page);
         problems.push(...(await captureScene(context, scene, options)));
       }
     } catch (error) {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useContext, useRef, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import type { FieldValues } from 'react-hook-form';
 import { useController } from 'react-hook-form';
@@ -9,7 +9,7 @@ import { useTheme } from '@app/theme/useTheme';
 import { formatDate, getToday } from '@data/values/calendarDate';
 
 import { IconButton } from '../IconButton';
-import { RevealContext } from '../screen/RevealContext';
+import { Reveal } from '../screen/Reveal';
 import { FieldError } from './FieldError';
 import type { FieldProps } from './FieldProps';
 import { ValueField } from './ValueField';
@@ -37,8 +37,6 @@ export function DateField<Values extends FieldValues>({
   const { colors, colorScheme, isAndroid } = useTheme();
   const { field, fieldState } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
-  const pickerFrame = useRef<View>(null);
-  const revealView = useContext(RevealContext);
   const date: string | null = field.value || null;
   const today = getToday();
   const initialDate =
@@ -86,14 +84,14 @@ export function DateField<Values extends FieldValues>({
           )
         }
       />
-      <FieldError message={fieldState.error?.message} />
+      {/* A failed save focuses a text field with an error, and this field takes no focus. */}
+      {fieldState.error && (
+        <Reveal>
+          <FieldError message={fieldState.error.message} />
+        </Reveal>
+      )}
       {isOpen && (
-        <View
-          ref={pickerFrame}
-          onLayout={() =>
-            pickerFrame.current && revealView?.(pickerFrame.current)
-          }
-        >
+        <Reveal>
           <DatePicker
             value={initialDate}
             minimumDate={minimumDate}
@@ -102,7 +100,7 @@ export function DateField<Values extends FieldValues>({
             onSelect={selectDate}
             onDismiss={() => setIsOpen(false)}
           />
-        </View>
+        </Reveal>
       )}
     </View>
   );

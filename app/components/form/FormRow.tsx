@@ -34,7 +34,7 @@ export function FormRow<Values extends FieldValues>({
   const { width } = useWindowDimensions();
   const formState = useFormState({ control, name: names });
 
-  if (!isAndroid || width / fontScale < MIN_WINDOW_WIDTH) {
+  if (!isAndroid) {
     return (
       <>
         {children[0]}
@@ -42,26 +42,30 @@ export function FormRow<Values extends FieldValues>({
       </>
     );
   }
+  // Both layouts have one tree, so that a rotation keeps a field's focus and picker.
+  const isRow = width / fontScale >= MIN_WINDOW_WIDTH;
   return (
     <View>
-      <View style={styles.row}>
-        <HideFieldErrorContext value>
-          <View style={{ flex: widthRatio }}>{children[0]}</View>
-          <View style={styles.second}>{children[1]}</View>
+      <View style={[styles.fields, isRow && styles.row]}>
+        <HideFieldErrorContext value={isRow}>
+          <View style={isRow && { flex: widthRatio }}>{children[0]}</View>
+          <View style={isRow && styles.second}>{children[1]}</View>
         </HideFieldErrorContext>
       </View>
-      {names.map((name, index) => (
-        <FieldError
-          key={name}
-          message={control.getFieldState(name, formState).error?.message}
-          align={index > 0 ? 'right' : undefined}
-        />
-      ))}
+      {isRow &&
+        names.map((name, index) => (
+          <FieldError
+            key={name}
+            message={control.getFieldState(name, formState).error?.message}
+            align={index > 0 ? 'right' : undefined}
+          />
+        ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md },
+  fields: { gap: SPACING.md },
+  row: { flexDirection: 'row' },
   second: { flex: 1 },
 });

@@ -64,7 +64,7 @@ export function RowInput({
           scrollEnabled={false}
           style={[
             { minHeight: minLineCount * typography.body.lineHeight },
-            isProminent && styles.prominentInput,
+            isProminent && props.value !== '' && styles.prominentInput,
             !isStacked && styles.inlineInput,
           ]}
         />

@@ -62,6 +62,7 @@ export function StepperField<Values extends FieldValues>({
       ) : (
         <ListRow
           title={label}
+          titleColor={fieldState.invalid ? 'danger' : 'text'}
           trailing={
             <View style={[styles.stepper, { backgroundColor: colors.fill }]}>
               <Touchable

@@ -36,29 +36,30 @@ export function TextField<Values extends FieldValues>({
     hasError: fieldState.invalid,
   };
 
-  return (
+  const error = <FieldError message={fieldState.error?.message} />;
+
+  return isAndroid ? (
+    <View style={styles.row}>
+      {leading}
+      <View style={styles.input}>
+        <OutlinedInput {...inputProps} />
+        {error}
+      </View>
+    </View>
+  ) : (
     <View>
-      {isAndroid ? (
-        <View style={styles.row}>
-          {leading}
-          <View style={styles.input}>
-            <OutlinedInput {...inputProps} />
-          </View>
-        </View>
-      ) : (
-        <RowInput
-          {...inputProps}
-          isInline={isInline}
-          isProminent={isProminent}
-          leading={leading}
-        />
-      )}
-      <FieldError message={fieldState.error?.message} />
+      <RowInput
+        {...inputProps}
+        isInline={isInline}
+        isProminent={isProminent}
+        leading={leading}
+      />
+      {error}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-end' },
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
   input: { flex: 1 },
 });

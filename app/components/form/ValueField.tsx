@@ -33,7 +33,8 @@ export function ValueField({
   accessory,
   hasError = false,
 }: ValueFieldProps): ReactElement {
-  const { colors, radii, platform, isAndroid, typography } = useTheme();
+  const { colors, radii, platform, isAndroid, isLargeText, typography } =
+    useTheme();
   const iconName = accessory ? undefined : icons?.[platform];
   const icon = iconName && (
     <View style={styles.icon}>
@@ -45,9 +46,10 @@ export function ValueField({
     return (
       <View>
         <ListRow
-          title={label}
+          {...(isLargeText
+            ? { overline: label, title: valueText }
+            : { title: label, value: valueText })}
           titleColor={hasError ? 'danger' : 'text'}
-          value={valueText}
           onPress={onPress}
           trailing={accessory ? <View style={styles.accessorySpace} /> : icon}
         />

@@ -25,6 +25,8 @@ export interface ListRowProps extends Pick<
   value?: string;
   /** Truncates the title and the subtitle. Large text gets twice the lines. */
   numberOfLines?: number;
+  /** Lets the user copy the title and the value. */
+  isSelectable?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
   /** Content below the title. */
@@ -47,6 +49,7 @@ export function ListRow({
   subtitleColor = 'textSecondary',
   value,
   numberOfLines,
+  isSelectable,
   leading,
   trailing,
   children,
@@ -75,6 +78,7 @@ export function ListRow({
               ) : null}
               <Text
                 color={isDisabled ? 'textSecondary' : titleColor}
+                selectable={isSelectable}
                 weight={titleWeight}
                 numberOfLines={lineCount}
               >
@@ -91,7 +95,11 @@ export function ListRow({
               ) : null}
             </View>
             {value ? (
-              <Text color="textSecondary" style={!isLargeText && styles.value}>
+              <Text
+                selectable={isSelectable}
+                color="textSecondary"
+                style={!isLargeText && styles.value}
+              >
                 {value}
               </Text>
             ) : null}

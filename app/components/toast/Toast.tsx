@@ -32,7 +32,7 @@ export function Toast({
   const bottom = Math.max(tabBarInset, useKeyboardInset()) + SPACING.md;
   const inverseColors = COLORS[colorScheme === 'dark' ? 'light' : 'dark'];
   const [opacity] = useState(() => new Animated.Value(0));
-  const action = useAction(async () => {
+  const toastAction = useAction(async () => {
     onDismiss();
     await toast.action?.onPress();
   });
@@ -70,7 +70,7 @@ export function Toast({
         {toast.message}
       </Text>
       {toast.action && (
-        <Touchable onPress={action.runAction} style={styles.action}>
+        <Touchable onPress={toastAction.runAction} style={styles.action}>
           <Text variant="cardName" style={{ color: inverseColors.accent }}>
             {toast.action.label}
           </Text>

@@ -59,6 +59,7 @@ export function FakeMenu({
       {isOpen && (
         <Modal transparent onRequestClose={() => setIsOpen(false)}>
           <Pressable
+            role="button"
             aria-label="Close menu"
             onPress={() => setIsOpen(false)}
             style={StyleSheet.absoluteFill}

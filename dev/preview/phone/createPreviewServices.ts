@@ -10,7 +10,8 @@ import { getApiUrl } from '../apiUrl';
 import type { PreviewOptions } from '../options';
 import { documentPicker, photoLibrary, sharing } from './browserPickers';
 import { canvasImageAnalyzer } from './canvasImageAnalyzer';
-import { HtmlView, PdfView } from './frameViews';
+import { HtmlView } from './HtmlView';
+import { PdfView } from './PdfView';
 import { openPersistentDatabase } from './persistentDatabase';
 import { StatusBar } from './statusBar';
 

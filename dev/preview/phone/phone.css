@@ -158,3 +158,9 @@ div:has(+ input[role='switch']) {
     translate: 0 100%;
   }
 }
+
+.pdf-pages {
+  display: flex;
+  flex-direction: column;
+  gap: 10px;
+}

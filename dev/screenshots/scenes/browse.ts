@@ -5,16 +5,19 @@ import {
   openRoute,
   openThing,
   presentTag,
+  saveForm,
   tapTab,
 } from '../phoneSteps';
 import type { Flow } from '../Scene';
 import {
   chooseMenuItem,
   enterQuery,
+  fillInput,
   tapControl,
   tapText,
   waitForText,
 } from '../steps';
+import { LONG_NAME } from './inputs';
 
 export const BROWSE_FLOWS: Flow[] = [
   [
@@ -83,6 +86,37 @@ export const BROWSE_FLOWS: Flow[] = [
         tapControl('Scan tags or labels'),
         presentTag({ uid: '04A1B2C3D4E583', uris: [] }),
         waitForText(/^Film camera/),
+      ],
+    },
+    { name: 'check-contents-missing', steps: [tapControl('Done')] },
+  ],
+  [
+    { name: 'detail-space', steps: [launchSample, openThing('Garage')] },
+    {
+      name: 'detail-selection',
+      steps: [
+        chooseMenuItem('Select Things'),
+        tapControl(/^Box A,/, 'checkbox'),
+      ],
+      scrollTo: 'Contains',
+    },
+    { name: 'detail-delete', steps: [tapControl('Delete')] },
+    {
+      name: 'detail-empty-container',
+      steps: [
+        launchPhone(),
+        openRoute('ThingEditor', { kind: 'container' }),
+        fillInput('Name', LONG_NAME),
+        saveForm,
+      ],
+    },
+    {
+      name: 'long-text-spaces',
+      steps: [
+        tapControl('Move'),
+        tapText('Attic'),
+        tapControl('Done'),
+        tapTab('Spaces'),
       ],
     },
   ],

@@ -10,6 +10,7 @@ import {
 } from '../phoneSteps';
 import type { Flow } from '../Scene';
 import {
+  enterQuery,
   fillInput,
   pickFile,
   tapControl,
@@ -29,7 +30,9 @@ export const EDITOR_FLOWS: Flow[] = [
     },
     { name: 'editor-purchase', steps: [], scrollTo: 'Clear' },
     { name: 'editor-icon', steps: [tapControl('Choose icon')] },
+    { name: 'editor-icon-no-match', steps: [enterQuery('zeppelin')] },
     { name: 'editor-parent', steps: [goBack, tapControl(/^Inside/)] },
+    { name: 'editor-parent-no-match', steps: [enterQuery('Shed')] },
     { name: 'editor-date', steps: [goBack, tapControl(/^Purchase date/)] },
     {
       name: 'move-cycle',
@@ -46,7 +49,7 @@ export const EDITOR_FLOWS: Flow[] = [
     {
       name: 'editor-invalid',
       steps: [fillInput('Quantity', '0'), tapControl('Save')],
-      scrollTo: 'Container',
+      scrollTo: 'Library',
     },
     {
       name: 'editor-location-denied',
@@ -75,7 +78,7 @@ export const EDITOR_FLOWS: Flow[] = [
         fillInput('Place name', LONG_NAME),
         fillInput('Value each', '12345.67'),
       ],
-      scrollTo: 'Container',
+      scrollTo: 'Library',
     },
     { name: 'long-text-detail', steps: [saveForm] },
     {
@@ -91,6 +94,30 @@ export const EDITOR_FLOWS: Flow[] = [
         evaluateScript(() => (window.preview.disk.isFull = true)),
         pickFile('Library', getSamplePicturePath('violin.jpg')),
         waitForText(/out of storage/),
+      ],
+    },
+  ],
+  [
+    {
+      name: 'autosave',
+      steps: [
+        launchSample,
+        tapControl('Add Thing'),
+        fillInput('Name', 'Student violin'),
+        pickFile('Library', getSamplePicturePath('violin.jpg')),
+        tapControl('Camera'),
+        tapControl('Take photo'),
+        waitForText('Use photo'),
+        launchPhone(),
+      ],
+    },
+    { name: 'autosave-editor', steps: [tapControl('Continue')] },
+    {
+      name: 'camera-captured',
+      steps: [
+        tapControl('Camera'),
+        tapControl('Take photo'),
+        waitForText('Use photo'),
       ],
     },
   ],
@@ -123,6 +150,20 @@ export const EDITOR_FLOWS: Flow[] = [
         launchPhone(),
         evaluateScript(() => (window.preview.camera.access = 'denied')),
         openRoute('Camera', { maxCount: 3 }),
+      ],
+    },
+    {
+      name: 'rapid-add-denied',
+      steps: [goBack, openRoute('RapidAdd', { parentId: null })],
+    },
+    {
+      name: 'rapid-add-list-limit',
+      steps: [
+        tapControl('Paste a list'),
+        fillInput('Names, one a line', 'Book\n'.repeat(60)),
+        tapControl('Add'),
+        waitForText('Room for everything'),
+        goBack,
       ],
     },
   ],

@@ -22,7 +22,7 @@ export function AutosaveBanner(): ReactElement | null {
   const autosave = useInventoryState(({ metadata }) =>
     metadata.autosaves.filter(({ id }) => initialIds.includes(id)).at(-1),
   );
-  const discard = useAction(async (discarded: Autosave) => {
+  const discardChanges = useAction(async (discarded: Autosave) => {
     if (await confirmDiscard(dialogs, 'Cancel')) {
       await discardAutosave(inventory, discarded);
     }
@@ -42,9 +42,9 @@ export function AutosaveBanner(): ReactElement | null {
           label: 'Continue',
           onPress: () =>
             navigation.navigate('RestoredEditor', { autosaveId: autosave.id }),
-          isDisabled: discard.isRunning,
+          isDisabled: discardChanges.isRunning,
         },
-        { label: 'Discard', onPress: () => discard.runAction(autosave) },
+        { label: 'Discard', onPress: () => discardChanges.runAction(autosave) },
       ]}
     />
   );

@@ -42,7 +42,10 @@ export function NameSection({
     <Touchable
       aria-label="Choose icon"
       onPress={chooseIcon}
-      style={[styles.iconButton, !isAndroid && styles.iosIconButton]}
+      style={[
+        styles.iconButton,
+        isAndroid ? styles.androidIconButton : styles.iosIconButton,
+      ]}
     >
       <IconTile {...appearance} size={isAndroid ? 56 : 48} glyphSize={28} />
       <View
@@ -68,7 +71,7 @@ export function NameSection({
         enterKeyHint="done"
         leading={iconButton}
       />
-      <View style={isAndroid ? styles.androidColors : styles.iosColors}>
+      <View style={isAndroid && styles.androidColors}>
         {!isAndroid && <Separator />}
         <ColorPicker value={appearance.color} onChange={colorField.onChange} />
       </View>
@@ -78,6 +81,7 @@ export function NameSection({
 
 const styles = StyleSheet.create({
   iconButton: { marginRight: SPACING.md },
+  androidIconButton: { marginTop: 6 },
   iosIconButton: { marginVertical: 10, marginLeft: -SPACING.xs },
   pencil: {
     position: 'absolute',
@@ -90,6 +94,5 @@ const styles = StyleSheet.create({
     borderRadius: 11,
     borderWidth: 1,
   },
-  iosColors: { paddingHorizontal: SPACING.sm },
-  androidColors: { marginHorizontal: -SPACING.sm, marginVertical: -SPACING.xs },
+  androidColors: { marginHorizontal: -10, marginVertical: -SPACING.xs },
 });

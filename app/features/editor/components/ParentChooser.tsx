@@ -50,7 +50,7 @@ export function ParentChooser({
   const [rejectedId, setRejectedId] = useState<string | null>(null);
   const [query, setQuery] = useState('');
   const rows = useMemo(() => listParentRows(catalog, query), [catalog, query]);
-  const done = useAction(
+  const confirmChoice = useAction(
     async () => onDone(selectedId ?? null),
     'Couldn’t move',
   );
@@ -76,8 +76,8 @@ export function ParentChooser({
       isScrollable={false}
       confirm={{
         label: 'Done',
-        onPress: done.runAction,
-        isLoading: done.isRunning,
+        onPress: confirmChoice.runAction,
+        isLoading: confirmChoice.isRunning,
         isDisabled: selectedId === undefined,
       }}
     >

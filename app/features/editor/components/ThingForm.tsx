@@ -37,7 +37,7 @@ export function ThingForm({
     form: { control },
     attachments,
     limitError,
-    save,
+    saveForm,
   } = useThingEditor({
     draft,
     autosave,
@@ -53,13 +53,13 @@ export function ThingForm({
       scrollRef={scrollView}
       confirm={{
         label: 'Save',
-        onPress: save.runAction,
-        isLoading: save.isRunning,
+        onPress: saveForm.runAction,
+        isLoading: saveForm.isRunning,
         isDisabled: attachments.pendingCount > 0,
       }}
     >
       {limitError && (
-        <ThingLimitBanner error={limitError} onRetry={save.runAction} />
+        <ThingLimitBanner error={limitError} onRetry={saveForm.runAction} />
       )}
       <PhotoStrip
         attachments={attachments}

@@ -39,7 +39,7 @@ interface ThingEditor {
   form: UseFormReturn<ThingFormValues, unknown, ThingFields>;
   attachments: AttachmentDrafts;
   limitError: ThingLimitError | null;
-  save: Action<[]>;
+  saveForm: Action<[]>;
 }
 
 export function useThingEditor({
@@ -105,10 +105,10 @@ export function useThingEditor({
     }
   }
 
-  const save = useAction(
+  const saveForm = useAction(
     () => form.handleSubmit(saveFields)(),
     'Couldn’t save',
   );
 
-  return { thingId, form, attachments, limitError, save };
+  return { thingId, form, attachments, limitError, saveForm };
 }

@@ -45,7 +45,7 @@ export function ThingEditorScreen({
   }
   return (
     <ThingForm
-      title="New Thing"
+      title={kind === 'item' ? 'New Thing' : `New ${kind}`}
       draft={{ fields: createThingFields({ currency, kind, parentId }) }}
       onSaved={openNewThing}
     />

@@ -21,7 +21,7 @@ export function PdfPreview({ uri, fileName }: PdfPreviewProps): ReactElement {
     views: { PdfView },
   } = useServices();
   const [hasFailed, setHasFailed] = useState(false);
-  const share = useAction(
+  const shareFile = useAction(
     () => sharing.shareFile({ uri, fileName, mime: MIME_BY_TYPE.file }),
     'Couldn’t share the file',
   );
@@ -32,8 +32,8 @@ export function PdfPreview({ uri, fileName }: PdfPreviewProps): ReactElement {
       cancelLabel="Close"
       confirm={{
         label: 'Share',
-        onPress: share.runAction,
-        isLoading: share.isRunning,
+        onPress: shareFile.runAction,
+        isLoading: shareFile.isRunning,
       }}
       isScrollable={hasFailed}
     >

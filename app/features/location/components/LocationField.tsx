@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Banner } from '@app/components/Banner';
 import { FormAction } from '@app/components/form/FormAction';
+import { Reveal } from '@app/components/screen/Reveal';
 import { useAction } from '@app/hooks/useAction';
 import { useAnnouncement } from '@app/hooks/useAnnouncement';
 import { useServices } from '@app/services/useServices';
@@ -41,26 +42,28 @@ export function LocationField({
         onPress={capturePosition}
       />
       {status === 'denied' && (
-        <View style={bannerStyle}>
+        <Reveal style={bannerStyle}>
           <Banner
             isAlert
             tone="warning"
+            icon="map-marker-off-outline"
             message="Location access is off. Type a place name or enable it in Settings."
             actions={[
               { label: 'Open Settings', onPress: openSettings.runAction },
             ]}
           />
-        </View>
+        </Reveal>
       )}
       {status === 'failed' && (
-        <View style={bannerStyle}>
+        <Reveal style={bannerStyle}>
           <Banner
             isAlert
             tone="warning"
+            icon="map-marker-off-outline"
             title="Couldn't get a position."
             message="Try again near a window or outdoors, or type a place name."
           />
-        </View>
+        </Reveal>
       )}
     </>
   );

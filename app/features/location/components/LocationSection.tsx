@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { IconTile } from '@app/components/IconTile';
 import { ListGroup } from '@app/components/list/ListGroup';
 import { SectionHeader } from '@app/components/SectionHeader';
+import { useTheme } from '@app/theme/useTheme';
 import { formatPosition } from '@data/location/formatPosition';
 import type { Thing } from '@data/records/thing';
 
@@ -13,6 +14,7 @@ export function LocationSection({
 }: {
   thing: Pick<Thing, 'placeName' | 'geoPoint'>;
 }): ReactElement | null {
+  const { isLargeText } = useTheme();
   const { placeName, geoPoint } = thing;
   if (!placeName && !geoPoint) {
     return null;
@@ -29,11 +31,13 @@ export function LocationSection({
         {geoPoint && <MapPin geoPoint={geoPoint} />}
         <ListGroup.Row
           title={title}
+          isSelectable
           titleWeight="500"
-          subtitle={details.join(' · ')}
+          subtitle={details.join('\n')}
           hasSeparator={false}
           leading={
-            !geoPoint && (
+            !geoPoint &&
+            !isLargeText && (
               <IconTile icon="map-marker-outline" color="accent" size={32} />
             )
           }

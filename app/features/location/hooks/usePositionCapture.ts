@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { useServices } from '@app/services/useServices';
 import { findAddress } from '@data/api/geocode';
@@ -44,6 +45,7 @@ export function usePositionCapture(
       capturedAt: new Date().toISOString(),
     };
     setGeoPoint(geoPoint);
+    AccessibilityInfo.announceForAccessibility('Position added');
     const address = await findAddress(config.apiUrl, geoPoint);
     // The user may have cleared or replaced the position meanwhile.
     if (address && latestGeoPoint.current === geoPoint) {

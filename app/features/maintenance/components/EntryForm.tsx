@@ -31,8 +31,8 @@ export function EntryForm({
   const {
     form: { control },
     attachments,
-    save,
-    deletion,
+    saveForm,
+    removeEntry,
   } = useEntryEditor(draft, autosave);
   const date = useWatch({ control, name: 'date' });
 
@@ -42,8 +42,8 @@ export function EntryForm({
       title={title}
       confirm={{
         label: 'Save',
-        onPress: save.runAction,
-        isLoading: save.isRunning,
+        onPress: saveForm.runAction,
+        isLoading: saveForm.isRunning,
         isDisabled: attachments.pendingCount > 0,
       }}
     >
@@ -90,8 +90,8 @@ export function EntryForm({
         <Button
           label="Delete entry"
           variant="danger"
-          isDisabled={save.isRunning}
-          onPress={deletion.runAction}
+          isDisabled={saveForm.isRunning}
+          onPress={removeEntry.runAction}
         />
       )}
     </ModalScreen>

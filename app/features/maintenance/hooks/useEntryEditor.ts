@@ -23,8 +23,8 @@ import { formatDate } from '@data/values/calendarDate';
 interface EntryEditor {
   form: EntryForm;
   attachments: AttachmentDrafts;
-  save: Action<[]>;
-  deletion: Action<[]>;
+  saveForm: Action<[]>;
+  removeEntry: Action<[]>;
 }
 
 export function useEntryEditor(
@@ -75,12 +75,12 @@ export function useEntryEditor(
     }
   }
 
-  const save = useAction(
+  const saveForm = useAction(
     () => form.handleSubmit(saveFields)(),
     'Couldn’t save',
   );
 
-  const deletion = useAction(async () => {
+  const removeEntry = useAction(async () => {
     const choice = await dialogs.showActionSheet({
       ...describeEntryDeletion(draft),
       actions: [{ id: 'delete', label: 'Delete', isDestructive: true }],
@@ -95,7 +95,10 @@ export function useEntryEditor(
   return {
     form,
     attachments,
-    deletion,
-    save: { runAction: save.runAction, isRunning: save.isRunning || isClosing },
+    removeEntry,
+    saveForm: {
+      runAction: saveForm.runAction,
+      isRunning: saveForm.isRunning || isClosing,
+    },
   };
 }

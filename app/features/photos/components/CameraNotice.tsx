@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
     gap: SPACING.lg,
     padding: SPACING.xxl,
   },
-  message: { color: MEDIA_COLORS.foreground },
+  message: { maxWidth: 300, color: MEDIA_COLORS.foreground },
 });

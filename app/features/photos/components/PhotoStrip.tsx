@@ -138,7 +138,6 @@ const styles = StyleSheet.create({
     flexGrow: 0,
     flexShrink: 1,
     marginTop: -REMOVE_BUTTON_OVERHANG,
-    marginRight: -7,
   },
-  photosContent: { paddingTop: REMOVE_BUTTON_OVERHANG, paddingRight: 7 },
+  photosContent: { paddingTop: REMOVE_BUTTON_OVERHANG },
 });

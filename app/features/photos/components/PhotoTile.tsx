@@ -82,10 +82,10 @@ const styles = StyleSheet.create({
   remove: {
     position: 'absolute',
     top: -REMOVE_BUTTON_OVERHANG,
-    right: -6,
+    right: 0,
     paddingTop: REMOVE_BUTTON_OVERHANG + 4,
-    paddingRight: 10,
+    paddingRight: 4,
     paddingBottom: 6,
-    paddingLeft: 12,
+    paddingLeft: 18,
   },
 });

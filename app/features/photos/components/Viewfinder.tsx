@@ -39,7 +39,7 @@ export function Viewfinder({
   const [isFlashOn, setIsFlashOn] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
 
-  const capture = useAction(async () => {
+  const capturePhoto = useAction(async () => {
     if (camera.current) {
       haptics.playFeedback('selection');
       await onCapture(camera.current.takePhoto());
@@ -79,14 +79,14 @@ export function Viewfinder({
             <View style={styles.side}>{thumbnail}</View>
             <Touchable
               aria-label="Take photo"
-              disabled={capture.isRunning}
-              onPress={() => capture.runAction()}
+              disabled={capturePhoto.isRunning}
+              onPress={() => capturePhoto.runAction()}
               style={styles.shutter}
             >
               <View
                 style={[
                   styles.shutterCenter,
-                  capture.isRunning && styles.shutterBusy,
+                  capturePhoto.isRunning && styles.shutterBusy,
                 ]}
               />
             </Touchable>

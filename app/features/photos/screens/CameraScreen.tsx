@@ -10,6 +10,7 @@ import { useDiscardConfirmation } from '@app/hooks/useDiscardConfirmation';
 import { useReturnResult } from '@app/navigation/results';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useServices } from '@app/services/useServices';
+import { DarkTheme } from '@app/theme/DarkTheme';
 import { MEDIA_COLORS, SPACING } from '@data/design/tokens';
 import type { SourceFile } from '@data/files/FileStore';
 
@@ -54,43 +55,47 @@ export function CameraScreen({
   }
 
   return (
-    <View
-      style={[
-        styles.screen,
-        { paddingTop: insets.top, paddingBottom: insets.bottom },
-      ]}
-    >
-      <StatusBar barStyle="light-content" />
-      <View style={styles.toolbar}>
-        <IconButton
-          icon="close"
-          label="Close camera"
-          background="surface"
-          onPress={navigation.goBack}
-        />
-        {latestPhoto && (
-          <Button
-            label={
-              photos.length === 1 ? 'Use photo' : `Use ${photos.length} photos`
-            }
-            size="pill"
-            onPress={returnPhotos}
+    <DarkTheme>
+      <View
+        style={[
+          styles.screen,
+          { paddingTop: insets.top, paddingBottom: insets.bottom },
+        ]}
+      >
+        <StatusBar barStyle="light-content" />
+        <View style={styles.toolbar}>
+          <IconButton
+            icon="close"
+            label="Close camera"
+            background="surface"
+            onPress={navigation.goBack}
           />
-        )}
-      </View>
-      <Viewfinder
-        onCapture={addPhoto}
-        thumbnail={
-          latestPhoto && (
-            <CaptureThumbnail
-              uri={latestPhoto.uri}
-              photoCount={photos.length}
+          {latestPhoto && (
+            <Button
+              label={
+                photos.length === 1
+                  ? 'Use photo'
+                  : `Use ${photos.length} photos`
+              }
+              size="pill"
+              onPress={returnPhotos}
             />
-          )
-        }
-        style={styles.viewfinder}
-      />
-    </View>
+          )}
+        </View>
+        <Viewfinder
+          onCapture={addPhoto}
+          thumbnail={
+            latestPhoto && (
+              <CaptureThumbnail
+                uri={latestPhoto.uri}
+                photoCount={photos.length}
+              />
+            )
+          }
+          style={styles.viewfinder}
+        />
+      </View>
+    </DarkTheme>
   );
 }
 

@@ -61,14 +61,14 @@ export function AddFromListScreen({
     }
   }
 
-  const add = useAction(
+  const submitList = useAction(
     (addedCount: number) =>
       form.handleSubmit(({ names }) => addNames(names, addedCount))(),
     'Couldn’t save',
   );
   const addAvailableAction = {
     label: `Add the first ${availableCount}`,
-    onPress: () => add.runAction(availableCount),
+    onPress: () => submitList.runAction(availableCount),
   };
 
   const limitBanner = form.formState.isSubmitted &&
@@ -80,7 +80,10 @@ export function AddFromListScreen({
         title={`${formatCount(nameCount, 'name')} not added yet`}
         message={`The Free plan holds up to ${thingLimit} Things.`}
         actions={[
-          { label: 'See plans', onPress: () => add.runAction(nameCount) },
+          {
+            label: 'See plans',
+            onPress: () => submitList.runAction(nameCount),
+          },
           ...(availableCount > 0 ? [addAvailableAction] : []),
         ]}
       />
@@ -93,8 +96,8 @@ export function AddFromListScreen({
       title="Paste a list"
       confirm={{
         label: 'Add',
-        onPress: () => add.runAction(nameCount),
-        isLoading: add.isRunning,
+        onPress: () => submitList.runAction(nameCount),
+        isLoading: submitList.isRunning,
       }}
     >
       <FormGroup footer={describeNameList(nameCount, path)}>

@@ -26,7 +26,7 @@ export function SelectionBar({
   selection,
   listedThings,
 }: SelectionBarProps): ReactElement {
-  const { colors, radii } = useTheme();
+  const { colors, radii, isLargeText } = useTheme();
   const navigation = useAppNavigation();
   const openForResult = useOpenForResult();
   const confirmDeletion = useDeleteThings(selection.endSelection);
@@ -34,6 +34,7 @@ export function SelectionBar({
   const isEmpty = thingIds.length === 0;
   const isAllSelected = listedThings.every(({ id }) => selection.hasThing(id));
   const countLabel = `${thingIds.length} selected`;
+  const selectAllLabel = isLargeText ? 'All' : 'Select all';
   useAnnouncement(countLabel);
 
   function toggleAllThings(): void {
@@ -60,7 +61,7 @@ export function SelectionBar({
         </Text>
         <View style={styles.buttons}>
           <HeaderButton
-            label={isAllSelected ? 'Clear' : 'Select all'}
+            label={isAllSelected ? 'Clear' : selectAllLabel}
             onPress={toggleAllThings}
           />
           <HeaderButton label="Done" onPress={selection.endSelection} />

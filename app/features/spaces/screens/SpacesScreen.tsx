@@ -12,6 +12,7 @@ import { Screen } from '@app/components/screen/Screen';
 import { EmptyIllustration } from '@app/features/things/components/EmptyIllustration';
 import { useReduceMotion } from '@app/hooks/useReduceMotion';
 import type { ScreenProps } from '@app/navigation/routes';
+import { useTheme } from '@app/theme/useTheme';
 import { DURATIONS_MS, SPACING } from '@data/design/tokens';
 import { useThingList } from '@data/hooks/useThingQueries';
 import { joinPhrases } from '@data/things/describeThing';
@@ -24,6 +25,7 @@ import { type SpaceTreeRow, useSpaceTree } from '../hooks/useSpaceTree';
 export function SpacesScreen({
   navigation,
 }: ScreenProps<'Spaces'>): ReactElement {
+  const { isAndroid } = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReduceMotion();
   const { rows, toggleRow } = useSpaceTree();
@@ -77,7 +79,7 @@ export function SpacesScreen({
                 icon="plus"
                 label="Add space"
                 color="accent"
-                background="surface"
+                background={isAndroid ? 'accentSoft' : 'surface'}
                 onPress={addSpace}
               />
             }

@@ -17,6 +17,7 @@ export function NoMatchesState({
 }: NoMatchesStateProps): ReactElement {
   return (
     <EmptyState
+      isBelowControls
       icon="magnify"
       {...describeNoMatches(query)}
       action={{ label: 'Clear search', variant: 'tonal', onPress: onClear }}

@@ -15,6 +15,7 @@ import type { MatchSnippet } from '@data/search/matchSnippet';
 import { useIsNarrow } from '../hooks/useIsNarrow';
 import { useThingCaption } from '../hooks/useThingCaption';
 import { CheckMark } from './CheckMark';
+import { QuantityBadge } from './QuantityBadge';
 import { SnippetText } from './SnippetText';
 
 export interface ThingRowProps {
@@ -53,7 +54,7 @@ export function ThingRow({
   const badge = hasOverdueEntry ? (
     <Badge label="Overdue" tone="danger" />
   ) : (
-    thing.quantity > 1 && <Badge label={`×${thing.quantity}`} />
+    thing.quantity > 1 && <QuantityBadge quantity={thing.quantity} />
   );
 
   const content = (

@@ -4,12 +4,18 @@ import { v4 as createUuid } from 'uuid';
 
 import { addAttachments } from '@data/attachments/attachmentRepository';
 import type { Inventory } from '@data/inventory/Inventory';
+import { getStoredName } from '@data/records/attachment';
 import { deleteThings } from '@data/things/deleteThings';
+import { saveThing } from '@data/things/saveThing';
 import { createTestServices } from '@test/support/createTestServices';
 import { createGarage } from '@test/support/garage';
 import { addManyThings } from '@test/support/manyThings';
 import { pressControl, renderApp } from '@test/support/renderApp';
-import { addThing, createPhotoDraft } from '@test/support/testInventory';
+import {
+  addThing,
+  createPhotoDraft,
+  createTestInventory,
+} from '@test/support/testInventory';
 
 function renderDetail(inventory: Inventory, thingId: string) {
   return renderApp({ inventory, route: ['ThingDetail', { thingId }] });
@@ -141,6 +147,52 @@ test('a photo opens in the viewer', async () => {
 
   expect(
     await screen.findByRole('img', { name: 'Photo 1 of 2' }),
+  ).toBeOnTheScreen();
+});
+
+test('the viewer shares the full photo', async () => {
+  const { inventory, drill } = await createGarage();
+  const photo = await createPhotoDraft(inventory);
+  await addAttachments(inventory, drill.id, [photo]);
+  const { services } = await renderDetail(inventory, drill.id);
+  await pressControl('Open photo 1 of 1');
+
+  await pressControl('Share photo');
+
+  expect(services.sharing.sharedFiles).toEqual([
+    {
+      uri: inventory.files.getUri(getStoredName(photo)),
+      fileName: 'photo.jpg',
+      mime: 'image/jpeg',
+    },
+  ]);
+});
+
+test('a Thing without a photo leads to the photo buttons', async () => {
+  const { inventory, drill } = await createGarage();
+  await renderDetail(inventory, drill.id);
+
+  await pressControl('Add a photo');
+
+  expect(
+    await screen.findByRole('button', { name: 'Library' }),
+  ).toBeOnTheScreen();
+});
+
+test('shows when the Thing was added and last updated', async () => {
+  let time = new Date(2026, 2, 1, 12).getTime();
+  const inventory = await createTestInventory({ getTime: () => time });
+  const thing = await addThing(inventory, 'Drill');
+  time = new Date(2026, 4, 9, 12).getTime();
+  await saveThing(inventory, {
+    id: thing.id,
+    fields: { ...thing, serial: 'D-1' },
+  });
+
+  await renderDetail(inventory, thing.id);
+
+  expect(
+    await screen.findByText('Added Mar 1, 2026 · Updated May 9, 2026'),
   ).toBeOnTheScreen();
 });
 

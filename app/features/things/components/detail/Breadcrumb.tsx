@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@app/components/Chip';
 import { Icon } from '@app/components/Icon';
+import { IconButton } from '@app/components/IconButton';
 import { Text } from '@app/components/Text';
 import { TextLink } from '@app/components/TextLink';
 import { ThingPicture } from '@app/components/ThingPicture';
@@ -10,10 +11,18 @@ import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { SPACING } from '@data/design/tokens';
 import { useCatalog } from '@data/hooks/useInventory';
 
+import { useIsNarrow } from '../../hooks/useIsNarrow';
+
 /** The chain of parents, outermost first, and the Move action. */
 export function Breadcrumb({ thingId }: { thingId: string }): ReactElement {
   const ancestors = useCatalog().getAncestors(thingId);
   const navigation = useAppNavigation();
+  const isNarrow = useIsNarrow();
+  const moveAction = {
+    label: 'Move',
+    icon: 'arrow-right-top',
+    onPress: () => navigation.navigate('MoveThings', { thingIds: [thingId] }),
+  } as const;
   return (
     <View style={styles.row}>
       <View style={styles.chain}>
@@ -42,15 +51,13 @@ export function Breadcrumb({ thingId }: { thingId: string }): ReactElement {
           </Fragment>
         ))}
       </View>
-      <View style={styles.move}>
-        <TextLink
-          label="Move"
-          icon="arrow-right-top"
-          onPress={() =>
-            navigation.navigate('MoveThings', { thingIds: [thingId] })
-          }
-        />
-      </View>
+      {isNarrow ? (
+        <IconButton {...moveAction} color="accent" />
+      ) : (
+        <View style={styles.move}>
+          <TextLink {...moveAction} />
+        </View>
+      )}
     </View>
   );
 }
@@ -58,14 +65,12 @@ export function Breadcrumb({ thingId }: { thingId: string }): ReactElement {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
+    alignItems: 'flex-start',
+    columnGap: SPACING.xs,
     marginVertical: -6,
   },
   chain: {
-    flexShrink: 1,
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

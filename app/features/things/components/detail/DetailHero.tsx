@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { IconButton } from '@app/components/IconButton';
 import { IconTile } from '@app/components/IconTile';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { useTheme } from '@app/theme/useTheme';
@@ -80,6 +81,18 @@ export function DetailHero({
           style={{ height, paddingTop: insets.top }}
         />
       )}
+      {!currentPhoto && (
+        <IconButton
+          icon="camera-plus-outline"
+          label="Add a photo"
+          color="accent"
+          background="surface"
+          onPress={() =>
+            navigation.navigate('ThingEditor', { thingId: thing.id })
+          }
+          style={styles.addPhoto}
+        />
+      )}
       {currentPhoto && isVisible && <PhotoStatusBar photo={currentPhoto} />}
       {photos.length > 1 && (
         <View style={styles.indicator}>
@@ -104,6 +117,11 @@ const styles = StyleSheet.create({
   indicator: {
     position: 'absolute',
     alignSelf: 'center',
+    bottom: HERO_OVERLAP + SPACING.md,
+  },
+  addPhoto: {
+    position: 'absolute',
+    right: SPACING.lg,
     bottom: HERO_OVERLAP + SPACING.md,
   },
   contentEdge: {

@@ -7,6 +7,8 @@ import { MaintenanceSection } from '@app/features/maintenance/components/Mainten
 import { TagSection } from '@app/features/tags/components/TagSection';
 import type { Thing } from '@data/records/thing';
 
+import { RecordDates } from './RecordDates';
+
 interface DetailSectionsProps {
   thing: Thing;
   onDelete(): void;
@@ -23,12 +25,8 @@ export function DetailSections({
       <MaintenanceSection thingId={thing.id} />
       <FilesSection thingId={thing.id} />
       <TagSection thing={thing} />
-      <Button
-        label="Delete Thing"
-
-        variant="danger"
-        onPress={onDelete}
-      />
+      <Button label="Delete Thing" variant="danger" onPress={onDelete} />
+      <RecordDates thing={thing} />
     </>
   );
 }

@@ -8,9 +8,9 @@ const MAX_INLINE_LENGTH = 24;
 
 function DetailRow({ label, value }: Detail): ReactElement {
   return value.length > MAX_INLINE_LENGTH ? (
-    <ListGroup.Row overline={label} title={value} />
+    <ListGroup.Row isSelectable overline={label} title={value} />
   ) : (
-    <ListGroup.Row title={label} value={value} />
+    <ListGroup.Row isSelectable title={label} value={value} />
   );
 }
 
@@ -27,9 +27,15 @@ export function DetailsGroup({
   return (
     <ListGroup>
       {hasDescriptionRow && description !== null && (
-        <ListGroup.Row overline="Description" title={description} />
+        <ListGroup.Row
+          isSelectable
+          overline="Description"
+          title={description}
+        />
       )}
-      {notes !== null && <ListGroup.Row overline="Notes" title={notes} />}
+      {notes !== null && (
+        <ListGroup.Row isSelectable overline="Notes" title={notes} />
+      )}
       {serial !== null && <DetailRow label="Serial" value={serial} />}
       {details.map((detail, index) => (
         <DetailRow key={index} {...detail} />

@@ -17,7 +17,7 @@ export function MissingThingState({
   const navigation = useAppNavigation();
   const goBack = { label: 'Go back', onPress: () => navigation.goBack() };
   const { writeWithinLimit } = useThingLimitGuard();
-  const restore = useAction(
+  const restoreDeleted = useAction(
     (thingId: string) =>
       writeWithinLimit(() => restoreThing(inventory, thingId)),
     'Couldn’t restore',
@@ -32,8 +32,8 @@ export function MissingThingState({
           {...describeMissingThing(lookup)}
           action={{
             label: 'Restore',
-            isLoading: restore.isRunning,
-            onPress: () => restore.runAction(lookup.thing.id),
+            isLoading: restoreDeleted.isRunning,
+            onPress: () => restoreDeleted.runAction(lookup.thing.id),
           }}
           secondaryAction={goBack}
         />

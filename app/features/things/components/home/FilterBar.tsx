@@ -28,49 +28,50 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
     [catalog],
   );
   return (
-    <View style={styles.bar}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        alwaysBounceHorizontal={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
-        <FilterMenu
-          label="Kind"
-          anyLabel="All kinds"
-          options={KIND_OPTIONS}
-          value={filter.kind}
-          onChange={kind => onChange({ kind })}
-        />
-        <FilterMenu
-          label="Space"
-          anyLabel="All spaces"
-          options={spaceOptions}
-          value={filter.ancestorId}
-          onChange={ancestorId => onChange({ ancestorId })}
-        />
-        <Chip
-          label="Tag linked"
-          isSelected={filter.isTagLinked}
-          onPress={() => onChange({ isTagLinked: !filter.isTagLinked })}
-        />
-      </ScrollView>
-      <SortMenu />
-    </View>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      alwaysBounceHorizontal={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bar}
+      contentContainerStyle={styles.content}
+    >
+      <FilterMenu
+        label="Kind"
+        anyLabel="All kinds"
+        options={KIND_OPTIONS}
+        value={filter.kind}
+        onChange={kind => onChange({ kind })}
+      />
+      <FilterMenu
+        label="Space"
+        anyLabel="All spaces"
+        options={spaceOptions}
+        value={filter.ancestorId}
+        onChange={ancestorId => onChange({ ancestorId })}
+      />
+      <Chip
+        label="Tag linked"
+        isSelected={filter.isTagLinked}
+        onPress={() => onChange({ isTagLinked: !filter.isTagLinked })}
+      />
+      <View style={styles.sort}>
+        <SortMenu />
+      </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
     marginHorizontal: -SPACING.lg,
   },
   content: {
+    flexGrow: 1,
     alignItems: 'center',
     gap: 6,
     paddingLeft: SPACING.lg,
     paddingVertical: 6,
   },
+  sort: { marginLeft: 'auto', paddingLeft: 2 },
 });

@@ -49,6 +49,7 @@ export function HomeEmptyState({
   }
   return (
     <EmptyState
+      isBelowControls
       icon="filter-variant"
       title="Nothing matches these filters"
       action={{

@@ -9,11 +9,12 @@ import { Touchable } from '@app/components/Touchable';
 import type { SelectableProps } from '@app/features/selection/hooks/useSelectableThing';
 import { useTheme } from '@app/theme/useTheme';
 import type { ThingSummary } from '@data/catalog/ThingSummary';
-import { SPACING } from '@data/design/tokens';
+import { MEDIA_COLORS, SPACING } from '@data/design/tokens';
 import type { MatchSnippet } from '@data/search/matchSnippet';
 
 import { useThingCaption } from '../../hooks/useThingCaption';
 import { CheckMark } from '../CheckMark';
+import { QuantityBadge } from '../QuantityBadge';
 import { SnippetText } from '../SnippetText';
 
 interface ThingCardProps extends SelectableProps {
@@ -64,15 +65,28 @@ export function ThingCard({
           />
         )}
         {thing.quantity > 1 && (
-          <Badge
+          <QuantityBadge
             isOnPicture
-            label={`×${thing.quantity}`}
+            quantity={thing.quantity}
             style={styles.quantity}
           />
         )}
         {isCheckbox && (
-          <View style={[styles.check, { backgroundColor: colors.surface }]}>
-            <CheckMark isChecked={isChecked} />
+          <View
+            style={[
+              styles.check,
+              isChecked && { backgroundColor: colors.surface },
+            ]}
+          >
+            {isChecked ? (
+              <CheckMark isChecked />
+            ) : (
+              <Icon
+                name="circle-outline"
+                size={24}
+                tint={MEDIA_COLORS.foreground}
+              />
+            )}
           </View>
         )}
       </View>
@@ -107,6 +121,7 @@ const styles = StyleSheet.create({
     top: SPACING.sm,
     right: SPACING.sm,
     borderRadius: 12,
+    backgroundColor: 'rgba(0, 0, 0, 0.3)',
   },
   caption: { paddingHorizontal: SPACING.md, paddingVertical: 10 },
   nameLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },

@@ -1,7 +1,7 @@
 import type { CSSProperties, ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { HtmlViewProps, PdfViewProps } from '@app/services/NativeViews';
+import type { HtmlViewProps } from '@app/services/NativeViews';
 
 const FRAME_STYLE: CSSProperties = {
   position: 'absolute',
@@ -22,19 +22,6 @@ export function HtmlView({
         sandbox=""
         title={accessibilityLabel}
         srcDoc={html}
-        style={FRAME_STYLE}
-      />
-    </View>
-  );
-}
-
-export function PdfView({ uri, style }: PdfViewProps): ReactElement {
-  return (
-    <View style={style}>
-      <object
-        aria-label="PDF"
-        type="application/pdf"
-        data={`${uri}#toolbar=0&view=FitH`}
         style={FRAME_STYLE}
       />
     </View>
