@@ -9,6 +9,7 @@ import {
 import { useLatestCallback } from '@app/hooks/useLatestCallback';
 import type { Autosave } from '@data/autosave/Autosave';
 import { writeAutosave } from '@data/autosave/autosaveRepository';
+import { StorageFullError } from '@data/errors';
 import type { AttachmentDrafts } from '@data/hooks/useAttachmentDrafts';
 import { useInventory } from '@data/hooks/useInventory';
 
@@ -45,12 +46,12 @@ export function useAutosave<Values extends FieldValues>({
       hasChanges && !isClosed.current
         ? ({ ...identity, values, attachments } as Autosave)
         : null;
-    writeAutosave(inventory, identity.id, autosave).catch(error =>
-      console.warn(
-        `Failed to write the autosave with id "${identity.id}"`,
-        error,
-      ),
-    );
+    writeAutosave(inventory, identity.id, autosave).catch(error => {
+      // Save reports a full disk to the user.
+      if (!(error instanceof StorageFullError)) {
+        console.warn(`Failed to write autosave "${identity.id}"`, error);
+      }
+    });
   });
 
   useEffect(() => {
