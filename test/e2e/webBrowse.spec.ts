@@ -169,3 +169,12 @@ for (const buttonName of ['Edit', 'More actions']) {
     await expect(getControl(web, buttonName)).toBeFocused();
   });
 }
+
+test('the focus goes to the next Thing after a deletion', async ({ web }) => {
+  await getThingLink(web, 'Violin').press('Space');
+
+  await tapControl(web, 'Delete');
+  await web.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+
+  await expect(getThingLink(web, 'Mantel clock')).toBeFocused();
+});

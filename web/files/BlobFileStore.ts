@@ -50,7 +50,7 @@ export class BlobFileStore implements FileStore {
     return this.writeTemporaryBlob(new Blob([text]));
   }
 
-  /** Returns an object URL that `clearTemporary` revokes. */
+  /** Returns an object URL that `clearTemporaryFiles` revokes. */
   writeTemporaryBlob(blob: Blob): string {
     const uri = URL.createObjectURL(blob);
     this.temporaryUris.add(uri);

@@ -15,6 +15,7 @@ import { useCatalog } from '@data/hooks/useInventory';
 import { describeParent, findMoveProblem } from '@data/things/describeParent';
 import { HIERARCHY_MESSAGES } from '@data/things/hierarchy';
 import { listParentRows, type ParentRow } from '@data/things/parentRows';
+import { describeNoMatches } from '@data/things/thingNotices';
 import type { TreeNode } from '@data/things/tree';
 import { Dialog } from '@web/components/dialog/Dialog';
 import { useCloseDialog } from '@web/components/dialog/useDialog';
@@ -98,9 +99,7 @@ export function ParentDialog({
             items={options}
             className={styles.list}
             renderEmptyState={() => (
-              <p
-                className={styles.empty}
-              >{`Nothing matches '${query.trim()}'`}</p>
+              <p className={styles.empty}>{describeNoMatches(query).title}</p>
             )}
             onAction={key => chooseParent(String(key))}
           >

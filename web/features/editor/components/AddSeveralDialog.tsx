@@ -1,15 +1,11 @@
 import type { ReactElement } from 'react';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import { FormProvider, useForm, useWatch } from 'react-hook-form';
-import { z } from 'zod';
+import { FormProvider } from 'react-hook-form';
 
 import { useAvailableThingCount } from '@data/hooks/useAvailableThingCount';
 import { useInventory } from '@data/hooks/useInventory';
-import { createThingFields } from '@data/records/thing';
-import { nameListSchema, parseNameList } from '@data/things/nameList';
-import { createThings } from '@data/things/saveThing';
 import { describeNameList } from '@data/things/thingNotices';
+import { useNameListForm } from '@data/things/useNameListForm';
 import { formatCount } from '@data/values/formatCount';
 import { Button } from '@web/components/Button';
 import { Dialog } from '@web/components/dialog/Dialog';
@@ -20,8 +16,6 @@ import { useDefaultCurrency } from '@web/hooks/useDefaultCurrency';
 
 import { ThingLimitBanner } from './ThingLimitBanner';
 
-const formSchema = z.object({ names: nameListSchema });
-
 export function AddSeveralDialog({
   parentId,
 }: {
@@ -31,25 +25,13 @@ export function AddSeveralDialog({
   const currency = useDefaultCurrency();
   const availableCount = useAvailableThingCount();
   const closeDialog = useCloseDialog();
-  const form = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { names: '' },
-  });
-  const nameCount = parseNameList(
-    useWatch({ control: form.control, name: 'names' }),
-  ).length;
+  const { form, nameCount, createItems } = useNameListForm(parentId, currency);
   const path = inventory.catalog.formatPath(parentId);
 
   const { mutate, isPending, error } = useMutation({
     async mutationFn({ names, count }: { names: string[]; count: number }) {
-      await createThings(
-        inventory,
-        names
-          .slice(0, count)
-          .map(name => createThingFields({ name, parentId, currency })),
-      );
+      await createItems(names, count);
       showToast({ message: `Added ${formatCount(count, 'Thing')}` });
-      form.setValue('names', names.slice(count).join('\n'));
       if (count === names.length) {
         closeDialog();
       }

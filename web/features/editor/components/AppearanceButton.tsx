@@ -18,6 +18,7 @@ import {
 } from '@data/design/thingIcons';
 import { THING_COLORS, type ThingColor } from '@data/records/thing';
 import type { ThingFormValues } from '@data/things/thingForm';
+import { describeNoMatches } from '@data/things/thingNotices';
 import { Dialog } from '@web/components/dialog/Dialog';
 import {
   useCloseDialog,
@@ -90,9 +91,9 @@ function AppearanceDialog({
           selectedKeys={[icon]}
           onSelectionChange={([key]) => setIcon(key as ThingIconName)}
           renderEmptyState={() => (
-            <p
-              className={textStyles.secondary}
-            >{`Nothing matches '${query.trim()}'`}</p>
+            <p className={textStyles.secondary}>
+              {describeNoMatches(query).title}
+            </p>
           )}
         >
           {searchThingIcons(query).map(({ name, label }) => (

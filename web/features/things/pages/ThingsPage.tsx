@@ -1,7 +1,9 @@
 import type { KeyboardEvent, ReactElement } from 'react';
 import { mdiPlus } from '@mdi/js';
+import { useParams } from 'react-router';
 
 import { Button } from '@web/components/Button';
+import { useHasOpenDialog } from '@web/components/dialog/useDialog';
 import { Page } from '@web/components/page/Page';
 import { SearchField } from '@web/components/SearchField';
 import { FirstSyncGate } from '@web/features/account/components/FirstSyncGate';
@@ -14,6 +16,10 @@ import { SelectionBar } from '../components/SelectionBar';
 import { ThingCards } from '../components/ThingCards';
 import { ThingTable } from '../components/ThingTable';
 import { useListedThings } from '../hooks/useListedThings';
+import {
+  focusThingList,
+  useListFocusFallback,
+} from '../hooks/useListFocusFallback';
 import { useListParams } from '../hooks/useListParams';
 import { useSearchQuery } from '../hooks/useSearchQuery';
 import { useSelection } from '../hooks/useSelection';
@@ -23,9 +29,7 @@ import styles from './ThingsPage.module.css';
 function focusResults(event: KeyboardEvent): void {
   if (event.key === 'ArrowDown' && !event.nativeEvent.isComposing) {
     event.preventDefault();
-    document
-      .querySelector<HTMLElement>('[data-index] a[tabindex="0"]')
-      ?.focus();
+    focusThingList();
   }
 }
 
@@ -34,6 +38,7 @@ function ThingListPage(): ReactElement {
   const { query, setQuery, flushQuery } = useSearchQuery();
   const things = useListedThings({ ...params, q: query });
   const selection = useSelection(things);
+  useListFocusFallback(selection.things.length > 0);
   const { addThing } = useOpenThingEditor();
   const addThingHere = (): void => addThing({ parentId: params.in });
   const ThingList = params.view === 'cards' ? ThingCards : ThingTable;
@@ -79,6 +84,9 @@ function ThingListPage(): ReactElement {
 }
 
 export function ThingsPage(): ReactElement {
+  useListFocusFallback(useHasOpenDialog());
+  useListFocusFallback(useParams().thingId !== undefined);
+
   return (
     <>
       <ThingListPage />
