@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Any
@@ -10,7 +11,7 @@ from holdall.accounts.endpoints import router as account_router
 from holdall.auth.endpoints import router as auth_router
 from holdall.billing.endpoints import router as billing_router
 from holdall.billing.verifier import PurchaseVerifiers
-from holdall.database import create_api_engine, create_autocommit_engine
+from holdall.database import MAX_CONCURRENT_UPLOADS, create_api_engine, create_autocommit_engine
 from holdall.errors import ErrorCode, add_error_handlers, document_errors
 from holdall.geocoding.endpoints import router as geocoding_router
 from holdall.health.endpoints import router as health_router
@@ -59,6 +60,7 @@ def create_app(
     app.state.settings = settings
     app.state.engine = create_api_engine(settings.database_url)
     app.state.autocommit_engine = create_autocommit_engine(settings.database_url)
+    app.state.upload_semaphore = asyncio.Semaphore(MAX_CONCURRENT_UPLOADS)
     app.state.mailer = mailer
     app.state.storage = storage
     app.state.purchase_verifiers = purchase_verifiers

@@ -25,6 +25,8 @@ from sqlalchemy.pool import ConnectionPoolEntry, NullPool
 
 CONNECT_TIMEOUT_SECONDS = 5
 TRANSACTION_POOL_SIZE = 10
+# An upload holds a connection while the store writes. The rest of the pool stays free for pushes.
+MAX_CONCURRENT_UPLOADS = TRANSACTION_POOL_SIZE // 2
 AUTOCOMMIT_POOL_SIZE = 5
 
 # Ids are lower-case strings in Python, as on the wire, and `uuid` in PostgreSQL.

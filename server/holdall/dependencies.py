@@ -1,5 +1,6 @@
 """Dependencies that any endpoint may declare. `create_app` puts their values in `app.state`."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from typing import Annotated
 
@@ -32,6 +33,12 @@ async def get_storage(connection: HTTPConnection) -> MediaStorage:
     return storage
 
 
+async def get_upload_semaphore(connection: HTTPConnection) -> asyncio.Semaphore:
+    semaphore: asyncio.Semaphore = connection.app.state.upload_semaphore
+    return semaphore
+
+
+UploadSemaphore = Annotated[asyncio.Semaphore, Depends(get_upload_semaphore)]
 Storage = Annotated[MediaStorage, Depends(get_storage)]
 AppSettings = Annotated[Settings, Depends(get_settings)]
 Engine = Annotated[AsyncEngine, Depends(get_engine)]

@@ -4,7 +4,8 @@ from fastapi.responses import StreamingResponse
 from pydantic import ValidationError
 
 from holdall.auth.dependencies import AUTH_ERRORS, CurrentPrincipal
-from holdall.dependencies import Storage, Transaction
+from holdall.database import create_session
+from holdall.dependencies import AutocommitEngine, Engine, Storage, UploadSemaphore
 from holdall.errors import ErrorCode, document_errors
 from holdall.media import service
 from holdall.media.content import JPEG, PDF
@@ -31,7 +32,11 @@ router = APIRouter(
     openapi_extra=document_request_body("multipart/form-data", UploadForm),
 )
 async def upload_file(
-    principal: CurrentPrincipal, request: Request, session: Transaction, storage: Storage
+    principal: CurrentPrincipal,
+    request: Request,
+    engine: Engine,
+    storage: Storage,
+    semaphore: UploadSemaphore,
 ) -> UploadResponse:
     """Store the file of an attachment that was already pushed. A repeat changes nothing."""
     # An UploadFile parameter would be read in full before authentication.
@@ -40,9 +45,10 @@ async def upload_file(
             form = UploadForm.model_validate(dict(fields))
         except ValidationError as error:
             raise RequestValidationError(error.errors()) from None
-        return await service.store_upload(
-            session, storage, principal.account_id, form.attachment_id, form.file.file
-        )
+        async with semaphore, create_session(engine) as session, session.begin():
+            return await service.store_upload(
+                session, storage, principal.account_id, form.attachment_id, form.file.file
+            )
 
 
 @router.get(
@@ -51,11 +57,11 @@ async def upload_file(
 async def download_file(
     principal: CurrentPrincipal,
     key: RemoteKey,
-    session: Transaction,
+    engine: AutocommitEngine,
     storage: Storage,
     variant: Variant = "original",
 ) -> StreamingResponse:
     """Return an attachment's file, or a JPEG's thumbnail of at most 512 pixels a side."""
-    download = await service.open_download(session, storage, principal.account_id, key, variant)
+    download = await service.open_download(engine, storage, principal.account_id, key, variant)
     headers = DOWNLOAD_HEADERS | {"Content-Length": str(download.size_bytes)}
     return StreamingResponse(download.chunks, media_type=download.mime, headers=headers)

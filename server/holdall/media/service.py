@@ -3,15 +3,16 @@ from collections.abc import AsyncIterable
 from typing import BinaryIO, NamedTuple
 
 from sqlalchemy import select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from holdall.accounts.models import Account
 from holdall.accounts.plans import get_plan
 from holdall.accounts.schemas import AccountResponse
-from holdall.accounts.service import lock_account
+from holdall.accounts.service import get_account, lock_account
 from holdall.errors import ApiError, ErrorCode
 from holdall.media.content import JPEG, Content, inspect_content
 from holdall.media.files import build_remote_key, register_files
+from holdall.media.locks import lock_objects_for_upload
 from holdall.media.models import MediaFile
 from holdall.media.schemas import UploadResponse
 from holdall.media.storage import MediaStorage, Variant
@@ -30,20 +31,32 @@ async def store_upload(
 ) -> UploadResponse:
     content = await asyncio.to_thread(inspect_content, file)
 
-    # The objects are written under the lock, which the deletion sweeps also take.
-    account = await lock_account(session, owner_id)
-    repository = RecordRepository(session, account)
-    attachment = await load_attachment(repository, attachment_id)
-    if attachment.document["remoteKey"] is None:
-        check_upload(account, attachment, content)
+    # The objects are written before the account is locked, so that a slow store delays no push.
+    await lock_objects_for_upload(session, owner_id)
+    repository = RecordRepository(session, await get_account(session, owner_id))
+    if await _load_attachment_to_upload(repository, attachment_id, content):
         if content.thumbnail is not None:
-            await storage.write_object(owner_id, attachment_id, "thumbnail", content.thumbnail)
-        await storage.write_object(owner_id, attachment_id, "original", file)
-        await register_files(repository, [(attachment, content.size_bytes)])
+            await storage.write(owner_id, attachment_id, "thumbnail", content.thumbnail)
+        await storage.write(owner_id, attachment_id, "original", file)
+
+        repository = RecordRepository(session, await lock_account(session, owner_id))
+        if attachment := await _load_attachment_to_upload(repository, attachment_id, content):
+            await register_files(repository, [(attachment, content.size_bytes)])
     return UploadResponse(
         remote_key=build_remote_key(owner_id, attachment_id),
-        account=AccountResponse.from_account(account),
+        account=AccountResponse.from_account(repository.account),
     )
+
+
+async def _load_attachment_to_upload(
+    repository: RecordRepository, attachment_id: str, content: Content
+) -> Record | None:
+    """Return None if the attachment has its file, and raise if it cannot take `content`."""
+    attachment = await load_attachment(repository, attachment_id)
+    if attachment.document["remoteKey"] is not None:
+        return None
+    check_upload(repository.account, attachment, content)
+    return attachment
 
 
 async def load_attachment(repository: RecordRepository, attachment_id: str) -> Record:
@@ -66,14 +79,16 @@ def check_upload(account: Account, attachment: Record, content: Content) -> None
 
 
 async def open_download(
-    session: AsyncSession, storage: MediaStorage, owner_id: str, remote_key: str, variant: Variant
+    engine: AsyncEngine, storage: MediaStorage, owner_id: str, remote_key: str, variant: Variant
 ) -> Download:
     key_owner_id, attachment_id = remote_key.split(".")
-    mime = await session.scalar(
-        select(MediaFile.mime).where(
-            MediaFile.owner_id == owner_id, MediaFile.attachment_id == attachment_id
+    # The connection returns to the pool before the store is read.
+    async with engine.connect() as connection:
+        mime = await connection.scalar(
+            select(MediaFile.mime).where(
+                MediaFile.owner_id == owner_id, MediaFile.attachment_id == attachment_id
+            )
         )
-    )
     if key_owner_id != owner_id or mime is None or (variant == "thumbnail" and mime != JPEG):
         raise ApiError(ErrorCode.NOT_FOUND, f"key has no {variant}.")
     try:

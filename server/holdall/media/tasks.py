@@ -1,4 +1,4 @@
-"""Sweeps that delete objects. Each holds the owner's lock, so that no upload is in progress."""
+"""Sweeps that delete objects. Each holds the owner's locks, so that no upload is in progress."""
 
 from collections.abc import Set
 
@@ -10,6 +10,7 @@ from holdall.accounts.service import try_lock_account
 from holdall.clock import get_now
 from holdall.database import create_session
 from holdall.logs import log_failure
+from holdall.media.locks import lock_objects_for_sweep
 from holdall.media.models import MediaDeletion, MediaFile
 from holdall.media.storage import MediaStorage
 
@@ -39,6 +40,7 @@ async def delete_orphaned_media(engine: AsyncEngine, storage: MediaStorage) -> N
         with log_failure(f"The orphan sweep of account {owner_id}"):
             attachment_ids = await storage.list_attachment_ids(owner_id)
             async with create_session(engine) as session, session.begin():
+                await lock_objects_for_sweep(session, owner_id)
                 account = await try_lock_account(session, owner_id)
                 if account is not None and not account.is_recently_restored:
                     await _delete_unregistered(session, storage, owner_id, attachment_ids)
@@ -47,6 +49,7 @@ async def delete_orphaned_media(engine: AsyncEngine, storage: MediaStorage) -> N
 async def _delete_queued_objects(
     session: AsyncSession, storage: MediaStorage, owner_id: str
 ) -> None:
+    await lock_objects_for_sweep(session, owner_id)
     account = await try_lock_account(session, owner_id)
     queued_ids = await session.scalars(
         delete(MediaDeletion)
