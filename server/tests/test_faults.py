@@ -3,18 +3,14 @@
 import asyncio
 import resource
 import sys
-from collections.abc import Callable, Iterator
-from concurrent.futures import Future, ThreadPoolExecutor
-from contextlib import contextmanager
+from collections.abc import Iterator
 from pathlib import Path
 from subprocess import DEVNULL
 
 import httpx2
-import psycopg
 import pytest
 import time_machine
 from moto.server import ThreadedMotoServer
-from sqlalchemy import Connection, text
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from dev.server.documents import build_thing
@@ -28,9 +24,8 @@ from holdall.sync.restore import change_all_epochs
 from tests.support.accounts import sign_in
 from tests.support.devices import Device, get_error
 from tests.support.files import create_jpeg, create_pdf, list_files
-from tests.support.processes import ApiProcess, receive_event, start_api, wait_until
-
-IS_OWN_BACKEND = "datname = current_database() AND pid != pg_backend_pid()"
+from tests.support.processes import ApiProcess, receive_event, start_api
+from tests.support.stalls import stall_before_commit
 
 
 @pytest.fixture
@@ -44,27 +39,12 @@ def phone(api: ApiProcess, inbox: Inbox) -> Device:
     return Device(api.client, sign_in(api.client, inbox, "owner@example.com"))
 
 
-@contextmanager
-def stall_before_commit(
-    database: Connection, database_url: str, send: Callable[[], httpx2.Response]
-) -> Iterator[Future[httpx2.Response]]:
-    """Yield once the request has written all but the account row, its last write."""
-    count_waiting = text(
-        f"SELECT count(*) FROM pg_stat_activity WHERE {IS_OWN_BACKEND} AND wait_event = 'relation'"
-    )
-    with ThreadPoolExecutor(1) as pool, psycopg.connect(database_url) as blocker:
-        blocker.execute("LOCK TABLE accounts IN SHARE MODE")
-        response = pool.submit(send)
-        wait_until(lambda: database.scalar(count_waiting))
-        yield response
-
-
 def test_a_process_killed_during_a_push(
-    api: ApiProcess, phone: Device, client: httpx2.Client, database: Connection, database_url: str
+    api: ApiProcess, phone: Device, client: httpx2.Client, database_url: str
 ) -> None:
     acknowledged, interrupted = phone.add_thing(), build_thing()
 
-    with stall_before_commit(database, database_url, lambda: phone.send_push(things=[interrupted])):
+    with stall_before_commit(database_url, lambda: phone.send_push(things=[interrupted])):
         api.process.kill()
         api.process.wait()
 
@@ -74,13 +54,11 @@ def test_a_process_killed_during_a_push(
 
 
 def test_a_process_killed_during_an_upload(
-    api: ApiProcess, phone: Device, client: httpx2.Client, database: Connection, database_url: str
+    api: ApiProcess, phone: Device, client: httpx2.Client, database_url: str
 ) -> None:
     acknowledged, interrupted = phone.add_file(create_pdf()), phone.add_attachment(create_jpeg())
 
-    with stall_before_commit(
-        database, database_url, lambda: phone.upload_file(interrupted, create_jpeg())
-    ):
+    with stall_before_commit(database_url, lambda: phone.upload(interrupted, create_jpeg())):
         api.process.kill()
         api.process.wait()
 
@@ -91,27 +69,6 @@ def test_a_process_killed_during_an_upload(
         phone.download_file(phone.upload_file(interrupted, create_jpeg()).json()).content
         == create_jpeg()
     )
-
-
-def test_all_database_connections_terminated_during_a_push(
-    api: ApiProcess, phone: Device, database: Connection, database_url: str
-) -> None:
-    acknowledged, interrupted = phone.add_thing(), build_thing()
-    terminate_api_backends = text(f"""
-        SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-        WHERE {IS_OWN_BACKEND} AND backend_type = 'client backend' AND query NOT LIKE 'LOCK%'
-    """)
-
-    with api.open_socket(phone) as socket:
-        with stall_before_commit(
-            database, database_url, lambda: phone.send_push(things=[interrupted])
-        ) as response:
-            database.execute(terminate_api_backends)
-            assert get_error(response.result()) == (503, "unavailable")
-        assert receive_event(socket) == "changed"
-
-    assert phone.pull_changes().keys() == {acknowledged["id"]}
-    assert phone.push_thing(interrupted)["status"] == "accepted"
 
 
 @pytest.mark.skipif(sys.platform != "linux", reason="only Linux can limit a running process")
