@@ -13,6 +13,7 @@ from starlette.testclient import WebSocketTestSession
 from dev.server.documents import Document, build_pdf_attachment, build_photo, build_thing
 from holdall.clock import format_timestamp
 from holdall.database import create_id
+from holdall.sync.records import MAX_PRIOR_WRITE_COUNT, WRITE_PREFIX_LENGTH
 from holdall.sync.schemas import PullResponse, PushResponse
 from tests.support.accounts import User
 
@@ -118,6 +119,13 @@ def edit_record(record: Document, *, delay_ms: int = 1, **changes: Any) -> Docum
         "baseWriteId": record["writeId"],
     }
     return record | stamps | changes
+
+
+def edit_with_history(record: Document, *, delay_ms: int = 1, **changes: Any) -> Document:
+    """Like `edit_record`, with the `priorWrites` that clients after version 1.0 send."""
+    prefixes = [record["writeId"][:WRITE_PREFIX_LENGTH], *record.get("priorWrites", "").split()]
+    prior_writes = " ".join(prefixes[:MAX_PRIOR_WRITE_COUNT])
+    return edit_record(record, delay_ms=delay_ms, priorWrites=prior_writes, **changes)
 
 
 def soft_delete(record: Document, *, delay_ms: int = 1) -> Document:

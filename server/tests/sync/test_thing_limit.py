@@ -51,6 +51,22 @@ def test_a_move_into_a_blocked_container_waits_for_it(phone: Device) -> None:
     assert get_statuses(results, box, drill) == ["thingLimit", "parentUnknown"]
 
 
+def test_the_rest_of_an_edit_with_a_blocked_move_is_stored_once(phone: Device) -> None:
+    garage = phone.add_thing(kind="space")
+    drill = phone.add_thing(parentId=garage["id"])
+    push_things(phone, 48)
+    box = build_thing(kind="container")
+    batch = [box, edit_record(drill, parentId=box["id"], name="Hammer drill")]
+    phone.push(things=batch)
+    stored = phone.pull()[drill["id"]]
+
+    results = phone.push(things=batch)
+
+    assert (stored["name"], stored["parentId"]) == ("Hammer drill", garage["id"])
+    assert get_statuses(results, drill) == ["parentUnknown"]
+    assert phone.pull()[drill["id"]] == stored
+
+
 @pytest.mark.usefixtures("plus_plan")
 def test_after_plus_expires_only_additions_are_blocked(phone: Device, database: Connection) -> None:
     edited, deleted, *_ = push_things(phone, 60)
