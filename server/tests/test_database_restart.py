@@ -34,7 +34,7 @@ def cluster() -> Iterator[Cluster]:
 
 @pytest.fixture
 def api(cluster: Cluster, inbox: Inbox, media_directory: Path) -> Iterator[ApiProcess]:
-    with inbox.listen() as smtp_port:
+    with inbox.listen_for_mail() as smtp_port:
         environment = build_environment(cluster.url, media_directory.as_uri(), 80, smtp_port)
         with start_api(environment, DEVNULL) as started:
             yield started
@@ -58,11 +58,11 @@ def test_a_restart_during_a_push_loses_nothing_acknowledged(
     cluster.start_server()
 
     assert get_error(pull_while_stopped) == (503, "unavailable")
-    records = phone.pull()
+    records = phone.pull_changes()
     assert thing["id"] in records
     # The push can still commit if the shutdown ends the blocking session first.
     assert push_status == 503 or interrupted["id"] in records
-    assert phone.download(attachment).content == create_pdf()
+    assert phone.download_file(attachment).content == create_pdf()
     assert phone.push_thing(interrupted)["status"] == "accepted"
 
 

@@ -58,7 +58,7 @@ def test_a_process_killed_during_an_upload(
 ) -> None:
     acknowledged, interrupted = phone.add_file(create_pdf()), phone.add_attachment(create_jpeg())
 
-    with stall_before_commit(database_url, lambda: phone.upload(interrupted, create_jpeg())):
+    with stall_before_commit(database_url, lambda: phone.upload_file(interrupted, create_jpeg())):
         api.process.kill()
         api.process.wait()
 

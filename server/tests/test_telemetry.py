@@ -8,6 +8,7 @@ def test_a_request_starts_no_span(client: TestClient, monkeypatch: pytest.Monkey
     tracer_names: list[str] = []
 
     class RecordingProvider(trace.TracerProvider):
+        # The spy ignores the optional parameters, so it does not repeat their signature.
         def get_tracer(self, name: str, *_: object, **__: object) -> trace.Tracer:  # type: ignore[override]
             tracer_names.append(name)
             return trace.NoOpTracer()

@@ -36,8 +36,8 @@ async def store_upload(
     repository = RecordRepository(session, await get_account(session, owner_id))
     if await _load_attachment_to_upload(repository, attachment_id, content):
         if content.thumbnail is not None:
-            await storage.write(owner_id, attachment_id, "thumbnail", content.thumbnail)
-        await storage.write(owner_id, attachment_id, "original", file)
+            await storage.write_object(owner_id, attachment_id, "thumbnail", content.thumbnail)
+        await storage.write_object(owner_id, attachment_id, "original", file)
 
         repository = RecordRepository(session, await lock_account(session, owner_id))
         if attachment := await _load_attachment_to_upload(repository, attachment_id, content):

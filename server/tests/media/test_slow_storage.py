@@ -33,10 +33,10 @@ class StalledStorage(MediaStorage):
         self.is_released = threading.Event()
         self.write_count = 0
 
-    async def write(
+    async def write_object(
         self, owner_id: str, attachment_id: str, variant: Variant, content: BinaryIO | bytes
     ) -> None:
-        await super().write(owner_id, attachment_id, variant, content)
+        await super().write_object(owner_id, attachment_id, variant, content)
         self.write_count += 1
         while not self.is_released.is_set():  # noqa: ASYNC110 (another thread sets the event)
             await asyncio.sleep(POLL_INTERVAL_SECONDS)
@@ -53,7 +53,7 @@ def stall_uploads(
 ) -> Iterator[list[Future[Response]]]:
     """Yield once as many uploads as can run have stalled, and let all finish on exit."""
     with ThreadPoolExecutor(len(attachments)) as pool:
-        uploads = [pool.submit(device.upload, item, create_pdf()) for item in attachments]
+        uploads = [pool.submit(device.upload_file, item, create_pdf()) for item in attachments]
         try:
             wait_until(lambda: storage.write_count >= min(len(uploads), MAX_CONCURRENT_UPLOADS))
             yield uploads
@@ -77,7 +77,7 @@ def test_an_attachment_deleted_during_its_upload_uses_no_quota(
     attachment = phone.add_attachment(create_pdf())
 
     with stall_uploads(phone, storage, [attachment]) as [upload]:
-        phone.push(attachments=[soft_delete(attachment)])
+        phone.push_changes(attachments=[soft_delete(attachment)])
 
     assert get_error(upload.result()) == (404, "not_found")
     assert phone.get_account()["storageUsedBytes"] == 0
@@ -92,4 +92,4 @@ def test_the_orphan_sweep_waits_for_an_upload(
         sweep = pool.submit(asyncio.run, delete_orphaned_media(job_engine, storage))
         wait_until(lambda: sweep.done() or database.scalar(COUNT_WAITING_SWEEPS))
 
-    assert phone.download(upload.result().json()).content == create_pdf()
+    assert phone.download_file(upload.result().json()).content == create_pdf()

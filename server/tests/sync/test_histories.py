@@ -82,15 +82,15 @@ def test_a_losing_edit_that_is_sent_twice_is_one_conflict(phone: Device) -> None
     losing_edit = edit_record(phone.add_thing(), name="Loser")
 
     for _ in range(2):
-        phone.push(losingEdits=[losing_edit])
+        phone.push_changes(losingEdits=[losing_edit])
 
     assert pull_losing_names(phone) == ["Loser"]
 
 
 def test_a_losing_edit_of_an_unknown_thing_is_ignored(phone: Device) -> None:
-    phone.push(losingEdits=[build_entry(build_thing())])
+    phone.push_changes(losingEdits=[build_entry(build_thing())])
 
-    assert phone.pull() == {}
+    assert phone.pull_changes() == {}
 
 
 def test_a_purge_yields_to_a_conflict_that_its_device_never_had(
@@ -102,12 +102,12 @@ def test_a_purge_yields_to_a_conflict_that_its_device_never_had(
     tablet.push_thing(edit_with_history(thing, name="Loser"))
     tombstone = build_tombstone(winner) | {"priorWrites": edit_with_history(winner)["priorWrites"]}
 
-    assert get_statuses(phone.push(tombstones=[tombstone]), thing) == ["superseded"]
+    assert get_statuses(phone.push_changes(tombstones=[tombstone]), thing) == ["superseded"]
 
 
 def test_malformed_prior_writes_fail_only_their_record(phone: Device) -> None:
     malformed, valid = build_thing(priorWrites="drill"), build_thing()
 
-    results = phone.push(things=[malformed, valid])
+    results = phone.push_changes(things=[malformed, valid])
 
     assert get_statuses(results, malformed, valid) == ["invalid", "accepted"]

@@ -57,14 +57,14 @@ def test_the_rest_of_an_edit_with_a_blocked_move_is_stored_once(phone: Device) -
     push_things(phone, 48)
     box = build_thing(kind="container")
     batch = [box, edit_record(drill, parentId=box["id"], name="Hammer drill")]
-    phone.push(things=batch)
-    stored = phone.pull()[drill["id"]]
+    phone.push_changes(things=batch)
+    stored = phone.pull_changes()[drill["id"]]
 
-    results = phone.push(things=batch)
+    results = phone.push_changes(things=batch)
 
     assert (stored["name"], stored["parentId"]) == ("Hammer drill", garage["id"])
     assert get_statuses(results, drill) == ["parentUnknown"]
-    assert phone.pull()[drill["id"]] == stored
+    assert phone.pull_changes()[drill["id"]] == stored
 
 
 @pytest.mark.usefixtures("plus_plan")
