@@ -154,7 +154,7 @@ describe('importing an export', () => {
 
     expect(plan.drafts).toHaveLength(1);
     expect(getThing('Drill')).toMatchObject({
-      ...omit(drill, 'updatedAt', 'writeId'),
+      ...omit(drill, 'updatedAt', 'writeId', 'priorWrites'),
       details: [{ label: 'Key', value: 'A2' }, ...drill.details.slice(1)],
     });
   });
@@ -192,7 +192,7 @@ describe('importing an export', () => {
     );
 
     expect(getThing('Power drill')).toMatchObject(
-      omit(drill, 'name', 'updatedAt', 'writeId'),
+      omit(drill, 'name', 'updatedAt', 'writeId', 'priorWrites'),
     );
   });
 

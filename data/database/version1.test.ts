@@ -11,6 +11,7 @@ import {
 } from '@test/support/testInventory';
 
 import type { Database } from './Database';
+import { selectRecords } from './selectRecords';
 
 function readFixture(fileName: string) {
   return readFileSync(
@@ -34,9 +35,11 @@ async function readExpectedContent() {
   };
 }
 
-async function openVersion1Inventory() {
+async function openVersion1Inventory(extraSql = '') {
   const sqlJs = await initSqlJs();
-  const connection = new sqlJs.Database().run(String(readFixture('phone.sql')));
+  const connection = new sqlJs.Database().run(
+    String(readFixture('phone.sql')) + extraSql,
+  );
   return createTestInventory({
     database: await createTestDatabase(connection.export()),
   });
@@ -76,4 +79,14 @@ test('migrates a version 1 phone database to the schema of a new one', async () 
   expect(await selectSchema(migrated.database)).toEqual(
     await selectSchema(created.database),
   );
+});
+
+test('keeps a version 1 conflict, and does not send it again', async () => {
+  const { database } = await openVersion1Inventory(
+    `INSERT INTO conflicts VALUES ('c', 'things', 't', 't', '', '{"name":"Saw"}', 0);`,
+  );
+
+  expect(await selectRecords(database, 'conflicts')).toMatchObject([
+    { record: { name: 'Saw' }, isDismissed: false, isPending: false },
+  ]);
 });

@@ -24,7 +24,6 @@ const STAMP_NAMES = [
   'deletedAt',
   'writeId',
   'baseWriteId',
-  'priorWrites',
 ];
 
 const PUSHED_NAMES = Object.fromEntries(
@@ -60,6 +59,9 @@ export function encodeBatch(
     const pushed: Record<string, unknown> = {};
     for (const name of PUSHED_NAMES[tableName]) {
       pushed[name] = record[name as keyof StoredRecord];
+    }
+    if (record.priorWrites !== null) {
+      pushed.priorWrites = record.priorWrites;
     }
     (lists[tableName] ??= []).push(pushed);
   }

@@ -137,3 +137,20 @@ test('an edited entry that lost to its deletion comes back from its conflict', a
     { title: 'New chuck' },
   ]);
 });
+
+test('more saves between two syncs than a history holds cause no conflict', async () => {
+  const { phone, tablet, drill } = await createPair();
+  for (const device of [phone, tablet]) {
+    await device.sync();
+    for (let saveCount = 0; saveCount < 60; saveCount++) {
+      const { quantity } = (await device.getThing(drill.id))!;
+      await editThing(device, drill.id, { quantity: quantity + 1 });
+    }
+    await device.sync();
+  }
+
+  await phone.sync();
+
+  expect(await phone.getThing(drill.id)).toMatchObject({ quantity: 121 });
+  expect(await listConflicts(phone.inventory)).toEqual([]);
+});
