@@ -6,7 +6,8 @@
   }
   :root {
     --shadow-overlay:
-      0 12px 40px rgb(0 0 0 / 22%), 0 0 0 1px var(--color-separator);
+      0 12px 40px rgb(0 0 0 / 22%),
+      0 0 0 1px color-mix(in srgb, var(--color-outline) 40%, transparent);
     --color-hover: color-mix(in srgb, var(--color-text) 6%, transparent);
     accent-color: var(--color-accent);
     scrollbar-color: var(--color-connector) transparent;

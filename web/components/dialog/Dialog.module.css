@@ -32,6 +32,10 @@
 .large {
   max-width: 880px;
 }
+.viewer {
+  max-width: min(1400px, 130dvh);
+}
+
 .header {
   display: flex;
   align-items: start;

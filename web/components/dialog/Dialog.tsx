@@ -18,8 +18,8 @@ import { CloseDialogContext, useCloseDialog } from './useDialog';
 
 interface DialogProps {
   title: string;
-  /** 440, 600 or 880 pixels wide. */
-  size?: 'small' | 'medium' | 'large';
+  /** 440, 600, 880 or 1400 pixels wide at most. */
+  size?: 'small' | 'medium' | 'large' | 'viewer';
   /** The main button. Enter in a field presses it. */
   confirm?: {
     label: string;

@@ -20,7 +20,7 @@ export function PdfDialog({ file }: { file: Attachment }): ReactElement {
   return (
     <Dialog
       title={file.fileName}
-      size={hasViewer ? 'large' : 'small'}
+      size={hasViewer ? 'viewer' : 'small'}
       cancelLabel={null}
       actions={
         uri && (

@@ -38,7 +38,7 @@ export function PhotoDialog({
   return (
     <Dialog
       title={title}
-      size="large"
+      size="viewer"
       cancelLabel={null}
       actions={
         <>

@@ -68,6 +68,7 @@
   }
 }
 .notes {
+  position: relative;
   display: -webkit-box;
   overflow: hidden;
   color: var(--color-text-secondary);

@@ -64,7 +64,7 @@ export function SettingsPage(): ReactElement {
         <SectionRow
           icon={mdiAccountRemoveOutline}
           title="Delete account"
-          description="Removes your account and everything in the cloud."
+          description="Removes everything in the cloud."
         >
           <Button
             variant="danger"

@@ -43,7 +43,30 @@
     color: var(--color-accent);
   }
 }
+/* The text on both sides of the match is truncated before the match is. */
+.snippet {
+  composes: caption from '../../../theme/text.module.css';
+  display: flex;
+  white-space: pre;
+
+  & > * {
+    overflow: hidden;
+    text-overflow: ellipsis;
+  }
+
+  /* Puts the ellipsis at the start. */
+  & > :first-child {
+    direction: rtl;
+  }
+
+  & > :last-child {
+    flex: 1;
+  }
+}
+
 .match {
+  flex: none;
+  max-width: 70%;
   border-radius: 3px;
   background: var(--color-warning-soft);
   color: var(--color-text);

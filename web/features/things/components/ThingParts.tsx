@@ -11,7 +11,6 @@ import type { MatchSnippet } from '@data/search/matchSnippet';
 import { Icon } from '@web/components/Icon';
 import { startThingDrag } from '@web/features/spaces/useThingDrag';
 import { useThingPath } from '@web/hooks/useThingPath';
-import textStyles from '@web/theme/text.module.css';
 
 import type { Selection } from '../hooks/useSelection';
 import type { VirtualThing } from '../hooks/useVirtualThings';
@@ -111,10 +110,14 @@ export function ThingCheckbox({
 
 export function Snippet({ snippet }: { snippet: MatchSnippet }): ReactElement {
   return (
-    <div className={`${textStyles.caption} ${textStyles.truncated}`}>
-      {snippet.label}: {snippet.before}
+    <div className={styles.snippet}>
+      <span>
+        <bdi>
+          {snippet.label}: {snippet.before}
+        </bdi>
+      </span>
       <mark className={styles.match}>{snippet.match}</mark>
-      {snippet.after}
+      <span>{snippet.after}</span>
     </div>
   );
 }
