@@ -90,7 +90,7 @@ export function Banner({
               {...action}
               size="medium"
               variant={index === 0 ? 'primary' : 'neutral'}
-              style={!isLargeText && styles.text}
+              style={!isLargeText && styles.action}
             />
           ))}
         </View>
@@ -108,5 +108,6 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flex: 1 },
   actions: { gap: SPACING.sm, paddingBottom: SPACING.xs },
+  action: { flexGrow: 1, flexShrink: 1 },
   actionsInRow: { flexDirection: 'row' },
 });

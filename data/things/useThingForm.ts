@@ -3,6 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { v4 as createUuid } from 'uuid';
 
+import type { ThingAutosave } from '@data/autosave/Autosave';
 import {
   type AttachmentDrafts,
   useAttachmentDrafts,
@@ -27,17 +28,26 @@ export interface ThingFormState {
   saveDraft(fields: ThingFields): Promise<Thing>;
 }
 
-/** The state of a Thing's editor. It reads `draft` once, when the editor opens. */
-export function useThingForm(draft: ThingDraft): ThingFormState {
+/** The state of a Thing's editor. It reads `draft` and `autosave` once, when the editor opens. */
+export function useThingForm(
+  draft: ThingDraft,
+  autosave?: ThingAutosave,
+): ThingFormState {
   const inventory = useInventory();
   const [{ fields: initialFields, stored, photosToCopy }] = useState(draft);
-  const [thingId] = useState(() => stored?.id ?? createUuid());
+  const [thingId] = useState(() => stored?.id ?? autosave?.id ?? createUuid());
   const [schema] = useState(() => createThingFormSchema(inventory.locale));
   const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: toThingFormValues(initialFields, inventory.locale),
+    defaultValues: {
+      ...toThingFormValues(initialFields, inventory.locale),
+      ...autosave?.values,
+    },
   });
-  const attachments = useAttachmentDrafts(stored?.photos ?? []);
+  const attachments = useAttachmentDrafts(
+    stored?.photos ?? [],
+    autosave?.attachments,
+  );
 
   useCopyPhotos(photosToCopy, attachments);
 

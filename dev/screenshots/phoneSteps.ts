@@ -86,14 +86,16 @@ export const saveForm = joinSteps(tapControl('Save'), ({ page }) =>
   getControl(page, 'Save').waitFor({ state: 'hidden' }),
 );
 
-export function addBooks(count: number): Step {
-  const names = Array.from(
-    { length: count },
-    (_, index) => `Book ${index + 1}`,
+export function listBookNames(count: number): string {
+  return Array.from({ length: count }, (_, index) => `Book ${index + 1}`).join(
+    '\n',
   );
+}
+
+export function addBooks(count: number): Step {
   return joinSteps(
     openRoute('AddFromList', { parentId: null }),
-    fillInput('Names, one a line', names.join('\n')),
+    fillInput('Names, one a line', listBookNames(count)),
     tapControl('Add'),
     ({ page }) => getControl(page, /^Book/).waitFor(),
   );

@@ -7,6 +7,7 @@ import { EmptyState } from '@app/components/EmptyState';
 import { ListCell } from '@app/components/list/ListCell';
 import { SearchField } from '@app/components/SearchField';
 import { SPACING } from '@data/design/tokens';
+import { describeNoMatches } from '@data/things/thingNotices';
 
 interface SearchableListProps<Item> {
   placeholder: string;
@@ -54,7 +55,7 @@ export function SearchableList<Item>({
         )}
         ListEmptyComponent={
           <EmptyState
-            title={`Nothing matches '${query.trim()}'`}
+            title={describeNoMatches(query).title}
             action={{
               label: 'Clear search',
               variant: 'tonal',

@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
     borderRadius: 14,
     boxShadow: '0 4px 16px rgba(0, 0, 0, 0.24)',
   },
-  message: { flex: 1, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
+  message: { flex: 1, marginHorizontal: SPACING.lg, marginVertical: 14 },
   action: {
     alignSelf: 'stretch',
     justifyContent: 'center',

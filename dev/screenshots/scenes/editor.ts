@@ -1,10 +1,14 @@
-import { getSamplePicturePath } from '../../../test/e2e/support/phone';
+import {
+  getControl,
+  getSamplePicturePath,
+} from '../../../test/e2e/support/phone';
 import { getSampleThingId } from '../../sample/addHousehold';
 import {
   evaluateScript,
   goBack,
   launchPhone,
   launchSample,
+  listBookNames,
   openRoute,
   saveForm,
 } from '../phoneSteps';
@@ -33,7 +37,11 @@ export const EDITOR_FLOWS: Flow[] = [
     { name: 'editor-icon-no-match', steps: [enterQuery('zeppelin')] },
     { name: 'editor-parent', steps: [goBack, tapControl(/^Inside/)] },
     { name: 'editor-parent-no-match', steps: [enterQuery('Shed')] },
-    { name: 'editor-date', steps: [goBack, tapControl(/^Purchase date/)] },
+    {
+      name: 'editor-date',
+      steps: [goBack, tapControl(/^Purchase date/)],
+      scrollTo: 'Purchase date',
+    },
     {
       name: 'move-cycle',
       steps: [
@@ -105,6 +113,7 @@ export const EDITOR_FLOWS: Flow[] = [
         tapControl('Add Thing'),
         fillInput('Name', 'Student violin'),
         pickFile('Library', getSamplePicturePath('violin.jpg')),
+        ({ page }) => getControl(page, 'Remove photo 1').waitFor(),
         tapControl('Camera'),
         tapControl('Take photo'),
         waitForText('Use photo'),
@@ -160,7 +169,7 @@ export const EDITOR_FLOWS: Flow[] = [
       name: 'rapid-add-list-limit',
       steps: [
         tapControl('Paste a list'),
-        fillInput('Names, one a line', 'Book\n'.repeat(60)),
+        fillInput('Names, one a line', listBookNames(60)),
         tapControl('Add'),
         waitForText('Room for everything'),
         goBack,

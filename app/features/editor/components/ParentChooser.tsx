@@ -17,6 +17,7 @@ import { SPACING } from '@data/design/tokens';
 import { useCatalog, useInventory } from '@data/hooks/useInventory';
 import { findMoveProblem } from '@data/things/describeParent';
 import { listParentRows } from '@data/things/parentRows';
+import { describeNoMatches } from '@data/things/thingNotices';
 import type { TreeNode } from '@data/things/tree';
 
 import { NewParentActions } from './NewParentActions';
@@ -55,7 +56,7 @@ export function ParentChooser({
     'Couldn’t move',
   );
   const emptyMessage = query.trim()
-    ? `Nothing matches '${query.trim()}'`
+    ? describeNoMatches(query).title
     : 'You have no spaces or containers yet.';
   const footerText = rows.length === 0 ? emptyMessage : note;
 

@@ -1,8 +1,5 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { zodResolver } from '@hookform/resolvers/zod';
-import type { UseFormReturn } from 'react-hook-form';
-import { useForm } from 'react-hook-form';
 import { v4 as createUuid } from 'uuid';
 
 import { useAutosave } from '@app/features/autosave/hooks/useAutosave';
@@ -11,18 +8,9 @@ import { useAction } from '@app/hooks/useAction';
 import type { ThingAutosave } from '@data/autosave/Autosave';
 import type { ThingLimitError } from '@data/errors';
 import { ValidationError } from '@data/errors';
-import type { AttachmentDrafts } from '@data/hooks/useAttachmentDrafts';
-import { useAttachmentDrafts } from '@data/hooks/useAttachmentDrafts';
-import { useInventory } from '@data/hooks/useInventory';
 import type { ThingFields } from '@data/records/thing';
-import { saveThing } from '@data/things/saveThing';
 import type { ThingDraft } from '@data/things/thingDraft';
-import type { ThingFormValues } from '@data/things/thingForm';
-import {
-  createThingFormSchema,
-  toThingFormValues,
-} from '@data/things/thingForm';
-import { useCopyPhotos } from '@data/things/useCopyPhotos';
+import { type ThingFormState, useThingForm } from '@data/things/useThingForm';
 
 import { useThingLimitGuard } from './useThingLimitGuard';
 
@@ -34,10 +22,7 @@ interface ThingEditorOptions {
   onRefused(): void;
 }
 
-interface ThingEditor {
-  thingId: string;
-  form: UseFormReturn<ThingFormValues, unknown, ThingFields>;
-  attachments: AttachmentDrafts;
+interface ThingEditor extends Omit<ThingFormState, 'saveDraft'> {
   limitError: ThingLimitError | null;
   saveForm: Action<[]>;
 }
@@ -48,46 +33,29 @@ export function useThingEditor({
   onSaved,
   onRefused,
 }: ThingEditorOptions): ThingEditor {
-  const inventory = useInventory();
-  const [{ fields: initialFields, stored, photosToCopy }] = useState(draft);
-  const [autosaveId] = useState(() => autosave?.id ?? createUuid());
-  const thingId = stored?.id ?? autosaveId;
-  const [schema] = useState(() => createThingFormSchema(inventory.locale));
-
-  const form = useForm({
-    resolver: zodResolver(schema),
-    defaultValues: {
-      ...toThingFormValues(initialFields, inventory.locale),
-      ...autosave?.values,
-    },
-  });
-  const attachments = useAttachmentDrafts(
-    stored?.photos ?? [],
-    autosave?.attachments,
+  const { thingId, form, attachments, saveDraft } = useThingForm(
+    draft,
+    autosave,
   );
   const { limitError, writeWithinLimit } = useThingLimitGuard();
+  // A stored Thing can have several autosaves.
+  const [autosaveId] = useState(
+    () => autosave?.id ?? (draft.stored ? createUuid() : thingId),
+  );
   const { allowRemoval } = useAutosave({
     id: autosaveId,
     editor: 'thing',
     // Without photosToCopy: the copies are among the attachments.
-    draft: { fields: initialFields, stored },
+    draft: { fields: draft.fields, stored: draft.stored },
     form,
     attachments,
     isRestored: Boolean(autosave),
   });
 
-  useCopyPhotos(photosToCopy, attachments);
-
   async function saveFields(fields: ThingFields): Promise<void> {
     Keyboard.dismiss();
-    const edit = {
-      id: thingId,
-      fields,
-      initialFields: stored && initialFields,
-      attachments: attachments.getEdit(),
-    };
     try {
-      if (await writeWithinLimit(() => saveThing(inventory, edit))) {
+      if (await writeWithinLimit(() => saveDraft(fields))) {
         allowRemoval();
         onSaved(thingId);
       } else {

@@ -14,6 +14,7 @@ import type { ScreenProps } from '@app/navigation/routes';
 import { useTheme } from '@app/theme/useTheme';
 import { searchThingIcons } from '@data/design/thingIcons';
 import { SPACING } from '@data/design/tokens';
+import { describeNoMatches } from '@data/things/thingNotices';
 
 export function IconPickerScreen({
   route,
@@ -64,8 +65,8 @@ export function IconPickerScreen({
       {categories.length === 0 && (
         <EmptyState
           icon="magnify"
-          iconColor="gray"
-          title={`Nothing matches '${query.trim()}'`}
+          isBelowControls
+          title={describeNoMatches(query).title}
           action={{
             label: 'Clear search',
             variant: 'tonal',

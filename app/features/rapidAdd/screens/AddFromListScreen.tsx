@@ -1,7 +1,4 @@
 import type { ReactElement } from 'react';
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, useWatch } from 'react-hook-form';
-import { z } from 'zod';
 
 import { Banner } from '@app/components/Banner';
 import { FormGroup } from '@app/components/form/FormGroup';
@@ -15,13 +12,9 @@ import type { ScreenProps } from '@app/navigation/routes';
 import { usePreferences } from '@app/redux/hooks';
 import { useAvailableThingCount } from '@data/hooks/useAvailableThingCount';
 import { useInventory, useThingUsage } from '@data/hooks/useInventory';
-import { createThingFields } from '@data/records/thing';
-import { nameListSchema, parseNameList } from '@data/things/nameList';
-import { createThings } from '@data/things/saveThing';
 import { describeNameList } from '@data/things/thingNotices';
+import { useNameListForm } from '@data/things/useNameListForm';
 import { formatCount } from '@data/values/formatCount';
-
-const formSchema = z.object({ names: nameListSchema });
 
 export function AddFromListScreen({
   route,
@@ -32,29 +25,17 @@ export function AddFromListScreen({
   const { currency } = usePreferences();
   const { thingLimit } = useThingUsage();
   const showToast = useToast();
-  const form = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { names: '' },
-  });
-  const nameCount = parseNameList(
-    useWatch({ control: form.control, name: 'names' }),
-  ).length;
+  const { form, nameCount, createItems } = useNameListForm(parentId, currency);
   const { writeWithinLimit } = useThingLimitGuard();
   const { allowRemoval } = useDiscardConfirmation(nameCount > 0);
   const availableCount = useAvailableThingCount();
   const path = inventory.catalog.formatPath(parentId);
 
   async function addNames(names: string[], addedCount: number): Promise<void> {
-    const fieldsList = names
-      .slice(0, addedCount)
-      .map(name => createThingFields({ name, parentId, currency }));
-    if (!(await writeWithinLimit(() => createThings(inventory, fieldsList)))) {
-      return;
-    }
-    const remainingNames = names.slice(addedCount);
-
-    form.setValue('names', remainingNames.join('\n'));
-    if (remainingNames.length === 0) {
+    const isWritten = await writeWithinLimit(() =>
+      createItems(names, addedCount),
+    );
+    if (isWritten && addedCount === names.length) {
       showToast({ message: `Added ${formatCount(addedCount, 'Thing')}` });
       allowRemoval();
       navigation.goBack();

@@ -5,6 +5,7 @@ import { ListCell } from '@app/components/list/ListCell';
 import { ThingPicture } from '@app/components/ThingPicture';
 import { TreeIndent } from '@app/components/TreeIndent';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
+import { useTheme } from '@app/theme/useTheme';
 import { SPACING } from '@data/design/tokens';
 import { useCatalog } from '@data/hooks/useInventory';
 import { describeContentCount } from '@data/things/describeThing';
@@ -23,6 +24,7 @@ export function SpaceTreeCell({
 }: SpaceTreeCellProps): ReactElement {
   const catalog = useCatalog();
   const navigation = useAppNavigation();
+  const { isLargeText } = useTheme();
   const isRoot = lastSiblingFlags.length === 0;
   return (
     <View style={isLastOfGroup && styles.groupEnd}>
@@ -33,7 +35,9 @@ export function SpaceTreeCell({
           leading={
             <>
               <TreeIndent lastSiblingFlags={lastSiblingFlags} />
-              <ThingPicture thing={thing} size={isRoot ? 48 : 40} />
+              {(isRoot || !isLargeText) && (
+                <ThingPicture thing={thing} size={isRoot ? 48 : 40} />
+              )}
             </>
           }
           contents={isRoot ? catalog.getDescendants(thing.id) : undefined}

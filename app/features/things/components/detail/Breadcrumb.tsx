@@ -51,7 +51,7 @@ export function Breadcrumb({ thingId }: { thingId: string }): ReactElement {
           </Fragment>
         ))}
       </View>
-      {isNarrow ? (
+      {isNarrow && ancestors.length > 1 ? (
         <IconButton {...moveAction} color="accent" />
       ) : (
         <View style={styles.move}>
@@ -65,7 +65,7 @@ export function Breadcrumb({ thingId }: { thingId: string }): ReactElement {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    alignItems: 'flex-start',
+    alignItems: 'center',
     columnGap: SPACING.xs,
     marginVertical: -6,
   },

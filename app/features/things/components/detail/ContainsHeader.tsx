@@ -32,7 +32,7 @@ export function ContainsHeader({
         <ListGroup>
           <ListGroup.LinkRow
             title="Nothing here yet"
-            subtitle="Photograph and name what’s inside."
+            subtitle="Photograph and name what’s inside"
             leading={
               <IconTile icon="camera-plus-outline" color="accent" size={40} />
             }

@@ -56,7 +56,7 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
         onPress={() => onChange({ isTagLinked: !filter.isTagLinked })}
       />
       <View style={styles.sort}>
-        <SortMenu />
+        <SortMenu isCompact={Boolean(filter.kind || filter.ancestorId)} />
       </View>
     </ScrollView>
   );

@@ -17,9 +17,10 @@ const SHORT_LABELS: Record<SortOrder, string> = {
 };
 const SORT_ORDERS = Object.keys(SORT_LABELS) as SortOrder[];
 
-export function SortMenu(): ReactElement {
+/** `isCompact` leaves the label's room to the chips of active filters. */
+export function SortMenu({ isCompact }: { isCompact: boolean }): ReactElement {
   const { Menu } = useServices().views;
-  const isNarrow = useIsNarrow();
+  const isIconOnly = useIsNarrow() || isCompact;
   const { sort } = usePreferences();
   const updatePreferences = useUpdatePreferences();
   return (
@@ -33,8 +34,8 @@ export function SortMenu(): ReactElement {
       }))}
     >
       <View style={styles.anchor}>
-        <Icon name="swap-vertical" size={isNarrow ? 24 : 18} color="accent" />
-        {!isNarrow && (
+        <Icon name="swap-vertical" size={isIconOnly ? 24 : 18} color="accent" />
+        {!isIconOnly && (
           <Text variant="chip" color="accent">
             {SHORT_LABELS[sort]}
           </Text>
