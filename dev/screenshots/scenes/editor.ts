@@ -132,6 +132,33 @@ export const EDITOR_FLOWS: Flow[] = [
   ],
   [
     {
+      name: 'editor-deleted',
+      steps: [
+        launchPhone(),
+        openRoute('ThingEditor', { thingId: randomUUID() }),
+      ],
+    },
+    {
+      name: 'editor-photo-limit',
+      steps: [
+        goBack,
+        tapControl('Add Thing'),
+        pickFile(
+          'Library',
+          Array(LIMITS.photoCount).fill(
+            getSamplePicturePath('claw-hammer.jpg'),
+          ),
+        ),
+        ({ page }) =>
+          getControl(page, `Remove photo ${LIMITS.photoCount}`).waitFor({
+            timeout: 60_000,
+          }),
+        tapControl('Camera'),
+      ],
+    },
+  ],
+  [
+    {
       name: 'camera',
       steps: [launchPhone(), openRoute('Camera', { maxCount: 3 })],
     },

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { getSamplePicturePath } from '../../../test/e2e/support/phone';
 import { printWithChromium } from '../../pdf/printWithChromium';
 import {
@@ -5,6 +7,7 @@ import {
   goBack,
   launchPhone,
   launchSample,
+  openRoute,
   openThing,
   saveForm,
   tapTab,
@@ -20,6 +23,16 @@ import {
 import { AMBIGUOUS_CSV, LONG_NAME, LONG_TEXT, PDF_FILE } from './inputs';
 
 const RECEIPT_HTML = `<body style="margin: 20mm; font: 20pt sans-serif"><h1>Receipt</h1><hr><p>Violin, with bow and case</p><p><b>Total: $850.00</b></p>`;
+
+const CLOUD_ONLY_FILE = {
+  id: randomUUID(),
+  type: 'file',
+  fileName: 'Manual.pdf',
+  bytes: 1024,
+  hasFile: false,
+  hasThumbnail: false,
+  remoteKey: null,
+} as const;
 
 const attachReceipt: Step = async context =>
   pickFile('Add PDF', {
@@ -100,6 +113,10 @@ export const MAINTENANCE_FLOWS: Flow[] = [
         waitForText(/isn’t a PDF/),
       ],
       scrollTo: 'Add PDF',
+    },
+    {
+      name: 'file-offline',
+      steps: [openRoute('PdfViewer', { file: CLOUD_ONLY_FILE })],
     },
   ],
 ];

@@ -3,21 +3,15 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '@app/components/EmptyState';
 import { Icon } from '@app/components/Icon';
 import { EmptyIllustration } from '@app/features/things/components/EmptyIllustration';
-import { useOpenForResult } from '@app/navigation/results';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { useThingUsage } from '@data/hooks/useInventory';
 
+import { useAddEntry } from '../hooks/useAddEntry';
+
 export function EmptySchedule(): ReactElement {
   const navigation = useAppNavigation();
-  const openForResult = useOpenForResult();
+  const addEntry = useAddEntry();
   const { thingCount } = useThingUsage();
-
-  async function addEntry(): Promise<void> {
-    const thingId = await openForResult('ThingPicker', undefined);
-    if (thingId) {
-      navigation.navigate('EntryEditor', { thingId });
-    }
-  }
 
   return (
     <EmptyState

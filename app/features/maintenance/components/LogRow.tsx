@@ -78,7 +78,7 @@ export function LogRow({
         </View>
         <View style={styles.captions}>
           <Text variant="caption" color="textSecondary">
-            {filesText ? `${dateText} ·` : dateText}
+            {dateText}
           </Text>
           {filesText !== '' && (
             <View style={styles.files}>
@@ -132,7 +132,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: SPACING.xs,
+    columnGap: 6,
   },
   files: {
     flexDirection: 'row',

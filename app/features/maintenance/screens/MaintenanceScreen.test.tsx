@@ -63,6 +63,23 @@ test('an older overdue job with a different title stays overdue', async () => {
   expect(screen.getByRole('button', { name: 'Log Sharpen' })).toBeOnTheScreen();
 });
 
+test('a schedule with jobs starts an entry for a chosen Thing', async () => {
+  const { inventory } = await createDueMower(-3);
+  const drill = await addThing(inventory, 'Drill');
+  const { navigation } = await renderApp({ inventory });
+  await pressTab('Maintenance');
+
+  await pressControl('Add entry');
+  await pressControl(/^Drill/);
+
+  await waitFor(() =>
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: 'EntryEditor',
+      params: { thingId: drill.id },
+    }),
+  );
+});
+
 test('an ending warranty opens its Thing', async () => {
   const inventory = await createTestInventory();
   const drill = await addThing(inventory, 'Drill', {

@@ -9,6 +9,7 @@ import { ListCell } from '@app/components/list/ListCell';
 import { LoadingState } from '@app/components/LoadingState';
 import { LargeTitle } from '@app/components/screen/LargeTitle';
 import { Screen } from '@app/components/screen/Screen';
+import { TitleAddButton } from '@app/components/screen/TitleAddButton';
 import { SectionHeader } from '@app/components/SectionHeader';
 import { SPACING } from '@data/design/tokens';
 import { describeSchedule } from '@data/maintenance/describeMaintenance';
@@ -18,6 +19,7 @@ import { useSchedule } from '@data/maintenance/useSchedule';
 import { EmptySchedule } from '../components/EmptySchedule';
 import { OverdueRow } from '../components/OverdueRow';
 import { UpcomingRow } from '../components/UpcomingRow';
+import { useAddEntry } from '../hooks/useAddEntry';
 
 interface Row {
   section: ScheduleSection;
@@ -27,6 +29,7 @@ interface Row {
 export function MaintenanceScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const { sections, today, error, refetch } = useSchedule();
+  const addEntry = useAddEntry();
   const listRef = useRef<FlashListRef<Row>>(null);
   useScrollToTop(listRef);
   const rows = useMemo(
@@ -76,6 +79,11 @@ export function MaintenanceScreen(): ReactElement {
           <LargeTitle
             title="Maintenance"
             subtitle={sections?.length ? describeSchedule(sections) : undefined}
+            action={
+              Boolean(sections?.length) && (
+                <TitleAddButton label="Add entry" onPress={addEntry} />
+              )
+            }
           />
         }
         ListHeaderComponentStyle={styles.header}

@@ -12,7 +12,7 @@ import { tileStyles } from './tileStyles';
 interface AddTileProps {
   icon: IconName;
   label: string;
-  /** Shares the row's width, when there are no photos beside it. */
+  /** Allows a larger label, when there are no photos beside it. */
   isWide: boolean;
   onPress(): void;
 }
@@ -31,7 +31,6 @@ export function AddTile({
       style={[
         tileStyles.tile,
         styles.addTile,
-        isWide && styles.wide,
         { backgroundColor: colors.accentSoft },
       ]}
     >
@@ -44,6 +43,5 @@ export function AddTile({
 }
 
 const styles = StyleSheet.create({
-  addTile: { gap: 2 },
-  wide: { flex: 1 },
+  addTile: { flexGrow: 1, gap: 2 },
 });

@@ -6,13 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@app/components/EmptyState';
 import { Icon } from '@app/components/Icon';
-import { IconButton } from '@app/components/IconButton';
 import { LargeTitle } from '@app/components/screen/LargeTitle';
 import { Screen } from '@app/components/screen/Screen';
+import { TitleAddButton } from '@app/components/screen/TitleAddButton';
 import { EmptyIllustration } from '@app/features/things/components/EmptyIllustration';
 import { useReduceMotion } from '@app/hooks/useReduceMotion';
 import type { ScreenProps } from '@app/navigation/routes';
-import { useTheme } from '@app/theme/useTheme';
 import { DURATIONS_MS, SPACING } from '@data/design/tokens';
 import { useThingList } from '@data/hooks/useThingQueries';
 import { joinPhrases } from '@data/things/describeThing';
@@ -25,7 +24,6 @@ import { type SpaceTreeRow, useSpaceTree } from '../hooks/useSpaceTree';
 export function SpacesScreen({
   navigation,
 }: ScreenProps<'Spaces'>): ReactElement {
-  const { isAndroid } = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReduceMotion();
   const { rows, toggleRow } = useSpaceTree();
@@ -74,15 +72,7 @@ export function SpacesScreen({
                     formatCount(containers.length, 'container'),
                   ])
             }
-            action={
-              <IconButton
-                icon="plus"
-                label="Add space"
-                color="accent"
-                background={isAndroid ? 'accentSoft' : 'surface'}
-                onPress={addSpace}
-              />
-            }
+            action={<TitleAddButton label="Add space" onPress={addSpace} />}
           />
         }
         ListHeaderComponentStyle={styles.header}
