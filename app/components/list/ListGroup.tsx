@@ -4,6 +4,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@app/theme/useTheme';
+import type { ColorName } from '@data/design/tokens';
 
 import { ActionRow } from './ActionRow';
 import { GroupCaption } from './GroupCaption';
@@ -15,6 +16,8 @@ import { SwitchRow } from './SwitchRow';
 export interface ListGroupProps {
   header?: string;
   footer?: string;
+  /** Defaults to `surface`. */
+  background?: ColorName;
   children: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
@@ -23,6 +26,7 @@ export interface ListGroupProps {
 export function ListGroup({
   header,
   footer,
+  background = 'surface',
   children,
   style,
 }: ListGroupProps): ReactElement | null {
@@ -36,7 +40,7 @@ export function ListGroup({
       <View
         style={[
           styles.surface,
-          { backgroundColor: colors.surface, borderRadius: radii.group },
+          { backgroundColor: colors[background], borderRadius: radii.group },
         ]}
       >
         <View style={styles.rows}>{children}</View>

@@ -1,3 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
+import { LIMITS } from '@data/records/limits';
+
 import {
   getControl,
   getSamplePicturePath,

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { FormAction } from '@app/components/form/FormAction';
 import { FormGroup } from '@app/components/form/FormGroup';
+import { ListGroup } from '@app/components/list/ListGroup';
 import { useTheme } from '@app/theme/useTheme';
 import type { AttachmentDrafts } from '@data/hooks/useAttachmentDrafts';
 
@@ -15,7 +15,7 @@ export function FileDraftGroup({
 }: {
   attachments: AttachmentDrafts;
 }): ReactElement {
-  const { colors, radii, isAndroid } = useTheme();
+  const { isAndroid } = useTheme();
   const pickPdfs = usePickPdfs(attachments);
   const rows = attachments.drafts
     .filter(({ type }) => type === 'file')
@@ -29,21 +29,7 @@ export function FileDraftGroup({
 
   return (
     <FormGroup>
-      {isAndroid
-        ? rows.length > 0 && (
-            <View
-              style={[
-                styles.androidRows,
-                {
-                  backgroundColor: colors.background,
-                  borderRadius: radii.card,
-                },
-              ]}
-            >
-              {rows}
-            </View>
-          )
-        : rows}
+      {isAndroid ? <ListGroup background="background">{rows}</ListGroup> : rows}
       <FormAction
         title="Attach PDF"
         icon="paperclip"
@@ -53,5 +39,3 @@ export function FileDraftGroup({
     </FormGroup>
   );
 }
-
-const styles = StyleSheet.create({ androidRows: { overflow: 'hidden' } });
