@@ -42,9 +42,10 @@ const styles = StyleSheet.create({
   iosInset: { paddingLeft: SPACING.xs },
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACING.sm,
     minHeight: 44,
   },
-  title: { flex: 1, letterSpacing: -0.5 },
+  title: { flexGrow: 1, flexShrink: 1, letterSpacing: -0.5 },
 });

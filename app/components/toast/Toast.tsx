@@ -27,7 +27,7 @@ export function Toast({
   onHeightChange,
   onDismiss,
 }: ToastProps): ReactElement {
-  const { colorScheme, platform } = useTheme();
+  const { colorScheme, platform, isLargeText } = useTheme();
   const tabBarInset = useSafeAreaInsets().bottom + TAB_BAR_HEIGHTS[platform];
   const bottom = Math.max(tabBarInset, useKeyboardInset()) + SPACING.md;
   const inverseColors = COLORS[colorScheme === 'dark' ? 'light' : 'dark'];
@@ -59,12 +59,13 @@ export function Toast({
       }
       style={[
         styles.toast,
+        !isLargeText && styles.row,
         { bottom, opacity, backgroundColor: inverseColors.surface },
       ]}
     >
       <Text
         variant="chip"
-        numberOfLines={4}
+        numberOfLines={isLargeText ? 3 : 4}
         style={[styles.message, { color: inverseColors.text }]}
       >
         {toast.message}
@@ -85,14 +86,20 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: SPACING.lg,
     right: SPACING.lg,
-    flexDirection: 'row',
-    alignItems: 'center',
     borderRadius: 14,
     boxShadow: '0 4px 16px rgba(0, 0, 0, 0.24)',
   },
-  message: { flex: 1, marginHorizontal: SPACING.lg, marginVertical: 14 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    marginHorizontal: SPACING.lg,
+    marginVertical: 14,
+  },
   action: {
     alignSelf: 'stretch',
+    alignItems: 'flex-end',
+    minHeight: 48,
     justifyContent: 'center',
     paddingHorizontal: SPACING.lg,
   },

@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
     marginRight: -12,
   },
   button: {
+    minWidth: 48,
     minHeight: 48,
     maxWidth: '100%',
     justifyContent: 'center',
