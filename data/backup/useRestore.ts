@@ -73,9 +73,11 @@ export function useRestore(archiver: Archiver): RestoreFlow {
 
   const additionCount =
     preview && !preview.isRestored ? preview.plan.additionCount : 0;
+  const capacity =
+    availableCount === 0 ? 'is full' : `has room for ${availableCount} more`;
   const limitMessage =
     additionCount > availableCount
-      ? `This backup adds ${formatCount(additionCount, 'Thing')}, and the Free plan has room for ${availableCount} more.`
+      ? `This backup adds ${formatCount(additionCount, 'Thing')}, and the Free plan ${capacity}.`
       : null;
   return {
     preview,
