@@ -6,7 +6,7 @@ import { useTheme } from '@app/theme/useTheme';
 import { SPACING } from '@data/design/tokens';
 
 import { IconTile, type IconTileProps } from './IconTile';
-import { Text } from './Text';
+import { Heading } from './Heading';
 
 interface HeroProps extends Pick<IconTileProps, 'icon' | 'color'> {
   title: string;
@@ -36,12 +36,7 @@ export function Hero({
           style={styles.tile}
         />
       )}
-      <Text role="heading" variant="title" align="center">
-        {title}
-      </Text>
-      <Text color="textSecondary" align="center" style={styles.message}>
-        {message}
-      </Text>
+<Heading title={title} message={message} />
     </View>
   );
 }
@@ -53,6 +48,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.md,
   },
-  message: { alignSelf: 'stretch' },
   tile: { borderRadius: 20, marginBottom: SPACING.sm },
 });

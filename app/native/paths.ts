@@ -50,7 +50,7 @@ export async function removePath(path: string): Promise<void> {
   }
 }
 
-/** Moves a library's output file to where `clearTemporary` deletes it. */
+/** Moves a library's output file to where `clearTemporaryFiles` deletes it. */
 export async function moveToTemporary(
   sourcePath: string,
   fileName: string,

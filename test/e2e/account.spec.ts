@@ -31,9 +31,13 @@ async function signInWithDrill(page: Page) {
   return email;
 }
 
-async function startSignOut(page: Page, choice: 'Keep data' | 'Remove data') {
+async function openAccount(page: Page) {
   await tapTab(page, 'Settings');
   await tapControl(page, /^Account & Sync/);
+}
+
+async function startSignOut(page: Page, choice: 'Keep data' | 'Remove data') {
+  await openAccount(page);
   await tapControl(page, 'Sign out');
   await expect(getText(page, 'Keep data on this device?')).toBeVisible();
   await tapControl(page, choice);
@@ -161,4 +165,22 @@ test('deleting the account keeps the Things on the device', async ({
   await tapTab(page, 'Things');
   await expect(getText(page, 'Local only')).toBeVisible();
   await expect(getControl(page, /^Drill/)).toBeVisible();
+});
+
+test('Account & Sync shows the time of the last sync', async ({ page }) => {
+  await signInWithDrill(page);
+
+  await openAccount(page);
+
+  await expect(getText(page, /^Today, \d/)).toBeVisible();
+});
+
+test('Account & Sync shows the used storage and the quota', async ({ page }) => {
+  const { account } = await devApi.createAccount({ usedMegabytes: 3 });
+  await launchPhone(page);
+  await signInPhone(page, account.email);
+
+  await openAccount(page);
+
+  await expect(getText(page, '3 / 250 MB')).toBeVisible();
 });

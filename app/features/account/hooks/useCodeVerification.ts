@@ -9,8 +9,8 @@ import { useSyncClient } from '@data/sync/useSync';
 import { useLocalDataCheck } from './useLocalDataCheck';
 
 interface CodeVerification {
-  verify: Action<[code: string]>;
-  resend: Action<[]>;
+  verifyCode: Action<[code: string]>;
+  resendCode: Action<[]>;
   feedback: { message: string; isError: boolean } | null;
 }
 
@@ -75,10 +75,10 @@ export function useCodeVerification(
 
   return {
     feedback,
-    verify: useAction((code: string) => {
+    verifyCode: useAction((code: string) => {
       setFeedback(null);
       return signIn(code).catch(showError);
     }),
-    resend: useAction(() => sendNewCode().catch(showError)),
+    resendCode: useAction(() => sendNewCode().catch(showError)),
   };
 }

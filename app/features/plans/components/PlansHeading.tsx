@@ -6,7 +6,7 @@ import filmCamera from '@app/assets/pictures/film-camera.jpg';
 import mantelClock from '@app/assets/pictures/mantel-clock.jpg';
 import violin from '@app/assets/pictures/violin.jpg';
 import { Logomark } from '@app/components/Logomark';
-import { Text } from '@app/components/Text';
+import { Heading } from '@app/components/Heading';
 import { useTheme } from '@app/theme/useTheme';
 import { SPACING } from '@data/design/tokens';
 
@@ -57,12 +57,7 @@ export function PlansHeading({
           </View>
         </View>
       )}
-      <Text role="heading" variant="title" align="center">
-        {title}
-      </Text>
-      <Text color="textSecondary" align="center">
-        {message}
-      </Text>
+<Heading title={title} message={message} />
     </View>
   );
 }

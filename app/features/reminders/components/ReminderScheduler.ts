@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import { useEffect, useMemo } from 'react';
 import { AppState } from 'react-native';
 import throttle from 'lodash/throttle';
@@ -57,7 +58,12 @@ export function ReminderScheduler(): null {
       MIN_UPDATE_INTERVAL_MS,
     );
     void requestUpdate();
-    const unsubscribe = inventory.subscribe(requestUpdate);
+    const unsubscribe = inventory.subscribe(({ tableNames }) => {
+      // An editor's autosave writes only metadata, on every keystroke.
+      if (!isEqual([...tableNames], ['metadata'])) {
+        void requestUpdate();
+      }
+    });
     const appStateSubscription = AppState.addEventListener('change', state => {
       if (state === 'active') {
         handleForeground();

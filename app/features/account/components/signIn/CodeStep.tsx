@@ -19,7 +19,7 @@ interface CodeStepProps {
 
 export function CodeStep({ email, ...callbacks }: CodeStepProps): ReactElement {
   const [code, setCode] = useState('');
-  const { verify, resend, feedback } = useCodeVerification(email, {
+  const { verifyCode, resendCode, feedback } = useCodeVerification(email, {
     ...callbacks,
     onCodeRejected: () => setCode(''),
   });
@@ -28,7 +28,7 @@ export function CodeStep({ email, ...callbacks }: CodeStepProps): ReactElement {
   function changeCode(nextCode: string): void {
     setCode(nextCode);
     if (nextCode.length === CODE_LENGTH && nextCode !== code) {
-      void verify.runAction(nextCode);
+      void verifyCode.runAction(nextCode);
     }
   }
 
@@ -55,15 +55,15 @@ export function CodeStep({ email, ...callbacks }: CodeStepProps): ReactElement {
       <Button
         label="Sign in"
         isDisabled={code.length < CODE_LENGTH}
-        isLoading={verify.isRunning}
-        onPress={() => verify.runAction(code)}
+        isLoading={verifyCode.isRunning}
+        onPress={() => verifyCode.runAction(code)}
       />
       <Button
         variant="text"
         size="medium"
         label="Send a new code"
-        isLoading={resend.isRunning}
-        onPress={resend.runAction}
+        isLoading={resendCode.isRunning}
+        onPress={resendCode.runAction}
       />
     </View>
   );
