@@ -5,8 +5,8 @@ import { useAnnouncement } from '@app/hooks/useAnnouncement';
 import { useTheme } from '@app/theme/useTheme';
 import { SPACING } from '@data/design/tokens';
 
-import { IconTile, type IconTileProps } from './IconTile';
 import { Heading } from './Heading';
+import { IconTile, type IconTileProps } from './IconTile';
 
 interface HeroProps extends Pick<IconTileProps, 'icon' | 'color'> {
   title: string;
@@ -36,7 +36,7 @@ export function Hero({
           style={styles.tile}
         />
       )}
-<Heading title={title} message={message} />
+      <Heading title={title} message={message} />
     </View>
   );
 }

@@ -175,7 +175,9 @@ test('Account & Sync shows the time of the last sync', async ({ page }) => {
   await expect(getText(page, /^Today, \d/)).toBeVisible();
 });
 
-test('Account & Sync shows the used storage and the quota', async ({ page }) => {
+test('Account & Sync shows the used storage and the quota', async ({
+  page,
+}) => {
   const { account } = await devApi.createAccount({ usedMegabytes: 3 });
   await launchPhone(page);
   await signInPhone(page, account.email);

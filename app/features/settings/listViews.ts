@@ -7,12 +7,12 @@ export const LIST_VIEWS: Record<
 > = {
   cards: {
     label: 'Cards',
-    description: 'Large pictures, side by side',
+    description: 'Large pictures',
     icon: 'view-grid',
   },
   compact: {
     label: 'Compact',
-    description: 'More Things on one screen',
+    description: 'More at a glance',
     icon: 'format-list-bulleted',
   },
 };

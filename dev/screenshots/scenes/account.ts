@@ -215,8 +215,9 @@ export const ACCOUNT_FLOWS: Flow[] = [
       name: 'account-sign-out-unsynced',
       steps: [
         goBack,
-        switchAirplaneMode(true),
+        interceptRequests('**/sync/p*', 'abort'),
         addBooks(2),
+        launchPhone(),
         openRoute('Account'),
         tapControl('Sign out'),
         tapControl('Remove data'),
@@ -226,7 +227,7 @@ export const ACCOUNT_FLOWS: Flow[] = [
     {
       name: 'account-error',
       steps: [
-        tapControl('Cancel'),
+        stopIntercepting,
         interceptRequests('**/sync/p*', 500),
         launchPhone(),
         openRoute('Account'),
@@ -241,6 +242,7 @@ export const ACCOUNT_FLOWS: Flow[] = [
       steps: [
         launchPhone(),
         addBooks(40),
+        launchPhone(),
         createAccount({ hasHousehold: true }),
         signIn,
         waitForText('Upgrade'),

@@ -41,7 +41,7 @@ export function SignInOffer(): ReactElement {
         icon="cloud-sync-outline"
         color="accent"
         title="Back up your Things"
-        message="An account is free, and needs only your email."
+        message="A free account needs only an email."
       />
       <ListGroup footer="The Things on this device join your account.">
         {BENEFITS.map(({ title, subtitle, icon, color }) => (

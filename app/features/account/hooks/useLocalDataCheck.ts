@@ -75,11 +75,17 @@ export function useLocalDataCheck(): LocalDataCheck {
     if (stored.deviceOnlyRecordCount + stored.deviceOnlyFiles.count === 0) {
       return true;
     }
-    const records = formatCount(stored.deviceOnlyRecordCount, 'record');
-    const files = formatCount(stored.deviceOnlyFiles.count, 'file');
+    const counts = {
+      change: stored.deviceOnlyRecordCount,
+      file: stored.deviceOnlyFiles.count,
+    };
+    const unsynced = Object.entries(counts)
+      .filter(([, count]) => count > 0)
+      .map(([noun, count]) => formatCount(count, noun))
+      .join(' and ');
     const choice = await dialogs.showAlert({
       title: 'Some data is only on this device',
-      message: `${records} and ${files} have not synced. Removing them can’t be undone.`,
+      message: `You would lose ${unsynced} that didn’t sync. This can’t be undone.`,
       actions: [
         canSync
           ? { id: 'sync', label: 'Sync first' }

@@ -5,8 +5,8 @@ import cityBike from '@app/assets/pictures/city-bike.jpg';
 import filmCamera from '@app/assets/pictures/film-camera.jpg';
 import mantelClock from '@app/assets/pictures/mantel-clock.jpg';
 import violin from '@app/assets/pictures/violin.jpg';
-import { Logomark } from '@app/components/Logomark';
 import { Heading } from '@app/components/Heading';
+import { Logomark } from '@app/components/Logomark';
 import { useTheme } from '@app/theme/useTheme';
 import { SPACING } from '@data/design/tokens';
 
@@ -57,7 +57,7 @@ export function PlansHeading({
           </View>
         </View>
       )}
-<Heading title={title} message={message} />
+      <Heading title={title} message={message} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
-import isEqual from 'lodash/isEqual';
 import { useEffect, useMemo } from 'react';
 import { AppState } from 'react-native';
+import isEqual from 'lodash/isEqual';
 import throttle from 'lodash/throttle';
 
 import { useLatestCallback } from '@app/hooks/useLatestCallback';

@@ -46,6 +46,8 @@ export function TagNotice({
 
 const styles = StyleSheet.create({
   notice: {
+    flexGrow: 1,
+    justifyContent: 'center',
     alignItems: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.lg,

@@ -14,7 +14,7 @@ export function TargetThingCard({
 }: {
   thing: ThingSummary;
 }): ReactElement {
-  const { colors, radii } = useTheme();
+  const { colors, radii, isLargeText } = useTheme();
   const path = useCatalog().formatPath(thing.parentId);
   return (
     <View
@@ -23,7 +23,7 @@ export function TargetThingCard({
         { backgroundColor: colors.background, borderRadius: radii.group },
       ]}
     >
-      <ThingPicture thing={thing} size={48} />
+      {!isLargeText && <ThingPicture thing={thing} size={48} />}
       <View style={styles.texts}>
         <View style={styles.names}>
           <Text weight="500" numberOfLines={2}>

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { usePreventRemove } from '@react-navigation/native';
 
 import { Banner } from '@app/components/Banner';
 import { Button, type ButtonProps } from '@app/components/Button';
@@ -8,14 +7,15 @@ import { ProgressBar } from '@app/components/ProgressBar';
 import { ModalScreen } from '@app/components/screen/ModalScreen';
 import { Text } from '@app/components/Text';
 import { useAnnouncement } from '@app/hooks/useAnnouncement';
-import { useServices } from '@app/services/useServices';
 import { useTheme } from '@app/theme/useTheme';
 import { SPACING } from '@data/design/tokens';
 import type { Task, TaskProgress } from '@data/hooks/useTask';
 
+import { useTaskGuard } from '../hooks/useTaskGuard';
+
 interface TransferScreenProps {
   title: string;
-  /** While it runs, its progress replaces the content and the screen cannot be left. */
+  /** While it runs, its progress replaces the content. */
   task?: Pick<Task, 'progress' | 'errorMessage'> &
     Partial<Pick<Task, 'cancelTask'>>;
   primaryAction?: ButtonProps;
@@ -51,16 +51,10 @@ export function TransferScreen({
   onBack,
   children,
 }: TransferScreenProps): ReactElement {
-  const { dialogs } = useServices();
   const { isLargeText } = useTheme();
   const { progress = null, errorMessage, cancelTask } = task ?? {};
 
-  usePreventRemove(progress !== null && !cancelTask, () =>
-    dialogs.showAlert({
-      title: `${progress?.label}…`,
-      message: 'You can close this as soon as it finishes.',
-    }),
-  );
+  useTaskGuard(progress, cancelTask !== undefined);
   const goBack = progress ? undefined : onBack;
 
   const actions = progress ? (

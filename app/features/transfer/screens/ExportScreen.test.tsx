@@ -72,8 +72,9 @@ test('says when the device is out of storage', async () => {
   expect(await screen.findByText(/out of storage/)).toBeOnTheScreen();
 });
 
-test('shows progress and can be stopped', async () => {
-  const { services } = await renderApp({ route: ['Export'] });
+/** Starts an export that stays at 40% until it is aborted. */
+async function startStalledExport() {
+  const { services, navigation } = await renderApp({ route: ['Export'] });
   jest.spyOn(services.archiver, 'createArchive').mockImplementation(
     (_fileName, _sources, { onProgress, signal }) =>
       new Promise((_, reject) => {
@@ -86,6 +87,20 @@ test('shows progress and can be stopped', async () => {
     name: 'Packing your backup',
     value: { now: 40 },
   });
+  return navigation;
+}
+
+test('asks before closing stops a running export', async () => {
+  const navigation = await startStalledExport();
+
+  await pressControl('Close');
+  await pressControl('Stop and close');
+
+  expect(navigation.getCurrentRoute()?.name).not.toBe('Export');
+});
+
+test('shows progress and can be stopped', async () => {
+  await startStalledExport();
 
   await pressControl('Stop');
 

@@ -37,7 +37,7 @@ function ExportOverview(): ReactElement {
         title="Keep a backup"
         message={BACKUP_MESSAGES.exportIntroduction}
       />
-      {isGuest && (
+      {isGuest && contents?.thingCount !== 0 && (
         <Banner
           tone="warning"
           icon="cellphone"
