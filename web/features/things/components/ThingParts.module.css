@@ -59,8 +59,13 @@
     direction: rtl;
   }
 
+  /* A left-to-right mark keeps a trailing space beside the match. */
+  & bdi::after {
+    content: '\200e';
+  }
+
   & > :last-child {
-    flex: 1;
+    flex: 1 0 5ch;
   }
 }
 
