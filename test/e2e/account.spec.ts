@@ -116,7 +116,7 @@ test('removing data that has not synced asks first', async ({ page }) => {
   await addThing(page, 'Saw');
 
   await startSignOut(page, 'Remove data');
-  await expect(getText(page, /^1 record and 0 files have not/)).toBeVisible();
+  await expect(getText(page, /^You would lose 1 change that/)).toBeVisible();
   await tapControl(page, 'Sync first');
 
   await expect(getControl(page, 'Export first')).toBeVisible();

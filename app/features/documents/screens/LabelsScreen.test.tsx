@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { StorageFullError } from '@data/errors';
 import { getPageTexts } from '@test/support/documents';
@@ -51,4 +51,15 @@ test('an empty inventory has nothing to label', async () => {
 
   expect(await screen.findByText('Nothing to label')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Create PDF' })).toBeNull();
+});
+
+test('shows the label of a first Thing that is added from the empty state', async () => {
+  await renderApp({ route: ['Labels'] });
+  await pressControl('Add Thing');
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Drill');
+
+  await pressControl('Save');
+  await pressControl('Back');
+
+  expect(await screen.findByText('1 label on 1 sheet')).toBeOnTheScreen();
 });
