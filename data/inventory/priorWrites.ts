@@ -27,10 +27,11 @@ export function mergePriorWrites(writes: Write[]): string {
   return uniq(writes.flatMap(listHistory)).join(' ');
 }
 
-/** Whether `tombstone` lists what its purge replaced, and the list lacks `write`. */
-export function isUnknownToPurge(write: Write, tombstone: Write): boolean {
+/** Whether `deletion` is a purge that lists what it replaced, and the list lacks `write`. */
+export function isUnknownToPurge(write: Write, deletion: Write): boolean {
   return (
-    Boolean(tombstone.priorWrites) &&
-    !listHistory(tombstone).includes(getPrefix(write))
+    'purgedAt' in deletion &&
+    Boolean(deletion.priorWrites) &&
+    !listHistory(deletion).includes(getPrefix(write))
   );
 }

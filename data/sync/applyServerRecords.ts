@@ -10,7 +10,7 @@ import type {
   Tombstone,
 } from '@data/records/RecordStamps';
 
-import { isUnseenByDeletion } from './pendingRecords';
+import { isForgottenBeforePurge, isUnsyncedEdit } from './pendingRecords';
 import {
   markAcknowledged,
   removeRecord,
@@ -38,7 +38,11 @@ function storeTombstone(
   local: AnyRecord | undefined,
 ): void {
   const { collection } = tombstone;
-  if (local && isUnseenByDeletion(local, tombstone) && isRestorable(local)) {
+  if (
+    local &&
+    (isUnsyncedEdit(local) || isForgottenBeforePurge(local, tombstone)) &&
+    isRestorable(local)
+  ) {
     transaction.putRecord(collection, {
       ...local,
       ...createRevivalStamps(local, tombstone, transaction.now, null),

@@ -22,19 +22,15 @@ export function isUnsyncedEdit(record: RecordStamps): boolean {
   return record.isPending && record.writeId !== record.baseWriteId;
 }
 
-/**
- * Whether `deletion` removes a save that only this device may have: an unsynced
- * edit, or an acknowledged one that a restored server forgot before a purge.
- */
-export function isUnseenByDeletion(
+/** Whether a restored server forgot the acknowledged `record` before `deletion` purged it. */
+export function isForgottenBeforePurge(
   record: RecordStamps,
   deletion: RecordStamps,
 ): boolean {
   return (
-    isUnsyncedEdit(record) ||
-    (record.isPending &&
-      'purgedAt' in deletion &&
-      isUnknownToPurge(record, deletion))
+    record.isPending &&
+    !isUnsyncedEdit(record) &&
+    isUnknownToPurge(record, deletion)
   );
 }
 

@@ -2,13 +2,15 @@ import groupBy from 'lodash/groupBy';
 
 import type { Database } from '@data/database/Database';
 import { selectRecordsIn } from '@data/database/selectRecords';
+import { isUnknownToPurge } from '@data/inventory/priorWrites';
 import { createRevivalStamps, createStamps } from '@data/inventory/stamps';
 import type { Transaction } from '@data/inventory/Transaction';
 import type { AnyRecord } from '@data/records/collections';
+import type { ConflictRecord } from '@data/records/conflict';
 import type { Collection, Tombstone } from '@data/records/RecordStamps';
 import type { Thing } from '@data/records/thing';
 
-import { isUnseenByDeletion } from './pendingRecords';
+import { isForgottenBeforePurge, isUnsyncedEdit } from './pendingRecords';
 import { removeRecord } from './storeRecords';
 
 export const DEPENDENT_COLLECTIONS = [
@@ -64,13 +66,32 @@ function hasUnseenChange(
     return local.syncProblem === 'deleted' || local.syncProblem === 'purged';
   }
   const isChanged = (record: AnyRecord): boolean =>
-    isUnseenByDeletion(record, received) ||
+    isUnsyncedEdit(record) ||
     // Pulls arrive in version order, so a later version is this device's own push.
     (record.version ?? 0) > (received.version ?? 0) ||
     ('mime' in record && record.hasFile && record.remoteKey === null);
   return (
-    isUnseenByDeletion(local, received) ||
+    isUnsyncedEdit(local) ||
     dependents.some(({ record }) => isRestorable(record) && isChanged(record))
+  );
+}
+
+/** Whether the device holds a save that a restored server forgot before the purge. */
+function hasForgottenChange(
+  { local, received }: ThingDeletion,
+  dependents: Dependent[],
+  conflicts: ConflictRecord[],
+): boolean {
+  const records = [local, ...dependents.map(({ record }) => record)];
+  return (
+    records.some(
+      record =>
+        isRestorable(record) && isForgottenBeforePurge(record, received),
+    ) ||
+    conflicts.some(
+      ({ isPending, isDismissed, record }) =>
+        isPending && !isDismissed && isUnknownToPurge(record, received),
+    )
   );
 }
 
@@ -109,16 +130,21 @@ export async function applyThingDeletions(
   transaction: Transaction,
   deletions: ThingDeletion[],
 ): Promise<{ keptIds: Set<string>; removedIds: Set<string> }> {
-  const dependentsByThingId = await loadDependents(
-    database,
-    deletions.map(({ local }) => local.id),
+  const ids = deletions.map(({ local }) => local.id);
+  const dependentsByThingId = await loadDependents(database, ids);
+  const conflictsByThingId = groupBy(
+    await selectRecordsIn(database, 'conflicts', 'thingId', ids),
+    'thingId',
   );
   const keptIds = new Set<string>();
   const removedIds = new Set<string>();
   for (const deletion of deletions) {
     const { local, received } = deletion;
     const dependents = dependentsByThingId[local.id] ?? [];
-    const isOffered = hasUnseenChange(deletion, dependents);
+    const conflicts = conflictsByThingId[local.id] ?? [];
+    const isOffered =
+      hasUnseenChange(deletion, dependents) ||
+      hasForgottenChange(deletion, dependents, conflicts);
     if (!('purgedAt' in received)) {
       const syncProblem = isOffered ? 'deleted' : null;
       transaction.putRecord('things', { ...received, syncProblem });
@@ -131,6 +157,9 @@ export async function applyThingDeletions(
       transaction.putRecord('tombstones', received);
       dependents.forEach(({ collection, record }) =>
         removeRecord(transaction, collection, record),
+      );
+      conflicts.forEach(conflict =>
+        transaction.removeRecord('conflicts', conflict),
       );
     }
   }

@@ -89,7 +89,14 @@ export async function applyEdit(
       deleteThings(inventory, [thing.id], pickVariant(['parent', 'topLevel'])),
     restoreThing: () =>
       deletedThing && restoreThing(inventory, deletedThing.id),
-    purgeThing: () => deletedThing && purgeThings(inventory, [deletedThing.id]),
+    async purgeThing() {
+      if (deletedThing) {
+        await purgeThings(inventory, [deletedThing.id]);
+      } else if (thing && pickVariant([true, false])) {
+        await deleteThings(inventory, [thing.id], 'parent');
+        await purgeThings(inventory, [thing.id]);
+      }
+    },
     addEntry: () =>
       thing &&
       addEntry(inventory, thing.id, {

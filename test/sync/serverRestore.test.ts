@@ -1,6 +1,10 @@
 import { listConflicts } from '@data/sync/conflicts';
 import { listDeletionOffers } from '@data/sync/deletionOffers';
-import { lookUpThing, purgeThings } from '@data/things/deletedThings';
+import {
+  lookUpThing,
+  purgeThings,
+  restoreThing,
+} from '@data/things/deletedThings';
 import { deleteThings } from '@data/things/deleteThings';
 import { addEntry, addThing } from '@test/support/testInventory';
 
@@ -137,6 +141,22 @@ describe('a conflict from after the backup', () => {
     await tablet.sync();
     await restoreServer();
 
+    await syncInOrder(tablet, phone);
+
+    expect(await listConflicts(phone.inventory)).toMatchObject([
+      { differences: [{ losingText: 'Loser' }] },
+    ]);
+  });
+
+  test('is offered when a device that never had it purges the Thing', async () => {
+    const { phone, tablet, drill, restoreServer } = await editOnBothDevices();
+    await tablet.sync();
+    await restoreServer();
+    await deleteThings(phone.inventory, [drill.id], 'parent');
+    await purgeThings(phone.inventory, [drill.id]);
+    await syncInOrder(phone, tablet);
+
+    await restoreThing(tablet.inventory, drill.id);
     await syncInOrder(tablet, phone);
 
     expect(await listConflicts(phone.inventory)).toMatchObject([
