@@ -68,3 +68,14 @@ export const openNavigation: Step = joinSteps(
   ({ page }) => page.setViewportSize({ width: 360, height: 740 }),
   tapControl('Open navigation'),
 );
+
+/** React Aria takes a change of variant for an on-screen keyboard, and then briefly hides a new form. */
+export function openForm(buttonName: string): Step {
+  return joinSteps(tapControl(buttonName), ({ page }) =>
+    page.waitForFunction(() =>
+      document
+        .querySelector('form')
+        ?.checkVisibility({ opacityProperty: true }),
+    ),
+  );
+}

@@ -179,3 +179,18 @@ test('a photo that the quota blocks is not reported as synced', async ({
 
   await expect(getSyncStatus(web)).toHaveText('Not all saved');
 });
+
+test('the warning about an unsaved edit stays while its retry runs', async ({
+  web,
+}) => {
+  await launchWeb(web);
+  await openThing(web, 'Violin');
+  await web.route('**/sync/push', route => route.abort());
+  await editThing(web, 'Name', 'Fiddle');
+  await getControl(web, 'Try again').waitFor();
+
+  await web.route('**/sync/push', () => {});
+
+  await expect(getSyncStatus(web)).toHaveText('Syncing');
+  await expect(web.getByRole('alert')).toContainText('1 change not saved yet');
+});

@@ -10,6 +10,7 @@ import {
 } from '../steps';
 import {
   launchWeb,
+  openForm,
   openNavigation,
   pressEscape,
   visitSampleThing,
@@ -31,14 +32,14 @@ export const WEB_THING_FLOWS: Flow[] = [
     },
     { name: 'web-detail-location', steps: [], scrollTo: 'Location' },
     { name: 'web-photo', steps: [tapControl('Enlarge the photo')] },
-    { name: 'web-editor', steps: [pressEscape, tapControl('Edit')] },
+    { name: 'web-editor', steps: [pressEscape, openForm('Edit')] },
     { name: 'web-icon', steps: [tapControl('Icon and color')] },
     {
       name: 'web-entry',
       steps: [
         tapControl('Cancel'),
         tapControl('Cancel'),
-        tapControl('Add entry'),
+        openForm('Add entry'),
       ],
     },
     {
@@ -47,7 +48,7 @@ export const WEB_THING_FLOWS: Flow[] = [
     },
     {
       name: 'web-move',
-      steps: [tapControl('Discard changes'), tapControl('Move')],
+      steps: [tapControl('Discard changes'), openForm('Move')],
     },
     { name: 'web-labels', steps: [pressEscape, chooseMenuItem('Print label')] },
     { name: 'web-container', steps: [visitSampleThing('Toolbox')] },
@@ -91,16 +92,12 @@ export const WEB_THING_FLOWS: Flow[] = [
     { name: 'web-navigation', steps: [openNavigation] },
     {
       name: 'web-editor-invalid',
-      steps: [
-        visitSignedIn('/'),
-        tapControl('Add a Thing'),
-        tapControl('Save'),
-      ],
+      steps: [visitSignedIn('/'), openForm('Add a Thing'), tapControl('Save')],
     },
     {
       name: 'web-limit',
       steps: [
-        tapControl('Paste a list instead'),
+        openForm('Paste a list instead'),
         fillInput('Names, one a line', 'Cup\n'.repeat(29)),
       ],
     },
@@ -111,7 +108,7 @@ export const WEB_THING_FLOWS: Flow[] = [
         waitForText(/^Added/),
         tapControl('Cancel'),
         tapControl('Discard changes'),
-        tapControl('Add a Thing'),
+        openForm('Add a Thing'),
       ],
     },
     { name: 'web-maintenance', steps: [visitSignedIn('/maintenance')] },

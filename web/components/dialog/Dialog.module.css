@@ -75,7 +75,8 @@
 @media (width < 600px) {
   .overlay {
     align-items: end;
-    padding: 12px 0 0;
+    /* The bottom padding lifts the dialog above an on-screen keyboard. */
+    padding: 12px 0 calc(100dvh - var(--visual-viewport-height));
   }
   .modal {
     max-width: none;

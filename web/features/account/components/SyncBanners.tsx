@@ -19,13 +19,14 @@ import { ConfirmDialog } from '@web/components/dialog/ConfirmDialog';
 import { useOpenDialog } from '@web/components/dialog/useDialog';
 import { showErrorToast } from '@web/components/toast/showToast';
 
+import { useLastSyncOutcome } from '../hooks/useLastSyncOutcome';
 import { useUnsavedCount } from '../hooks/useUnsavedCount';
 import { PlansDialog } from './PlansDialog';
 
 function ConnectionBanner(): ReactElement | null {
   const client = useSyncClient();
-  const status = useSyncState(state => state.status);
-  const errorMessage = useSyncState(state => state.errorMessage);
+  const { status, errorMessage } = useLastSyncOutcome();
+  const isSyncing = useSyncState(state => state.status === 'syncing');
   const unsavedCount = useUnsavedCount();
   // With nothing to show, the page itself reports the failure.
   const isBlank = useInventoryState(
@@ -42,7 +43,11 @@ function ConnectionBanner(): ReactElement | null {
       icon={mdiCloudOffOutline}
       title={isOffline ? 'You’re offline' : (errorMessage ?? undefined)}
       actions={
-        <Button variant="link" onPress={() => client.syncNow()}>
+        <Button
+          variant="link"
+          isPending={isSyncing}
+          onPress={() => client.syncNow()}
+        >
           Try again
         </Button>
       }
