@@ -54,7 +54,7 @@ export function describeBlockedThings(count: number): Notice {
     count === 1 ? ['is', 'It stays'] : ['are', 'They stay'];
   return {
     title: `${formatCount(count, 'Thing')} ${verb} not backed up`,
-    message: `The Free plan syncs ${FREE_THING_LIMIT} Things. ${subject} on this device until there is room.`,
+    message: `${subject} on this device until there is room. The Free plan syncs ${FREE_THING_LIMIT} Things.`,
   };
 }
 
