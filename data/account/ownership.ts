@@ -33,7 +33,9 @@ async function stageDetachment(
   cloudOnlyAttachments.forEach(attachment =>
     removeRecord(transaction, 'attachments', attachment),
   );
-  transaction.setMetadata(DEFAULT_METADATA);
+  // Autosaves belong to the device, not to the account.
+  const { autosaves } = inventory.metadata;
+  transaction.setMetadata({ ...DEFAULT_METADATA, autosaves });
 }
 
 /** Whether signing in to `account` would upload another account's records. */

@@ -1,11 +1,16 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { wipeInventory } from '@data/account/ownership';
+import {
+  claimInventory,
+  releaseInventory,
+  wipeInventory,
+} from '@data/account/ownership';
 import { listAttachments } from '@data/attachments/attachmentRepository';
 import { selectRecords } from '@data/database/selectRecords';
 import { cleanUpInventory } from '@data/inventory/cleanUpInventory';
 import { type Inventory, openInventory } from '@data/inventory/Inventory';
 import { saveThing } from '@data/things/saveThing';
+import { createAccount } from '@test/support/createAccount';
 import { readThing, typeText, waitForThing } from '@test/support/editor';
 import { pressControl, renderApp } from '@test/support/renderApp';
 import {
@@ -144,4 +149,26 @@ test.each([
     expect(await inventory.files.listNames()).toEqual([]),
   );
   expect((await openInventory(inventory)).metadata.autosaves).toEqual([]);
+});
+
+function signInAs(inventory: Inventory, userId: string) {
+  return claimInventory(inventory, createAccount(userId));
+}
+
+test.each([
+  [
+    'a merge into another account',
+    (inventory: Inventory) => signInAs(inventory, 'second-user'),
+  ],
+  ['deleting the account and keeping its data', releaseInventory],
+])('the autosave and its photo survive %s', async (_name, leaveAccount) => {
+  const inventory = await relaunchApp(await startDrill());
+  await act(() => signInAs(inventory, 'first-user'));
+
+  await act(() => leaveAccount(inventory));
+  await relaunchApp(inventory);
+  await pressControl('Continue');
+
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Drill');
+  expect(screen.getByLabelText('Remove photo 1')).toBeOnTheScreen();
 });
