@@ -24,7 +24,7 @@ import { createTestInventory } from './testInventory';
 
 type Route = { [Name in RouteName]: [Name, Routes[Name]?] }[RouteName];
 
-interface RenderAppOptions {
+export interface RenderAppOptions {
   inventory?: Inventory;
   /** Pass these to arrange a fake before the app starts. */
   services?: TestServices;
