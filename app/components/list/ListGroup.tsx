@@ -10,6 +10,7 @@ import { ActionRow } from './ActionRow';
 import { GroupCaption } from './GroupCaption';
 import { LinkRow } from './LinkRow';
 import { ListRow } from './ListRow';
+import { RetryRow } from './RetryRow';
 import { Separator, SEPARATOR_HEIGHT } from './Separator';
 import { SwitchRow } from './SwitchRow';
 
@@ -54,6 +55,7 @@ ListGroup.Row = ListRow;
 ListGroup.LinkRow = LinkRow;
 ListGroup.SwitchRow = SwitchRow;
 ListGroup.ActionRow = ActionRow;
+ListGroup.RetryRow = RetryRow;
 ListGroup.Separator = Separator;
 
 const styles = StyleSheet.create({

@@ -31,6 +31,27 @@ test('a file of the wrong type is refused by name, and the others are added', as
   expect(screen.getByText('“notes.txt” isn’t a PDF.')).toBeOnTheScreen();
 });
 
+test('a failed read offers a retry, not the empty state', async () => {
+  const inventory = await createTestInventory();
+  const { id: thingId } = await addThing(inventory, 'Drill');
+  const { query } = inventory.database;
+  const querySpy = jest
+    .spyOn(inventory.database, 'query')
+    .mockImplementation((sql, params) =>
+      sql.includes('FROM attachments')
+        ? Promise.reject(new Error('disk I/O error'))
+        : query(sql, params),
+    );
+  await renderApp({ inventory, route: ['ThingDetail', { thingId }] });
+  await screen.findByText('Couldn’t load the files. Try again');
+  expect(screen.queryByText('No files yet')).not.toBeOnTheScreen();
+
+  querySpy.mockRestore();
+  await pressControl('Couldn’t load the files. Try again');
+
+  expect(await screen.findByText('No files yet')).toBeOnTheScreen();
+});
+
 test('a PDF opens, and is shared under its own name', async () => {
   const { services } = await addFilesOnDetail({ 'receipt.pdf': PDF_CONTENT });
   await pressControl(/^receipt\.pdf/);

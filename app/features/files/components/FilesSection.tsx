@@ -22,7 +22,12 @@ import { FileRow } from './FileRow';
 export function FilesSection({ thingId }: { thingId: string }): ReactElement {
   const inventory = useInventory();
   const { dialogs } = useServices();
-  const { data: attachments = [], isPending } = useAttachments(thingId);
+  const {
+    data: attachments = [],
+    isSuccess,
+    isError,
+    refetch,
+  } = useAttachments(thingId);
   const files = attachments.filter(
     ({ type, maintenanceId }) => type === 'file' && maintenanceId === null,
   );
@@ -59,13 +64,16 @@ export function FilesSection({ thingId }: { thingId: string }): ReactElement {
             onRemove={() => deleteFile.runAction(file)}
           />
         ))}
-        {!isPending && files.length === 0 && (
+        {isSuccess && files.length === 0 && (
           <ListGroup.LinkRow
             title="No files yet"
             subtitle="Keep the receipt or the manual here"
             leading={<IconTile icon="paperclip" color="accent" size={32} />}
             onPress={pickPdfs.runAction}
           />
+        )}
+        {isError && (
+          <ListGroup.RetryRow subject="the files" onRetry={refetch} />
         )}
       </ListGroup>
       {imports.errorMessage && (

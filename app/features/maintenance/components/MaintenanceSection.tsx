@@ -74,13 +74,7 @@ export function MaintenanceSection({
             onPress={addEntry}
           />
         )}
-        {isError && (
-          <ListGroup.ActionRow
-            title="Couldn’t load the log. Try again"
-            icon="refresh"
-            onPress={refetch}
-          />
-        )}
+        {isError && <ListGroup.RetryRow subject="the log" onRetry={refetch} />}
       </ListGroup>
     </>
   );

@@ -24,7 +24,7 @@ export function TagSection({
   const navigation = useAppNavigation();
   const inventory = useInventory();
   const { dialogs, locale } = useServices();
-  const { data: link, isPending } = useTagLink(thing.id);
+  const { data: link, isError, refetch } = useTagLink(thing.id);
 
   const confirmUnlink = useAction(async () => {
     const choice = await dialogs.showActionSheet({
@@ -35,7 +35,7 @@ export function TagSection({
     if (choice === 'unlink') {
       await unlinkTag(inventory, thing.id);
     }
-  }, 'Couldn’t confirmUnlink the tag');
+  }, 'Couldn’t unlink the tag');
 
   return (
     <>
@@ -66,7 +66,7 @@ export function TagSection({
             </View>
           </Touchable>
         )}
-        {!link && !isPending && (
+        {link === null && (
           <ListGroup.LinkRow
             title="Link tag"
             titleColor="accent"
@@ -81,6 +81,7 @@ export function TagSection({
             }
           />
         )}
+        {isError && <ListGroup.RetryRow subject="the tag" onRetry={refetch} />}
       </ListGroup>
     </>
   );
