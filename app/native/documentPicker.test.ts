@@ -1,4 +1,8 @@
-import { keepLocalCopy, pick } from '@react-native-documents/picker';
+import {
+  keepLocalCopy,
+  pick,
+  saveDocuments,
+} from '@react-native-documents/picker';
 
 import { StorageFullError } from '@data/errors';
 import { writeCacheFile } from '@test/native/reactNativeFs';
@@ -13,6 +17,7 @@ jest.mock('@react-native-documents/picker', () => ({
   types: { pdf: 'application/pdf' },
   keepLocalCopy: jest.fn(),
   pick: jest.fn(),
+  saveDocuments: jest.fn(),
 }));
 
 const OPTIONS = { type: 'pdf', allowMultiple: true } as const;
@@ -57,4 +62,55 @@ test('a copy that fills the disk rejects with StorageFullError', async () => {
   await expect(documentPicker.pickDocuments(OPTIONS)).rejects.toBeInstanceOf(
     StorageFullError,
   );
+});
+
+describe('saveDocument', () => {
+  const file = {
+    uri: 'file:///cache/Holdall%20backup.zip',
+    fileName: 'Holdall backup.zip',
+    mime: 'application/zip',
+  };
+  const document = { uri: 'content://documents/2', name: file.fileName };
+
+  test('copies the file under its name and type', async () => {
+    jest
+      .mocked(saveDocuments)
+      .mockResolvedValue([{ ...document, error: null }]);
+
+    expect(await documentPicker.saveDocument(file)).toBe(true);
+    expect(saveDocuments).toHaveBeenCalledWith({
+      sourceUris: ['file:///cache/Holdall%20backup.zip'],
+      fileName: 'Holdall backup.zip',
+      mimeType: 'application/zip',
+      copy: true,
+    });
+  });
+
+  test('resolves with false when the user cancels', async () => {
+    jest
+      .mocked(saveDocuments)
+      .mockRejectedValue({ code: 'OPERATION_CANCELED' });
+
+    expect(await documentPicker.saveDocument(file)).toBe(false);
+  });
+
+  test('rejects when the response holds an error', async () => {
+    jest
+      .mocked(saveDocuments)
+      .mockResolvedValue([{ ...document, error: 'No output stream found' }]);
+
+    await expect(documentPicker.saveDocument(file)).rejects.toThrow(
+      'No output stream found',
+    );
+  });
+
+  test('a full disk rejects with StorageFullError', async () => {
+    jest
+      .mocked(saveDocuments)
+      .mockRejectedValue(new Error('write failed: ENOSPC'));
+
+    await expect(documentPicker.saveDocument(file)).rejects.toBeInstanceOf(
+      StorageFullError,
+    );
+  });
 });

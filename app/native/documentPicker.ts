@@ -4,6 +4,7 @@ import {
   isErrorWithCode,
   keepLocalCopy,
   pick,
+  saveDocuments,
   types,
 } from '@react-native-documents/picker';
 
@@ -32,6 +33,10 @@ async function copyDocument({
   return moveToTemporary(toPath(localUri), fileName);
 }
 
+function isCancellation(error: unknown): boolean {
+  return isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED;
+}
+
 export const documentPicker: DocumentPicker = {
   async pickDocuments({ type, allowMultiple }) {
     try {
@@ -41,13 +46,32 @@ export const documentPicker: DocumentPicker = {
       });
       return await Promise.all(documents.map(copyDocument));
     } catch (error) {
-      if (
-        isErrorWithCode(error) &&
-        error.code === errorCodes.OPERATION_CANCELED
-      ) {
+      if (isCancellation(error)) {
         return [];
       }
       throw error;
     }
   },
+
+  saveDocument: ({ uri, fileName, mime }) =>
+    withStorageErrors(async () => {
+      try {
+        const [document] = await saveDocuments({
+          sourceUris: [uri],
+          fileName: toSafeFileName(fileName),
+          mimeType: mime,
+          copy: true,
+        });
+        // Android resolves when it cannot open a stream or copies no bytes.
+        if (document.error) {
+          throw new Error(`Saving ${fileName} failed: ${document.error}`);
+        }
+        return true;
+      } catch (error) {
+        if (isCancellation(error)) {
+          return false;
+        }
+        throw error;
+      }
+    }),
 };

@@ -15,13 +15,15 @@ export interface PreferenceStorage {
   setItem(key: string, value: string): Promise<void>;
 }
 
+export interface OutgoingFile {
+  uri: string;
+  fileName: string;
+  mime: string;
+}
+
 export interface Sharing {
   /** Opens the share sheet. Resolves with false when the user dismisses it. */
-  shareFile(file: {
-    uri: string;
-    fileName: string;
-    mime: string;
-  }): Promise<boolean>;
+  shareFile(file: OutgoingFile): Promise<boolean>;
 }
 
 export interface Haptics {

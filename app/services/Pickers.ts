@@ -1,5 +1,7 @@
 import type { SourceFile } from '@data/files/FileStore';
 
+import type { OutgoingFile } from './Device';
+
 export interface PhotoLibrary {
   /** Resolves with temporary copies; with none when the user cancels. */
   pickPhotos(maxCount: number): Promise<SourceFile[]>;
@@ -13,4 +15,6 @@ export interface DocumentPicker {
     type: DocumentType;
     allowMultiple: boolean;
   }): Promise<SourceFile[]>;
+  /** Copies `file` to a location that the user picks. Resolves with false when the user cancels. */
+  saveDocument(file: OutgoingFile): Promise<boolean>;
 }

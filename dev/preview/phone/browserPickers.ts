@@ -1,4 +1,4 @@
-import type { Sharing } from '@app/services/Device';
+import type { OutgoingFile, Sharing } from '@app/services/Device';
 import type { DocumentPicker, PhotoLibrary } from '@app/services/Pickers';
 import type { SourceFile } from '@data/files/FileStore';
 import { saveFile } from '@web/files/saveFile';
@@ -25,6 +25,11 @@ function chooseFiles(
   });
 }
 
+async function downloadFile({ uri, fileName }: OutgoingFile): Promise<boolean> {
+  saveFile(uri, fileName);
+  return true;
+}
+
 export const photoLibrary: PhotoLibrary = {
   pickPhotos: async maxCount =>
     (await chooseFiles('image/*', maxCount > 1)).slice(0, maxCount),
@@ -33,12 +38,7 @@ export const photoLibrary: PhotoLibrary = {
 export const documentPicker: DocumentPicker = {
   pickDocuments: ({ type, allowMultiple }) =>
     chooseFiles(`.${type}`, allowMultiple),
+  saveDocument: downloadFile,
 };
 
-/** Sharing a file downloads it. */
-export const sharing: Sharing = {
-  async shareFile({ uri, fileName }) {
-    saveFile(uri, fileName);
-    return true;
-  },
-};
+export const sharing: Sharing = { shareFile: downloadFile };

@@ -1,5 +1,5 @@
 import { goBack, launchPhone, launchSample, openRoute } from '../phoneSteps';
-import type { Flow } from '../Scene';
+import type { Flow, Step } from '../Scene';
 import {
   createAccount,
   enterCode,
@@ -13,6 +13,10 @@ import {
 } from '../steps';
 import { AMBIGUOUS_CSV } from './inputs';
 
+/** iOS has no such choice: it opens its share sheet. */
+const saveToAndroidDevice: Step = async context =>
+  context.platform === 'android' && tapControl('Save to device')(context);
+
 export const TRANSFER_FLOWS: Flow[] = [
   [
     { name: 'export', steps: [launchSample, openRoute('Export')] },
@@ -20,6 +24,7 @@ export const TRANSFER_FLOWS: Flow[] = [
       name: 'export-ready',
       steps: [tapControl('Export backup'), waitForText('Your backup is ready')],
     },
+    { name: 'export-saved', steps: [saveToAndroidDevice] },
     { name: 'export-csv', steps: [goBack, openRoute('ExportCsv')] },
   ],
   [

@@ -2,12 +2,14 @@ import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { chooseShare } from '@test/support/chooseShare';
 import type { TestServices } from '@test/support/createTestServices';
 import { pressControl, renderApp } from '@test/support/renderApp';
 import { addThing, createTestInventory } from '@test/support/testInventory';
 
 async function exportText({ sharing }: TestServices): Promise<string> {
   await pressControl('Export CSV');
+  await chooseShare();
   await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1));
   return readFileSync(fileURLToPath(sharing.sharedFiles[0]!.uri), 'utf8');
 }

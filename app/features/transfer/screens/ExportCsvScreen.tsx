@@ -5,7 +5,6 @@ import { IconTile } from '@app/components/IconTile';
 import { ListGroup } from '@app/components/list/ListGroup';
 import { useAction } from '@app/hooks/useAction';
 import type { ScreenProps } from '@app/navigation/routes';
-import { useServices } from '@app/services/useServices';
 import { exportCsv } from '@data/csv/exportCsv';
 import {
   EVERYTHING,
@@ -18,12 +17,13 @@ import { formatCount } from '@data/values/formatCount';
 
 import { MenuRow } from '../components/MenuRow';
 import { TransferScreen } from '../components/TransferScreen';
+import { useSaveOrShare } from '../hooks/useSaveOrShare';
 
 export function ExportCsvScreen({
   route,
   navigation,
 }: ScreenProps<'ExportCsv'>): ReactElement {
-  const { sharing } = useServices();
+  const saveOrShareFile = useSaveOrShare();
   const inventory = useInventory();
   const catalog = useCatalog();
   const [scope, setScope] = useState(EVERYTHING);
@@ -35,10 +35,10 @@ export function ExportCsvScreen({
       : listScopeThings(catalog, toScope(scope)).map(thing => thing.id);
   const thingCount = thingIds?.length ?? catalog.thingCount;
   const shareCsv = useAction(async () => {
-    const isShared = await sharing.shareFile(
+    const isDelivered = await saveOrShareFile(
       await exportCsv(inventory, thingIds),
     );
-    if (isShared && navigation.isFocused()) {
+    if (isDelivered && navigation.isFocused()) {
       navigation.goBack();
     }
   }, 'Couldn’t export');

@@ -3,8 +3,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { StorageFullError } from '@data/errors';
 import { getStoredName } from '@data/records/attachment';
 import { createWorkshop } from '@test/support/backups';
+import { chooseShare } from '@test/support/chooseShare';
 import { createTestServices } from '@test/support/createTestServices';
 import { pressControl, pressTab, renderApp } from '@test/support/renderApp';
+import { createTestInventory } from '@test/support/testInventory';
 
 test('tells a guest in Settings that this device holds the only copy', async () => {
   await renderApp({
@@ -24,6 +26,7 @@ test('hands the backup to the share sheet and records the date', async () => {
   const { services, store } = await renderApp({ inventory, route: ['Export'] });
 
   await pressControl('Export backup');
+  await chooseShare();
 
   await waitFor(() =>
     expect(store.getState().preferences.lastExportAt).not.toBeNull(),
@@ -41,11 +44,62 @@ test('records no date when the share sheet is dismissed', async () => {
   services.sharing.isDismissed = true;
 
   await pressControl('Export backup');
+  await chooseShare();
 
   expect(
     await screen.findByRole('button', { name: 'Save or share' }),
   ).toBeOnTheScreen();
   expect(store.getState().preferences.lastExportAt).toBeNull();
+});
+
+describe('saving to an Android device', () => {
+  async function renderExport() {
+    const inventory = await createTestInventory();
+    const services = {
+      ...createTestServices(inventory),
+      platform: 'android' as const,
+    };
+    return renderApp({ inventory, services, route: ['Export'] });
+  }
+
+  async function saveBackup() {
+    await pressControl('Export backup');
+    await pressControl('Save to device');
+  }
+
+  test('hands the backup to the file picker and records the date', async () => {
+    const { services, store } = await renderExport();
+
+    await saveBackup();
+
+    expect(await screen.findByText('File saved')).toBeOnTheScreen();
+    expect(services.documentPicker.savedFiles).toMatchObject([
+      { fileName: expect.stringMatching(/\.zip$/), mime: 'application/zip' },
+    ]);
+    expect(store.getState().preferences.lastExportAt).not.toBeNull();
+  });
+
+  test('records no date when the file picker is cancelled', async () => {
+    const { services, store } = await renderExport();
+    services.documentPicker.isSaveCancelled = true;
+
+    await saveBackup();
+
+    expect(screen.getByRole('button', { name: 'Save or share' })).toBeEnabled();
+    expect(store.getState().preferences.lastExportAt).toBeNull();
+  });
+
+  test('reports a failed write and records no date', async () => {
+    const { services, store } = await renderExport();
+    jest
+      .spyOn(services.documentPicker, 'saveDocument')
+      .mockRejectedValue(new StorageFullError());
+
+    await saveBackup();
+
+    expect(await screen.findByText(/out of storage/)).toBeOnTheScreen();
+    expect(store.getState().preferences.lastExportAt).toBeNull();
+  });
 });
 
 test('names a missing file before anything is shared', async () => {

@@ -21,13 +21,14 @@ import { FileCard } from '../components/FileCard';
 import { MissingFilesGroup } from '../components/MissingFilesGroup';
 import { TransferScreen } from '../components/TransferScreen';
 import { useLastExportLabel } from '../hooks/useLastExportLabel';
+import { useSaveOrShare } from '../hooks/useSaveOrShare';
 
 function ExportOverview(): ReactElement {
   const isGuest = useMetadata('ownerId') === null;
   const isIncomplete = useSyncState(
     ({ status, lastSyncAt }) => status !== 'localOnly' && lastSyncAt === null,
   );
-  const contents = useBackupContents().data;
+  const { data: contents, isError, refetch } = useBackupContents();
   const lastExportLabel = useLastExportLabel();
   return (
     <>
@@ -58,6 +59,9 @@ function ExportOverview(): ReactElement {
           listContentRows(contents).map(row => (
             <ListGroup.Row key={row.title} {...row} />
           ))}
+        {isError && (
+          <ListGroup.RetryRow subject="the summary" onRetry={refetch} />
+        )}
       </ListGroup>
       <ListGroup>
         <ListGroup.Row title="Last export" value={lastExportLabel} />
@@ -98,14 +102,15 @@ function ExportResult({ file, missingFiles }: BackupExport): ReactElement {
 }
 
 export function ExportScreen(): ReactElement {
-  const { archiver, sharing } = useServices();
+  const { archiver } = useServices();
+  const saveOrShareFile = useSaveOrShare();
   const updatePreferences = useUpdatePreferences();
   const flow = useBackupExport(archiver);
   const shareBackup = useAction(async ({ file }: BackupExport) => {
-    if (await sharing.shareFile({ ...file, mime: 'application/zip' })) {
+    if (await saveOrShareFile({ ...file, mime: 'application/zip' })) {
       updatePreferences({ lastExportAt: new Date().toISOString() });
     }
-  }, 'Couldn’t share the backup');
+  }, 'Couldn’t save the backup');
   const isReceiving = useIsFirstSyncRunning();
   const { result } = flow;
   const exportAndShare = (): Promise<void> =>
@@ -120,6 +125,7 @@ export function ExportScreen(): ReactElement {
           ? {
               label: 'Save or share',
               onPress: () => shareBackup.runAction(result),
+              isLoading: shareBackup.isRunning,
             }
           : {
               label: 'Export backup',
