@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '@app/theme/useTheme';
-import { SPACING } from '@data/design/tokens';
+import { SPACING, TYPE_STYLES } from '@data/design/tokens';
 
 import { Text } from '../Text';
+
+/** In a narrower window, an enlarged iOS title leaves no room for its action. */
+const MIN_SCALING_WIDTH = 360;
 
 export interface LargeTitleProps {
   title: string;
@@ -18,10 +21,17 @@ export function LargeTitle({
   action,
 }: LargeTitleProps): ReactElement {
   const { isAndroid } = useTheme();
+  const { width } = useWindowDimensions();
+  const isScalable = isAndroid || width >= MIN_SCALING_WIDTH;
   return (
     <View style={[styles.container, !isAndroid && styles.iosInset]}>
       <View style={styles.row}>
-        <Text role="heading" variant="largeTitle" style={styles.title}>
+        <Text
+          role="heading"
+          variant="largeTitle"
+          allowFontScaling={isScalable}
+          style={[styles.title, !isScalable && TYPE_STYLES.largeTitle]}
+        >
           {title}
         </Text>
         {action}
