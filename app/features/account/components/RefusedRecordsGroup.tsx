@@ -10,7 +10,10 @@ export function RefusedRecordsGroup(): ReactElement {
   const navigation = useAppNavigation();
   const records = useRefusedRecords().data ?? [];
   return (
-    <ListGroup header="Couldn’t sync" footer="These are safe on this device.">
+    <ListGroup
+      header="Couldn’t sync"
+      footer="These are safe on this device. Tap Sync now to try again."
+    >
       {records.slice(0, MAX_ROW_COUNT).map(({ id, title, thingId }) => (
         <ListGroup.LinkRow
           key={id}

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 
 import { ListGroup } from '@app/components/list/ListGroup';
+import { ProgressBar } from '@app/components/ProgressBar';
 import { useAction } from '@app/hooks/useAction';
 import { useAnnouncement } from '@app/hooks/useAnnouncement';
 import { useServices } from '@app/services/useServices';
 import { useToday } from '@data/hooks/useToday';
-import { describeInstant } from '@data/sync/describeSync';
+import { describeInstant, describeProgress } from '@data/sync/describeSync';
 import { SYNC_STATUS_LABELS } from '@data/sync/syncSlice';
 import { useSyncClient, useSyncState } from '@data/sync/useSync';
 import { formatCount } from '@data/values/formatCount';
@@ -17,9 +18,8 @@ export function SyncGroup(): ReactElement {
   const client = useSyncClient();
   const { locale } = useServices();
   const today = useToday();
-  const { status, errorMessage, lastSyncAt, unsyncedCount } = useSyncState(
-    state => state,
-  );
+  const { status, errorMessage, lastSyncAt, progress, unsyncedCount } =
+    useSyncState(state => state);
   const syncNow = useAction(() => client.syncNow());
   useAnnouncement(useIsFocused() ? SYNC_STATUS_LABELS[status] : null);
   const offlineMessage =
@@ -38,6 +38,20 @@ export function SyncGroup(): ReactElement {
         title="Status"
         trailing={<SyncStatusLabel variant="body" />}
       />
+      {progress && (
+        <ListGroup.Row
+          title={describeProgress(progress)}
+          titleColor="textSecondary"
+        >
+          {progress.totalCount !== null && (
+            <ProgressBar
+              label="Sync progress"
+              value={progress.completedCount}
+              max={progress.totalCount}
+            />
+          )}
+        </ListGroup.Row>
+      )}
       <ListGroup.Row
         title="Last sync"
         value={

@@ -15,7 +15,6 @@ import { SignInOffer } from '../components/SignInOffer';
 import { SignOutGroup } from '../components/SignOutGroup';
 import { StorageMeter } from '../components/StorageMeter';
 import { SyncGroup } from '../components/SyncGroup';
-import { SyncProgressBar } from '../components/SyncProgressBar';
 
 export function AccountScreen({
   navigation,
@@ -45,7 +44,6 @@ export function AccountScreen({
         />
       </ListGroup>
       <SyncGroup />
-      <SyncProgressBar />
       <RefusedRecordsGroup />
       <ListGroup>
         <WebLinkRow

@@ -22,7 +22,8 @@ export function PlusOffer(): ReactElement {
   const { billing } = useServices();
   const { account } = useSession();
   const openForResult = useOpenForResult();
-  const { buyPackage, restorePurchase, notice } = usePurchase();
+  const { buyPackage, restorePurchase, notice, isAwaitingCredit } =
+    usePurchase();
   const [period, setPeriod] = useState<BillingPackage['period']>('annual');
   const { data, isFetching, refetch } = useQuery({
     queryKey: ['billingPackages'],
@@ -73,7 +74,7 @@ export function PlusOffer(): ReactElement {
         <Button
           label={account ? `Get Plus for ${price}` : 'Sign in to get Plus'}
           isLoading={buyPackage.isRunning}
-          isDisabled={restorePurchase.isRunning}
+          isDisabled={restorePurchase.isRunning || isAwaitingCredit}
           onPress={() =>
             account
               ? buyPackage.runAction(selectedPackage.id, account.userId)

@@ -65,6 +65,8 @@ interface Purchase {
   restorePurchase: Action<[]>;
   /** The outcome of the last attempt, unless it granted Plus or was cancelled. */
   notice: PurchaseNotice | null;
+  /** The store has charged the user, and the server has yet to grant Plus. */
+  isAwaitingCredit: boolean;
 }
 
 export function usePurchase(): Purchase {
@@ -110,6 +112,7 @@ export function usePurchase(): Purchase {
 
   return {
     notice,
+    isAwaitingCredit: notice === NOTICES.creditedLater,
     buyPackage: useAction((packageId: string, accountId: string) =>
       showOutcome(buyPackage(packageId, accountId)),
     ),

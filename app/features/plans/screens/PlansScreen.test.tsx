@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createTestServices } from '@test/support/createTestServices';
 import { pressControl, renderApp } from '@test/support/renderApp';
+import { renderSignedInApp } from '@test/support/renderSignedInApp';
 import { createTestInventory } from '@test/support/testInventory';
 
 test("shows the store's prices with the annual package selected", async () => {
@@ -55,4 +56,13 @@ test("Terms opens the server's page", async () => {
   expect(services.links.openedUrls).toEqual([
     `${services.config.apiUrl}/terms`,
   ]);
+});
+
+test('disables Get Plus while a purchase awaits the server', async () => {
+  await renderSignedInApp({ route: ['Plans'] });
+
+  await pressControl(/^Get Plus/);
+
+  await screen.findByText('Your purchase went through');
+  expect(screen.getByRole('button', { name: /^Get Plus/ })).toBeDisabled();
 });
