@@ -13,6 +13,7 @@ import { canvasImageAnalyzer } from './canvasImageAnalyzer';
 import { HtmlView } from './HtmlView';
 import { PdfView } from './PdfView';
 import { openPersistentDatabase } from './persistentDatabase';
+import { withReadFaults } from './readFaults';
 import { StatusBar } from './statusBar';
 
 export function createPreviewServices(
@@ -26,7 +27,7 @@ export function createPreviewServices(
     locale: options.locale,
     regionCurrency: 'USD',
     config: { apiUrl: getApiUrl(options), linkDomain: null },
-    openDatabase: openPersistentDatabase,
+    openDatabase: () => openPersistentDatabase().then(withReadFaults),
     files,
     archiver: createBlobArchiver(files),
     imageResizer: canvasImageResizer,

@@ -1,11 +1,13 @@
 import { ACCOUNT_FLOWS } from './account';
 import { BROWSE_FLOWS } from './browse';
+import { DATABASE_READ_FLOWS } from './databaseReads';
 import { DOCUMENT_FLOWS } from './documents';
 import { EDITOR_FLOWS } from './editor';
 import { LAUNCH_FLOWS } from './launch';
 import { MAINTENANCE_FLOWS } from './maintenance';
 import { PLAN_FLOWS } from './plans';
 import { SETTINGS_FLOWS } from './settings';
+import { SYNC_FLOWS } from './sync';
 import { TAG_FLOWS } from './tags';
 import { TRANSFER_FLOWS } from './transfer';
 import { WEB_ACCOUNT_FLOWS } from './webAccount';
@@ -14,6 +16,7 @@ import { WEB_THING_FLOWS } from './webThings';
 
 export const PHONE_FLOWS = [
   ...ACCOUNT_FLOWS,
+  ...SYNC_FLOWS,
   ...PLAN_FLOWS,
   ...LAUNCH_FLOWS,
   ...SETTINGS_FLOWS,
@@ -23,6 +26,7 @@ export const PHONE_FLOWS = [
   ...TAG_FLOWS,
   ...TRANSFER_FLOWS,
   ...DOCUMENT_FLOWS,
+  ...DATABASE_READ_FLOWS,
 ];
 
 export const WEB_FLOWS = [

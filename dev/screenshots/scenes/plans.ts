@@ -5,6 +5,7 @@ import {
   launchPhone,
   openRoute,
   signIn,
+  switchAirplaneMode,
   tapTab,
 } from '../phoneSteps';
 import type { Flow } from '../Scene';
@@ -12,7 +13,9 @@ import {
   createAccount,
   fillInput,
   getFixturePath,
+  interceptRequests,
   pickFile,
+  stopIntercepting,
   tapControl,
   waitForText,
 } from '../steps';
@@ -77,6 +80,30 @@ export const PLAN_FLOWS: Flow[] = [
     {
       name: 'plans-plus-delete-account',
       steps: [goBack, openRoute('DeleteAccount')],
+    },
+  ],
+  [
+    {
+      name: 'plans-credited-later',
+      steps: [
+        launchPhone(),
+        createAccount(),
+        signIn,
+        interceptRequests('**/billing/purchases', 503),
+        openRoute('Plans'),
+        tapControl(/^Get Plus/),
+        waitForText('Your purchase went through'),
+      ],
+      scrollTo: 'Your purchase went through',
+    },
+    {
+      name: 'plans-credited',
+      steps: [
+        switchAirplaneMode(true),
+        stopIntercepting,
+        switchAirplaneMode(false),
+        waitForText('Welcome to Holdall Plus'),
+      ],
     },
   ],
   [
