@@ -14,10 +14,10 @@ import { LIMITS } from '@data/records/limits';
 import { formatBytes } from '@data/values/formatCount';
 
 import {
+  createBackupError,
   type Manifest,
   MANIFEST_NAME,
   parseManifest,
-  createBackupError,
 } from './manifest';
 
 /** Uncompressed sizes. Any other entry has the limit of an attachment. */
