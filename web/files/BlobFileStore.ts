@@ -1,10 +1,16 @@
 import axios from 'axios';
 
 import type { FileStore, UploadPart } from '@data/files/FileStore';
+import { MIME_BY_TYPE } from '@data/records/attachment';
 
 import { readBlob } from './readBlob';
 
 const DOWNLOAD_IDLE_TIMEOUT_MS = 30_000;
+
+/** A browser displays an object URL by its Blob's type, so a source's own type is not kept. */
+function getMime(name: string): string {
+  return name.endsWith('.jpg') ? MIME_BY_TYPE.photo : MIME_BY_TYPE.file;
+}
 
 /** A FileStore in the page's memory. Its URIs are object URLs. */
 export class BlobFileStore implements FileStore {
@@ -100,7 +106,8 @@ export class BlobFileStore implements FileStore {
     }
   }
 
-  async writeFile(name: string, blob: Blob): Promise<void> {
+  async writeFile(name: string, content: Blob): Promise<void> {
+    const blob = content.slice(0, content.size, getMime(name));
     URL.revokeObjectURL(this.getUri(name));
     this.files.set(name, { blob, uri: URL.createObjectURL(blob) });
   }

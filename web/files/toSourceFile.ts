@@ -1,6 +1,6 @@
 import type { SourceFile } from '@data/files/FileStore';
 
-/** `FileStore.removeTemporary` revokes the result's URI. */
+/** `FileStore.removeTemporaryFile` revokes the result's URI. */
 export function toSourceFile(file: File): SourceFile {
   return {
     uri: URL.createObjectURL(file),

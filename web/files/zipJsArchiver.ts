@@ -20,14 +20,6 @@ const CODEC_OPTIONS = { useWebWorkers: false };
 
 const NO_COMPRESSION = 0;
 
-/** A browser displays an object URL by its Blob's type. */
-function getMime(path: string): string {
-  if (path.endsWith('.jpg')) {
-    return 'image/jpeg';
-  }
-  return path.endsWith('.pdf') ? 'application/pdf' : 'application/octet-stream';
-}
-
 export function createZipJsArchiver(blobs: BlobAccess): Archiver {
   async function readEntries(uri: string): Promise<Entry[]> {
     const reader = new ZipReader(
@@ -87,10 +79,10 @@ export function createZipJsArchiver(blobs: BlobAccess): Archiver {
       try {
         for (const [index, entry] of entries.entries()) {
           if (!entry.directory) {
-            const blob = await entry.getData(
-              new BlobWriter(getMime(entry.filename)),
-              { checkCrc32: true, signal },
-            );
+            const blob = await entry.getData(new BlobWriter(), {
+              checkCrc32: true,
+              signal,
+            });
             urisByPath.set(
               entry.filename,
               await blobs.writeTemporaryBlob(blob),
