@@ -260,3 +260,35 @@ test("a permanent deletion takes another device's entry that it has pulled", asy
     status: 'purged',
   });
 });
+
+describe("a permanent deletion takes the device's own unsynced edit of an entry", () => {
+  async function createPairWithEntry() {
+    const pair = await createPair();
+    const entry = await addEntry(pair.phone.inventory, pair.drill.id);
+    await pair.phone.sync();
+    return { ...pair, entry };
+  }
+
+  test('that version 1.0 saved without priorWrites', async () => {
+    const { phone, drill, entry } = await createPairWithEntry();
+    await editRecord(phone, 'entries', entry.id, { title: 'New chuck' });
+    await phone.inventory.database.executeBatch([
+      { sql: 'UPDATE entries SET priorWrites = NULL' },
+    ]);
+
+    await deletePermanently(phone, drill.id);
+
+    expect(await phone.getThing(drill.id)).toBeUndefined();
+  });
+
+  test('that is more saves ahead of the server than priorWrites holds', async () => {
+    const { phone, drill, entry } = await createPairWithEntry();
+    for (let index = 0; index < 51; index++) {
+      await editRecord(phone, 'entries', entry.id, { title: `Edit ${index}` });
+    }
+
+    await deletePermanently(phone, drill.id);
+
+    expect(await phone.getThing(drill.id)).toBeUndefined();
+  });
+});
