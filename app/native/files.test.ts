@@ -81,7 +81,7 @@ test('removing a missing file is not an error', async () => {
   await expect(files.removeFile('missing.jpg')).resolves.toBeUndefined();
 });
 
-test('removeTemporary never deletes a stored file', async () => {
+test('removeTemporaryFile never deletes a stored file', async () => {
   await storeText('a.jpg', 'photo');
 
   await files.removeTemporaryFile(files.getUri('a.jpg'));

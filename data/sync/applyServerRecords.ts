@@ -3,7 +3,11 @@ import { selectRecordsIn } from '@data/database/selectRecords';
 import { createRevivalStamps } from '@data/inventory/stamps';
 import type { Transaction } from '@data/inventory/Transaction';
 import type { Attachment } from '@data/records/attachment';
-import { type AnyRecord, getThingId } from '@data/records/collections';
+import {
+  type AnyRecord,
+  DEPENDENT_COLLECTIONS,
+  getThingId,
+} from '@data/records/collections';
 import type {
   Collection,
   RecordStamps,
@@ -20,7 +24,6 @@ import {
 } from './storeRecords';
 import {
   applyThingDeletions,
-  DEPENDENT_COLLECTIONS,
   isRestorable,
   type ThingDeletion,
 } from './thingDeletions';

@@ -5,19 +5,16 @@ import { selectRecordsIn } from '@data/database/selectRecords';
 import { isUnknownToPurge } from '@data/inventory/priorWrites';
 import { createRevivalStamps, createStamps } from '@data/inventory/stamps';
 import type { Transaction } from '@data/inventory/Transaction';
-import type { AnyRecord } from '@data/records/collections';
+import {
+  type AnyRecord,
+  DEPENDENT_COLLECTIONS,
+} from '@data/records/collections';
 import type { ConflictRecord } from '@data/records/conflict';
 import type { Collection, Tombstone } from '@data/records/RecordStamps';
 import type { Thing } from '@data/records/thing';
 
 import { isForgottenBeforePurge, isUnsyncedEdit } from './pendingRecords';
 import { removeRecord } from './storeRecords';
-
-export const DEPENDENT_COLLECTIONS = [
-  'entries',
-  'attachments',
-  'tagLinks',
-] as const;
 
 export interface ThingDeletion {
   local: Thing;
