@@ -89,6 +89,11 @@ export function usePurchase(): Purchase {
     packageId: string,
     accountId: string,
   ): Promise<PurchaseNotice | null> {
+    // The user has paid for it already, and Google Play would charge for a second package.
+    const entitlement = await billing.currentEntitlement();
+    if (entitlement?.isUnfinished) {
+      return creditEntitlement(entitlement);
+    }
     const result = await billing.purchase(packageId, accountId);
     if (result.status === 'purchased') {
       return creditEntitlement(result.entitlement);

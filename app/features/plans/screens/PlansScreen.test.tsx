@@ -66,3 +66,15 @@ test('disables Get Plus while a purchase awaits the server', async () => {
   await screen.findByText('Your purchase went through');
   expect(screen.getByRole('button', { name: /^Get Plus/ })).toBeDisabled();
 });
+
+test('buys no second package while an earlier purchase is uncredited', async () => {
+  const { services } = await renderSignedInApp({ route: ['Plans'] });
+  await services.billing.purchase('holdall.plus.monthly', 'sam');
+
+  await pressControl(/^Get Plus/);
+
+  await screen.findByText('Your purchase went through');
+  expect(services.billing.getPurchase()?.productId).toBe(
+    'holdall.plus.monthly',
+  );
+});
