@@ -3,6 +3,8 @@ import {
   launchPhone,
   launchSample,
   openRoute,
+  openThing,
+  runOnSecondPhone,
   signIn,
   tapTab,
 } from '../phoneSteps';
@@ -10,6 +12,7 @@ import type { Flow, Step } from '../Scene';
 import {
   createAccount,
   enterCode,
+  fillInput,
   interceptRequests,
   joinSteps,
   requestCode,
@@ -47,6 +50,25 @@ const blockSecondPull = joinSteps(
 );
 
 export const SYNC_FLOWS: Flow[] = [
+  [
+    {
+      name: 'sync-autosave-outdated',
+      steps: [
+        launchPhone(),
+        createAccount({ hasHousehold: true }),
+        signIn,
+        openThing('Violin'),
+        tapControl('Edit'),
+        fillInput('Notes', 'Needs a new bow'),
+        runOnSecondPhone(
+          editNotes('Violin', 'Lent to the school'),
+          waitForText('Synced'),
+        ),
+        launchPhone(),
+        waitForText(/^It has changed since/),
+      ],
+    },
+  ],
   [
     {
       name: 'sync-progress',

@@ -8,7 +8,17 @@ import { useServices } from '@app/services/useServices';
 import type { Autosave } from '@data/autosave/Autosave';
 import { discardAutosave } from '@data/autosave/autosaveRepository';
 import { describeAutosave } from '@data/autosave/describeAutosave';
+import {
+  type RecordStatus,
+  useRecordStatus,
+} from '@data/autosave/useRecordStatus';
 import { useInventory, useInventoryState } from '@data/hooks/useInventory';
+
+const MESSAGES: Record<RecordStatus, string> = {
+  unchanged: 'Holdall closed while you were editing.',
+  changed: 'It has changed since. Saving replaces the fields that you edited.',
+  deleted: 'It has been deleted since. Saving brings it back.',
+};
 
 /** Offers the editors that were open when the app ended, the topmost first. */
 export function AutosaveBanner(): ReactElement | null {
@@ -22,6 +32,7 @@ export function AutosaveBanner(): ReactElement | null {
   const autosave = useInventoryState(({ metadata }) =>
     metadata.autosaves.filter(({ id }) => initialIds.includes(id)).at(-1),
   );
+  const recordStatus = useRecordStatus(autosave);
   const discardChanges = useAction(async (discarded: Autosave) => {
     if (await confirmDiscard(dialogs, 'Cancel')) {
       await discardAutosave(inventory, discarded);
@@ -33,10 +44,10 @@ export function AutosaveBanner(): ReactElement | null {
   }
   return (
     <Banner
-      tone="accent"
+      tone={recordStatus === 'unchanged' ? 'accent' : 'warning'}
       icon="pencil-outline"
       title={describeAutosave(autosave)}
-      message="Holdall closed while you were editing."
+      message={MESSAGES[recordStatus]}
       actions={[
         {
           label: 'Continue',

@@ -9,6 +9,7 @@ import { listAttachments } from '@data/attachments/attachmentRepository';
 import { selectRecords } from '@data/database/selectRecords';
 import { cleanUpInventory } from '@data/inventory/cleanUpInventory';
 import { type Inventory, openInventory } from '@data/inventory/Inventory';
+import { deleteThings } from '@data/things/deleteThings';
 import { saveThing } from '@data/things/saveThing';
 import { createAccount } from '@test/support/createAccount';
 import { readThing, typeText, waitForThing } from '@test/support/editor';
@@ -58,7 +59,8 @@ test('a new Thing survives a relaunch, with its photo', async () => {
   expect(await inventory.files.listNames()).toHaveLength(2);
 });
 
-test('a restored edit keeps a change that was synced meanwhile', async () => {
+/** Edits a stored Thing's notes, and relaunches before saving. */
+async function interruptEdit() {
   const previous = await createTestInventory();
   const thing = await addThing(previous, 'Drill');
   await renderApp({
@@ -66,7 +68,30 @@ test('a restored edit keeps a change that was synced meanwhile', async () => {
     route: ['ThingEditor', { thingId: thing.id }],
   });
   await typeText('Notes', 'Oil it');
-  const inventory = await relaunchApp(previous);
+  return { thing, inventory: await relaunchApp(previous) };
+}
+
+test('the offer warns when the Thing has changed since', async () => {
+  const { inventory, thing } = await interruptEdit();
+  await screen.findByText('Holdall closed while you were editing.');
+
+  await act(() =>
+    saveThing(inventory, { id: thing.id, fields: { ...thing, notes: 'Sold' } }),
+  );
+
+  expect(await screen.findByText(/^It has changed since/)).toBeOnTheScreen();
+});
+
+test('the offer warns when the Thing has been deleted since', async () => {
+  const { inventory, thing } = await interruptEdit();
+
+  await act(() => deleteThings(inventory, [thing.id], 'parent'));
+
+  expect(await screen.findByText(/^It has been deleted/)).toBeOnTheScreen();
+});
+
+test('a restored edit keeps a change that was synced meanwhile', async () => {
+  const { inventory, thing } = await interruptEdit();
   await act(() =>
     saveThing(inventory, { id: thing.id, fields: { ...thing, serial: 'D-1' } }),
   );
