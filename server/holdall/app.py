@@ -78,7 +78,7 @@ def create_routed_app() -> FastAPI:
     """Return the app without its services, which is enough to describe the API."""
     app = FastAPI(
         title="Holdall",
-        version="1.0.0",
+        version="1.1.0",
         lifespan=run_lifespan,
         max_body_size=DEFAULT_MAX_BODY_BYTES,
         responses=document_errors(
