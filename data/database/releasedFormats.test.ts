@@ -13,15 +13,15 @@ import {
 import type { Database } from './Database';
 import { selectRecords } from './selectRecords';
 
-function readFixture(fileName: string) {
+function readFixture(version: number, fileName: string) {
   return readFileSync(
-    path.join(__dirname, '../../test/fixtures/version1', fileName),
+    path.join(__dirname, `../../test/fixtures/version${version}`, fileName),
   );
 }
 
 async function readExpectedContent() {
   const { 'holdall.json': json, ...files } = await readZipEntries(
-    readFixture('backup.zip'),
+    readFixture(1, 'backup.zip'),
   );
   const manifest = JSON.parse(String(json));
   return {
@@ -35,10 +35,10 @@ async function readExpectedContent() {
   };
 }
 
-async function openVersion1Inventory(extraSql = '') {
+async function openReleasedInventory(version: number, extraSql = '') {
   const sqlJs = await initSqlJs();
   const connection = new sqlJs.Database().run(
-    String(readFixture('phone.sql')) + extraSql,
+    String(readFixture(version, 'phone.sql')) + extraSql,
   );
   return createTestInventory({
     database: await createTestDatabase(connection.export()),
@@ -52,7 +52,7 @@ function selectSchema(database: Database) {
 test('restores a version 1 backup with every record and file', async () => {
   const inventory = await createTestInventory();
 
-  await restoreZip(inventory, readFixture('backup.zip'));
+  await restoreZip(inventory, readFixture(1, 'backup.zip'));
 
   expect(await readContent(inventory)).toMatchObject(
     await readExpectedContent(),
@@ -60,7 +60,7 @@ test('restores a version 1 backup with every record and file', async () => {
 });
 
 test('opens a version 1 phone database with every record', async () => {
-  const inventory = await openVersion1Inventory();
+  const inventory = await openReleasedInventory(1);
 
   expect((await readContent(inventory)).records).toMatchObject(
     (await readExpectedContent()).records,
@@ -70,19 +70,35 @@ test('opens a version 1 phone database with every record', async () => {
   ).toEqual(['Café chairs', 'Drill', 'Garage']);
 });
 
-test('migrates a version 1 phone database to the schema of a new one', async () => {
-  const [migrated, created] = await Promise.all([
-    openVersion1Inventory(),
-    createTestInventory(),
-  ]);
+test('opens a version 2 phone database with the history of its pending edit', async () => {
+  const { database } = await openReleasedInventory(2);
 
-  expect(await selectSchema(migrated.database)).toEqual(
-    await selectSchema(created.database),
+  expect(await selectRecords(database, 'things')).toContainEqual(
+    expect.objectContaining({
+      name: 'Power drill',
+      isPending: true,
+      priorWrites: 'a559679f',
+    }),
   );
 });
 
+test.each([1, 2])(
+  'gives a version %i phone database the schema of a new one',
+  async version => {
+    const [migrated, created] = await Promise.all([
+      openReleasedInventory(version),
+      createTestInventory(),
+    ]);
+
+    expect(await selectSchema(migrated.database)).toEqual(
+      await selectSchema(created.database),
+    );
+  },
+);
+
 test('keeps a version 1 conflict, and does not send it again', async () => {
-  const { database } = await openVersion1Inventory(
+  const { database } = await openReleasedInventory(
+    1,
     `INSERT INTO conflicts VALUES ('c', 'things', 't', 't', '', '{"name":"Saw"}', 0);`,
   );
 
