@@ -45,8 +45,8 @@ export const VARIANTS = [
   createVariant('android', 'dark', 430, 2),
   createVariant('web', 'light', 1440),
   createVariant('web', 'dark', 1440),
-  createVariant('web', 'light', 360),
   createVariant('web', 'light', 2560),
+  createVariant('web', 'light', 360),
 ];
 
 export function getBaseVariant(platform: Platform): Variant {

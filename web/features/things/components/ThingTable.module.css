@@ -100,7 +100,7 @@
 }
 .value {
   composes: cell;
-  width: 108px;
+  width: 132px;
   padding-left: 8px;
   text-align: right;
   & > span {
@@ -160,7 +160,7 @@
   .value {
     width: auto;
     min-width: 56px;
-    max-width: 120px;
+    max-width: 140px;
     padding-right: 6px;
   }
 }
