@@ -103,6 +103,16 @@ module.exports = {
       [...UNSHIPPED, '@app/*', '@web/*', 'react-native*', 'react-dom'],
     ),
     {
+      // The preview draws a string outside a Text, but a phone reports an error.
+      files: ['app/**'],
+      rules: {
+        'react-native/no-raw-text': [
+          'error',
+          { skip: ['GroupCaption', 'SignInHeading'] },
+        ],
+      },
+    },
+    {
       // These render to the DOM, where React Native's style rule does not apply.
       files: ['web/**', 'dev/**'],
       rules: { 'react-native/no-inline-styles': 'off' },

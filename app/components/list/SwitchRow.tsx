@@ -31,7 +31,6 @@ export function SwitchRow({
       onPress={() => onChange(!isOn)}
       trailing={
         <View aria-hidden style={styles.switch}>
-          {' '}
           <Switch
             value={isOn}
             disabled={props.isDisabled}
