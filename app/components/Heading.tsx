@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +8,7 @@ import { Text } from './Text';
 
 export interface HeadingProps {
   title: string;
-  message?: string;
+  message?: ReactNode;
 }
 
 /** A centred title above its message. */

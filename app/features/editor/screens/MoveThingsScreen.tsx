@@ -24,7 +24,7 @@ export function MoveThingsScreen({
   const onlyThing = things.length === 1 ? things[0] : undefined;
   const subject = describeThings(things);
   const hasContents = things.some(
-    thing => inventory.catalog.getDescendants(thing.id).length > 0,
+    thing => inventory.catalog.countDescendants(thing.id) > 0,
   );
   const note = onlyThing
     ? `Everything inside ${onlyThing.name} moves with it.`

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Heading } from '@app/components/Heading';
 import { Logomark } from '@app/components/Logomark';
-import { Text } from '@app/components/Text';
 import { useTheme } from '@app/theme/useTheme';
 import { SPACING } from '@data/design/tokens';
 
@@ -17,12 +17,7 @@ export function SignInHeading({
   return (
     <View style={styles.heading}>
       {!isLargeText && <Logomark size={64} />}
-      <Text role="heading" variant="title" align="center" style={styles.title}>
-        {title}
-      </Text>
-      <Text color="textSecondary" align="center" style={styles.message}>
-        {children}
-      </Text>
+      <Heading title={title} message={children} style={styles.texts} />
     </View>
   );
 }
@@ -34,6 +29,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.md,
   },
-  message: { alignSelf: 'stretch' },
-  title: { marginTop: SPACING.md },
+  texts: { marginTop: SPACING.md },
 });
